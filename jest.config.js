@@ -1,0 +1,48 @@
+/** Packages that ship ES modules or untranspiled React Native source. */
+const TRANSFORMED_PACKAGES = [
+    '(@[^/]+/)?[^/]*react-native[^/]*',
+    '@exodus',
+    '@react-navigation',
+    '@reduxjs',
+    'dom-serializer',
+    'domelementtype',
+    'domhandler',
+    'domutils',
+    'entities',
+    'htmlparser2',
+    'immer',
+    'jose',
+    'react-redux',
+    'reanimated-color-picker',
+    'rn-emoji-keyboard',
+    'standard-navigation',
+    'uuid',
+];
+
+const sharedConfig = {
+    transform: { '^.+\\.(js|mjs|ts|tsx)$': 'babel-jest' },
+    transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+};
+
+module.exports = {
+    // The first test of a file pays for transforming the modules that it loads lazily.
+    testTimeout: 60_000,
+    projects: [
+        {
+            ...sharedConfig,
+            displayName: 'app',
+            preset: '@react-native/jest-preset',
+            resolver: 'react-native-reanimated/jest/resolver',
+            setupFiles: ['react-native-gesture-handler/jestSetup'],
+            setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts'],
+            testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+            testPathIgnorePatterns: ['<rootDir>/test/server/'],
+        },
+        {
+            ...sharedConfig,
+            displayName: 'server',
+            testEnvironment: 'node',
+            testMatch: ['<rootDir>/test/server/**/*.test.ts'],
+        },
+    ],
+};

@@ -1,0 +1,31 @@
+export type SqlValue = string | number | null;
+
+export interface SqlResult {
+    rows: Record<string, unknown>[];
+    affectedRowCount: number;
+}
+
+/** One SQLite connection. The first statement opens the file, and rejects if it cannot be opened. */
+export interface SqlConnection {
+    executeSql(sql: string, parameters: readonly SqlValue[]): Promise<SqlResult>;
+}
+
+/** The subset of AsyncStorage that holds settings and small state. */
+export interface KeyValueStore {
+    getItem(key: string): Promise<string | null>;
+    setItem(key: string, value: string): Promise<void>;
+}
+
+export interface SecretOptions {
+    /** Excludes the item from backups that can be restored to another device. */
+    isThisDeviceOnly?: boolean;
+}
+
+/** The platform keystore, one item per `secretRef`. */
+export interface SecretStore {
+    /** Resolves null if no item exists, and rejects if one exists but cannot be read. */
+    readSecret(secretRef: string): Promise<string | null>;
+    writeSecret(secretRef: string, secret: string, options?: SecretOptions): Promise<void>;
+    /** Resolves even if no item exists. */
+    deleteSecret(secretRef: string): Promise<void>;
+}

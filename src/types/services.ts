@@ -1,0 +1,39 @@
+import type { CloudAccount } from './cloudAccount';
+import type {
+    AppLifecycle,
+    Connectivity,
+    DeviceAuthenticator,
+    FoldMonitor,
+    Haptics,
+    ScreenPrivacy,
+    SystemPermissions,
+} from './device';
+import type { KeyValueStore, SecretStore, SqlConnection } from './persistence';
+import type { Clipboard, ExternalApps, Files, IncomingLinks, Sharing } from './sharing';
+import type { SyncClient } from './syncClient';
+import type { Translator } from './translator';
+import type { WebEngine } from './webEngine';
+
+/** Everything that needs a device. The entry point passes an implementation of each to `App`. */
+export interface Services {
+    appLifecycle: AppLifecycle;
+    clipboard: Clipboard;
+    cloudAccount: CloudAccount;
+    connectivity: Connectivity;
+    deviceAuthenticator: DeviceAuthenticator;
+    externalApps: ExternalApps;
+    files: Files;
+    foldMonitor: FoldMonitor;
+    haptics: Haptics;
+    incomingLinks: IncomingLinks;
+    keyValueStore: KeyValueStore;
+    screenPrivacy: ScreenPrivacy;
+    secretStore: SecretStore;
+    sharing: Sharing;
+    sqlConnection: SqlConnection;
+    /** Null in a build that has no sync server address. */
+    syncClient: SyncClient | null;
+    systemPermissions: SystemPermissions;
+    translator: Translator;
+    webEngine: WebEngine;
+}

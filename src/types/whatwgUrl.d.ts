@@ -1,0 +1,20 @@
+declare module 'whatwg-url/lib/url-state-machine' {
+    type Host = string | number | number[];
+
+    export interface UrlRecord {
+        scheme: string;
+        username: string;
+        password: string;
+        host: Host | null;
+        port: number | null;
+        path: string | string[];
+        query: string | null;
+        fragment: string | null;
+    }
+
+    export function parseURL(input: string): UrlRecord | null;
+    export function serializeURL(url: UrlRecord): string;
+    export function serializeURLOrigin(url: UrlRecord): string;
+    export function serializeHost(host: Host): string;
+    export function serializePath(url: UrlRecord): string;
+}

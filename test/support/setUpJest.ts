@@ -1,0 +1,6 @@
+import { configure } from '@testing-library/react-native';
+
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+
+configure({ asyncUtilTimeout: 10_000 });
