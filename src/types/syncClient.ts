@@ -1,16 +1,16 @@
+import type { SyncedRecord } from './records';
+
 /** One version of a record as it travels between a device and the sync server. */
-export interface WireRecord {
+export interface WireRecord extends SyncedRecord {
+    /** The record's table name. Not a union, so that an older peer can carry or skip a newer type. */
     type: string;
-    id: string;
-    updatedAt: number;
-    changeId: string;
-    deleted: boolean;
     payloadVersion: number;
     /** JSON text that the server stores without parsing. */
     payload: string;
 }
 
 export interface PullRequest {
+    /** Null requests every record of the account. */
     changeToken: string | null;
 }
 
@@ -26,11 +26,22 @@ export interface PushRequest {
     records: WireRecord[];
 }
 
+export type RejectionReason = 'invalidRecord' | 'futureStamp' | 'recordLimit';
+
+/** `accepted` also answers a version that the server already holds. `superseded` carries the winning version. */
+export type PushResult =
+    | { status: 'accepted' }
+    | { status: 'superseded'; record: WireRecord }
+    | { status: 'rejected'; reason: RejectionReason; message: string };
+
 export interface PushResponse {
+    /** One result per record of the request, in the same order. */
+    results: PushResult[];
     changeToken: string;
     serverTime: number;
 }
 
+/** Both methods reject with a `SyncRequestError`. */
 export interface SyncClient {
     pull(idToken: string, request: PullRequest): Promise<PullResponse>;
     push(idToken: string, request: PushRequest): Promise<PushResponse>;

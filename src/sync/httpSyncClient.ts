@@ -1,0 +1,71 @@
+import type { ZodType } from 'zod';
+import type { SyncClient } from '../types/syncClient';
+import { pullResponseSchema, pushResponseSchema } from '../utils/syncProtocol';
+import { SyncRequestError, type SyncRequestErrorKind } from '../utils/syncRequestError';
+import { getHttpOrigin, parseUrl } from '../utils/url';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
+const ERROR_KIND_BY_STATUS: Partial<Record<number, SyncRequestErrorKind>> = {
+    401: 'unauthorized',
+    409: 'unknownCommit',
+};
+
+function isSecureUrl(url: string): boolean {
+    const { scheme, hostname = '' } = parseUrl(url) ?? {};
+    return scheme === 'https' || (scheme === 'http' && LOOPBACK_HOSTNAMES.includes(hostname));
+}
+
+async function sendRequest(url: string, idToken: string, body: object): Promise<{ response: Response; text: string }> {
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    try {
+        const response = await fetch(url, {
+            method: 'POST',
+            headers: { Authorization: `Bearer ${idToken}`, 'Content-Type': 'application/json' },
+            body: JSON.stringify(body),
+            credentials: 'omit',
+            signal: controller.signal,
+        });
+        return { response, text: await response.text() };
+    } catch {
+        throw controller.signal.aborted
+            ? new SyncRequestError('timeout', `No response within ${REQUEST_TIMEOUT_MS} ms`)
+            : new SyncRequestError('unreachable', 'Connection to the sync server failed');
+    } finally {
+        clearTimeout(timer);
+    }
+}
+
+async function postJson<Result>(url: string, idToken: string, body: object, schema: ZodType<Result>): Promise<Result> {
+    const { response, text } = await sendRequest(url, idToken, body);
+    // React Native's fetch always follows redirects. Both platforms drop Authorization on one to another origin.
+    if (getHttpOrigin(response.url) !== getHttpOrigin(url)) {
+        throw new SyncRequestError('refused', 'Request was redirected to another origin');
+    }
+    if (!response.ok) {
+        throw new SyncRequestError(
+            ERROR_KIND_BY_STATUS[response.status] ?? 'refused',
+            `HTTP status ${response.status}`,
+        );
+    }
+    try {
+        return schema.parse(JSON.parse(text));
+    } catch {
+        // The parser's own message can quote a payload, which must not reach a log.
+        throw new SyncRequestError('refused', 'Response body does not match the protocol schema');
+    }
+}
+
+/** Throws unless `serverUrl` is https, or http on loopback, because every request carries the ID token. */
+export function createHttpSyncClient(serverUrl: string): SyncClient {
+    if (!isSecureUrl(serverUrl)) {
+        throw new Error(`serverUrl=${serverUrl} must use https, or http on loopback`);
+    }
+    const baseUrl = serverUrl.replace(/\/$/, '');
+    return {
+        pull: (idToken, request) => postJson(`${baseUrl}/sync/pull`, idToken, request, pullResponseSchema),
+        push: (idToken, request) => postJson(`${baseUrl}/sync/push`, idToken, request, pushResponseSchema),
+    };
+}
