@@ -1,0 +1,40 @@
+import type { Services } from '../types/services';
+import { appLifecycle } from './appLifecycle';
+import { clipboard } from './clipboard';
+import { cloudAccount } from './cloudAccount';
+import { connectivity } from './connectivity';
+import { deviceAuthenticator } from './deviceAuthenticator';
+import { externalApps } from './externalApps';
+import { files } from './files';
+import { foldMonitor } from './foldMonitor';
+import { haptics } from './haptics';
+import { incomingLinks } from './incomingLinks';
+import { keyValueStore } from './keyValueStore';
+import { screenPrivacy } from './screenPrivacy';
+import { secretStore } from './secretStore';
+import { sharing } from './sharing';
+import { sqlConnection } from './sqlConnection';
+import { systemPermissions } from './systemPermissions';
+import { translator } from './translator';
+import { webEngine } from './webEngine';
+
+export const nativeServices: Omit<Services, 'syncClient'> = {
+    appLifecycle,
+    clipboard,
+    cloudAccount,
+    connectivity,
+    deviceAuthenticator,
+    externalApps,
+    files,
+    foldMonitor,
+    haptics,
+    incomingLinks,
+    keyValueStore,
+    screenPrivacy,
+    secretStore,
+    sharing,
+    sqlConnection,
+    systemPermissions,
+    translator,
+    webEngine,
+};

@@ -1,0 +1,24 @@
+import { Platform } from 'react-native';
+import { openSettings, PERMISSIONS, requestMultiple, RESULTS, type Permission } from 'react-native-permissions';
+import type { SystemPermissions } from '../types/device';
+import type { DevicePermissionKind } from '../types/pageRequests';
+
+const { ANDROID, IOS } = PERMISSIONS;
+
+const PERMISSIONS_BY_KIND: Record<DevicePermissionKind, Permission[]> =
+    Platform.OS === 'ios'
+        ? { camera: [IOS.CAMERA], mic: [IOS.MICROPHONE], location: [IOS.LOCATION_WHEN_IN_USE] }
+        : {
+              camera: [ANDROID.CAMERA],
+              mic: [ANDROID.RECORD_AUDIO],
+              // Android 12 requires both in one request, and the user may grant the coarse one only.
+              location: [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION],
+          };
+
+export const systemPermissions: SystemPermissions = {
+    async requestPermission(kind) {
+        const statuses = await requestMultiple(PERMISSIONS_BY_KIND[kind]);
+        return Object.values(statuses).includes(RESULTS.GRANTED);
+    },
+    openSystemSettings: () => openSettings('application'),
+};
