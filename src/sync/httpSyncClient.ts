@@ -2,20 +2,15 @@ import type { ZodType } from 'zod';
 import type { SyncClient } from '../types/syncClient';
 import { pullResponseSchema, pushResponseSchema } from '../utils/syncProtocol';
 import { SyncRequestError, type SyncRequestErrorKind } from '../utils/syncRequestError';
-import { getHttpOrigin, parseUrl } from '../utils/url';
+import { isSecureUrl } from '../utils/syncTransport';
+import { getHttpOrigin } from '../utils/url';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 const ERROR_KIND_BY_STATUS: Partial<Record<number, SyncRequestErrorKind>> = {
     401: 'unauthorized',
     409: 'unknownCommit',
 };
-
-function isSecureUrl(url: string): boolean {
-    const { scheme, hostname = '' } = parseUrl(url) ?? {};
-    return scheme === 'https' || (scheme === 'http' && LOOPBACK_HOSTNAMES.includes(hostname));
-}
 
 async function sendRequest(url: string, idToken: string, body: object): Promise<{ response: Response; text: string }> {
     const controller = new AbortController();

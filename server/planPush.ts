@@ -1,0 +1,62 @@
+import type { ZodSafeParseResult } from 'zod';
+import type { PushResult, WireRecord } from '../src/types/syncClient';
+import { compareVersions } from '../src/utils/syncComparator';
+import { getRecordKey } from '../src/utils/syncProtocol';
+
+export const MAX_STAMP_LEAD_MS = 60_000;
+
+interface PushContext {
+    /** The stored versions of the pushed records. */
+    storedRecords: readonly WireRecord[];
+    /** How many more records the account may hold. */
+    remainingRecordCount: number;
+    serverTime: number;
+}
+
+export interface PushPlan {
+    results: PushResult[];
+    recordsToWrite: WireRecord[];
+    insertedRecordCount: number;
+}
+
+/** Decides the result of each pushed record, and which of them to write. */
+export function planPush(
+    parsedRecords: readonly ZodSafeParseResult<WireRecord>[],
+    { storedRecords, remainingRecordCount, serverTime }: PushContext,
+): PushPlan {
+    const storedByKey = new Map(storedRecords.map(record => [getRecordKey(record), record]));
+    const writesByKey = new Map<string, WireRecord>();
+    let insertedRecordCount = 0;
+
+    const results = parsedRecords.map(({ data: record, error }): PushResult => {
+        if (error) {
+            const [{ path, message }] = error.issues;
+            return {
+                status: 'rejected',
+                reason: 'invalidRecord',
+                message: `${['record', ...path].join('.')}: ${message}`,
+            };
+        }
+        if (record.updatedAt > serverTime + MAX_STAMP_LEAD_MS) {
+            const message = `updatedAt=${record.updatedAt} is over ${MAX_STAMP_LEAD_MS} ms ahead of serverTime=${serverTime}`;
+            return { status: 'rejected', reason: 'futureStamp', message };
+        }
+        const key = getRecordKey(record);
+        const currentRecord = writesByKey.get(key) ?? storedByKey.get(key);
+        if (!currentRecord) {
+            if (insertedRecordCount >= remainingRecordCount) {
+                return { status: 'rejected', reason: 'recordLimit', message: 'Account is at MAX_RECORDS_PER_ACCOUNT' };
+            }
+            insertedRecordCount += 1;
+            writesByKey.set(key, record);
+            return { status: 'accepted' };
+        }
+        const comparison = compareVersions(record, currentRecord);
+        if (comparison > 0) {
+            writesByKey.set(key, record);
+        }
+        return comparison < 0 ? { status: 'superseded', record: currentRecord } : { status: 'accepted' };
+    });
+
+    return { results, recordsToWrite: [...writesByKey.values()], insertedRecordCount };
+}

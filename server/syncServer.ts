@@ -1,0 +1,58 @@
+import Fastify, { type FastifyError, type FastifyReply, type FastifyRequest, type FastifyServerOptions } from 'fastify';
+import { openDatabase } from './database';
+import { HttpError } from './httpError';
+import { runMigrations } from './migrations';
+import { registerRoutes } from './routes';
+import type { ServerSettings } from './settings';
+
+/** A full page of records, plus the rest of the request. */
+const MAX_BODY_BYTES = 1024 * 1024;
+const REQUEST_TIMEOUT_MS = 30_000;
+
+export interface SyncServer {
+    url: string;
+    close(): Promise<void>;
+}
+
+function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+    const { statusCode = 500, code, message, stack } = error;
+    if (statusCode >= 500) {
+        // Not the whole error: the `detail` of a PostgreSQL error can quote a row.
+        request.log.error({ code, stack }, 'Request failed');
+    }
+    reply.code(statusCode);
+    if (statusCode === 413) {
+        reply.send({ code: 'bodyLimit', message: `Request body exceeds ${MAX_BODY_BYTES} bytes` });
+    } else if (error instanceof HttpError) {
+        reply.send({ code, message });
+    } else if (statusCode < 500) {
+        reply.send({ code: 'invalidRequest', message });
+    } else {
+        reply.send({ code: 'internalError', message: 'Internal server error' });
+    }
+}
+
+/** Runs the migrations, then listens. */
+export async function startSyncServer(
+    settings: ServerSettings,
+    logger: FastifyServerOptions['logger'],
+): Promise<SyncServer> {
+    const database = openDatabase(settings.databaseUrl);
+    const app = Fastify({
+        bodyLimit: MAX_BODY_BYTES,
+        logger,
+        requestTimeout: REQUEST_TIMEOUT_MS,
+        trustProxy: settings.trustedProxies,
+    });
+    app.addHook('onClose', () => database.destroy());
+    app.setErrorHandler(sendError);
+    try {
+        await runMigrations(database);
+        await registerRoutes(app, database, settings);
+        const url = await app.listen({ host: settings.host, port: settings.port });
+        return { url, close: () => app.close() };
+    } catch (error) {
+        await app.close();
+        throw error;
+    }
+}
