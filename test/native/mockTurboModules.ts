@@ -1,0 +1,30 @@
+import { NativeModules } from 'react-native';
+
+function createModuleMock(methodNames) {
+    return Object.fromEntries(methodNames.map(name => [name, jest.fn()]));
+}
+
+/** Mocks of the native side only: importing this first lets the adapters run over the libraries' real JavaScript. */
+const turboModules = {
+    FileAccess: {
+        ...createModuleMock(['cp', 'exists', 'mkdir', 'readFile', 'unlink', 'writeFile']),
+        getConstants: () => ({}),
+    },
+    Privacy: { getTemporaryDirectory: async () => '/cache/temporary' },
+    RNCWebViewModule: {},
+    RNDocumentPicker: createModuleMock(['pick', 'releaseSecureAccess', 'writeDocuments']),
+    RNKeychainManager: {
+        ...createModuleMock(['getGenericPasswordForOptions', 'setGenericPasswordForOptions']),
+        getConstants: () => ({}),
+    },
+    RNShare: { ...createModuleMock(['isBase64File', 'open']), getConstants: () => ({}) },
+    RNViewShot: {},
+    WebEngine: createModuleMock(['answerRequest', 'exportPdf', 'onEngineEvent', 'setBlockingPolicy']),
+};
+
+Object.assign(NativeModules, turboModules);
+
+afterEach(() => {
+    const methods = Object.values(turboModules).flatMap(Object.values);
+    methods.filter(jest.isMockFunction).forEach(method => method.mockReset());
+});
