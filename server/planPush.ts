@@ -11,6 +11,7 @@ interface PushContext {
     /** How many more records the account may hold. */
     remainingRecordCount: number;
     serverTime: number;
+    isInsertOnly: boolean;
 }
 
 export interface PushPlan {
@@ -22,7 +23,7 @@ export interface PushPlan {
 /** Decides the result of each pushed record, and which of them to write. */
 export function planPush(
     parsedRecords: readonly ZodSafeParseResult<WireRecord>[],
-    { storedRecords, remainingRecordCount, serverTime }: PushContext,
+    { storedRecords, remainingRecordCount, serverTime, isInsertOnly }: PushContext,
 ): PushPlan {
     const storedByKey = new Map(storedRecords.map(record => [getRecordKey(record), record]));
     const writesByKey = new Map<string, WireRecord>();
@@ -52,10 +53,13 @@ export function planPush(
             return { status: 'accepted' };
         }
         const comparison = compareVersions(record, currentRecord);
+        if (isInsertOnly || comparison < 0) {
+            return { status: 'superseded', record: currentRecord };
+        }
         if (comparison > 0) {
             writesByKey.set(key, record);
         }
-        return comparison < 0 ? { status: 'superseded', record: currentRecord } : { status: 'accepted' };
+        return { status: 'accepted' };
     });
 
     return { results, recordsToWrite: [...writesByKey.values()], insertedRecordCount };

@@ -91,9 +91,16 @@ export function pushChanges(
             storedRecords: await readRecords(transaction, accountId, recordIds),
             remainingRecordCount: maxRecordCount - account.recordCount,
             serverTime,
+            isInsertOnly: request.isInsertOnly,
         });
-        const commitId =
-            plan.recordsToWrite.length > 0 ? await writeCommit(transaction, account, plan) : account.lastCommitId;
-        return { results: plan.results, changeToken: formatChangeToken({ pulledChangeNumber, commitId }), serverTime };
+        const writeCount = plan.recordsToWrite.length;
+        const commitId = writeCount > 0 ? await writeCommit(transaction, account, plan) : account.lastCommitId;
+        // A device that had pulled every earlier change need not pull its own.
+        const isUpToDate = pulledChangeNumber === account.lastChangeNumber;
+        const changeToken = formatChangeToken({
+            pulledChangeNumber: isUpToDate ? pulledChangeNumber + writeCount : pulledChangeNumber,
+            commitId,
+        });
+        return { results: plan.results, changeToken, serverTime };
     });
 }

@@ -26,7 +26,7 @@ const settingsSchema = z
         IDENTITY_PROVIDERS: jsonText.pipe(z.array(identityProviderSchema).min(1)),
         HOST: requiredString.default('127.0.0.1'),
         TRUSTED_PROXIES: requiredString.default('loopback'),
-        MAX_RECORDS_PER_ACCOUNT: positiveInteger.default(500_000),
+        MAX_RECORDS_PER_ACCOUNT: positiveInteger.default(250_000),
         MAX_REQUESTS_PER_MINUTE: positiveInteger.default(600),
     })
     .transform(environment => ({

@@ -24,6 +24,8 @@ export interface PullResponse {
 export interface PushRequest {
     changeToken: string | null;
     records: WireRecord[];
+    /** When true, a stored version always wins. */
+    isInsertOnly?: boolean;
 }
 
 export type RejectionReason = 'invalidRecord' | 'futureStamp' | 'recordLimit';

@@ -29,6 +29,7 @@ export const pullRequestSchema = z.object({ changeToken: z.string().max(128).nul
 /** Leaves the records unchecked, so that an invalid one is rejected by itself. */
 export const pushRequestSchema = pullRequestSchema.extend({
     records: z.array(z.unknown()).max(MAX_PAGE_RECORD_COUNT),
+    isInsertOnly: z.boolean().default(false),
 });
 
 export const pullResponseSchema: z.ZodType<PullResponse> = z.object({

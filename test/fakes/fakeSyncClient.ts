@@ -59,7 +59,12 @@ export class FakeSyncClient implements SyncClient {
         const serverTime = this.getServerTime();
         const { results, recordsToWrite } = planPush(
             request.records.map(record => wireRecordSchema.safeParse(record)),
-            { storedRecords, remainingRecordCount: this.maxRecordCount - storedRecords.length, serverTime },
+            {
+                storedRecords,
+                remainingRecordCount: this.maxRecordCount - storedRecords.length,
+                serverTime,
+                isInsertOnly: request.isInsertOnly ?? false,
+            },
         );
         this.writeRecords(recordsToWrite, subject);
         return { results, changeToken: `${pulledChangeNumber}.${this.generation}`, serverTime };

@@ -102,6 +102,16 @@ describe.each([
         });
     });
 
+    it('never overwrites in an insert-only push', async () => {
+        const records = buildWireRecords(2, { updatedAt: NOON_UTC + 1 });
+        const storedRecord = buildWireRecord({ id: records[0].id });
+        await pushRecords([storedRecord]);
+
+        await server.client.push(idToken, { changeToken: null, records, isInsertOnly: true });
+
+        expect(await pullRecords()).toEqual([storedRecord, records[1]]);
+    });
+
     it('keeps the winner of two versions in one push', async () => {
         const winner = buildWireRecord({ updatedAt: NOON_UTC + 1 });
 

@@ -52,6 +52,12 @@ it('lets a reader miss no change that concurrent writers push through two server
     expect(pulledRecords.map(({ id }) => id).sort()).toEqual(records.map(({ id }) => id).sort());
 });
 
+it('does not return its own push to a device that was up to date', async () => {
+    const { changeToken } = await pushRecords([buildWireRecord()]);
+
+    expect(await server.client.pull(idToken, { changeToken })).toMatchObject({ records: [] });
+});
+
 it('detects a restore even after new commits reuse the lost change numbers', async () => {
     const { changeToken } = await pushRecords([buildWireRecord()]);
     await server.database.query(`
