@@ -1,0 +1,22 @@
+import { parseLoginOrigin } from '../../src/utils/loginOrigin';
+
+describe('parseLoginOrigin', () => {
+    it.each([
+        ['HTTPS://Example.com:443/login?next=1', 'https://example.com'],
+        ['http://example.com:8080', 'http://example.com:8080'],
+        [' example.com/login ', 'https://example.com'],
+        ['192.168.1.1', 'https://192.168.1.1'],
+        ['nas:5001', 'https://nas:5001'],
+        ['bücher.example', 'https://xn--bcher-kva.example'],
+        ['https://a.example\\@b.example/', 'https://a.example'],
+    ])('reads %s as %s', (address, expectedOrigin) => {
+        expect(parseLoginOrigin(address)).toBe(expectedOrigin);
+    });
+
+    it.each(['', 'http://', 'My bank', 'none', '1.2', 'ada@example.com', 'ftp://example.com', 'mailto:a.b'])(
+        'returns null for "%s"',
+        address => {
+            expect(parseLoginOrigin(address)).toBeNull();
+        },
+    );
+});
