@@ -1,0 +1,38 @@
+import { createDatabase } from '../storage/database';
+import { createAppStore } from '../store/createAppStore';
+import { startEffects } from '../store/effectContext';
+import { launchStatusChanged } from '../store/launch/launchSlice';
+import { prepareLaunch } from '../store/launch/prepareLaunch';
+import { storeEffects } from '../store/storeEffects';
+import type { AppStore, ThunkDependencies } from '../store/types';
+import { syncEffects } from '../sync/syncEffects';
+import type { Services } from '../types/services';
+import type { Unsubscribe } from '../types/subscription';
+
+/** The app without its views: the store and the effects that run on it. */
+export interface AppRuntime extends ThunkDependencies {
+    store: AppStore;
+    /** Ends with `launch.status` ready or failed. May be called again after a failure. */
+    startApp(): Promise<void>;
+    stopApp(): void;
+}
+
+export function createAppRuntime(services: Services): AppRuntime {
+    const dependencies = { services, database: createDatabase(services.sqlConnection) };
+    const store = createAppStore(dependencies);
+    let stopEffects: Unsubscribe | undefined;
+
+    return {
+        ...dependencies,
+        store,
+        async startApp() {
+            store.dispatch(launchStatusChanged('loading'));
+            const failure = await store.dispatch(prepareLaunch());
+            if (!failure) {
+                stopEffects = startEffects(store, dependencies, [...storeEffects, ...syncEffects]);
+            }
+            store.dispatch(launchStatusChanged(failure ?? 'ready'));
+        },
+        stopApp: () => stopEffects?.(),
+    };
+}

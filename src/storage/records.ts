@@ -1,0 +1,88 @@
+import { CompiledQuery, sql, type RawBuilder } from 'kysely';
+import { RECORD_TABLE_NAMES } from '../constants/records';
+import type { ChangeSet, RecordByTable, RecordLists, RecordTableName, SyncedRecord } from '../types/records';
+import { splitIntoChunks } from '../utils/collections';
+import type { Database } from './database';
+import { decodeRows, encodeRecords, getRecordColumns } from './recordRows';
+
+/** Keeps a statement well under SQLite's limit of 32,766 parameters. */
+const MAX_ROWS_PER_STATEMENT = 500;
+
+export interface WriteOptions {
+    /** Marks the written versions as already held by the sync server. */
+    isSynced: boolean;
+    /** Receives the number of records that each statement wrote. */
+    onRecordsWritten?: (recordCount: number) => void;
+}
+
+/** Reads the records that satisfy `condition`, which may end with `order by` and `limit` clauses. */
+export async function readRecordsWhere<Name extends RecordTableName>(
+    database: Database,
+    tableName: Name,
+    condition: RawBuilder<unknown>,
+): Promise<RecordByTable[Name][]> {
+    const columns = sql.join(getRecordColumns(tableName).map(column => sql.id(column)));
+    const { rows } = await sql<object>`select ${columns} from ${sql.id(tableName)} where ${condition}`.execute(
+        database,
+    );
+    return decodeRows(tableName, rows);
+}
+
+/** Includes tombstones and archived tabs. */
+export function readRecordsById<Name extends RecordTableName>(
+    database: Database,
+    tableName: Name,
+    ids: readonly string[],
+): Promise<RecordByTable[Name][]> {
+    return readRecordsWhere(database, tableName, sql`id in (select value from json_each(${JSON.stringify(ids)}))`);
+}
+
+/** Includes archived tabs. */
+export function readSpaceRecords<Name extends 'tabs' | 'folders' | 'splitGroups'>(
+    database: Database,
+    tableName: Name,
+    spaceId: string,
+): Promise<RecordByTable[Name][]> {
+    return readRecordsWhere(database, tableName, sql`deleted = 0 and spaceId = ${spaceId}`);
+}
+
+/** Reads the records that the app holds in memory: all but tombstones and archived tabs. */
+export async function readLaunchRecords(database: Database): Promise<RecordLists> {
+    const isLive = sql`deleted = 0`;
+    return {
+        spaces: await readRecordsWhere(database, 'spaces', isLive),
+        themes: await readRecordsWhere(database, 'themes', isLive),
+        tabs: await readRecordsWhere(database, 'tabs', sql`${isLive} and state in ('today', 'pinned')`),
+        folders: await readRecordsWhere(database, 'folders', isLive),
+        splitGroups: await readRecordsWhere(database, 'splitGroups', isLive),
+        searchEngines: await readRecordsWhere(database, 'searchEngines', isLive),
+        searchDefaults: await readRecordsWhere(database, 'searchDefaults', isLive),
+    };
+}
+
+/** Builds the SQL text directly: the query builder allocates a node per value, which dominates a large import. */
+function buildUpsert(tableName: RecordTableName, records: readonly SyncedRecord[], isSynced: boolean): CompiledQuery {
+    const columns: string[] = getRecordColumns(tableName);
+    const rows = encodeRecords(tableName, records);
+    if (isSynced) {
+        columns.push('syncedChangeId');
+        rows.forEach((row, index) => row.push(records[index].changeId));
+    }
+    const columnList = columns.map(column => `"${column}"`).join(', ');
+    const rowPlaceholders = `(${columns.map(() => '?').join(', ')})`;
+    const valueList = rows.map(() => rowPlaceholders).join(', ');
+    const assignments = columns.map(column => `"${column}" = excluded."${column}"`).join(', ');
+    return CompiledQuery.raw(
+        `insert into "${tableName}" (${columnList}) values ${valueList} on conflict (id) do update set ${assignments}`,
+        rows.flat(),
+    );
+}
+
+export async function writeChanges(transaction: Database, changes: ChangeSet, options: WriteOptions): Promise<void> {
+    for (const tableName of RECORD_TABLE_NAMES) {
+        for (const records of splitIntoChunks<SyncedRecord>(changes[tableName] ?? [], MAX_ROWS_PER_STATEMENT)) {
+            await transaction.executeQuery(buildUpsert(tableName, records, options.isSynced));
+            options.onRecordsWritten?.(records.length);
+        }
+    }
+}

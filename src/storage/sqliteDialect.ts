@@ -1,0 +1,57 @@
+import {
+    CompiledQuery,
+    SqliteAdapter,
+    SqliteIntrospector,
+    SqliteQueryCompiler,
+    type DatabaseConnection,
+    type Dialect,
+    type Driver,
+    type QueryResult,
+} from 'kysely';
+import type { SqlConnection, SqlValue } from '../types/persistence';
+import { createSerialQueue } from '../utils/serialQueue';
+
+function createDriver(sqlConnection: SqlConnection): Driver {
+    const connection: DatabaseConnection = {
+        async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+            const { rows, affectedRowCount } = await sqlConnection.executeSql(sql, parameters as SqlValue[]);
+            return { rows: rows as Row[], numAffectedRows: BigInt(affectedRowCount) };
+        },
+        async *streamQuery<Row>(query: CompiledQuery): AsyncIterableIterator<QueryResult<Row>> {
+            yield await connection.executeQuery<Row>(query);
+        },
+    };
+    const executeStatement = async (sql: string): Promise<void> => {
+        await connection.executeQuery(CompiledQuery.raw(sql));
+    };
+
+    // There is one connection, so each user holds the queue until it releases the connection.
+    const enqueueTask = createSerialQueue();
+    let releaseQueue: (() => void) | undefined;
+    return {
+        init: async () => {},
+        destroy: async () => {},
+        acquireConnection: () =>
+            new Promise(grantConnection => {
+                enqueueTask(() => {
+                    grantConnection(connection);
+                    return new Promise<void>(resolve => {
+                        releaseQueue = resolve;
+                    });
+                });
+            }),
+        releaseConnection: async () => releaseQueue?.(),
+        beginTransaction: () => executeStatement('begin'),
+        commitTransaction: () => executeStatement('commit'),
+        rollbackTransaction: () => executeStatement('rollback'),
+    };
+}
+
+export function createSqliteDialect(sqlConnection: SqlConnection): Dialect {
+    return {
+        createAdapter: () => new SqliteAdapter(),
+        createDriver: () => createDriver(sqlConnection),
+        createIntrospector: database => new SqliteIntrospector(database),
+        createQueryCompiler: () => new SqliteQueryCompiler(),
+    };
+}

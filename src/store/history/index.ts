@@ -1,0 +1,5 @@
+import type { Effect } from '../effectContext';
+
+export const historyReducers = {};
+
+export const historyEffects: Effect[] = [];

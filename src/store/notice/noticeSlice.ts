@@ -1,0 +1,19 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/** A short message at the bottom of the screen. A new one replaces the current one. */
+export interface Notice {
+    message: string;
+    action?: { label: string; onPress: () => unknown };
+}
+
+const noticeSlice = createSlice({
+    name: 'notice',
+    initialState: null as Notice | null,
+    reducers: {
+        noticeShown: (_state, action: PayloadAction<Notice>) => action.payload,
+        noticeDismissed: () => null,
+    },
+});
+
+export const { noticeShown, noticeDismissed } = noticeSlice.actions;
+export const noticeReducer = noticeSlice.reducer;

@@ -1,0 +1,78 @@
+import { v4 as createUuid } from 'uuid';
+import type { Page } from '../../types/pages';
+import { logError } from '../../utils/log';
+import { definePerStoreValue } from '../perStoreValue';
+import type { AppThunk } from '../types';
+import { selectDataStoreId, selectPage, selectPages } from './pageSelectors';
+import { pageAdded, pageCreated, pageRemoved, pageUpdated } from './pagesSlice';
+
+type PageIdentity = Pick<Page, 'tabId' | 'spaceId' | 'isPrivate' | 'url'> & Partial<Pick<Page, 'isRestoring'>>;
+
+export const INITIAL_PAGE_FIELDS = {
+    openerPageId: null,
+    isCreated: false,
+    isRestoring: false,
+    viewGeneration: 0,
+    title: '',
+    canGoBack: false,
+    canGoForward: false,
+    isLoading: true,
+    failure: null,
+    isCapturing: false,
+    isPlayingAudio: false,
+    hasEditedFields: false,
+} as const;
+
+const getPendingDestructions = definePerStoreValue(() => new Set<Promise<void>>());
+
+/** Binds a page to its data store in the engine. If that fails, the page shows an error and gets no web view. */
+export function createEnginePage({ id, dataStoreId }: Page, url: string): AppThunk<Promise<void>> {
+    return async (dispatch, _getState, { services }) => {
+        try {
+            await services.webEngine.createPage(id, dataStoreId, url);
+            dispatch(pageCreated(id));
+        } catch {
+            dispatch(pageUpdated({ id, isLoading: false, failure: { url, reason: 'storeUnavailable' } }));
+        }
+    };
+}
+
+/** Opens a page in the data store of its scope. Returns its id, or null if that scope has no store any more. */
+export function openPage(identity: PageIdentity): AppThunk<string | null> {
+    return (dispatch, getState) => {
+        const dataStoreId = selectDataStoreId(getState(), identity);
+        if (!dataStoreId) {
+            return null;
+        }
+        const page: Page = { ...INITIAL_PAGE_FIELDS, ...identity, id: createUuid(), dataStoreId };
+        dispatch(pageAdded(page));
+        dispatch(createEnginePage(page, page.url));
+        return page.id;
+    };
+}
+
+/** Removes a page with its back/forward list, or refuses a pending pop-up. Its tab, if any, remains. */
+export function destroyPage(pageId: string): AppThunk {
+    return (dispatch, getState, { services }) => {
+        if (selectPage(getState(), pageId)) {
+            dispatch(pageRemoved(pageId));
+        }
+        const pendingDestructions = dispatch(getPendingDestructions());
+        const destruction = services.webEngine
+            .destroyPage(pageId)
+            .catch(error => logError(`Failed to destroy pageId=${pageId}`, error))
+            .finally(() => pendingDestructions.delete(destruction));
+        pendingDestructions.add(destruction);
+    };
+}
+
+/** Erases a data store once its pages are gone. A store that the platform still holds is deleted at the next launch. */
+export function wipeDataStore(dataStoreId: string): AppThunk<Promise<void>> {
+    return async (dispatch, getState, { services }) => {
+        const pages = selectPages(getState()).filter(page => page.dataStoreId === dataStoreId);
+        pages.forEach(page => dispatch(destroyPage(page.id)));
+        await Promise.all(dispatch(getPendingDestructions()));
+        await services.webEngine.clearStore(dataStoreId);
+        await services.webEngine.deleteStore(dataStoreId);
+    };
+}

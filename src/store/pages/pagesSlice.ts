@@ -1,0 +1,62 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Page } from '../../types/pages';
+import { changesCommitted } from '../records/recordsReducer';
+
+interface PagesState {
+    pagesById: Record<string, Page | undefined>;
+    /** The pages that have a web view, most recently used first. */
+    livePageIds: string[];
+    /** Separate from `pagesById`, so that load progress invalidates no other selector. */
+    progressByPageId: Record<string, number | undefined>;
+}
+
+type PageUpdate = Pick<Page, 'id'> & Partial<Omit<Page, 'spaceId' | 'isPrivate' | 'dataStoreId'>>;
+
+const initialState: PagesState = { pagesById: {}, livePageIds: [], progressByPageId: {} };
+
+function updatePage(state: PagesState, update: PageUpdate): void {
+    const page = state.pagesById[update.id];
+    if (page) {
+        Object.assign(page, update);
+    }
+}
+
+const pagesSlice = createSlice({
+    name: 'pages',
+    initialState,
+    reducers: {
+        pageAdded(state, { payload: page }: PayloadAction<Page>) {
+            state.pagesById[page.id] = page;
+            state.livePageIds.unshift(page.id);
+        },
+        /** The engine knows the page and its view has not mounted yet: the moment to send it per-page settings. */
+        pageCreated: (state, { payload: id }: PayloadAction<string>) => updatePage(state, { id, isCreated: true }),
+        pageUpdated: (state, action: PayloadAction<PageUpdate>) => updatePage(state, action.payload),
+        pageRemoved(state, { payload: pageId }: PayloadAction<string>) {
+            delete state.pagesById[pageId];
+            delete state.progressByPageId[pageId];
+            state.livePageIds = state.livePageIds.filter(id => id !== pageId);
+        },
+        loadProgressed(state, { payload }: PayloadAction<{ pageId: string; progress: number }>) {
+            state.progressByPageId[payload.pageId] = payload.progress;
+        },
+        livePagesChanged(state, action: PayloadAction<string[]>) {
+            state.livePageIds = action.payload;
+        },
+    },
+    extraReducers: builder =>
+        builder.addCase(changesCommitted, (state, { payload: { changes } }) => {
+            if (!changes.replacedTabIds) {
+                return;
+            }
+            for (const page of Object.values(state.pagesById)) {
+                if (page?.tabId) {
+                    page.tabId = changes.replacedTabIds[page.tabId] ?? page.tabId;
+                }
+            }
+        }),
+});
+
+export const { pageAdded, pageCreated, pageUpdated, pageRemoved, loadProgressed, livePagesChanged } =
+    pagesSlice.actions;
+export const pagesReducer = pagesSlice.reducer;

@@ -1,0 +1,53 @@
+import type { Page } from '../../types/pages';
+import { chooseLivePageIds, MAX_HIDDEN_LIVE_PAGE_COUNT } from '../../utils/livePages';
+import { isPrivateTab } from '../../utils/tabs';
+import type { EffectContext } from '../effectContext';
+import { selectTab, selectVisibleTabIds } from '../tabs/tabSelectors';
+import type { AppThunk, RootState } from '../types';
+import { destroyPage, openPage } from './pageLifecycle';
+import { selectDataStoreId, selectPages, selectTabPage, selectVisiblePageIds } from './pageSelectors';
+import { livePagesChanged } from './pagesSlice';
+
+/** True if the page's tab is gone or in another Space, or if its data store is no longer the one of its scope. */
+function isPageOrphaned(state: RootState, page: Page): boolean {
+    const hasLostTab = page.tabId !== null && selectTab(state, page.tabId)?.spaceId !== page.spaceId;
+    return hasLostTab || selectDataStoreId(state, page) !== page.dataStoreId;
+}
+
+function selectOrphanedPageId(state: RootState): string | undefined {
+    return selectPages(state).find(page => isPageOrphaned(state, page))?.id;
+}
+
+function selectVisibleTabIdWithoutPage(state: RootState): string | undefined {
+    const isReady = state.launch.status === 'ready';
+    return selectVisibleTabIds(state).find(tabId => isReady && !selectTabPage(state, tabId));
+}
+
+function evictHiddenPages(maxHiddenCount: number): AppThunk {
+    return (dispatch, getState) => {
+        const state = getState();
+        const { livePageIds } = state.pages;
+        dispatch(
+            livePagesChanged(
+                chooseLivePageIds(selectPages(state), livePageIds, selectVisiblePageIds(state), maxHiddenCount),
+            ),
+        );
+    };
+}
+
+/**
+ * Derives pages from tabs, so that no thunk has to: destroys orphaned pages, opens one for each visible tab, and
+ * evicts the least recently used. Each step changes the state, which selects the next page to handle.
+ */
+export function reconcilePages({ dispatch, getState, onStateChange, addCleanup, services }: EffectContext): void {
+    onStateChange(selectOrphanedPageId, pageId => pageId && dispatch(destroyPage(pageId)));
+    onStateChange(selectVisibleTabIdWithoutPage, tabId => {
+        const tab = selectTab(getState(), tabId);
+        if (tab) {
+            const { id, spaceId, url } = tab;
+            dispatch(openPage({ tabId: id, spaceId, isPrivate: isPrivateTab(tab), url, isRestoring: true }));
+        }
+    });
+    onStateChange(selectVisiblePageIds, () => dispatch(evictHiddenPages(MAX_HIDDEN_LIVE_PAGE_COUNT)));
+    addCleanup(services.appLifecycle.subscribeToMemoryWarnings(() => dispatch(evictHiddenPages(0))));
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { MAX_TITLE_LENGTH } from '../../constants/pageLimits';
+import type { EffectContext } from '../effectContext';
+import { loadProgressed, pageUpdated } from './pagesSlice';
+
+const audioMessageSchema = z.object({ type: z.literal('audioChanged'), isPlaying: z.boolean() });
+const fieldEditMessageSchema = z.object({ type: z.literal('fieldEdited') });
+
+const NEW_DOCUMENT_FIELDS = { failure: null, isRestoring: false, isPlayingAudio: false, hasEditedFields: false };
+
+/** Keeps each page's state in step with the engine. */
+export function trackPageState({ dispatch, onPageEvent, onScriptMessage }: EffectContext): void {
+    onPageEvent('navigationCommitted', ({ url, navigationType }, { id }) => {
+        const documentFields = navigationType === 'sameDocument' ? {} : { ...NEW_DOCUMENT_FIELDS, title: '' };
+        dispatch(pageUpdated({ id, url, ...documentFields }));
+    });
+    onPageEvent('pageStateChanged', ({ title, canGoBack, canGoForward, isLoading, isCapturing }, { id }) => {
+        const truncatedTitle = title.slice(0, MAX_TITLE_LENGTH);
+        dispatch(pageUpdated({ id, title: truncatedTitle, canGoBack, canGoForward, isLoading, isCapturing }));
+    });
+    onPageEvent('loadProgressed', ({ pageId, progress }) => dispatch(loadProgressed({ pageId, progress })));
+    onPageEvent('loadFailed', ({ url, reason }, page) =>
+        dispatch(pageUpdated({ id: page.id, isLoading: false, failure: { url: url || page.url, reason } })),
+    );
+    onPageEvent('rendererCrashed', (_event, { id, url }) => {
+        const failure = { url, reason: 'crashed' } as const;
+        dispatch(pageUpdated({ ...NEW_DOCUMENT_FIELDS, id, isLoading: false, isCapturing: false, failure }));
+    });
+    onScriptMessage(audioMessageSchema, ({ isPlaying }, { page }) =>
+        dispatch(pageUpdated({ id: page.id, isPlayingAudio: isPlaying })),
+    );
+    onScriptMessage(fieldEditMessageSchema, (_message, { page }) =>
+        dispatch(pageUpdated({ id: page.id, hasEditedFields: true })),
+    );
+}

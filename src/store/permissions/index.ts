@@ -1,0 +1,5 @@
+import type { Effect } from '../effectContext';
+
+export const permissionReducers = {};
+
+export const permissionEffects: Effect[] = [];

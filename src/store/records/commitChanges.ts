@@ -1,0 +1,53 @@
+import { v4 as createUuid } from 'uuid';
+import type { Database } from '../../storage/database';
+import { writeChanges, type WriteOptions } from '../../storage/records';
+import type { ChangeOrigin, ChangeSet } from '../../types/records';
+import { stampChanges } from '../../utils/records';
+import { createSerialQueue } from '../../utils/serialQueue';
+import { reportFailure, SAVE_FAILURE_MESSAGE } from '../notice/reportFailure';
+import { definePerStoreValue } from '../perStoreValue';
+import type { AppThunk, RootState } from '../types';
+import { changesCommitted } from './recordsReducer';
+
+/**
+ * Computes the changes from the current state, or throws a `RefusalError`. `transaction` reads the rows that are not
+ * in memory (archived tabs, tombstones) and writes other tables atomically with the changes.
+ */
+export type ChangeRule = (state: RootState, now: number, transaction: Database) => ChangeSet | Promise<ChangeSet>;
+
+export interface CommitOptions extends Pick<WriteOptions, 'onRecordsWritten'> {
+    /** Defaults to `user`. */
+    origin?: ChangeOrigin;
+}
+
+const getCommitQueue = definePerStoreValue(createSerialQueue);
+
+/**
+ * The only way to change stored records. Runs `rule` on a serial queue, writes its result in one transaction, then
+ * updates Redux. Resolves the committed changes, or null after a refusal or failure, which it has shown to the user.
+ */
+export function commitChanges(rule: ChangeRule, options: CommitOptions = {}): AppThunk<Promise<ChangeSet | null>> {
+    const { origin = 'user', onRecordsWritten } = options;
+    return (dispatch, getState, { database }) => {
+        const writeRuleResult = async (transaction: Database): Promise<ChangeSet> => {
+            const state = getState();
+            const now = Date.now();
+            const serverTime = Math.round(now + state.settings.serverClockOffsetMs);
+            const result = await rule(state, now, transaction);
+            const changes = origin === 'user' ? stampChanges(result, serverTime, createUuid()) : result;
+            await writeChanges(transaction, changes, { isSynced: origin === 'sync', onRecordsWritten });
+            return changes;
+        };
+        const enqueueTask = dispatch(getCommitQueue());
+        return enqueueTask(async () => {
+            try {
+                const changes = await database.transaction().execute(writeRuleResult);
+                dispatch(changesCommitted({ changes, origin }));
+                return changes;
+            } catch (error) {
+                dispatch(reportFailure(error, SAVE_FAILURE_MESSAGE));
+                return null;
+            }
+        });
+    };
+}

@@ -1,0 +1,34 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { archiveReducers } from './archive';
+import { browserReducer } from './browser/browserSlice';
+import { historyReducers } from './history';
+import { launchReducer } from './launch/launchSlice';
+import { layoutReducers } from './layout';
+import { loginReducers } from './logins';
+import { noticeReducer } from './notice/noticeSlice';
+import { pagesReducer } from './pages/pagesSlice';
+import { pageToolReducers } from './pageTools';
+import { permissionReducers } from './permissions';
+import { privateTabsReducer } from './privateTabs/privateTabsSlice';
+import { reduceRecords } from './records/recordsReducer';
+import { selectionReducer } from './selection/selectionSlice';
+import { settingsReducer } from './settings/settingsSlice';
+import { syncReducers } from './sync';
+
+export const rootReducer = combineReducers({
+    browser: browserReducer,
+    launch: launchReducer,
+    notice: noticeReducer,
+    pages: pagesReducer,
+    privateTabs: privateTabsReducer,
+    records: reduceRecords,
+    selection: selectionReducer,
+    settings: settingsReducer,
+    ...archiveReducers,
+    ...historyReducers,
+    ...layoutReducers,
+    ...loginReducers,
+    ...pageToolReducers,
+    ...permissionReducers,
+    ...syncReducers,
+});

@@ -1,0 +1,19 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { SEARCH_DEFAULTS_ID } from '../../constants/recordIds';
+import { BUILT_IN_SEARCH_ENGINES } from '../../constants/searchEngines';
+import type { BrowsingScope } from '../../types/pages';
+import type { SearchEngine } from '../../types/records';
+import { resolveSearchEngine } from '../../utils/searchEngines';
+import type { RootState } from '../types';
+
+/** The built-in engines, then the user's own. */
+export const selectSearchEngines = createSelector(
+    [(state: RootState) => state.records.searchEngines],
+    (customEngines): SearchEngine[] => [...BUILT_IN_SEARCH_ENGINES, ...customEngines.values()],
+);
+
+export function selectSearchEngine(state: RootState, { spaceId, isPrivate }: BrowsingScope): SearchEngine {
+    const defaults = state.records.searchDefaults.get(SEARCH_DEFAULTS_ID);
+    const overrideId = state.records.spaces.get(spaceId)?.searchEngineId ?? null;
+    return resolveSearchEngine(selectSearchEngines(state), defaults, overrideId, isPrivate);
+}

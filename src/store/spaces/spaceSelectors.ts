@@ -1,0 +1,38 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { THEME_TEMPLATES, type ThemeColors } from '../../constants/themeTemplates';
+import type { BrowsingScope } from '../../types/pages';
+import type { Space } from '../../types/records';
+import { compareByOrder } from '../../utils/order';
+import type { RootState } from '../types';
+
+export const selectSpaces = createSelector([(state: RootState) => state.records.spaces], (spaces): Space[] =>
+    [...spaces.values()].sort(compareByOrder),
+);
+
+export function selectSpace(state: RootState, spaceId: string | null | undefined): Space | undefined {
+    return spaceId ? state.records.spaces.get(spaceId) : undefined;
+}
+
+/** The Space on screen, or the one that Private Browsing was entered from. At least one Space exists after launch. */
+export function selectCurrentSpace(state: RootState): Space {
+    return selectSpace(state, state.selection.spaceId) ?? selectSpaces(state)[0];
+}
+
+export function selectCurrentSpaceId(state: RootState): string {
+    return selectCurrentSpace(state).id;
+}
+
+export function selectIsPrivateShown(state: RootState): boolean {
+    return state.privateTabs.isShown;
+}
+
+export const selectCurrentScope = createSelector(
+    [selectCurrentSpaceId, selectIsPrivateShown],
+    (spaceId, isPrivate): BrowsingScope => ({ spaceId, isPrivate }),
+);
+
+/** Falls back to the first template, because sync can deliver a Space before its theme. */
+export function selectSpaceTheme(state: RootState, spaceId: string): ThemeColors {
+    const space = selectSpace(state, spaceId);
+    return (space && state.records.themes.get(space.themeId)) ?? THEME_TEMPLATES[0];
+}

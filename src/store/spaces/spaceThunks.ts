@@ -1,0 +1,63 @@
+import { v4 as createUuid } from 'uuid';
+import { UNSTAMPED_FIELDS } from '../../constants/records';
+import type { Space } from '../../types/records';
+import { getOrderAfterAll, insertAtIndex } from '../../utils/order';
+import { RefusalError } from '../../utils/refusalError';
+import { createSpaceRecords, type SpaceDraft } from '../../utils/spaces';
+import { sidebarClosed } from '../browser/browserSlice';
+import { commitChanges } from '../records/commitChanges';
+import { spaceShown } from '../selection/selectionSlice';
+import type { AppThunk, RootState } from '../types';
+import { selectSpace, selectSpaces } from './spaceSelectors';
+
+/** For use in a change rule: refuses the commit if the Space was deleted while the rule was queued. */
+export function requireSpace(state: RootState, spaceId: string): Space {
+    const space = selectSpace(state, spaceId);
+    if (!space) {
+        throw new RefusalError('That Space has been deleted.');
+    }
+    return space;
+}
+
+/** Creates a Space and shows its new-tab page. Resolves its id, or null if the commit failed. */
+export function createSpace(draft: SpaceDraft): AppThunk<Promise<string | null>> {
+    return async dispatch => {
+        const id = createUuid();
+        const changes = await dispatch(
+            commitChanges(state =>
+                createSpaceRecords(draft, { id, themeId: createUuid(), order: getOrderAfterAll(selectSpaces(state)) }),
+            ),
+        );
+        if (!changes) {
+            return null;
+        }
+        dispatch(spaceShown(id));
+        dispatch(sidebarClosed());
+        return id;
+    };
+}
+
+/** Writes the Space only if `edits` has one of its fields, and its theme only if `edits` has `theme`. */
+export function updateSpace(spaceId: string, edits: Partial<SpaceDraft>): AppThunk<Promise<boolean>> {
+    const { theme, ...spaceFields } = edits;
+    return async dispatch => {
+        const changes = await dispatch(
+            commitChanges(state => {
+                const space = requireSpace(state, spaceId);
+                const storedTheme = state.records.themes.get(space.themeId) ?? UNSTAMPED_FIELDS;
+                return {
+                    spaces: Object.keys(spaceFields).length > 0 ? [{ ...space, ...spaceFields }] : [],
+                    themes: theme ? [{ ...storedTheme, ...theme, id: space.themeId }] : [],
+                };
+            }),
+        );
+        return changes !== null;
+    };
+}
+
+export function moveSpace(spaceId: string, index: number): AppThunk<Promise<unknown>> {
+    return commitChanges(state => {
+        const otherSpaces = selectSpaces(state).filter(({ id }) => id !== spaceId);
+        return { spaces: insertAtIndex(otherSpaces, [requireSpace(state, spaceId)], index) };
+    });
+}

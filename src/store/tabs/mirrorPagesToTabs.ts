@@ -1,0 +1,68 @@
+import { MAX_URL_LENGTH } from '../../constants/pageLimits';
+import type { Page } from '../../types/pages';
+import type { Tab } from '../../types/records';
+import { createKeyedThrottle } from '../../utils/keyedThrottle';
+import { isPrivateTab } from '../../utils/tabs';
+import { isHttpUrl, stripCredentials } from '../../utils/url';
+import type { EffectContext } from '../effectContext';
+import { selectPage } from '../pages/pageSelectors';
+import { privateTabUpdated } from '../privateTabs/privateTabsSlice';
+import { commitChanges } from '../records/commitChanges';
+import type { AppThunk, RootState } from '../types';
+import { selectTab } from './tabSelectors';
+
+const WRITE_INTERVAL_MS = 500;
+
+function isRestorable(page: Page | undefined): page is Page {
+    return page !== undefined && isHttpUrl(page.url) && page.url.length <= MAX_URL_LENGTH;
+}
+
+/** Returns the page's stored tab with the page's URL and title, or undefined if nothing would change. */
+function buildMirroredTab(state: RootState, pageId: string): Tab | undefined {
+    const page = selectPage(state, pageId);
+    const tab = page?.tabId ? state.records.tabs.get(page.tabId) : undefined;
+    if (!tab || !isRestorable(page)) {
+        return undefined;
+    }
+    const url = stripCredentials(page.url);
+    const keepsTitle = tab.hasCustomTitle || (page.title === '' && url === tab.url);
+    const title = keepsTitle ? tab.title : page.title;
+    return url === tab.url && title === tab.title ? undefined : { ...tab, url, title };
+}
+
+function mirrorPage(pageId: string): AppThunk {
+    return (dispatch, getState) => {
+        const page = selectPage(getState(), pageId);
+        const tab = selectTab(getState(), page?.tabId);
+        if (!tab || !isRestorable(page)) {
+            return;
+        }
+        if (isPrivateTab(tab)) {
+            dispatch(privateTabUpdated({ id: tab.id, url: page.url, title: page.title }));
+            return;
+        }
+        const mirroredTab = buildMirroredTab(getState(), pageId);
+        if (mirroredTab) {
+            // Only a Today tab syncs its current URL; a saved page syncs `savedUrl`.
+            const origin = tab.state === 'today' && mirroredTab.url !== tab.url ? 'user' : 'passive';
+            dispatch(commitChanges(state => ({ tabs: [buildMirroredTab(state, pageId) ?? []].flat() }), { origin }));
+        }
+    };
+}
+
+/** Copies each page's URL and title to its tab, throttled so that a page cannot flood the database. */
+export function mirrorPagesToTabs({ dispatch, onPageEvent, onBackground, addCleanup }: EffectContext): void {
+    const throttle = createKeyedThrottle(WRITE_INTERVAL_MS);
+
+    // Separate keys let a title that arrives just after its URL through at once.
+    onPageEvent('navigationCommitted', (_event, page) => {
+        throttle.scheduleTask(`${page.id}/url`, () => dispatch(mirrorPage(page.id)));
+    });
+    onPageEvent('pageStateChanged', ({ title }, page) => {
+        if (title !== page.title) {
+            throttle.scheduleTask(`${page.id}/title`, () => dispatch(mirrorPage(page.id)));
+        }
+    });
+    onBackground(throttle.flushTasks);
+    addCleanup(throttle.cancelTasks);
+}

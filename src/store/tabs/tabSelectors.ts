@@ -1,0 +1,35 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { BrowserTab } from '../../types/pages';
+import type { Tab } from '../../types/records';
+import { createListSelector } from '../createListSelector';
+import { selectCurrentSpaceId } from '../spaces/spaceSelectors';
+import type { RootState } from '../types';
+
+/** Finds an unarchived or private tab. */
+export function selectTab(state: RootState, tabId: string | null | undefined): BrowserTab | undefined {
+    return tabId ? (state.records.tabs.get(tabId) ?? state.privateTabs.tabs.find(({ id }) => id === tabId)) : undefined;
+}
+
+/** A Space's unarchived tabs, in no particular order. */
+export const selectSpaceTabs = createSelector(
+    [(state: RootState) => state.records.tabs, (_state: RootState, spaceId: string) => spaceId],
+    (tabs, spaceId): Tab[] => Array.from(tabs.values()).filter(tab => tab.spaceId === spaceId),
+);
+
+/** The tab that owns the address bar, or undefined on the new-tab page. */
+export function selectCurrentTab(state: RootState): BrowserTab | undefined {
+    if (state.privateTabs.isShown) {
+        return selectTab(state, state.privateTabs.selectedTabId);
+    }
+    const spaceId = selectCurrentSpaceId(state);
+    const tab = state.records.tabs.get(state.selection.tabIdBySpaceId[spaceId]);
+    return tab?.spaceId === spaceId ? tab : undefined;
+}
+
+export function selectCurrentTabId(state: RootState): string | undefined {
+    return selectCurrentTab(state)?.id;
+}
+
+export const selectVisibleTabIds = createListSelector([selectCurrentTabId], (tabId): string[] =>
+    tabId ? [tabId] : [],
+);

@@ -1,0 +1,90 @@
+import { v4 as createUuid } from 'uuid';
+import type { BrowsingScope, PrivateTab } from '../../types/pages';
+import { getOrderBeforeAll } from '../../utils/order';
+import { toTabTombstone } from '../../utils/records';
+import { createTodayTab, isPrivateTab } from '../../utils/tabs';
+import { openPage } from '../pages/pageLifecycle';
+import { selectTabPage } from '../pages/pageSelectors';
+import { privateTabAdded, privateTabsClosed, privateTabShown } from '../privateTabs/privateTabsSlice';
+import { commitChanges } from '../records/commitChanges';
+import { tabShown } from '../selection/selectionSlice';
+import { requireSpace } from '../spaces/spaceThunks';
+import type { AppThunk } from '../types';
+import { selectOpenTabIds } from './openTabSelectors';
+import { selectCurrentTabId, selectSpaceTabs, selectTab } from './tabSelectors';
+
+/** Shows a tab, switching to its Space or to Private Browsing. */
+export function showTab(tabId: string): AppThunk {
+    return (dispatch, getState) => {
+        const tab = selectTab(getState(), tabId);
+        if (tab && isPrivateTab(tab)) {
+            dispatch(privateTabShown(tabId));
+        } else if (tab) {
+            if (tab.state === 'pinned' && !selectTabPage(getState(), tabId)) {
+                // Opening a saved page is a visit, whereas a page that is opened on demand counts as a restore.
+                dispatch(openPage({ tabId, spaceId: tab.spaceId, isPrivate: false, url: tab.url }));
+            }
+            dispatch(tabShown({ spaceId: tab.spaceId, tabId }));
+        }
+    };
+}
+
+/** Shows the previous (-1) or next (1) open tab, if there is one. */
+export function showAdjacentTab(offset: -1 | 1): AppThunk {
+    return (dispatch, getState) => {
+        const tabIds = selectOpenTabIds(getState());
+        const currentTabId = selectCurrentTabId(getState());
+        const adjacentTabId = tabIds[tabIds.findIndex(tabId => tabId === currentTabId) + offset];
+        if (adjacentTabId) {
+            dispatch(showTab(adjacentTabId));
+        }
+    };
+}
+
+/** Adds a tab at the top of Today or of the private list, with no page. Resolves its id, or null on failure. */
+export function addTab(url: string, { spaceId, isPrivate }: BrowsingScope): AppThunk<Promise<string | null>> {
+    return async (dispatch, getState) => {
+        if (isPrivate) {
+            const tab: PrivateTab = { id: createUuid(), isPrivate, spaceId, url, title: '', zoom: null };
+            dispatch(
+                privateTabAdded({ tab, dataStoreId: getState().privateTabs.dataStoreId ?? `private-${createUuid()}` }),
+            );
+            return tab.id;
+        }
+        const changes = await dispatch(
+            commitChanges((state, now) => {
+                const order = getOrderBeforeAll(selectSpaceTabs(state, requireSpace(state, spaceId).id));
+                return { tabs: [createTodayTab(spaceId, url, order, now)] };
+            }),
+        );
+        return changes?.tabs?.[0].id ?? null;
+    };
+}
+
+/** Opens an http(s) URL in a new tab of `scope`, and shows it. Resolves the tab's id, or null on failure. */
+export function openUrlInNewTab(url: string, { spaceId, isPrivate }: BrowsingScope): AppThunk<Promise<string | null>> {
+    return async dispatch => {
+        const tabId = await dispatch(addTab(url, { spaceId, isPrivate }));
+        if (tabId) {
+            dispatch(openPage({ tabId, spaceId, isPrivate, url }));
+            dispatch(showTab(tabId));
+        }
+        return tabId;
+    };
+}
+
+/** Deletes a Today or private tab without archiving it. Leaves a saved page alone. */
+export function discardTab(tabId: string): AppThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+        if (!getState().records.tabs.has(tabId)) {
+            dispatch(privateTabsClosed([tabId]));
+            return;
+        }
+        await dispatch(
+            commitChanges(state => {
+                const tab = state.records.tabs.get(tabId);
+                return tab?.state === 'today' ? { tabs: [toTabTombstone(tab)] } : {};
+            }),
+        );
+    };
+}

@@ -1,0 +1,3 @@
+import type { Effect } from '../store/effectContext';
+
+export const syncEffects: Effect[] = [];

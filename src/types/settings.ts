@@ -1,0 +1,24 @@
+export interface Appearance {
+    windowBorder: boolean;
+    sidebarMaterial: 'solid' | 'translucent';
+    tabCornerRadius: number;
+    borders: boolean;
+    defaultZoom: number;
+}
+
+export type AutoArchiveLimit = '12h' | '24h' | '7d' | 'never';
+
+export interface Settings extends Appearance {
+    autoArchiveLimit: AutoArchiveLimit;
+    /** Applies where the window is wide enough to dock the sidebar. */
+    isSidebarCollapsed: boolean;
+    lastFolderIdBySpaceId: Record<string, string>;
+    /** The sync server's clock minus this device's. */
+    serverClockOffsetMs: number;
+}
+
+export interface Selection {
+    spaceId: string | null;
+    /** A Space with no entry shows the new-tab page. */
+    tabIdBySpaceId: Record<string, string>;
+}

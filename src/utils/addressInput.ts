@@ -1,0 +1,61 @@
+import { parse as parseHostname } from 'tldts';
+import { parseUrl, type ParsedUrl } from './url';
+
+export type AddressInput =
+    | { kind: 'url'; url: string }
+    | { kind: 'externalUrl'; url: string }
+    /** `alternativeUrl` is set when the query could be a host with an unknown suffix, such as `node.js`. */
+    | { kind: 'search'; query: string; alternativeUrl: string | null };
+
+/** Reserved and intranet suffixes. No public authority issues certificates for them. */
+const LOCAL_SUFFIX = /(^|\.)localhost$|\.(corp|example|home|home\.arpa|internal|intranet|invalid|lan|local|test)$/;
+
+/** `scheme://`, or one of the common schemes that take no slashes. Any other `word:` may be a search operator. */
+const EXTERNAL_SCHEME =
+    /^([a-z][a-z\d+.-]*:\/\/|(about|blob|data|facetime|geo|intent|javascript|magnet|mailto|sms|tel):\S)/i;
+
+const IP_LITERAL = /^(\d{1,3}(\.\d{1,3}){3}|\[.+\])$/;
+const DOMAIN_NAME = /^[a-z\d-]+(\.[a-z\d-]+)*$/;
+
+function toSearch(query: string, alternativeUrl: string | null = null): AddressInput {
+    return { kind: 'search', query, alternativeUrl };
+}
+
+function toUrlInput(parsedUrl: ParsedUrl | null, text: string): AddressInput {
+    return parsedUrl ? { kind: 'url', url: parsedUrl.href } : toSearch(text);
+}
+
+function classifySchemelessInput(text: string): AddressInput {
+    const [authority] = text.split(/[/?#]/, 1);
+    const httpUrl = /[\s@\\]/.test(authority) || authority === '' ? null : parseUrl(`http://${text}`);
+    if (!httpUrl) {
+        return toSearch(text);
+    }
+    const typedHost = authority.replace(/:\d+$/, '');
+    const hasPort = typedHost !== authority;
+    const hostname = httpUrl.hostname.replace(/\.$/, '');
+    const isIpLiteral = IP_LITERAL.test(hostname);
+    // The parser also reads numbers such as `1.2` and `912345678` as IPv4 addresses.
+    if (isIpLiteral ? !IP_LITERAL.test(typedHost) : !DOMAIN_NAME.test(hostname)) {
+        return toSearch(text);
+    }
+    const isLocal = isIpLiteral || LOCAL_SUFFIX.test(hostname);
+    const isPublic = !isLocal && hostname.includes('.') && parseHostname(hostname).isIcann === true;
+    if (!isLocal && !isPublic && !hasPort) {
+        return toSearch(text, hostname.includes('.') ? httpUrl.href : null);
+    }
+    const usesHttps = isPublic ? !authority.endsWith(':80') : httpUrl.port === 443;
+    return toUrlInput(usesHttps ? parseUrl(`https://${text}`) : httpUrl, text);
+}
+
+/** Decides whether typed text is a web address, an address for another app, or a search. */
+export function classifyAddressInput(text: string): AddressInput {
+    const trimmedText = text.trim();
+    if (/^https?:\S/i.test(trimmedText)) {
+        return toUrlInput(parseUrl(trimmedText), trimmedText);
+    }
+    if (EXTERNAL_SCHEME.test(trimmedText)) {
+        return { kind: 'externalUrl', url: trimmedText };
+    }
+    return classifySchemelessInput(trimmedText);
+}

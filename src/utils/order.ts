@@ -1,0 +1,40 @@
+export const ORDER_GAP = 2 ** 32;
+
+export interface OrderedItem {
+    id: string;
+    order: number;
+}
+
+export function compareByOrder(first: OrderedItem, second: OrderedItem): number {
+    return first.order - second.order || (first.id < second.id ? -1 : 1);
+}
+
+export function getOrderBeforeAll(items: readonly OrderedItem[]): number {
+    return items.reduce((minimum, item) => Math.min(minimum, item.order), ORDER_GAP) - ORDER_GAP;
+}
+
+export function getOrderAfterAll(items: readonly OrderedItem[]): number {
+    return items.reduce((maximum, item) => Math.max(maximum, item.order), -ORDER_GAP) + ORDER_GAP;
+}
+
+/**
+ * Inserts `movedItems` at `index` of `sortedSiblings`, which excludes them, and returns the items whose `order` must
+ * be written. Those are the moved items only, unless no integers are left between their new neighbors.
+ */
+export function insertAtIndex<Item extends OrderedItem>(
+    sortedSiblings: readonly Item[],
+    movedItems: readonly Item[],
+    index: number,
+): Item[] {
+    const previousItem: Item | undefined = sortedSiblings[index - 1];
+    const nextItem: Item | undefined = sortedSiblings[index];
+    const defaultRange = ORDER_GAP * (movedItems.length + 1);
+    const lowerBound = previousItem?.order ?? (nextItem?.order ?? 0) - defaultRange;
+    const upperBound = nextItem?.order ?? lowerBound + defaultRange;
+    const step = Math.floor((upperBound - lowerBound) / (movedItems.length + 1));
+    if (step >= 1) {
+        return movedItems.map((item, offset) => ({ ...item, order: lowerBound + step * (offset + 1) }));
+    }
+    const allItems = [...sortedSiblings.slice(0, index), ...movedItems, ...sortedSiblings.slice(index)];
+    return allItems.map((item, itemIndex) => ({ ...item, order: itemIndex * ORDER_GAP }));
+}

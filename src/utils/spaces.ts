@@ -1,0 +1,63 @@
+import { v4 as createUuid } from 'uuid';
+import { EMBLEMS } from '../constants/emblems';
+import { FIRST_SPACE_ID, FIRST_THEME_ID, SEARCH_DEFAULTS_ID } from '../constants/recordIds';
+import { UNSTAMPED_FIELDS } from '../constants/records';
+import { DEFAULT_SEARCH_ENGINE } from '../constants/searchEngines';
+import { THEME_TEMPLATES, type ThemeColors } from '../constants/themeTemplates';
+import type { ChangeSet, RecordLists, Space, Theme } from '../types/records';
+
+export const MAX_SPACE_NAME_LENGTH = 40;
+
+/** The fields of a Space that the user edits. */
+export interface SpaceDraft extends Pick<
+    Space,
+    'name' | 'iconKind' | 'iconValue' | 'searchEngineId' | 'blockingLevel'
+> {
+    theme: ThemeColors;
+}
+
+/** Returns the user-facing error for `name`, or null if it is valid. */
+export function validateSpaceName(name: string): string | null {
+    const characterCount = [...name.trim()].length;
+    if (characterCount === 0) {
+        return 'Give this Space a name.';
+    }
+    return characterCount > MAX_SPACE_NAME_LENGTH ? `Use ${MAX_SPACE_NAME_LENGTH} characters or fewer.` : null;
+}
+
+/** Returns an unnamed draft with a color and an emblem that no existing Space uses, while any are left. */
+export function createSpaceDraft(spaces: readonly Space[], themes: readonly Theme[]): SpaceDraft {
+    const emblemIds = [...EMBLEMS.keys()];
+    const unusedEmblemId = emblemIds.find(emblemId => spaces.every(space => space.iconValue !== emblemId));
+    const unusedTemplate = THEME_TEMPLATES.find(({ sidebarColor }) =>
+        themes.every(theme => theme.sidebarColor !== sidebarColor),
+    );
+    return {
+        name: '',
+        iconKind: 'emblem',
+        iconValue: unusedEmblemId ?? emblemIds[spaces.length % emblemIds.length],
+        searchEngineId: null,
+        blockingLevel: 'standard',
+        theme: unusedTemplate ?? THEME_TEMPLATES[(spaces.length + 1) % THEME_TEMPLATES.length],
+    };
+}
+
+/** Builds a Space, with a new data store, and its theme. */
+export function createSpaceRecords(
+    { theme, ...spaceFields }: SpaceDraft,
+    identity: Pick<Space, 'id' | 'themeId' | 'order'>,
+): Pick<RecordLists, 'spaces' | 'themes'> {
+    return {
+        spaces: [{ ...spaceFields, ...UNSTAMPED_FIELDS, ...identity, dataStoreId: createUuid() }],
+        themes: [{ ...theme, ...UNSTAMPED_FIELDS, id: identity.themeId }],
+    };
+}
+
+export function createFirstLaunchRecords(): ChangeSet {
+    const draft = { ...createSpaceDraft([], []), name: 'Personal' };
+    const engineId = DEFAULT_SEARCH_ENGINE.id;
+    return {
+        ...createSpaceRecords(draft, { id: FIRST_SPACE_ID, themeId: FIRST_THEME_ID, order: 0 }),
+        searchDefaults: [{ ...UNSTAMPED_FIELDS, id: SEARCH_DEFAULTS_ID, globalId: engineId, privateId: engineId }],
+    };
+}
