@@ -1,0 +1,101 @@
+const TEXT_INPUT_TYPES = new Set(['text', 'email', 'tel', 'number', 'password']);
+
+const BUTTON_SELECTOR = 'button, input[type=submit], input[type=image], input[type=button], [role=button]';
+
+const CONTROL_SELECTOR = 'input:not([type=hidden]), select, button, a';
+
+/** Longer text is a paragraph or a container's content, not a label. */
+const MAX_LABEL_LENGTH = 80;
+
+/** Limits for text that is taken as a label only because it precedes an input. The distance counts DOM nodes. */
+const MAX_PRECEDING_TEXT_LENGTH = 30;
+const MAX_LABEL_DISTANCE = 10;
+
+export function isTextInput(target: EventTarget | null): target is HTMLInputElement {
+    const input = target as HTMLInputElement | null;
+    return input?.localName === 'input' && TEXT_INPUT_TYPES.has(input.type);
+}
+
+export function isButton(element: Element): boolean {
+    return element.matches(BUTTON_SELECTOR);
+}
+
+export function isVisible(element: Element): boolean {
+    return element.checkVisibility({ checkVisibilityCSS: true });
+}
+
+/** Lists the text inputs and buttons under `root` in document order, descending into open shadow roots. */
+export function listControls(root: Document | ShadowRoot): Element[] {
+    const controls: Element[] = [];
+    for (const element of root.querySelectorAll('*')) {
+        if (isButton(element) || isTextInput(element)) {
+            controls.push(element);
+        }
+        if (element.shadowRoot) {
+            controls.push(...listControls(element.shadowRoot));
+        }
+    }
+    return controls;
+}
+
+function getShadowHost(element: Element): Element | undefined {
+    return (element.getRootNode() as Partial<ShadowRoot>).host;
+}
+
+/** Returns the enclosing form, also across shadow boundaries, or null. */
+export function findOwnerForm(element: Element): HTMLFormElement | null {
+    const form = (element as Partial<HTMLInputElement>).form ?? element.closest('form');
+    const host = getShadowHost(element);
+    return form ?? (host ? findOwnerForm(host) : null);
+}
+
+/** Converts text and identifiers to lower-case words: `user[firstName]` becomes `user first name`. */
+export function normalizeWords(text: string | null | undefined): string {
+    return (text ?? '')
+        .replace(/([a-z])([A-Z])/g, '$1 $2')
+        .replace(/[^\p{L}\p{M}]+/gu, ' ')
+        .trim()
+        .toLowerCase();
+}
+
+export function readAttributeWords(element: Element, attributeNames: string[]): string[] {
+    return attributeNames.map(name => normalizeWords(element.getAttribute(name))).filter(Boolean);
+}
+
+/** Returns the short text just before an input, such as the previous table cell, as words. */
+export function readPrecedingText(input: HTMLInputElement): string {
+    let node: Node | null = input;
+    for (let step = 0; node && step < MAX_LABEL_DISTANCE; step++) {
+        const sibling: Node | null = node.previousSibling;
+        if (
+            sibling instanceof Element &&
+            (sibling.matches(CONTROL_SELECTOR) || sibling.querySelector(CONTROL_SELECTOR))
+        ) {
+            break;
+        }
+        const text = sibling instanceof Comment ? '' : sibling?.textContent?.trim();
+        if (text) {
+            return text.length <= MAX_PRECEDING_TEXT_LENGTH ? normalizeWords(text) : '';
+        }
+        node = sibling ?? node.parentNode;
+    }
+    return '';
+}
+
+/** Returns each text that describes `input`, as words: its name, id, placeholder and labels. */
+export function readInputHints(input: HTMLInputElement): string[] {
+    return [
+        ...readAttributeWords(input, ['name', 'id', 'formcontrolname', 'placeholder', 'aria-label']),
+        ...Array.from(input.labels ?? [], label => normalizeWords(label.textContent).slice(0, MAX_LABEL_LENGTH)),
+    ];
+}
+
+/** Returns the words that a user reads on a clickable element, or its identifiers if it shows only an icon. */
+export function readButtonLabel(element: Element): string {
+    const slottedText = element.querySelector('slot') ? getShadowHost(element)?.textContent : '';
+    const label =
+        normalizeWords(element.textContent) ||
+        normalizeWords(slottedText) ||
+        readAttributeWords(element, ['aria-label', 'value', 'alt', 'title', 'name', 'id'])[0];
+    return label && label.length <= MAX_LABEL_LENGTH ? label : '';
+}
