@@ -1,0 +1,65 @@
+import { appendFileSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import type { BrowserContext } from '@playwright/test';
+import { getHttpOrigin, getSite } from '../../src/utils/url';
+import { launchContext } from './launchContext';
+
+export interface DataStore {
+    context: BrowserContext;
+    /** Clears the cookies and storage of `site`, or of every site if it is null, and the whole HTTP cache. */
+    clearData(site: string | null): Promise<void>;
+    close(): Promise<void>;
+}
+
+/** DevTools clears storage by origin and cannot list origins, so each store records the ones that it loads. */
+function recordOrigins(context: BrowserContext, profileDirectory: string | null): Set<string> {
+    const filePath = profileDirectory && path.join(profileDirectory, 'origins.txt');
+    const recordedText = filePath ? readFileSync(filePath, { encoding: 'utf8', flag: 'a+' }) : '';
+    const origins = new Set(recordedText.split('\n').filter(Boolean));
+    context.on('request', request => {
+        const origin = request.isNavigationRequest() ? getHttpOrigin(request.url()) : null;
+        if (origin && !origins.has(origin)) {
+            origins.add(origin);
+            if (filePath) {
+                appendFileSync(filePath, `${origin}\n`);
+            }
+        }
+    });
+    return origins;
+}
+
+/** `initScript` runs in every frame before the page's scripts. */
+export async function openDataStore(
+    chromiumPath: string,
+    profileDirectory: string | null,
+    initScript: string,
+): Promise<DataStore> {
+    const context = await launchContext(chromiumPath, profileDirectory);
+    const origins = recordOrigins(context, profileDirectory);
+    await context.addInitScript(initScript);
+
+    return {
+        context,
+        async clearData(site) {
+            const isIncluded = (hostname: string): boolean => site === null || getSite(hostname) === site;
+            for (const { domain } of await context.cookies()) {
+                if (isIncluded(domain.replace(/^\./, ''))) {
+                    await context.clearCookies({ domain });
+                }
+            }
+            const blankPage = await context.newPage();
+            const cdp = await context.newCDPSession(blankPage);
+            for (const origin of origins) {
+                if (isIncluded(new URL(origin).hostname)) {
+                    await cdp.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+                }
+            }
+            await cdp.send('Network.clearBrowserCache');
+            await blankPage.close();
+        },
+        async close() {
+            await context.close();
+            await context.browser()?.close();
+        },
+    };
+}

@@ -1,0 +1,77 @@
+import type { DevicePermissionKind } from '../../src/types/pageRequests';
+import { postToHost } from './postToHost';
+
+const LOCATION_DENIED_ERROR: GeolocationPositionError = {
+    code: 1,
+    message: 'User denied Geolocation',
+    PERMISSION_DENIED: 1,
+    POSITION_UNAVAILABLE: 2,
+    TIMEOUT: 3,
+};
+
+/** Indexed by `callId`. */
+const answerCallbacks: ((isGranted: boolean) => void)[] = [];
+
+function requestPermissions(permissionKinds: DevicePermissionKind[]): Promise<boolean> {
+    return new Promise(resolve => {
+        postToHost({ kind: 'permissionRequest', callId: answerCallbacks.length, permissionKinds });
+        answerCallbacks.push(resolve);
+    });
+}
+
+export function receivePermissionAnswer(callId: number, isGranted: boolean): void {
+    answerCallbacks[callId](isGranted);
+}
+
+function interceptCapture(mediaDevices: MediaDevices): void {
+    const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
+    const tracks: MediaStreamTrack[] = [];
+    const reportCapture = (): void => {
+        const isCapturing = tracks.some(track => track.readyState === 'live');
+        postToHost({ kind: 'documentState', changes: { isCapturing } });
+    };
+
+    mediaDevices.getUserMedia = async (constraints = {}) => {
+        const constraintByKind = { camera: constraints.video, mic: constraints.audio };
+        if (!(await requestPermissions((['camera', 'mic'] as const).filter(kind => constraintByKind[kind])))) {
+            throw new DOMException('Permission denied', 'NotAllowedError');
+        }
+        const stream = await getUserMedia(constraints);
+        for (const track of stream.getTracks()) {
+            tracks.push(track);
+            // `stop` fires no event.
+            track.stop = () => {
+                MediaStreamTrack.prototype.stop.call(track);
+                reportCapture();
+            };
+        }
+        reportCapture();
+        return stream;
+    };
+}
+
+function interceptLocation(geolocation: Geolocation): void {
+    const getCurrentPosition = geolocation.getCurrentPosition.bind(geolocation);
+    let watchCount = 0;
+
+    geolocation.getCurrentPosition = async (onSuccess, onError, options) => {
+        if (await requestPermissions(['location'])) {
+            getCurrentPosition(onSuccess, onError, options);
+        } else {
+            onError?.(LOCATION_DENIED_ERROR);
+        }
+    };
+    // The emulated position is constant, so a watch reports it once.
+    geolocation.watchPosition = (...parameters) => {
+        geolocation.getCurrentPosition(...parameters);
+        return ++watchCount;
+    };
+}
+
+/** Makes each camera, microphone and location call ask the app. Chromium refuses them all in an insecure context. */
+export function interceptPermissions(): void {
+    if (isSecureContext) {
+        interceptCapture(navigator.mediaDevices);
+        interceptLocation(navigator.geolocation);
+    }
+}

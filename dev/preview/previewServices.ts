@@ -1,0 +1,67 @@
+import type { Connectivity } from '../../src/types/device';
+import type { Services } from '../../src/types/services';
+import { logError } from '../../src/utils/log';
+import { createScriptedTranslator } from '../scriptedTranslator';
+import { createDevSyncServices } from '../sync/devSyncServices';
+import {
+    appLifecycle,
+    foldMonitor,
+    getAuthenticationResult,
+    incomingLinks,
+    isSystemPermissionGranted,
+} from './deviceControls';
+import { downloadFile, files } from './files';
+import { bindQuery } from './hostConnection';
+import { showSystemNotice } from './systemNotice';
+import { webEngine } from './webEngine';
+
+const connectivity: Connectivity = {
+    subscribe(listener) {
+        const controller = new AbortController();
+        for (const eventType of ['online', 'offline']) {
+            addEventListener(eventType, () => listener(navigator.onLine), { signal: controller.signal });
+        }
+        listener(navigator.onLine);
+        return () => controller.abort();
+    },
+};
+
+function copyText(text: string): void {
+    navigator.clipboard.writeText(text).catch(error => logError('Clipboard write failed', error));
+}
+
+export const previewServices: Services = {
+    ...createDevSyncServices(),
+    appLifecycle,
+    clipboard: { copyText, copySecret: copyText },
+    connectivity,
+    deviceAuthenticator: { authenticateUser: getAuthenticationResult },
+    externalApps: {
+        openUrl: url => showSystemNotice(`A phone opens ${url} in another app.`),
+        canBecomeDefaultBrowser: true,
+        requestDefaultBrowserRole: () => showSystemNotice('A phone asks for the default browser.').then(() => true),
+    },
+    files,
+    foldMonitor,
+    haptics: { playFeedback: () => {} },
+    incomingLinks,
+    keyValueStore: { getItem: bindQuery('getItem'), setItem: bindQuery('setItem') },
+    screenPrivacy: { setProtected: () => {} },
+    secretStore: {
+        readSecret: bindQuery('readSecret'),
+        writeSecret: bindQuery('writeSecret'),
+        deleteSecret: bindQuery('deleteSecret'),
+    },
+    sharing: {
+        shareUrl: url => showSystemNotice(`A phone shows the share sheet for ${url}`),
+        shareFile: downloadFile,
+        shareViewImage: () => showSystemNotice('A phone shows the share sheet with a picture of this view.'),
+    },
+    sqlConnection: { executeSql: bindQuery('executeSql') },
+    systemPermissions: {
+        requestPermission: isSystemPermissionGranted,
+        openSystemSettings: () => showSystemNotice('A phone opens its settings for Atoll.'),
+    },
+    translator: createScriptedTranslator(),
+    webEngine,
+};
