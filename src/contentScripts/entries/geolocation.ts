@@ -3,9 +3,9 @@
 
 type NativePosition = Omit<GeolocationCoordinates, 'toJSON'> & { timestamp: number };
 
-/** Implemented by GeolocationChannel.swift. `getPosition` resolves null when no position is available. */
+/** Implemented by GeolocationChannel.swift. A command resolves null if it is refused or has no result. */
 interface GeolocationChannel {
-    postMessage(command: 'requestPermission'): Promise<boolean>;
+    postMessage(command: 'requestPermission'): Promise<boolean | null>;
     postMessage(command: 'getPosition'): Promise<NativePosition | null>;
 }
 
@@ -65,8 +65,9 @@ function deliverResult({ onPosition, onError }: PositionWatch, result: NativePos
 }
 
 async function runWatch(watchId: number, watch: PositionWatch): Promise<void> {
-    const isGranted = await channel.postMessage('requestPermission');
     while (activeWatchIds.has(watchId)) {
+        // Asked at each poll, because a document that returns from the back/forward cache has lost its grant.
+        const isGranted = await channel.postMessage('requestPermission');
         const result = isGranted ? await readPosition(watch.options?.timeout) : 'PERMISSION_DENIED';
         if (activeWatchIds.has(watchId)) {
             deliverResult(watch, result);
