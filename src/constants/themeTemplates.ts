@@ -16,4 +16,4 @@ export const THEME_TEMPLATES: readonly ThemeColors[] = [
     { templateName: 'Basalt', emblemColors: ['#1C2128', '#A9B4C2', '#FF9B54'], sidebarColor: '#414A57' },
 ];
 
-export const PRIVATE_COLOR = '#3B2F5C';
+export const PRIVATE_COLOR = '#5B43A8';

@@ -61,12 +61,12 @@ export async function readLaunchRecords(database: Database): Promise<RecordLists
 }
 
 /** Builds the SQL text directly: the query builder allocates a node per value, which dominates a large import. */
-function buildUpsert(tableName: RecordTableName, records: readonly SyncedRecord[], isSynced: boolean): CompiledQuery {
+function buildUpsert(tableName: RecordTableName, records: readonly SyncedRecord[], syncedChangeIds: (string | null)[] | null): CompiledQuery {
     const columns: string[] = getRecordColumns(tableName);
     const rows = encodeRecords(tableName, records);
-    if (isSynced) {
+    if (syncedChangeIds) {
         columns.push('syncedChangeId');
-        rows.forEach((row, index) => row.push(records[index].changeId));
+        rows.forEach((row, index) => row.push(syncedChangeIds[index]));
     }
     const columnList = columns.map(column => `"${column}"`).join(', ');
     const rowPlaceholders = `(${columns.map(() => '?').join(', ')})`;
@@ -79,9 +79,11 @@ function buildUpsert(tableName: RecordTableName, records: readonly SyncedRecord[
 }
 
 export async function writeChanges(transaction: Database, changes: ChangeSet, options: WriteOptions): Promise<void> {
+    const unsyncedIds = new Set(changes.unsyncedIds);
     for (const tableName of RECORD_TABLE_NAMES) {
         for (const records of splitIntoChunks<SyncedRecord>(changes[tableName] ?? [], MAX_ROWS_PER_STATEMENT)) {
-            await transaction.executeQuery(buildUpsert(tableName, records, options.isSynced));
+            const syncedChangeIds = options.isSynced ? records.map(({ id, changeId }) => (unsyncedIds.has(id) ? null : changeId)) : null;
+            await transaction.executeQuery(buildUpsert(tableName, records, syncedChangeIds));
             options.onRecordsWritten?.(records.length);
         }
     }

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { THEME_TEMPLATES, type ThemeColors } from '../../constants/themeTemplates';
+import { PRIVATE_COLOR, THEME_TEMPLATES, type ThemeColors } from '../../constants/themeTemplates';
 import type { BrowsingScope } from '../../types/pages';
 import type { Space } from '../../types/records';
 import { compareByOrder } from '../../utils/order';
@@ -35,4 +35,19 @@ export const selectCurrentScope = createSelector(
 export function selectSpaceTheme(state: RootState, spaceId: string): ThemeColors {
     const space = selectSpace(state, spaceId);
     return (space && state.records.themes.get(space.themeId)) ?? THEME_TEMPLATES[0];
+}
+
+/** The color of what is on screen. Unlike the other selectors of the current Space, it also works during launch. */
+export function selectCurrentColor(state: RootState): string {
+    if (state.launch.status !== 'ready') {
+        return THEME_TEMPLATES[0].sidebarColor;
+    }
+    return selectIsPrivateShown(state)
+        ? PRIVATE_COLOR
+        : selectSpaceTheme(state, selectCurrentSpaceId(state)).sidebarColor;
+}
+
+/** The user-facing name of a scope. */
+export function selectScopeName(state: RootState, { spaceId, isPrivate }: BrowsingScope): string {
+    return isPrivate ? 'Private Browsing' : (selectSpace(state, spaceId)?.name ?? '');
 }

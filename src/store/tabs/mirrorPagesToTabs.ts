@@ -18,19 +18,23 @@ function isRestorable(page: Page | undefined): page is Page {
 }
 
 /** Returns the page's stored tab with the page's URL and title, or undefined if nothing would change. */
-function buildMirroredTab(state: RootState, pageId: string): Tab | undefined {
+function buildMirroredTab(state: RootState, pageId: string, hasNavigated: boolean): Tab | undefined {
     const page = selectPage(state, pageId);
     const tab = page?.tabId ? state.records.tabs.get(page.tabId) : undefined;
     if (!tab || !isRestorable(page)) {
         return undefined;
     }
     const url = stripCredentials(page.url);
+    if (url !== tab.url && !hasNavigated) {
+        // Sync may have changed the tab's URL; a title change must not write the page's older one back.
+        return undefined;
+    }
     const keepsTitle = tab.hasCustomTitle || (page.title === '' && url === tab.url);
     const title = keepsTitle ? tab.title : page.title;
     return url === tab.url && title === tab.title ? undefined : { ...tab, url, title };
 }
 
-function mirrorPage(pageId: string): AppThunk {
+function mirrorPage(pageId: string, hasNavigated: boolean): AppThunk {
     return (dispatch, getState) => {
         const page = selectPage(getState(), pageId);
         const tab = selectTab(getState(), page?.tabId);
@@ -41,11 +45,11 @@ function mirrorPage(pageId: string): AppThunk {
             dispatch(privateTabUpdated({ id: tab.id, url: page.url, title: page.title }));
             return;
         }
-        const mirroredTab = buildMirroredTab(getState(), pageId);
+        const mirroredTab = buildMirroredTab(getState(), pageId, hasNavigated);
         if (mirroredTab) {
             // Only a Today tab syncs its current URL; a saved page syncs `savedUrl`.
             const origin = tab.state === 'today' && mirroredTab.url !== tab.url ? 'user' : 'passive';
-            dispatch(commitChanges(state => ({ tabs: [buildMirroredTab(state, pageId) ?? []].flat() }), { origin }));
+            dispatch(commitChanges(state => ({ tabs: [buildMirroredTab(state, pageId, hasNavigated) ?? []].flat() }), { origin }));
         }
     };
 }
@@ -56,11 +60,11 @@ export function mirrorPagesToTabs({ dispatch, onPageEvent, onBackground, addClea
 
     // Separate keys let a title that arrives just after its URL through at once.
     onPageEvent('navigationCommitted', (_event, page) => {
-        throttle.scheduleTask(`${page.id}/url`, () => dispatch(mirrorPage(page.id)));
+        throttle.scheduleTask(`${page.id}/url`, () => dispatch(mirrorPage(page.id, true)));
     });
     onPageEvent('pageStateChanged', ({ title }, page) => {
         if (title !== page.title) {
-            throttle.scheduleTask(`${page.id}/title`, () => dispatch(mirrorPage(page.id)));
+            throttle.scheduleTask(`${page.id}/title`, () => dispatch(mirrorPage(page.id, false)));
         }
     });
     onBackground(throttle.flushTasks);

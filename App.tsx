@@ -1,0 +1,47 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { createAppRuntime, type AppRuntime } from './src/context/appRuntime';
+import { ServicesContext } from './src/context/ServicesContext';
+import { SpacePaletteProvider } from './src/context/SpacePaletteProvider';
+import { AppNavigator } from './src/navigation/AppNavigator';
+import type { Services } from './src/types/services';
+
+interface AppProps {
+    services: Services;
+}
+
+interface AppViewsProps {
+    runtime: AppRuntime;
+}
+
+/** The providers and the navigator. */
+export function AppViews({ runtime }: AppViewsProps): ReactNode {
+    return (
+        <ServicesContext value={runtime.services}>
+            <StoreProvider store={runtime.store}>
+                <SpacePaletteProvider>
+                    <GestureHandlerRootView>
+                        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                            <KeyboardProvider>
+                                <AppNavigator onRetryLaunch={runtime.startApp} />
+                            </KeyboardProvider>
+                        </SafeAreaProvider>
+                    </GestureHandlerRootView>
+                </SpacePaletteProvider>
+            </StoreProvider>
+        </ServicesContext>
+    );
+}
+
+/** Starts the app on the services that the entry point supplies. */
+export function App({ services }: AppProps): ReactNode {
+    const [runtime] = useState(() => createAppRuntime(services));
+    useEffect(() => {
+        runtime.startApp();
+        return runtime.stopApp;
+    }, [runtime]);
+    return <AppViews runtime={runtime} />;
+}

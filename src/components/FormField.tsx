@@ -1,0 +1,69 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { usePalette } from '../context/PaletteContext';
+import { RADIUS, SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+
+export const VERBATIM_INPUT_PROPS = {
+    autoCapitalize: 'none',
+    autoComplete: 'off',
+    autoCorrect: false,
+    spellCheck: false,
+} as const;
+
+export const ADDRESS_INPUT_PROPS = { ...VERBATIM_INPUT_PROPS, inputMode: 'url' } as const;
+
+interface FormFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'style'> {
+    label: string;
+    error?: string | null;
+    hint?: string;
+    /** A control inside the field's border. */
+    trailing?: ReactNode;
+    ref?: Ref<TextInput>;
+}
+
+/** A labelled text field, with its error or hint beneath it. */
+export function FormField({ label, error, hint, trailing, ...inputProps }: FormFieldProps): ReactNode {
+    const palette = usePalette();
+    const [isFocused, setIsFocused] = useState(false);
+    const validBorderColor = isFocused ? palette.accent : palette.border;
+    return (
+        <View style={styles.field}>
+            <AppText aria-hidden variant="overline" tone="secondaryText" style={styles.note}>
+                {label}
+            </AppText>
+            <View
+                style={[
+                    styles.box,
+                    { backgroundColor: palette.surface, borderColor: error ? palette.danger : validBorderColor },
+                ]}>
+                <TextInput
+                    aria-label={label}
+                    keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+                    placeholderTextColor={palette.secondaryText}
+                    {...inputProps}
+                    onFocus={() => setIsFocused(true)}
+                    onBlur={() => setIsFocused(false)}
+                    style={[styles.input, { color: palette.text }]}
+                />
+                {trailing}
+            </View>
+            {error || hint ? (
+                <AppText
+                    role={error ? 'alert' : undefined}
+                    variant="caption"
+                    tone={error ? 'danger' : 'secondaryText'}
+                    style={styles.note}>
+                    {error || hint}
+                </AppText>
+            ) : null}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { gap: SPACING.sm },
+    note: { paddingHorizontal: SPACING.xs },
+    box: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.medium },
+    input: { flex: 1, minWidth: 0, minHeight: 48, paddingHorizontal: SPACING.md, fontSize: 16 },
+});

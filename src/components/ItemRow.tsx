@@ -1,0 +1,98 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../context/PaletteContext';
+import { SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+import { CheckMark } from './CheckMark';
+import { IconBadge } from './IconBadge';
+import { TapTarget } from './TapTarget';
+
+export interface ItemRowProps {
+    title: string;
+    description?: string;
+    /** Truncates the title and the description to one line each, for text that comes from a page. */
+    isSingleLine?: boolean;
+    /** The accessibility label; defaults to `title`. */
+    label?: string;
+    icon?: LucideIcon;
+    /** Replaces `icon`. */
+    leading?: ReactNode;
+    /** A control beside the row, with a touch target of its own. */
+    trailing?: ReactNode;
+    /** `link` shows a chevron; `radio` and `checkbox` show `isChecked`. */
+    kind?: 'action' | 'link' | 'radio' | 'checkbox';
+    isChecked?: boolean;
+    isDestructive?: boolean;
+    isDisabled?: boolean;
+    onPress?: () => unknown;
+    onLongPress?: () => unknown;
+}
+
+/** The row of every list and group. */
+export function ItemRow(props: ItemRowProps): ReactNode {
+    const { title, description, icon, leading, trailing, kind = 'action', isChecked = false, onPress } = props;
+    const palette = usePalette();
+    const tone = props.isDestructive ? 'danger' : 'text';
+    const numberOfLines = props.isSingleLine ? 1 : undefined;
+    const isCheckable = kind === 'radio' || kind === 'checkbox';
+
+    const content = (
+        <>
+            {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
+            <View style={styles.texts}>
+                <AppText variant="label" tone={tone} numberOfLines={numberOfLines}>
+                    {title}
+                </AppText>
+                {description ? (
+                    <AppText variant="caption" tone="secondaryText" numberOfLines={numberOfLines}>
+                        {description}
+                    </AppText>
+                ) : null}
+            </View>
+            {kind === 'link' && <ChevronRight size={18} color={palette.secondaryText} />}
+            {kind === 'radio' && isChecked && <Check size={20} color={palette.accent} />}
+            {kind === 'checkbox' && <CheckMark isChecked={isChecked} />}
+        </>
+    );
+    const contentStyle = [styles.content, trailing ? styles.contentBeforeControl : null];
+
+    return (
+        <View style={styles.row}>
+            {onPress ? (
+                <TapTarget
+                    label={props.label ?? title}
+                    accessibilityHint={description}
+                    role={isCheckable ? kind : 'button'}
+                    aria-checked={isCheckable ? isChecked : undefined}
+                    disabled={props.isDisabled}
+                    onPress={() => onPress()}
+                    onLongPress={props.onLongPress}
+                    style={contentStyle}>
+                    {content}
+                </TapTarget>
+            ) : (
+                <View style={contentStyle}>{content}</View>
+            )}
+            {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row' },
+    content: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACING.md,
+        minHeight: 52,
+        paddingHorizontal: SPACING.lg,
+        paddingVertical: 10,
+    },
+    contentBeforeControl: { paddingRight: 0 },
+    texts: { flex: 1, gap: 2 },
+    trailing: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
+});

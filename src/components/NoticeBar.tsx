@@ -1,0 +1,87 @@
+import { useIsFocused } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { usePalette } from '../context/PaletteContext';
+import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { noticeDismissed } from '../store/notice/noticeSlice';
+import { RADIUS, SPACING } from '../theme/tokens';
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+import { IconAction } from './IconAction';
+
+const MESSAGE_DURATION_MS = 5000;
+const ACTION_DURATION_MS = 10_000;
+
+/** Shows the current notice at the bottom of its parent, on the focused screen only. */
+export function NoticeBar(): ReactNode {
+    const dispatch = useAppDispatch();
+    const palette = usePalette();
+    const isFocused = useIsFocused();
+    const notice = useAppSelector(state => (isFocused ? state.notice : null));
+
+    useEffect(() => {
+        if (notice) {
+            AccessibilityInfo.announceForAccessibility(notice.message);
+            const timer = setTimeout(
+                () => dispatch(noticeDismissed()),
+                notice.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+            );
+            return () => clearTimeout(timer);
+        }
+    }, [dispatch, notice]);
+
+    if (!notice) {
+        return null;
+    }
+    const runAction = (): void => {
+        dispatch(noticeDismissed());
+        notice.action?.onPress();
+    };
+    return (
+        <View style={styles.container}>
+            <View style={[styles.bar, { backgroundColor: palette.surface, borderColor: palette.border }]}>
+                <AppText style={styles.message}>{notice.message}</AppText>
+                {notice.action && (
+                    <ActionButton
+                        label={notice.action.label}
+                        variant="plain"
+                        onPress={runAction}
+                        style={styles.action}
+                    />
+                )}
+                <IconAction
+                    icon={X}
+                    label="Dismiss message"
+                    size={18}
+                    tone="secondaryText"
+                    onPress={() => dispatch(noticeDismissed())}
+                />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: {
+        position: 'absolute',
+        left: 0,
+        right: 0,
+        bottom: 0,
+        alignItems: 'center',
+        padding: SPACING.sm,
+        pointerEvents: 'box-none',
+    },
+    bar: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        width: '100%',
+        maxWidth: 480,
+        paddingLeft: SPACING.lg,
+        borderWidth: StyleSheet.hairlineWidth,
+        borderRadius: RADIUS.large,
+        boxShadow: '0 4px 16px rgba(0, 0, 0, 0.22)',
+    },
+    message: { flex: 1, paddingVertical: SPACING.md },
+    action: { paddingHorizontal: SPACING.sm },
+});

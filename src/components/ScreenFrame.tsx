@@ -1,0 +1,47 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../context/PaletteContext';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useSafeAreaPadding } from '../hooks/useSafeAreaPadding';
+import { MAX_CONTENT_WIDTH } from '../theme/tokens';
+import { IconAction } from './IconAction';
+import { KeyboardSafeView } from './KeyboardSafeView';
+import { NoticeBar } from './NoticeBar';
+import { TitleBar, type TitleBarProps } from './TitleBar';
+
+interface ScreenFrameProps extends TitleBarProps {
+    /** A `ScrollBody` or a virtualized list. */
+    children: ReactNode;
+    /** Stays below the content and above the keyboard. */
+    footer?: ReactNode;
+}
+
+/** A full screen: safe areas, a header with Back, and content at a readable width that ends above the keyboard. */
+export function ScreenFrame({ children, footer, leading, ...titleBarProps }: ScreenFrameProps): ReactNode {
+    const navigation = useAppNavigation();
+    const palette = usePalette();
+    const safeAreaPadding = useSafeAreaPadding();
+    return (
+        <KeyboardSafeView style={{ backgroundColor: palette.background }}>
+            <View style={[styles.fill, safeAreaPadding]}>
+                <View style={styles.column}>
+                    <TitleBar
+                        {...titleBarProps}
+                        leading={leading ?? <IconAction icon={ChevronLeft} label="Back" onPress={navigation.goBack} />}
+                    />
+                    <View style={styles.fill}>
+                        {children}
+                        <NoticeBar />
+                    </View>
+                    {footer}
+                </View>
+            </View>
+        </KeyboardSafeView>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+});

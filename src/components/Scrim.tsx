@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { usePalette } from '../context/PaletteContext';
+import { useBackHandler } from '../hooks/useBackHandler';
+import { useSafeAreaPadding } from '../hooks/useSafeAreaPadding';
+import { KeyboardSafeView } from './KeyboardSafeView';
+
+interface ScrimProps {
+    /** Called by Android's Back, the screen reader's escape gesture and, if `closesOnTap`, a tap outside the panel. */
+    onClose: () => unknown;
+    closesOnTap: boolean;
+    contentStyle: StyleProp<ViewStyle>;
+    children: ReactNode;
+}
+
+/** Dims its parent behind a panel. It is an ordinary view: iOS drops a native modal that follows another too soon. */
+export function Scrim({ onClose, closesOnTap, contentStyle, children }: ScrimProps): ReactNode {
+    const palette = usePalette();
+    const safeAreaPadding = useSafeAreaPadding();
+    useBackHandler(true, onClose);
+    return (
+        <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+            <Pressable
+                aria-hidden
+                tabIndex={-1}
+                onPress={() => closesOnTap && onClose()}
+                style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
+            />
+            <KeyboardSafeView pointerEvents="box-none">
+                <View style={[styles.content, safeAreaPadding, contentStyle]}>{children}</View>
+            </KeyboardSafeView>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+});

@@ -1,0 +1,56 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { usePalette } from '../context/PaletteContext';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
+import { VERBATIM_INPUT_PROPS } from './FormField';
+import { IconAction } from './IconAction';
+
+interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
+    /** The placeholder and the accessibility label. */
+    label: string;
+    value: string;
+    onChangeText: (text: string) => void;
+}
+
+/** The query field above a list. It brings the page margin with it. */
+export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNode {
+    const palette = usePalette();
+    return (
+        <View style={[styles.box, { backgroundColor: palette.fill }]}>
+            <Search size={18} color={palette.secondaryText} />
+            <TextInput
+                {...VERBATIM_INPUT_PROPS}
+                aria-label={label}
+                placeholder={label}
+                placeholderTextColor={palette.secondaryText}
+                keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+                enterKeyHint="search"
+                {...inputProps}
+                style={[styles.input, { color: palette.text }]}
+            />
+            {inputProps.value !== '' && (
+                <IconAction
+                    icon={X}
+                    label="Clear text"
+                    size={18}
+                    tone="secondaryText"
+                    onPress={() => inputProps.onChangeText('')}
+                />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    box: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        marginHorizontal: SPACING.lg,
+        marginBottom: SPACING.sm,
+        paddingLeft: SPACING.md,
+        borderRadius: RADIUS.medium,
+    },
+    input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.sm, fontSize: 16 },
+});

@@ -1,0 +1,66 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePalette } from '../context/PaletteContext';
+import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADIUS, SPACING } from '../theme/tokens';
+import { IconAction } from './IconAction';
+import { NoticeBar } from './NoticeBar';
+import { Scrim } from './Scrim';
+import { TitleBar, type TitleBarProps } from './TitleBar';
+
+interface SheetFrameProps extends Pick<TitleBarProps, 'title' | 'subtitle' | 'trailing'> {
+    onClose: () => unknown;
+    /** A `ScrollBody` or a virtualized list. */
+    children: ReactNode;
+    /** Pass false for a sheet inside a screen, which shows notices itself. */
+    showsNotices?: boolean;
+}
+
+/** A bottom sheet that is as tall as its content, up to the height of the screen. */
+export function SheetFrame({
+    title,
+    subtitle,
+    trailing,
+    onClose,
+    children,
+    showsNotices = true,
+}: SheetFrameProps): ReactNode {
+    const palette = usePalette();
+    const { bottom } = useSafeAreaInsets();
+    const actions = (
+        <>
+            {trailing}
+            <IconAction icon={X} label="Close" tone="secondaryText" onPress={onClose} />
+        </>
+    );
+    return (
+        <Scrim onClose={onClose} closesOnTap contentStyle={styles.scrimContent}>
+            <View style={styles.spacer}>{showsNotices && <NoticeBar />}</View>
+            <Animated.View
+                entering={FadeInDown.duration(MOTION_DURATION_MS)}
+                style={[
+                    styles.panel,
+                    { backgroundColor: palette.background, borderColor: palette.border, paddingBottom: bottom },
+                ]}>
+                <TitleBar title={title} subtitle={subtitle} variant="heading" trailing={actions} />
+                {children}
+            </Animated.View>
+        </Scrim>
+    );
+}
+
+const styles = StyleSheet.create({
+    scrimContent: { paddingBottom: 0 },
+    spacer: { flexGrow: 1, minHeight: SPACING.xxl + SPACING.xl, alignSelf: 'stretch', pointerEvents: 'box-none' },
+    panel: {
+        flexShrink: 1,
+        width: '100%',
+        maxWidth: MAX_CONTENT_WIDTH,
+        borderWidth: StyleSheet.hairlineWidth,
+        borderBottomWidth: 0,
+        borderTopLeftRadius: RADIUS.sheet,
+        borderTopRightRadius: RADIUS.sheet,
+    },
+});

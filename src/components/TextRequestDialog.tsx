@@ -1,0 +1,40 @@
+import { useState, type ReactNode } from 'react';
+import type { TextRequestOptions } from '../context/DialogsContext';
+import { AlertDialog } from './AlertDialog';
+import { ADDRESS_INPUT_PROPS, FormField } from './FormField';
+
+interface TextRequestDialogProps extends TextRequestOptions {
+    onAnswer: (text: string | null) => void;
+}
+
+/** A dialog with one text field. */
+export function TextRequestDialog(props: TextRequestDialogProps): ReactNode {
+    const { title, fieldLabel, confirmLabel, initialText = '', isAddress, validateText, onAnswer } = props;
+    const [text, setText] = useState(initialText);
+    const [wasSubmitted, setWasSubmitted] = useState(false);
+    const error = validateText?.(text) ?? null;
+
+    const cancelRequest = (): void => onAnswer(null);
+    const submitText = (): void => (error ? setWasSubmitted(true) : onAnswer(text));
+
+    return (
+        <AlertDialog
+            title={title}
+            onCancel={cancelRequest}
+            actions={[
+                { label: 'Cancel', onPress: cancelRequest },
+                { label: confirmLabel, onPress: submitText },
+            ]}>
+            <FormField
+                {...(isAddress && ADDRESS_INPUT_PROPS)}
+                label={fieldLabel}
+                value={text}
+                error={wasSubmitted ? error : null}
+                autoFocus
+                selectTextOnFocus
+                onChangeText={setText}
+                onSubmitEditing={submitText}
+            />
+        </AlertDialog>
+    );
+}

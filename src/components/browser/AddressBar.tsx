@@ -1,0 +1,96 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
+import { usePalette } from '../../context/PaletteContext';
+import { useServices } from '../../context/ServicesContext';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAddressBarGesture } from '../../hooks/useAddressBarGesture';
+import type { AddressEditor } from '../../hooks/useAddressEditor';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { reloadPage } from '../../store/pages/pageNavigation';
+import { selectCurrentPage } from '../../store/pages/pageSelectors';
+import { selectCurrentScope, selectScopeName } from '../../store/spaces/spaceSelectors';
+import { RADIUS } from '../../theme/tokens';
+import { ActionButton } from '../ActionButton';
+import { IconAction } from '../IconAction';
+import { SpaceIcon } from '../spaces/SpaceIcon';
+import { TapTarget } from '../TapTarget';
+import { AddressField } from './AddressField';
+
+export interface AddressBarProps {
+    editor: AddressEditor;
+    swipeOffset: SharedValue<number>;
+}
+
+function ReloadButton(): ReactNode {
+    const dispatch = useAppDispatch();
+    const { webEngine } = useServices();
+    const pageId = useAppSelector(state => selectCurrentPage(state)?.id);
+    const isLoading = useAppSelector(state => selectCurrentPage(state)?.isLoading);
+    if (!pageId) {
+        return null;
+    }
+    return isLoading ? (
+        <IconAction icon={X} label="Stop loading" size={18} onPress={() => webEngine.stopLoading(pageId)} />
+    ) : (
+        <IconAction icon={RotateCw} label="Reload" size={18} onPress={() => dispatch(reloadPage(pageId))} />
+    );
+}
+
+/** The Space's icon, the address field, and reload or stop. */
+export function AddressBar({ editor, swipeOffset }: AddressBarProps): ReactNode {
+    const navigation = useAppNavigation();
+    const palette = usePalette();
+    const scope = useAppSelector(selectCurrentScope);
+    const scopeName = useAppSelector(state => selectScopeName(state, scope));
+    const hasBorder = useAppSelector(state => state.settings.borders);
+    const gesture = useAddressBarGesture(swipeOffset, !editor.isEditing);
+
+    const openSpaceSwitcher = (): void => {
+        editor.stopEditing();
+        navigation.navigate('SpaceSwitcher');
+    };
+
+    return (
+        <GestureDetector gesture={gesture}>
+            <View collapsable={false} style={styles.row}>
+                <View
+                    style={[
+                        styles.pill,
+                        { backgroundColor: palette.surface, borderColor: hasBorder ? palette.accent : palette.surface },
+                    ]}>
+                    <TapTarget
+                        label={`Spaces, now in ${scopeName}`}
+                        onPress={openSpaceSwitcher}
+                        style={styles.spaceButton}>
+                        <SpaceIcon {...scope} size={30} />
+                    </TapTarget>
+                    <AddressField editor={editor} />
+                    {!editor.isEditing && <ReloadButton />}
+                    {editor.text !== '' && (
+                        <IconAction
+                            icon={X}
+                            label="Clear text"
+                            size={18}
+                            tone="secondaryText"
+                            onPress={() => editor.changeText('')}
+                        />
+                    )}
+                </View>
+                {editor.isEditing && (
+                    <ActionButton label="Cancel" variant="plain" onPress={editor.stopEditing} style={styles.cancel} />
+                )}
+            </View>
+        </GestureDetector>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row' },
+    pill: { flex: 1, flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.large },
+    spaceButton: { alignItems: 'center', justifyContent: 'center' },
+    cancel: { paddingRight: 4 },
+});

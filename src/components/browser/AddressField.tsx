@@ -1,0 +1,87 @@
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { usePalette } from '../../context/PaletteContext';
+import { useServices } from '../../context/ServicesContext';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import type { AddressEditor } from '../../hooks/useAddressEditor';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { selectCurrentUrl } from '../../store/pages/pageSelectors';
+import { showAdjacentTab } from '../../store/tabs/tabThunks';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { formatHost } from '../../utils/url';
+import { VERBATIM_INPUT_PROPS } from '../FormField';
+import { AddressSummary } from './AddressSummary';
+
+const ACCESSIBILITY_ACTIONS = [
+    { name: 'previousTab', label: 'Previous tab' },
+    { name: 'nextTab', label: 'Next tab' },
+];
+
+interface AddressFieldProps {
+    editor: AddressEditor;
+}
+
+/** Selects the whole text on the render that starts editing, and then leaves the selection to the user. */
+function useInitialSelection({ isEditing, text, query }: AddressEditor): TextInputProps['selection'] {
+    const [wasEditing, setWasEditing] = useState(false);
+    useEffect(() => setWasEditing(isEditing), [isEditing]);
+    return isEditing && !wasEditing && query === '' ? { start: 0, end: text.length } : undefined;
+}
+
+/** The text field of the address bar. While idle, its container takes the touches, so that gestures can start on it. */
+export function AddressField({ editor }: AddressFieldProps): ReactNode {
+    const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
+    const palette = usePalette();
+    const { haptics } = useServices();
+    const url = useAppSelector(selectCurrentUrl);
+    const host = useMemo(() => url && formatHost(url), [url]);
+    const selection = useInitialSelection(editor);
+
+    const openSearch = (): void => {
+        haptics.playFeedback('impact');
+        editor.stopEditing();
+        navigation.navigate('NewTabSearch');
+    };
+
+    return (
+        <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => editor.inputRef.current?.focus()}
+            onLongPress={editor.isEditing ? undefined : openSearch}
+            style={[styles.field, !editor.isEditing && styles.idle]}>
+            <TextInput
+                {...VERBATIM_INPUT_PROPS}
+                ref={editor.inputRef}
+                aria-label="Address bar"
+                accessibilityActions={ACCESSIBILITY_ACTIONS}
+                onAccessibilityAction={event =>
+                    dispatch(showAdjacentTab(event.nativeEvent.actionName === 'nextTab' ? 1 : -1))
+                }
+                value={editor.text}
+                selection={selection}
+                placeholder={editor.isEditing || !host ? 'Search or enter address' : undefined}
+                placeholderTextColor={palette.secondaryText}
+                inputMode="search"
+                enterKeyHint="go"
+                keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                disableFullscreenUI
+                onFocus={editor.startEditing}
+                onChangeText={editor.changeText}
+                onSubmitEditing={editor.submitText}
+                style={[styles.input, { color: palette.text }]}
+            />
+            {!editor.isEditing && host ? (
+                <AddressSummary host={host} isInsecure={url?.startsWith('http:') === true} />
+            ) : null}
+        </Pressable>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { flex: 1 },
+    idle: { pointerEvents: 'box-only' },
+    input: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.xs, fontSize: 16, pointerEvents: 'auto' },
+});

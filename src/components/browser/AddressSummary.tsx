@@ -1,0 +1,46 @@
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../context/PaletteContext';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/tokens';
+import { AppText } from '../AppText';
+
+interface AddressSummaryProps {
+    host: string;
+    isInsecure: boolean;
+}
+
+/** The host over the idle address field. It is truncated from the left, so a long subdomain cannot hide the site. */
+export function AddressSummary({ host, isInsecure }: AddressSummaryProps): ReactNode {
+    const palette = usePalette();
+    return (
+        <View style={styles.summary}>
+            {isInsecure && (
+                <View accessible role="img" aria-label="Not secure">
+                    <LockOpen size={15} color={palette.danger} />
+                </View>
+            )}
+            <AppText
+                variant="label"
+                numberOfLines={1}
+                ellipsizeMode="head"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                style={styles.host}>
+                {host}
+            </AppText>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    summary: {
+        position: 'absolute',
+        inset: 0,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: SPACING.xs + 2,
+        pointerEvents: 'none',
+    },
+    host: { flexShrink: 1 },
+});

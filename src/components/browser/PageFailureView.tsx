@@ -1,0 +1,62 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Unplug from 'lucide-react-native/icons/unplug';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../context/PaletteContext';
+import type { PageFailure } from '../../types/pages';
+import { formatHost } from '../../utils/url';
+import { ScrollBody } from '../ScrollBody';
+import { StatusMessage, type StatusMessageProps } from '../StatusMessage';
+
+interface PageFailureViewProps {
+    failure: PageFailure;
+    onRetry: () => void;
+}
+
+function describeFailure({ reason, url }: PageFailure): StatusMessageProps {
+    const host = formatHost(url);
+    const messages: Record<PageFailure['reason'], StatusMessageProps> = {
+        offline: { icon: WifiOff, title: "You're offline", message: `Connect to the internet to open ${host}.` },
+        hostNotFound: {
+            icon: SearchX,
+            title: "Can't find this site",
+            message: `Check the spelling of ${host}, and your connection.`,
+        },
+        unreachable: {
+            icon: Unplug,
+            title: "Can't reach this site",
+            message: `${host} isn't answering. Try again in a moment.`,
+        },
+        certificate: {
+            icon: ShieldAlert,
+            title: "This connection isn't private",
+            message: `The certificate of ${host} isn't valid, so someone could be impersonating the site. Atoll won't open it.`,
+        },
+        storeUnavailable: {
+            icon: ShieldAlert,
+            title: "This page wasn't opened",
+            message: "Atoll couldn't reach this Space's own storage, and never loads a page outside it.",
+        },
+        crashed: {
+            icon: TriangleAlert,
+            title: 'This page stopped working',
+            message: `${host} crashed or ran out of memory.`,
+        },
+    };
+    return messages[reason];
+}
+
+/** Covers a page that failed to load or crashed. */
+export function PageFailureView({ failure, onRetry }: PageFailureViewProps): ReactNode {
+    const palette = usePalette();
+    return (
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: palette.background }]}>
+            <ScrollBody>
+                <StatusMessage {...describeFailure(failure)} action={{ label: 'Retry', onPress: onRetry }} />
+            </ScrollBody>
+        </View>
+    );
+}

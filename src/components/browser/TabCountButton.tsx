@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../context/PaletteContext';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useSidebar } from '../../hooks/useSidebar';
+import { selectOpenTabIds } from '../../store/tabs/openTabSelectors';
+import { RADIUS } from '../../theme/tokens';
+import { formatCount } from '../../utils/formatCount';
+import { AppText } from '../AppText';
+import { TapTarget } from '../TapTarget';
+
+const MAX_SHOWN_COUNT = 99;
+
+/** Shows the number of open tabs, and opens the sidebar or hides a docked one. */
+export function TabCountButton(): ReactNode {
+    const palette = usePalette();
+    const { isDocked, isOpen, openSidebar, closeSidebar } = useSidebar();
+    const tabCount = useAppSelector(state => selectOpenTabIds(state).length);
+    const hidesSidebar = isDocked && isOpen;
+    return (
+        <TapTarget
+            label={hidesSidebar ? 'Hide sidebar' : 'Open sidebar'}
+            aria-valuetext={formatCount(tabCount, 'tab')}
+            onPress={hidesSidebar ? closeSidebar : openSidebar}
+            style={styles.button}>
+            <View style={[styles.box, { borderColor: palette.text }]}>
+                <AppText allowFontScaling={false} style={styles.count}>
+                    {tabCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : tabCount}
+                </AppText>
+            </View>
+        </TapTarget>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: { alignItems: 'center', justifyContent: 'center' },
+    box: {
+        minWidth: 22,
+        height: 22,
+        alignItems: 'center',
+        justifyContent: 'center',
+        paddingHorizontal: 2,
+        borderWidth: 2,
+        borderRadius: RADIUS.small,
+    },
+    count: { fontSize: 11, fontWeight: '700' },
+});

@@ -1,0 +1,45 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { usePageHistory } from '../../hooks/usePageHistory';
+import { shareCurrentPage } from '../../store/browser/shareUrl';
+import { selectCurrentPage } from '../../store/pages/pageSelectors';
+import { IconAction } from '../IconAction';
+import { TabCountButton } from './TabCountButton';
+
+/** Back, forward, share, the tab count and the menu. */
+export function Toolbar(): ReactNode {
+    const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
+    const { canGoBack, canGoForward, goBack, goForward } = usePageHistory();
+    const hasPage = useAppSelector(state => selectCurrentPage(state) !== undefined);
+    return (
+        <View style={styles.toolbar}>
+            <IconAction icon={ChevronLeft} label="Go back" size={26} isDisabled={!canGoBack} onPress={goBack} />
+            <IconAction
+                icon={ChevronRight}
+                label="Go forward"
+                size={26}
+                isDisabled={!canGoForward}
+                onPress={goForward}
+            />
+            <IconAction
+                icon={Share}
+                label="Share page"
+                isDisabled={!hasPage}
+                onPress={() => dispatch(shareCurrentPage())}
+            />
+            <TabCountButton />
+            <IconAction icon={Ellipsis} label="Menu" onPress={() => navigation.navigate('PageMenu')} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    toolbar: { flexDirection: 'row', justifyContent: 'space-between' },
+});

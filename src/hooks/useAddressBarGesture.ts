@@ -1,0 +1,37 @@
+import { useMemo } from 'react';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { withTiming, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { showAdjacentTab } from '../store/tabs/tabThunks';
+import { MOTION_DURATION_MS } from '../theme/tokens';
+import { getSwipeDirection, SWIPE_ACTIVATION_DISTANCE } from '../utils/swipe';
+import { useAppDispatch } from './storeHooks';
+import { useSidebar } from './useSidebar';
+
+/** A swipe across the address bar changes the tab, and a swipe up opens the sidebar. */
+export function useAddressBarGesture(swipeOffset: SharedValue<number>, isEnabled: boolean): PanGesture {
+    const dispatch = useAppDispatch();
+    const { openSidebar } = useSidebar();
+    return useMemo(() => {
+        const changeTab = (offset: -1 | 1): void => dispatch(showAdjacentTab(offset));
+        return Gesture.Pan()
+            .withTestId('addressBarSwipe')
+            .enabled(isEnabled)
+            .minDistance(SWIPE_ACTIVATION_DISTANCE)
+            .onUpdate(({ translationX, translationY }) =>
+                swipeOffset.set(Math.abs(translationX) > Math.abs(translationY) ? translationX : 0),
+            )
+            .onEnd(({ translationX, translationY, velocityX, velocityY }, isCompleted) => {
+                const isHorizontal = Math.abs(translationX) > Math.abs(translationY);
+                const direction = isHorizontal
+                    ? getSwipeDirection(translationX, velocityX)
+                    : getSwipeDirection(translationY, velocityY);
+                if (isCompleted && isHorizontal && direction !== 0) {
+                    scheduleOnRN(changeTab, direction === -1 ? 1 : -1);
+                } else if (isCompleted && direction === -1) {
+                    scheduleOnRN(openSidebar);
+                }
+                swipeOffset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
+            });
+    }, [dispatch, openSidebar, swipeOffset, isEnabled]);
+}

@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { protectedScreenMounted, protectedScreenUnmounted } from '../store/browser/browserSlice';
+import { useAppDispatch } from './storeHooks';
+
+/** Keeps the app's content out of the app switcher while the calling screen is mounted. */
+export function useScreenProtection(): void {
+    const dispatch = useAppDispatch();
+    useEffect(() => {
+        dispatch(protectedScreenMounted());
+        return () => {
+            dispatch(protectedScreenUnmounted());
+        };
+    }, [dispatch]);
+}

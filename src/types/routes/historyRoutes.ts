@@ -1,0 +1,5 @@
+export type HistoryRoutes = {
+    NewTabSearch: undefined;
+    History: { spaceId: string };
+    SearchEngines: undefined;
+};

@@ -1,0 +1,3 @@
+export type LayoutRoutes = {
+    Browser: undefined;
+};

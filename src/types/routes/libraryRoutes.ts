@@ -1,0 +1,4 @@
+export type LibraryRoutes = {
+    Archive: { spaceId: string };
+    Bookmarks: { spaceId: string };
+};

@@ -1,0 +1,3 @@
+export type LoginRoutes = {
+    Passwords: { spaceId: string; startsExport?: boolean };
+};

@@ -1,0 +1,3 @@
+export type PageToolRoutes = {
+    PageMenu: undefined;
+};

@@ -1,0 +1,4 @@
+export type PermissionRoutes = {
+    SiteSettings: { spaceId: string; isPrivate: boolean; origin: string };
+    SitePermissions: { spaceId: string };
+};

@@ -1,0 +1,4 @@
+export type TabRoutes = {
+    /** Saves an open tab, or a link that has no tab. */
+    SaveToFolder: { tabId: string } | { spaceId: string; url: string; title: string };
+};
