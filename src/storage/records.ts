@@ -61,7 +61,11 @@ export async function readLaunchRecords(database: Database): Promise<RecordLists
 }
 
 /** Builds the SQL text directly: the query builder allocates a node per value, which dominates a large import. */
-function buildUpsert(tableName: RecordTableName, records: readonly SyncedRecord[], syncedChangeIds: (string | null)[] | null): CompiledQuery {
+function buildUpsert(
+    tableName: RecordTableName,
+    records: readonly SyncedRecord[],
+    syncedChangeIds: (string | null)[] | null,
+): CompiledQuery {
     const columns: string[] = getRecordColumns(tableName);
     const rows = encodeRecords(tableName, records);
     if (syncedChangeIds) {
@@ -82,7 +86,9 @@ export async function writeChanges(transaction: Database, changes: ChangeSet, op
     const unsyncedIds = new Set(changes.unsyncedIds);
     for (const tableName of RECORD_TABLE_NAMES) {
         for (const records of splitIntoChunks<SyncedRecord>(changes[tableName] ?? [], MAX_ROWS_PER_STATEMENT)) {
-            const syncedChangeIds = options.isSynced ? records.map(({ id, changeId }) => (unsyncedIds.has(id) ? null : changeId)) : null;
+            const syncedChangeIds = options.isSynced
+                ? records.map(({ id, changeId }) => (unsyncedIds.has(id) ? null : changeId))
+                : null;
             await transaction.executeQuery(buildUpsert(tableName, records, syncedChangeIds));
             options.onRecordsWritten?.(records.length);
         }

@@ -49,7 +49,11 @@ function mirrorPage(pageId: string, hasNavigated: boolean): AppThunk {
         if (mirroredTab) {
             // Only a Today tab syncs its current URL; a saved page syncs `savedUrl`.
             const origin = tab.state === 'today' && mirroredTab.url !== tab.url ? 'user' : 'passive';
-            dispatch(commitChanges(state => ({ tabs: [buildMirroredTab(state, pageId, hasNavigated) ?? []].flat() }), { origin }));
+            dispatch(
+                commitChanges(state => ({ tabs: [buildMirroredTab(state, pageId, hasNavigated) ?? []].flat() }), {
+                    origin,
+                }),
+            );
         }
     };
 }

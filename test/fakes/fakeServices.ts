@@ -1,0 +1,109 @@
+import { createScriptedTranslator } from '../../dev/scriptedTranslator';
+import type { Fold, LifecycleState } from '../../src/types/device';
+import type { Services } from '../../src/types/services';
+import type { Files } from '../../src/types/sharing';
+import { createEmitter } from './emitter';
+import { createFakePersistence, createFaultInjector, type FakeDisk } from './fakePersistence';
+import { createFakeWebEngine } from './fakeWebEngine';
+
+function createFakeLifecycle() {
+    const states = createEmitter<LifecycleState>();
+    const memoryWarnings = createEmitter();
+    let currentState: LifecycleState = 'active';
+    return {
+        getState: () => currentState,
+        subscribeToState: states.subscribe,
+        subscribeToMemoryWarnings: memoryWarnings.subscribe,
+        emitMemoryWarning: memoryWarnings.emitValue,
+        changeState(state: LifecycleState) {
+            currentState = state;
+            states.emitValue(state);
+        },
+    };
+}
+
+function createFakeFiles() {
+    const temporaryFiles = new Map<string, string>();
+    const savedFiles = new Map<string, string | undefined>();
+    const files: Files = {
+        pickFile: async () => null,
+        async writeTemporaryFile(fileName, text) {
+            temporaryFiles.set(`/temporary/${fileName}`, text);
+            return `/temporary/${fileName}`;
+        },
+        async saveFile(filePath) {
+            savedFiles.set(filePath, temporaryFiles.get(filePath));
+            return true;
+        },
+        async deleteFile(filePath) {
+            temporaryFiles.delete(filePath);
+        },
+        deleteTemporaryFiles: async () => temporaryFiles.clear(),
+    };
+    function setPickedFile(name: string, text: string) {
+        files.pickFile = async () => ({ name, byteCount: Buffer.byteLength(text), readText: async () => text });
+    }
+    return Object.assign(files, { temporaryFiles, savedFiles, setPickedFile });
+}
+
+function createFakeIncomingLinks() {
+    const changes = createEmitter();
+    const queuedTexts: string[] = [];
+    return {
+        takeQueuedTexts: async () => queuedTexts.splice(0),
+        subscribe: changes.subscribe,
+        shareText(text: string) {
+            queuedTexts.push(text);
+            changes.emitValue();
+        },
+    };
+}
+
+/** Services that succeed and keep nothing. A test observes or changes them with `jest.spyOn`. */
+function createStatelessServices(): Pick<
+    Services,
+    | 'clipboard'
+    | 'cloudAccount'
+    | 'deviceAuthenticator'
+    | 'externalApps'
+    | 'haptics'
+    | 'screenPrivacy'
+    | 'sharing'
+    | 'syncClient'
+    | 'systemPermissions'
+> {
+    return {
+        clipboard: { copyText: () => {}, copySecret: () => {} },
+        cloudAccount: { providerName: 'Test Account', requestIdToken: async () => ({ status: 'noAccount' }) },
+        deviceAuthenticator: { authenticateUser: async () => 'authenticated' },
+        externalApps: {
+            openUrl: async () => {},
+            canBecomeDefaultBrowser: true,
+            requestDefaultBrowserRole: async () => true,
+        },
+        haptics: { playFeedback: () => {} },
+        screenPrivacy: { setProtected: () => {} },
+        sharing: { shareUrl: async () => {}, shareFile: async () => {}, shareViewImage: async () => {} },
+        syncClient: null,
+        systemPermissions: { requestPermission: async () => true, openSystemSettings: async () => {} },
+    };
+}
+
+/** The services of one run of the app on `disk`. They use no Jest API, so benchmarks share them. */
+export function createFakeServices(disk: FakeDisk) {
+    const faults = createFaultInjector();
+    return {
+        ...createStatelessServices(),
+        ...createFakePersistence(disk, faults.beginStep),
+        faults,
+        appLifecycle: createFakeLifecycle(),
+        connectivity: createEmitter<boolean>(),
+        files: createFakeFiles(),
+        foldMonitor: createEmitter<Fold | null>(),
+        incomingLinks: createFakeIncomingLinks(),
+        translator: createScriptedTranslator(),
+        webEngine: createFakeWebEngine(disk.dataStores, faults.beginStep),
+    };
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
