@@ -72,7 +72,7 @@ export function createEngineCommands(
         },
         goBack: pageId => runCommand(pageId, ({ navigation }) => navigation.traverseHistory(-1)),
         goForward: pageId => runCommand(pageId, ({ navigation }) => navigation.traverseHistory(1)),
-        reloadPage: pageId => runCommand(pageId, ({ cdp }) => cdp.send('Page.reload')),
+        reloadPage: pageId => runCommand(pageId, ({ navigation }) => navigation.reloadPage()),
         stopLoading: pageId => runCommand(pageId, ({ cdp }) => cdp.send('Page.stopLoading')),
 
         setPageActive: (pageId, isActive, isMediaSuspended) =>

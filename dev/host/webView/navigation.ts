@@ -6,6 +6,7 @@ export interface Navigation {
     loadUrl(url: string): Promise<void>;
     /** Loads `url` without adding a back/forward entry, and reports the commit as a `restore`. */
     restoreUrl(url: string): Promise<void>;
+    reloadPage(): Promise<void>;
     traverseHistory(offset: -1 | 1): Promise<void>;
 }
 
@@ -23,6 +24,7 @@ function getFailureReason(errorText: string): LoadFailureReason {
 export function observeNavigation({ page, cdp, mainFrameId, emitEvent }: PageSession): Navigation {
     let pendingType: NavigationType = 'newDocument';
     let isRestoreRequested = false;
+    let requestedUrl = page.url();
 
     // Playwright reports a pop-up after its first commit.
     if (isHttpUrl(page.url())) {
@@ -55,13 +57,20 @@ export function observeNavigation({ page, cdp, mainFrameId, emitEvent }: PageSes
         }
     });
 
+    async function loadUrl(url: string): Promise<void> {
+        requestedUrl = url;
+        await cdp.send('Page.navigate', { url });
+    }
+
     return {
-        async loadUrl(url) {
-            await cdp.send('Page.navigate', { url });
-        },
+        loadUrl,
         async restoreUrl(url) {
             isRestoreRequested = true;
-            await (page.url() === url ? cdp.send('Page.reload') : cdp.send('Page.navigate', { url }));
+            await (page.url() === url ? cdp.send('Page.reload') : loadUrl(url));
+        },
+        async reloadPage() {
+            // A tab whose first load was stopped is still on about:blank.
+            await (page.url() === 'about:blank' ? loadUrl(requestedUrl) : cdp.send('Page.reload'));
         },
         async traverseHistory(offset) {
             const { currentIndex, entries } = await cdp.send('Page.getNavigationHistory');
