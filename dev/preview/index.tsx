@@ -1,0 +1,10 @@
+// The preview's entry point: passes the stand-in services to App.
+import { createRoot } from 'react-dom/client';
+import { App } from '../../App';
+import { deviceControls, initializeDevice } from './deviceControls';
+import { previewServices } from './previewServices';
+
+Object.assign(globalThis, { atollPreview: { ...deviceControls, services: previewServices } });
+initializeDevice();
+
+createRoot(document.getElementById('root')!).render(<App services={previewServices} />);
