@@ -50,6 +50,8 @@ export async function createViteConfig(httpServer: Server, token: string): Promi
         plugins: [workletsPlugin, createTokenPlugin(token), await createDevSyncPlugin()],
         resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions: EXTENSIONS },
         optimizeDeps: {
+            // These are imported one module at a time, and each new import would rebuild every dependency.
+            exclude: ['date-fns', 'lucide-react-native'],
             rolldownOptions: {
                 moduleTypes: { '.js': 'jsx' },
                 plugins: [workletsPlugin],

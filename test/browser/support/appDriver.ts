@@ -2,6 +2,9 @@ import type { Page } from '@playwright/test';
 import type { PreviewProcess } from './previewProcess';
 import { WebPageDriver } from './webPageDriver';
 
+/** Covers Vite's rebuild of the dependencies after the app imports a new one. */
+const LAUNCH_TIMEOUT_MS = 150_000;
+
 /** Drives the app's own screens by accessibility label. */
 export class AppDriver {
     /** The one visible web page. */
@@ -17,7 +20,9 @@ export class AppDriver {
     /** `query` holds the preview's query parameters, for example `?fold=book`. */
     async launchApp(query = '') {
         await this.page.goto(this.preview.previewUrl + query);
-        await this.page.getByLabel('Address bar', { exact: true }).waitFor({ state: 'attached' });
+        await this.page
+            .getByLabel('Address bar', { exact: true })
+            .waitFor({ state: 'attached', timeout: LAUNCH_TIMEOUT_MS });
     }
 
     /** Restarts the preview's process. Its port changes, so the viewing browser keeps no state of the app. */
@@ -54,7 +59,7 @@ export class AppDriver {
         await this.getControl('Space name').waitFor({ state: 'hidden' });
     }
 
-    /** `name` is the name of a Space, or "Private". */
+    /** `name` is the name of a Space, or "Private Browsing". */
     async switchToSpace(name: string) {
         await this.pressControl('Open sidebar');
         await this.pressControl(`Switch to ${name}`);
