@@ -1,0 +1,37 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { startOfDay } from 'date-fns/startOfDay';
+import { groupByKey } from './collections';
+
+/** Has the shape of a `SectionList` section. */
+export interface DateGroup<Item> {
+    key: string;
+    title: string;
+    data: Item[];
+}
+
+function formatDayTitle(time: number, now: number): string {
+    const ageInDays = differenceInCalendarDays(now, time);
+    if (ageInDays === 0) {
+        return 'Today';
+    }
+    if (ageInDays === 1) {
+        return 'Yesterday';
+    }
+    return format(time, isSameYear(time, now) ? 'EEEE, MMMM d' : 'MMMM d, yyyy');
+}
+
+/** Groups `items` by their day in the device's time zone, keeping their order. */
+export function groupByDay<Item>(
+    items: readonly Item[],
+    getTime: (item: Item) => number,
+    now: number,
+): DateGroup<Item>[] {
+    const itemsByDay = groupByKey(items, item => startOfDay(getTime(item)).getTime());
+    return Array.from(itemsByDay, ([dayStart, data]) => ({
+        key: String(dayStart),
+        title: formatDayTitle(dayStart, now),
+        data,
+    }));
+}
