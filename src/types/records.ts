@@ -103,6 +103,8 @@ export type RecordMaps = { [Name in RecordTableName]: ReadonlyMap<string, Record
 export interface ChangeSet extends Partial<RecordLists> {
     /** Maps the id of a deleted tab to the id of its replacement, which inherits its page and selection. */
     replacedTabIds?: Record<string, string>;
+    /** Maps a Space's old id to its new one, which inherits its device-local data and selection. */
+    replacedSpaceIds?: Record<string, string>;
     /** In a `sync` commit, the ids of records made on this device, which stay queued. */
     unsyncedIds?: string[];
 }

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { EMPTY_SELECTION } from '../../constants/settings';
+import type { ChangeSet } from '../../types/records';
 import type { Selection } from '../../types/settings';
 import { changesCommitted } from '../records/recordsReducer';
 
@@ -14,6 +15,17 @@ function setSpaceTab(state: Selection, { spaceId, tabId }: SpaceTab): void {
         delete state.tabIdBySpaceId[spaceId];
     } else {
         state.tabIdBySpaceId[spaceId] = tabId;
+    }
+}
+
+/** Follows replaced ids, and forgets the tab of a deleted Space. */
+function followChanges(state: Selection, { spaces = [], replacedSpaceIds = {}, replacedTabIds = {} }: ChangeSet): void {
+    state.spaceId = state.spaceId && (replacedSpaceIds[state.spaceId] ?? state.spaceId);
+    for (const [spaceId, tabId] of Object.entries(state.tabIdBySpaceId)) {
+        state.tabIdBySpaceId[replacedSpaceIds[spaceId] ?? spaceId] = replacedTabIds[tabId] ?? tabId;
+        if (spaceId in replacedSpaceIds || spaces.some(space => space.id === spaceId && space.deleted)) {
+            delete state.tabIdBySpaceId[spaceId];
+        }
     }
 }
 
@@ -35,15 +47,7 @@ const selectionSlice = createSlice({
         spaceTabSelected: (state, action: PayloadAction<SpaceTab>) => setSpaceTab(state, action.payload),
     },
     extraReducers: builder =>
-        builder.addCase(changesCommitted, (state, { payload: { changes } }) => {
-            for (const [spaceId, tabId] of Object.entries(state.tabIdBySpaceId)) {
-                const isSpaceDeleted = changes.spaces?.some(space => space.id === spaceId && space.deleted);
-                setSpaceTab(state, {
-                    spaceId,
-                    tabId: isSpaceDeleted ? null : (changes.replacedTabIds?.[tabId] ?? tabId),
-                });
-            }
-        }),
+        builder.addCase(changesCommitted, (state, action) => followChanges(state, action.payload.changes)),
 });
 
 export const { selectionLoaded, spaceShown, tabShown, spaceTabSelected } = selectionSlice.actions;
