@@ -20,6 +20,7 @@ export function ActionMenu({ title, subtitle, items, onClose }: ActionMenuProps)
                             key={index}
                             {...rowProps}
                             title={label}
+                            kind={rowProps.isChecked === undefined ? 'action' : 'radio'}
                             onPress={() => {
                                 onClose();
                                 onPress();

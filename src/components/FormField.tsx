@@ -13,6 +13,8 @@ export const VERBATIM_INPUT_PROPS = {
 
 export const ADDRESS_INPUT_PROPS = { ...VERBATIM_INPUT_PROPS, inputMode: 'url' } as const;
 
+export const USERNAME_INPUT_PROPS = { ...VERBATIM_INPUT_PROPS, inputMode: 'email' } as const;
+
 interface FormFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'style'> {
     label: string;
     error?: string | null;

@@ -8,9 +8,9 @@ import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { CheckMark } from './CheckMark';
 import { IconBadge } from './IconBadge';
-import { TapTarget } from './TapTarget';
+import { TapTarget, type TapTargetProps } from './TapTarget';
 
-export interface ItemRowProps {
+export interface ItemRowProps extends Pick<TapTargetProps, 'screenReaderActions'> {
     title: string;
     description?: string;
     /** Truncates the title and the description to one line each, for text that comes from a page. */
@@ -67,6 +67,7 @@ export function ItemRow(props: ItemRowProps): ReactNode {
                     accessibilityHint={description}
                     role={isCheckable ? kind : 'button'}
                     aria-checked={isCheckable ? isChecked : undefined}
+                    screenReaderActions={props.screenReaderActions}
                     disabled={props.isDisabled}
                     onPress={() => onPress()}
                     onLongPress={props.onLongPress}

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { TextRequestOptions } from '../context/DialogsContext';
 import { AlertDialog } from './AlertDialog';
-import { ADDRESS_INPUT_PROPS, FormField } from './FormField';
+import { ADDRESS_INPUT_PROPS, FormField, USERNAME_INPUT_PROPS } from './FormField';
 
 interface TextRequestDialogProps extends TextRequestOptions {
     onAnswer: (text: string | null) => void;
@@ -9,7 +9,7 @@ interface TextRequestDialogProps extends TextRequestOptions {
 
 /** A dialog with one text field. */
 export function TextRequestDialog(props: TextRequestDialogProps): ReactNode {
-    const { title, fieldLabel, confirmLabel, initialText = '', isAddress, validateText, onAnswer } = props;
+    const { title, fieldLabel, confirmLabel, initialText = '', isAddress, isUsername, validateText, onAnswer } = props;
     const [text, setText] = useState(initialText);
     const [wasSubmitted, setWasSubmitted] = useState(false);
     const error = validateText?.(text) ?? null;
@@ -27,6 +27,7 @@ export function TextRequestDialog(props: TextRequestDialogProps): ReactNode {
             ]}>
             <FormField
                 {...(isAddress && ADDRESS_INPUT_PROPS)}
+                {...(isUsername && USERNAME_INPUT_PROPS)}
                 label={fieldLabel}
                 value={text}
                 error={wasSubmitted ? error : null}

@@ -16,6 +16,8 @@ export interface TextRequestOptions {
     initialText?: string;
     /** Uses the URL keyboard, without autocorrection. */
     isAddress?: boolean;
+    /** Uses the email keyboard, without autocorrection. */
+    isUsername?: boolean;
     /** Returns the user-facing error for `text`, or null if it is valid. */
     validateText?: (text: string) => string | null;
 }
@@ -25,6 +27,8 @@ export interface MenuItem {
     icon?: LucideIcon;
     description?: string;
     isDestructive?: boolean;
+    /** When given, the item is a radio button. */
+    isChecked?: boolean;
     /** Runs after the menu has closed. */
     onPress: () => unknown;
 }

@@ -8,5 +8,6 @@ import { useAppSelector } from './storeHooks';
 export function useSidebarPalette(): Palette {
     const { isDark } = usePalette();
     const color = useAppSelector(selectCurrentColor);
-    return useMemo(() => createSidebarPalette(isDark, color), [isDark, color]);
+    const material = useAppSelector(state => state.settings.sidebarMaterial);
+    return useMemo(() => createSidebarPalette(isDark, color, material), [isDark, color, material]);
 }

@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StatusBar } from 'react-native';
-import { OverlayHost } from '../components/OverlayHost';
 import { usePalette } from '../context/PaletteContext';
 import { useAppSelector } from '../hooks/storeHooks';
 import { LaunchScreen } from '../screens/LaunchScreen';
@@ -11,6 +10,7 @@ import { libraryScreens } from './libraryScreens';
 import { loginScreens } from './loginScreens';
 import { pageToolScreens } from './pageToolScreens';
 import { permissionScreens } from './permissionScreens';
+import { RouteLayout } from './RouteLayout';
 import { spaceScreens } from './spaceScreens';
 import { Stack } from './stack';
 import { syncScreens } from './syncScreens';
@@ -20,8 +20,8 @@ interface AppNavigatorProps {
     onRetryLaunch: () => Promise<void>;
 }
 
-function renderScreenLayout({ children }: PropsWithChildren): ReactElement {
-    return <OverlayHost>{children}</OverlayHost>;
+function renderScreenLayout({ route, children }: PropsWithChildren<{ route: { params?: object } }>): ReactElement {
+    return <RouteLayout routeParams={route.params}>{children}</RouteLayout>;
 }
 
 /** The app's one stack. It takes the palette's colors, so that no transition flashes white. */

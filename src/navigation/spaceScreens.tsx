@@ -1,1 +1,22 @@
-export const spaceScreens = <></>;
+import { AboutScreen } from '../screens/AboutScreen';
+import { AppearanceScreen } from '../screens/AppearanceScreen';
+import { LicenseNoticeScreen } from '../screens/LicenseNoticeScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { SpaceEditorScreen } from '../screens/SpaceEditorScreen';
+import { SpaceSettingsScreen } from '../screens/SpaceSettingsScreen';
+import { SpaceSwitcherSheet } from '../screens/SpaceSwitcherSheet';
+import { ThemeStudioScreen } from '../screens/ThemeStudioScreen';
+import { SHEET_OPTIONS, Stack } from './stack';
+
+export const spaceScreens = (
+    <>
+        <Stack.Screen name="SpaceSwitcher" component={SpaceSwitcherSheet} options={SHEET_OPTIONS} />
+        <Stack.Screen name="SpaceEditor" component={SpaceEditorScreen} />
+        <Stack.Screen name="SpaceSettings" component={SpaceSettingsScreen} />
+        <Stack.Screen name="ThemeStudio" component={ThemeStudioScreen} />
+        <Stack.Screen name="Appearance" component={AppearanceScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="LicenseNotice" component={LicenseNoticeScreen} />
+    </>
+);

@@ -1,3 +1,4 @@
+import type { Appearance } from '../types/settings';
 import { ensureContrast, getTextColor, isDarkColor, mixColors, setAlpha } from './color';
 
 export interface Palette {
@@ -61,26 +62,44 @@ export function createPalette(isDark: boolean, spaceColor: string): Palette {
     };
 }
 
-/** The palette of the sidebar, which `spaceColor` fills. Dark mode deepens the color to avoid glare. */
-export function createSidebarPalette(isDarkMode: boolean, spaceColor: string): Palette {
-    const darkeningRatio = isDarkColor(spaceColor) ? 0.45 : 0.7;
-    const background = isDarkMode ? mixColors(spaceColor, DARK_NEUTRALS.background, darkeningRatio) : spaceColor;
+const TRANSLUCENT_OPACITY = 0.93;
+
+/** Dark mode deepens the color to avoid glare; the translucent material thins it to a tint of the neutral. */
+function getSidebarBackground(isDarkMode: boolean, spaceColor: string, isTranslucent: boolean): string {
+    const { background } = isDarkMode ? DARK_NEUTRALS : LIGHT_NEUTRALS;
+    if (isTranslucent) {
+        return mixColors(spaceColor, background, 0.78);
+    }
+    return isDarkMode ? mixColors(spaceColor, background, isDarkColor(spaceColor) ? 0.45 : 0.7) : spaceColor;
+}
+
+/** The palette of the sidebar, which `spaceColor` fills. `chrome` is the color to paint, with any transparency. */
+export function createSidebarPalette(
+    isDarkMode: boolean,
+    spaceColor: string,
+    material: Appearance['sidebarMaterial'],
+): Palette {
+    const isTranslucent = material === 'translucent';
+    const background = getSidebarBackground(isDarkMode, spaceColor, isTranslucent);
+    const isDark = isDarkColor(background);
     const text = getTextColor(background);
-    const surface = ensureContrast(mixColors(background, '#FFFFFF', isDarkColor(background) ? 0.14 : 0.5), [text]);
-    // Where a lighter surface would cost contrast, raised elements are darker than the background instead.
-    const raisedColor = isDarkColor(background) && !isDarkMode ? mixColors(background, '#000000', 0.24) : surface;
+    // Under white text on a saturated color, a lighter surface would cost contrast, so it is darker instead.
+    const surface =
+        isDark && !isDarkMode
+            ? mixColors(background, '#000000', 0.24)
+            : mixColors(background, '#FFFFFF', isDark ? 0.12 : 0.5);
     return {
-        isDark: isDarkColor(background),
+        isDark,
         background,
-        surface: raisedColor,
-        fill: raisedColor,
+        surface,
+        fill: surface,
         border: setAlpha(text, 0.22),
         scrim: (isDarkMode ? DARK_NEUTRALS : LIGHT_NEUTRALS).scrim,
         text,
-        secondaryText: ensureContrast(mixColors(text, background, 0.28), [background, raisedColor]),
+        secondaryText: ensureContrast(mixColors(text, background, 0.28), [background, surface]),
         danger: text,
         accent: text,
         textOnAccent: background,
-        chrome: background,
+        chrome: isTranslucent ? setAlpha(background, TRANSLUCENT_OPACITY) : background,
     };
 }

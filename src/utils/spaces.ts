@@ -61,3 +61,14 @@ export function createFirstLaunchRecords(): ChangeSet {
         searchDefaults: [{ ...UNSTAMPED_FIELDS, id: SEARCH_DEFAULTS_ID, globalId: engineId, privateId: engineId }],
     };
 }
+
+/** Returns the first two characters of `text` in upper case. */
+export function toMonogram(text: string): string {
+    return [...text.trim().toUpperCase()].slice(0, 2).join('');
+}
+
+/** A monogram that the user left empty follows the name. */
+export function resolveIconValue({ name, iconKind, iconValue }: SpaceDraft): string {
+    const initials = name.split(' ').flatMap(word => [...word].slice(0, 1));
+    return iconKind === 'monogram' && iconValue === '' ? toMonogram(initials.join('')) : iconValue;
+}

@@ -3,6 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Camera from 'lucide-react-native/icons/camera';
 import Code from 'lucide-react-native/icons/code';
+import Coffee from 'lucide-react-native/icons/coffee';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
@@ -10,6 +11,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Heart from 'lucide-react-native/icons/heart';
 import House from 'lucide-react-native/icons/house';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Mail from 'lucide-react-native/icons/mail';
 import Music from 'lucide-react-native/icons/music';
 import Palette from 'lucide-react-native/icons/palette';
 import Plane from 'lucide-react-native/icons/plane';
@@ -39,5 +41,7 @@ export const SPACE_SYMBOLS: ReadonlyMap<string, { label: string; icon: LucideIco
         fitness: { label: 'Fitness', icon: Dumbbell },
         science: { label: 'Science', icon: FlaskConical },
         tools: { label: 'Tools', icon: Wrench },
+        mail: { label: 'Mail', icon: Mail },
+        coffee: { label: 'Coffee', icon: Coffee },
     }),
 );

@@ -3,6 +3,7 @@ import { PRIVATE_COLOR, THEME_TEMPLATES, type ThemeColors } from '../../constant
 import type { BrowsingScope } from '../../types/pages';
 import type { Space } from '../../types/records';
 import { compareByOrder } from '../../utils/order';
+import { createSpaceDraft, type SpaceDraft } from '../../utils/spaces';
 import type { RootState } from '../types';
 
 export const selectSpaces = createSelector([(state: RootState) => state.records.spaces], (spaces): Space[] =>
@@ -50,4 +51,12 @@ export function selectCurrentColor(state: RootState): string {
 /** The user-facing name of a scope. */
 export function selectScopeName(state: RootState, { spaceId, isPrivate }: BrowsingScope): string {
     return isPrivate ? 'Private Browsing' : (selectSpace(state, spaceId)?.name ?? '');
+}
+
+/** What the Space Editor starts from: the Space's own fields, or a new draft if there is no such Space. */
+export function selectSpaceDraft(state: RootState, spaceId: string | undefined): SpaceDraft {
+    const space = selectSpace(state, spaceId);
+    return space
+        ? { ...space, theme: selectSpaceTheme(state, space.id) }
+        : createSpaceDraft(selectSpaces(state), [...state.records.themes.values()]);
 }

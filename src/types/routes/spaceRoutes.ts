@@ -7,4 +7,5 @@ export type SpaceRoutes = {
     Appearance: undefined;
     Settings: undefined;
     About: undefined;
+    LicenseNotice: { name: string };
 };

@@ -1,0 +1,61 @@
+import Upload from 'lucide-react-native/icons/upload';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { SpaceContentCounts } from '../../store/spaces/spaceDeletion';
+import { formatCount } from '../../utils/formatCount';
+import { ActionButton } from '../ActionButton';
+import { AlertDialog } from '../AlertDialog';
+import { AppText } from '../AppText';
+
+const CONTENT_NOUNS: [keyof SpaceContentCounts, string][] = [
+    ['tabCount', 'tab'],
+    ['savedPageCount', 'saved page'],
+    ['folderCount', 'folder'],
+    ['archivedTabCount', 'archived tab'],
+    ['historyEntryCount', 'visited page'],
+    ['loginCount', 'saved login'],
+    ['permissionCount', 'site setting'],
+];
+
+interface DeleteSpaceDialogProps {
+    spaceName: string;
+    counts: SpaceContentCounts;
+    onExportLogins: () => void;
+    onConfirm: () => Promise<unknown>;
+    onCancel: () => void;
+}
+
+/** Counts what deleting a Space erases, and offers to export its logins first. */
+export function DeleteSpaceDialog({
+    spaceName,
+    counts,
+    onExportLogins,
+    onConfirm,
+    onCancel,
+}: DeleteSpaceDialogProps): ReactNode {
+    const countLines = CONTENT_NOUNS.filter(([key]) => counts[key] > 0).map(([key, noun]) =>
+        formatCount(counts[key], noun),
+    );
+    return (
+        <AlertDialog
+            title={`Delete ${spaceName}?`}
+            message="This can't be undone. It erases:"
+            onCancel={onCancel}
+            actions={[
+                { label: 'Cancel', onPress: onCancel },
+                { label: 'Delete', variant: 'destructive', onPress: onConfirm },
+            ]}>
+            <View>
+                {[...countLines, 'Its cookies and website data'].map(line => (
+                    <AppText key={line}>{`•  ${line}`}</AppText>
+                ))}
+            </View>
+            {counts.loginCount > 0 && (
+                <>
+                    <AppText tone="danger">Passwords never sync, so this is the only copy of these logins.</AppText>
+                    <ActionButton label="Export Passwords" icon={Upload} variant="secondary" onPress={onExportLogins} />
+                </>
+            )}
+        </AlertDialog>
+    );
+}

@@ -1,0 +1,44 @@
+import Search from 'lucide-react-native/icons/search';
+import Shield from 'lucide-react-native/icons/shield';
+import type { ReactNode } from 'react';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { selectSearchEngines } from '../../store/searchEngines/searchEngineSelectors';
+import type { BlockingLevel, Space } from '../../types/records';
+import { ChoiceRow, type Choice } from '../ChoiceRow';
+import { RowGroup } from '../RowGroup';
+
+const BLOCKING_CHOICES: Choice<BlockingLevel>[] = [
+    { value: 'off', label: 'Off', description: 'Blocks nothing.' },
+    { value: 'standard', label: 'Standard', description: 'Blocks ads.' },
+    { value: 'strict', label: 'Strict', description: 'Blocks ads and trackers. Some sites may not work.' },
+];
+
+type BrowsingFields = Pick<Space, 'searchEngineId' | 'blockingLevel'>;
+
+interface SpaceBrowsingRowsProps {
+    fields: BrowsingFields;
+    onChangeFields: (fields: Partial<BrowsingFields>) => unknown;
+}
+
+/** A Space's search engine override and content blocking level. */
+export function SpaceBrowsingRows({ fields, onChangeFields }: SpaceBrowsingRowsProps): ReactNode {
+    const engineChoices = useAppSelector(selectSearchEngines).map(({ id, name }) => ({ value: id, label: name }));
+    return (
+        <RowGroup title="Browsing">
+            <ChoiceRow
+                title="Search engine"
+                icon={Search}
+                choices={[{ value: null, label: 'Use the default' }, ...engineChoices]}
+                value={fields.searchEngineId}
+                onValueChange={searchEngineId => onChangeFields({ searchEngineId })}
+            />
+            <ChoiceRow
+                title="Content blocking"
+                icon={Shield}
+                choices={BLOCKING_CHOICES}
+                value={fields.blockingLevel}
+                onValueChange={blockingLevel => onChangeFields({ blockingLevel })}
+            />
+        </RowGroup>
+    );
+}

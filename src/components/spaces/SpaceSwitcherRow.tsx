@@ -1,0 +1,69 @@
+import Settings2 from 'lucide-react-native/icons/settings-2';
+import type { ReactNode } from 'react';
+import { useReorderableDrag } from 'react-native-reorderable-list';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { spaceShown } from '../../store/selection/selectionSlice';
+import { selectCurrentScope } from '../../store/spaces/spaceSelectors';
+import { moveSpace } from '../../store/spaces/spaceThunks';
+import { selectTab } from '../../store/tabs/tabSelectors';
+import type { Space } from '../../types/records';
+import { formatPageTitle } from '../../utils/tabs';
+import { GroupCell } from '../GroupCell';
+import { IconAction } from '../IconAction';
+import { ItemRow } from '../ItemRow';
+import type { ScreenReaderAction } from '../TapTarget';
+import { SpaceIcon } from './SpaceIcon';
+
+interface SpaceSwitcherRowProps {
+    space: Space;
+    index: number;
+    isLast: boolean;
+}
+
+/** A tap switches to the Space, and a long-press drags it. */
+export function SpaceSwitcherRow({ space, index, isLast }: SpaceSwitcherRowProps): ReactNode {
+    const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
+    const startDrag = useReorderableDrag();
+    const scope = useAppSelector(selectCurrentScope);
+    const selectedTab = useAppSelector(state => selectTab(state, state.selection.tabIdBySpaceId[space.id]));
+
+    const switchToSpace = (): void => {
+        dispatch(spaceShown(space.id));
+        navigation.goBack();
+    };
+    const moveUpAction: ScreenReaderAction = {
+        label: 'Move up',
+        onPress: () => dispatch(moveSpace(space.id, index - 1)),
+    };
+    const moveDownAction: ScreenReaderAction = {
+        label: 'Move down',
+        onPress: () => dispatch(moveSpace(space.id, index + 1)),
+    };
+
+    return (
+        <GroupCell isFirst={index === 0} isLast={isLast}>
+            <ItemRow
+                title={space.name}
+                description={selectedTab ? formatPageTitle(selectedTab) : 'No page open'}
+                isSingleLine
+                kind="radio"
+                isChecked={!scope.isPrivate && scope.spaceId === space.id}
+                leading={<SpaceIcon spaceId={space.id} size={38} />}
+                trailing={
+                    <IconAction
+                        icon={Settings2}
+                        label={`Settings for ${space.name}`}
+                        size={20}
+                        tone="secondaryText"
+                        onPress={() => navigation.replace('SpaceSettings', { spaceId: space.id })}
+                    />
+                }
+                screenReaderActions={[...(index > 0 ? [moveUpAction] : []), ...(isLast ? [] : [moveDownAction])]}
+                onPress={switchToSpace}
+                onLongPress={startDrag}
+            />
+        </GroupCell>
+    );
+}

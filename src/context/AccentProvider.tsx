@@ -1,0 +1,15 @@
+import { useMemo, type ReactNode } from 'react';
+import { createPalette } from '../theme/palette';
+import { PaletteContext, usePalette } from './PaletteContext';
+
+interface AccentProviderProps {
+    color: string;
+    children: ReactNode;
+}
+
+/** Gives a subtree the accent of another Space, or of a theme that is being edited. */
+export function AccentProvider({ color, children }: AccentProviderProps): ReactNode {
+    const { isDark } = usePalette();
+    const palette = useMemo(() => createPalette(isDark, color), [isDark, color]);
+    return <PaletteContext value={palette}>{children}</PaletteContext>;
+}

@@ -1,0 +1,112 @@
+import Share from 'lucide-react-native/icons/share';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../components/ActionButton';
+import { ItemRow } from '../components/ItemRow';
+import { PaddedCell } from '../components/PaddedCell';
+import { RowGroup } from '../components/RowGroup';
+import { SaveAction } from '../components/SaveAction';
+import { ScreenFrame } from '../components/ScreenFrame';
+import { ScrollBody } from '../components/ScrollBody';
+import { BrowserPreview } from '../components/spaces/BrowserPreview';
+import { ColorEditor } from '../components/spaces/ColorEditor';
+import { ThemeTemplateGrid } from '../components/spaces/ThemeTemplateGrid';
+import type { ThemeColors } from '../constants/themeTemplates';
+import { AccentProvider } from '../context/AccentProvider';
+import { usePalette } from '../context/PaletteContext';
+import { useServices } from '../context/ServicesContext';
+import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useRouteSpace } from '../hooks/useRouteSpace';
+import { reportFailure } from '../store/notice/reportFailure';
+import { selectSpaceTheme } from '../store/spaces/spaceSelectors';
+import { updateSpace } from '../store/spaces/spaceThunks';
+import { RADIUS, SPACING } from '../theme/tokens';
+import type { ScreenProps } from '../types/routes';
+import { haveSameColors, listThemeColors, replaceThemeColor } from '../utils/themes';
+
+/** In the order of `listThemeColors`. */
+const COLOR_LABELS = ['Emblem background', 'Emblem shape', 'Emblem detail', 'Sidebar'];
+
+/** Edits a Space's colors, starting from a template, under a live preview. */
+export function ThemeStudioScreen({ navigation, route }: ScreenProps<'ThemeStudio'>): ReactNode {
+    const { spaceId } = route.params;
+    const dispatch = useAppDispatch();
+    const palette = usePalette();
+    const { sharing } = useServices();
+    const space = useRouteSpace(spaceId);
+    const storedTheme = useAppSelector(state => selectSpaceTheme(state, spaceId));
+    const previewRef = useRef<View>(null);
+    const [editedTheme, setEditedTheme] = useState<ThemeColors>();
+    const [openColorIndex, setOpenColorIndex] = useState<number | null>(null);
+    const theme = editedTheme ?? storedTheme;
+    const markSaved = useDiscardGuard(space !== undefined && !haveSameColors(theme, storedTheme));
+    if (!space) {
+        return null;
+    }
+
+    const applyTemplate = (template: ThemeColors): void => {
+        setEditedTheme(template);
+        setOpenColorIndex(null);
+    };
+    const sharePreview = (): Promise<void> =>
+        sharing
+            .shareViewImage(previewRef)
+            .catch(error => dispatch(reportFailure(error, "Couldn't share the preview.")));
+    const saveTheme = async (): Promise<void> => {
+        if (await dispatch(updateSpace(spaceId, { theme: editedTheme }))) {
+            markSaved();
+            navigation.goBack();
+        }
+    };
+
+    return (
+        <AccentProvider color={theme.sidebarColor}>
+            <ScreenFrame title="Theme Studio" trailing={<SaveAction onPress={saveTheme} />}>
+                <View style={styles.preview}>
+                    <BrowserPreview ref={previewRef} space={space} theme={theme} />
+                </View>
+                <ScrollBody>
+                    <RowGroup title="Start from">
+                        <PaddedCell>
+                            <ThemeTemplateGrid theme={theme} onChangeTheme={applyTemplate} />
+                        </PaddedCell>
+                    </RowGroup>
+                    <RowGroup title="Colors">
+                        {listThemeColors(theme).map((color, index) => (
+                            <View key={COLOR_LABELS[index]}>
+                                <ItemRow
+                                    title={COLOR_LABELS[index]}
+                                    description={color}
+                                    leading={
+                                        <View
+                                            style={[
+                                                styles.swatch,
+                                                { backgroundColor: color, borderColor: palette.border },
+                                            ]}
+                                        />
+                                    }
+                                    onPress={() => setOpenColorIndex(index === openColorIndex ? null : index)}
+                                />
+                                {index === openColorIndex && (
+                                    <ColorEditor
+                                        initialColor={color}
+                                        onChangeColor={nextColor =>
+                                            setEditedTheme(replaceThemeColor(theme, index, nextColor))
+                                        }
+                                    />
+                                )}
+                            </View>
+                        ))}
+                    </RowGroup>
+                    <ActionButton label="Share Preview" icon={Share} variant="secondary" onPress={sharePreview} />
+                </ScrollBody>
+            </ScreenFrame>
+        </AccentProvider>
+    );
+}
+
+const styles = StyleSheet.create({
+    preview: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+    swatch: { width: 32, height: 32, borderWidth: 1, borderRadius: RADIUS.pill },
+});
