@@ -1,0 +1,43 @@
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { sidebarClosed } from '../browser/browserSlice';
+import { privateBrowsingShown, privateTabShown } from '../privateTabs/privateTabsSlice';
+import { changesCommitted } from '../records/recordsReducer';
+import { spaceShown, tabShown } from '../selection/selectionSlice';
+
+interface SidebarState {
+    isMultiSelecting: boolean;
+    /** The ids of the checked tabs and folders. The first tab of a Split View group stands for the group. */
+    checkedIds: string[];
+}
+
+const initialState: SidebarState = { isMultiSelecting: false, checkedIds: [] };
+
+const sidebarSlice = createSlice({
+    name: 'sidebar',
+    initialState,
+    reducers: {
+        multiSelectStarted: (_state, action: PayloadAction<string[]>) => ({
+            isMultiSelecting: true,
+            checkedIds: action.payload,
+        }),
+        multiSelectEnded: () => initialState,
+        itemToggled(state, { payload: itemId }: PayloadAction<string>) {
+            const otherIds = state.checkedIds.filter(id => id !== itemId);
+            state.checkedIds = state.checkedIds.includes(itemId) ? otherIds : [...otherIds, itemId];
+        },
+    },
+    extraReducers: builder =>
+        builder
+            .addCase(changesCommitted, (state, { payload: { changes } }) => {
+                state.checkedIds.forEach((id, index) => {
+                    state.checkedIds[index] = changes.replacedTabIds?.[id] ?? id;
+                });
+            })
+            .addMatcher(
+                isAnyOf(sidebarClosed, spaceShown, tabShown, privateBrowsingShown, privateTabShown),
+                () => initialState,
+            ),
+});
+
+export const { multiSelectStarted, multiSelectEnded, itemToggled } = sidebarSlice.actions;
+export const sidebarReducer = sidebarSlice.reducer;
