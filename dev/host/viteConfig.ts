@@ -52,6 +52,7 @@ export async function createViteConfig(httpServer: Server, token: string): Promi
         optimizeDeps: {
             // These are imported one module at a time, and each new import would rebuild every dependency.
             exclude: ['date-fns', 'lucide-react-native'],
+            holdUntilCrawlEnd: false,
             rolldownOptions: {
                 moduleTypes: { '.js': 'jsx' },
                 plugins: [workletsPlugin],
