@@ -1,5 +1,17 @@
 import { DEFAULT_SEARCH_ENGINE } from '../constants/searchEngines';
 import type { SearchDefaults, SearchEngine } from '../types/records';
+import type { SearchEngineDraft } from '../types/searchEngines';
+import { normalizeSearchText } from './textSearch';
+import { parseUrl, stripCredentials } from './url';
+
+const MAX_NAME_LENGTH = 40;
+const MAX_TEMPLATE_LENGTH = 2000;
+
+/** Matches a surrogate pair, or else a lone surrogate, for which `encodeURIComponent` throws. */
+const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+
+/** The user-facing error of each field, or null where it is valid. */
+export type SearchEngineErrors = Record<keyof SearchEngineDraft, string | null>;
 
 /** Returns the first engine that exists of the Space's override, the private default and the global default. */
 export function resolveSearchEngine(
@@ -14,5 +26,53 @@ export function resolveSearchEngine(
 }
 
 export function buildSearchUrl(template: string, query: string): string {
-    return template.split('%s').join(encodeURIComponent(query));
+    const wellFormedQuery = query.replace(SURROGATES, match => (match.length === 2 ? match : '\ufffd'));
+    // `replace` would expand patterns such as `$&` in the query.
+    return template.split('%s').join(encodeURIComponent(wellFormedQuery));
+}
+
+function validateName(name: string, otherEngines: readonly SearchEngine[]): string | null {
+    if (name === '') {
+        return 'Enter a name.';
+    }
+    if (Array.from(name).length > MAX_NAME_LENGTH) {
+        return `Use ${MAX_NAME_LENGTH} characters or fewer.`;
+    }
+    const isDuplicate = otherEngines.some(engine => normalizeSearchText(engine.name) === normalizeSearchText(name));
+    return isDuplicate ? 'Another search engine has this name.' : null;
+}
+
+function validateTemplate(template: string): string | null {
+    if (!/^https:\/\//i.test(template)) {
+        return 'Start the address with https://';
+    }
+    if (!template.includes('%s')) {
+        return 'Put %s in the address where the search words go.';
+    }
+    if (template.length > MAX_TEMPLATE_LENGTH) {
+        return `Use ${MAX_TEMPLATE_LENGTH} characters or fewer.`;
+    }
+    const [firstUrl, secondUrl] = ['a', 'b'].map(query => parseUrl(buildSearchUrl(template, query)));
+    if (!firstUrl || /[^\S ]/.test(template)) {
+        return "That isn't a valid web address.";
+    }
+    if (stripCredentials(firstUrl.href) !== firstUrl.href) {
+        return 'Remove the username and password from the address.';
+    }
+    return firstUrl.origin === secondUrl?.origin ? null : "Put %s after the site's name, not inside it.";
+}
+
+export function trimSearchEngineDraft({ name, template }: SearchEngineDraft): SearchEngineDraft {
+    return { name: name.trim(), template: template.trim() };
+}
+
+/** `engineId` is the engine among `engines` that `draft` edits, if any. */
+export function validateSearchEngine(
+    draft: SearchEngineDraft,
+    engines: readonly SearchEngine[],
+    engineId?: string,
+): SearchEngineErrors {
+    const { name, template } = trimSearchEngineDraft(draft);
+    const otherEngines = engines.filter(({ id }) => id !== engineId);
+    return { name: validateName(name, otherEngines), template: validateTemplate(template) };
 }

@@ -1,3 +1,5 @@
+import { extractHost, toUnicodeHost } from './urlHost';
+
 /** The rest of a longer query is ignored. The limit keeps a pasted document within SQLite's expression limits. */
 const MAX_QUERY_LENGTH = 512;
 
@@ -67,7 +69,8 @@ export function toReadableUrl(url: string): string {
 
 /** Returns the normalized text in which a page's title and URL are searched. */
 export function buildPageSearchText(title: string, url: string): string {
-    return normalizeSearchText(`${title} ${toReadableUrl(url)}`);
+    const text = `${title} ${toReadableUrl(url)}`;
+    return normalizeSearchText(url.includes('xn--') ? `${text} ${toUnicodeHost(extractHost(url))}` : text);
 }
 
 /** Returns the distinct normalized words of `query`. A word that is a URL matches that URL's search text. */

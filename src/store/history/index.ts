@@ -1,5 +1,8 @@
 import type { Effect } from '../effectContext';
+import { reduceHistory } from './historyReducer';
+import { recordFavicons } from './recordFavicons';
+import { recordHistory } from './recordHistory';
 
-export const historyReducers = {};
+export const historyReducers = { history: reduceHistory };
 
-export const historyEffects: Effect[] = [];
+export const historyEffects: Effect[] = [recordHistory, recordFavicons];

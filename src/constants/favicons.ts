@@ -1,0 +1,2 @@
+/** The width and height of every stored favicon, in pixels. */
+export const FAVICON_SIZE = 64;

@@ -1,0 +1,41 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { z } from 'zod';
+import { writeFavicon } from '../../storage/favicons';
+import { isValidFavicon } from '../../utils/favicons';
+import { createRateLimiter } from '../../utils/rateLimiter';
+import { extractHost } from '../../utils/urlHost';
+import type { EffectContext } from '../effectContext';
+import { writeForDataStore } from './historyQueue';
+import { faviconsLoaded } from './historyReducer';
+import { flushVisit } from './trackedVisits';
+
+/** Per page and host. */
+const MAX_FAVICONS_PER_MINUTE = 3;
+
+const faviconMessageSchema = z.object({ type: z.literal('faviconLoaded'), dataUri: z.string() });
+
+/** Stores the favicon that a main frame sends, under the host that the engine reports for that frame. */
+export function recordFavicons({ dispatch, onScriptMessage }: EffectContext): void {
+    const acquirePermit = createRateLimiter(MAX_FAVICONS_PER_MINUTE, millisecondsInMinute);
+
+    onScriptMessage(faviconMessageSchema, ({ dataUri }, { page, origin, isMainFrame }) => {
+        const host = extractHost(origin);
+        if (
+            page.isPrivate ||
+            !isMainFrame ||
+            !acquirePermit(`${page.id} ${host}`, Date.now()) ||
+            !isValidFavicon(dataUri)
+        ) {
+            return;
+        }
+        // A favicon is stored only beside a history entry, so the visit goes first.
+        dispatch(flushVisit(page.id));
+        dispatch(
+            writeForDataStore(page.dataStoreId, async (transaction, spaceId) => {
+                if (await writeFavicon(transaction, spaceId, { host, dataUri })) {
+                    dispatch(faviconsLoaded({ spaceId, favicons: [{ host, dataUri }] }));
+                }
+            }),
+        );
+    });
+}

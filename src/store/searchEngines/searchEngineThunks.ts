@@ -1,0 +1,62 @@
+import { v4 as createUuid } from 'uuid';
+import { SEARCH_DEFAULTS_ID } from '../../constants/recordIds';
+import { UNSTAMPED_FIELDS } from '../../constants/records';
+import { DEFAULT_SEARCH_ENGINE } from '../../constants/searchEngines';
+import type { SearchDefaults, SearchEngine } from '../../types/records';
+import type { SearchEngineDraft, SearchEngineSetting } from '../../types/searchEngines';
+import { RefusalError } from '../../utils/refusalError';
+import { trimSearchEngineDraft, validateSearchEngine } from '../../utils/searchEngines';
+import { commitChanges, type ChangeRule } from '../records/commitChanges';
+import { updateSpace } from '../spaces/spaceThunks';
+import type { AppThunk, RootState } from '../types';
+import { selectSearchEngines } from './searchEngineSelectors';
+
+const INITIAL_DEFAULTS: SearchDefaults = {
+    ...UNSTAMPED_FIELDS,
+    id: SEARCH_DEFAULTS_ID,
+    globalId: DEFAULT_SEARCH_ENGINE.id,
+    privateId: DEFAULT_SEARCH_ENGINE.id,
+};
+
+/** Resolves whether the commit succeeded. */
+function attemptCommit(rule: ChangeRule): AppThunk<Promise<boolean>> {
+    return async dispatch => (await dispatch(commitChanges(rule))) !== null;
+}
+
+function requireCustomEngine(state: RootState, engineId: string): SearchEngine {
+    const engine = state.records.searchEngines.get(engineId);
+    if (!engine) {
+        throw new RefusalError('That search engine has been deleted.');
+    }
+    return engine;
+}
+
+/** Edits the custom engine `engineId`, or adds one if that is undefined. */
+export function saveSearchEngine(draft: SearchEngineDraft, engineId?: string): AppThunk<Promise<boolean>> {
+    return attemptCommit(state => {
+        const errors = validateSearchEngine(draft, selectSearchEngines(state), engineId);
+        const error = errors.name ?? errors.template;
+        if (error) {
+            throw new RefusalError(error);
+        }
+        const engine = engineId ? requireCustomEngine(state, engineId) : { ...UNSTAMPED_FIELDS, id: createUuid() };
+        return { searchEngines: [{ ...engine, ...trimSearchEngineDraft(draft), builtIn: false }] };
+    });
+}
+
+/** Settings that name the engine are left as they are: `resolveSearchEngine` skips an id that no longer exists. */
+export function deleteSearchEngine(engineId: string): AppThunk<Promise<boolean>> {
+    return attemptCommit(state => ({
+        searchEngines: [{ ...requireCustomEngine(state, engineId), deleted: true, name: '', template: '' }],
+    }));
+}
+
+export function chooseSearchEngine(setting: SearchEngineSetting, engineId: string): AppThunk<Promise<boolean>> {
+    if (setting.kind === 'space') {
+        return updateSpace(setting.spaceId, { searchEngineId: engineId });
+    }
+    const edit = setting.kind === 'global' ? { globalId: engineId } : { privateId: engineId };
+    return attemptCommit(state => ({
+        searchDefaults: [{ ...INITIAL_DEFAULTS, ...state.records.searchDefaults.get(SEARCH_DEFAULTS_ID), ...edit }],
+    }));
+}
