@@ -1,6 +1,51 @@
-/** A login with its password. It exists only in local variables and component state. */
-export interface LoginCredentials {
+import type { LoginFieldRole } from './loginMessages';
+
+export interface LoginAccount {
     origin: string;
     username: string;
+}
+
+/** Never stored in SQLite, Redux or navigation params, and never logged. */
+export interface LoginCredentials extends LoginAccount {
     password: string;
+}
+
+export interface SavedLogin extends LoginAccount {
+    id: string;
+    spaceId: string;
+    /** The password's key in the `SecretStore`. */
+    secretRef: string;
+    /** The key of the password that the last update replaced. */
+    previousSecretRef: string | null;
+    /** True for a generated password that has been filled but not yet saved to an account. */
+    isDraft: boolean;
+    passwordChangedAt: number;
+    lastUsedAt: number | null;
+}
+
+/** A focused login field that awaits a reply. The engine reported `origin`. */
+export interface FillRequest {
+    pageId: string;
+    spaceId: string;
+    messageId: string;
+    origin: string;
+    role: LoginFieldRole;
+    maxLength: number | null;
+}
+
+/** What the user is shown of a submitted login. Its password is kept apart, outside Redux. */
+export interface SaveOffer {
+    pageId: string;
+    spaceId: string;
+    origin: string;
+    username: string;
+    /** The login whose password would be replaced, or null for a new login. */
+    updatedLoginId: string | null;
+}
+
+/** `conflict`: the Space, or an earlier row of the file, has this account with another password. */
+export type ImportStatus = 'new' | 'conflict' | 'duplicate';
+
+export interface ImportEntry extends LoginCredentials {
+    status: ImportStatus;
 }

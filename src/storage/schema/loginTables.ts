@@ -1,1 +1,17 @@
-export interface LoginTables {}
+import type { SavedLogin } from '../../types/logins';
+
+export interface LoginRow extends Omit<SavedLogin, 'isDraft'> {
+    isDraft: number;
+    /** The registrable domain of `origin`. */
+    site: string;
+    /** The host and username in lower case. SQLite's own case folding covers ASCII only. */
+    searchText: string;
+}
+
+export interface LoginTables {
+    logins: LoginRow;
+    /** The origins for which the user chose "Never for this site". */
+    loginExclusions: { spaceId: string; origin: string };
+    /** Keystore items that may exist but that no login refers to. Triggers on `logins` keep this table current. */
+    unreferencedSecrets: { secretRef: string };
+}

@@ -1,5 +1,14 @@
-import type { Effect } from '../effectContext';
+import type { Effect, EffectContext } from '../effectContext';
+import { handleLoginMessages } from './handleLoginMessages';
+import { cleanUpSecrets, enqueueLoginTask } from './loginQueue';
+import { loginsReducer } from './loginsSlice';
+import { lockPasswordsInBackground } from './passwordLock';
 
-export const loginReducers = {};
+/** Finishes the deletions, and rolls back the saves, that an earlier process left incomplete. */
+function recoverInterruptedWrites({ dispatch }: EffectContext): void {
+    dispatch(enqueueLoginTask(cleanUpSecrets()));
+}
 
-export const loginEffects: Effect[] = [];
+export const loginReducers = { logins: loginsReducer };
+
+export const loginEffects: Effect[] = [recoverInterruptedWrites, handleLoginMessages, lockPasswordsInBackground];

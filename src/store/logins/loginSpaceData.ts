@@ -1,6 +1,19 @@
+import { countLogins, deleteSpaceLoginRows } from '../../storage/logins';
+import { deleteUnreferencedSecrets } from '../../storage/loginSecrets';
 import type { SpaceDataOwner } from '../spaces/spaceDataOwner';
+import { enqueueLoginWrite } from './loginQueue';
+import { discardCandidates } from './saveCandidates';
 
 export const loginSpaceData: SpaceDataOwner = {
-    countItems: () => async () => 0,
-    deleteItems: () => async () => {},
+    countItems:
+        spaceId =>
+        (_dispatch, _getState, { database }) =>
+            countLogins(database, spaceId),
+    deleteItems: spaceId =>
+        enqueueLoginWrite(async (dispatch, _getState, { database, services }) => {
+            dispatch(discardCandidates(candidate => candidate.spaceId === spaceId));
+            await deleteSpaceLoginRows(database, spaceId);
+            // Called here so that a failure rejects: the Space's deletion must not count as finished.
+            await deleteUnreferencedSecrets(database, services.secretStore);
+        }),
 };

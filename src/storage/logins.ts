@@ -1,0 +1,125 @@
+import { CompiledQuery, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import type { LoginAccount, SavedLogin } from '../types/logins';
+import { getAccountKey, getOriginSite } from '../utils/loginMatching';
+import { getSearchText, splitSearchQuery } from '../utils/loginSearch';
+import type { Database, DatabaseSchema } from './database';
+import type { LoginRow } from './schema/loginTables';
+
+type LoginQuery = SelectQueryBuilder<DatabaseSchema, 'logins', object>;
+
+const LOGIN_COLUMNS = [
+    'id',
+    'spaceId',
+    'origin',
+    'username',
+    'secretRef',
+    'previousSecretRef',
+    'isDraft',
+    'passwordChangedAt',
+    'lastUsedAt',
+] as const;
+
+const ROW_COLUMNS = [...LOGIN_COLUMNS, 'site', 'searchText'] as const;
+
+function encodeLogin(login: SavedLogin): LoginRow {
+    return {
+        ...login,
+        isDraft: Number(login.isDraft),
+        site: getOriginSite(login.origin),
+        searchText: getSearchText(login),
+    };
+}
+
+/** Binds `values` as one parameter, so that their number is not limited. */
+function buildValueList(values: readonly string[]): RawBuilder<string> {
+    return sql`(select value from json_each(${JSON.stringify(values)}))`;
+}
+
+/** Every read starts here, so that none can leave out the Space. Each word of `searchQuery` must match. */
+function buildLoginQuery(database: Database, spaceId: string, searchQuery = ''): LoginQuery {
+    const words = splitSearchQuery(searchQuery);
+    return database
+        .selectFrom('logins')
+        .where('spaceId', '=', spaceId)
+        .where(({ and }) => and(words.map(word => sql<boolean>`instr(searchText, ${word})`)));
+}
+
+async function executeLoginQuery(query: LoginQuery): Promise<SavedLogin[]> {
+    const rows = await query.select(LOGIN_COLUMNS).orderBy('site').orderBy('searchText').orderBy('isDraft').execute();
+    return rows.map(row => ({ ...row, isDraft: row.isDraft === 1 }));
+}
+
+/** Reads the matching logins in list order: the first `limit`, or all of them. */
+export function readLogins(
+    database: Database,
+    spaceId: string,
+    searchQuery = '',
+    limit?: number,
+): Promise<SavedLogin[]> {
+    const query = buildLoginQuery(database, spaceId, searchQuery);
+    return executeLoginQuery(limit === undefined ? query : query.limit(limit));
+}
+
+export function readLoginsById(database: Database, spaceId: string, ids: readonly string[]): Promise<SavedLogin[]> {
+    return executeLoginQuery(buildLoginQuery(database, spaceId).where('id', 'in', buildValueList(ids)));
+}
+
+/** Reads the logins that share a registrable domain with one of `origins`. */
+export function readSiteLogins(database: Database, spaceId: string, origins: readonly string[]): Promise<SavedLogin[]> {
+    const sites = buildValueList(origins.map(getOriginSite));
+    return executeLoginQuery(buildLoginQuery(database, spaceId).where('site', 'in', sites));
+}
+
+/** Reads the logins, without drafts, for the sites of `accounts`, keyed by `getAccountKey`. */
+export async function readLoginsByAccount(
+    database: Database,
+    spaceId: string,
+    accounts: readonly LoginAccount[],
+): Promise<Map<string, SavedLogin>> {
+    const logins = await readSiteLogins(
+        database,
+        spaceId,
+        accounts.map(account => account.origin),
+    );
+    return new Map(logins.filter(login => !login.isDraft).map(login => [getAccountKey(login), login]));
+}
+
+export async function countLogins(database: Database, spaceId: string): Promise<number> {
+    const query = buildLoginQuery(database, spaceId).select(({ fn }) => fn.countAll<number>().as('loginCount'));
+    return (await query.executeTakeFirstOrThrow()).loginCount;
+}
+
+/** Inserts or updates `logins` in one statement. It is plain SQL text because the query builder slows an import. */
+export async function writeLoginRows(database: Database, logins: readonly SavedLogin[]): Promise<void> {
+    const valueList = logins.map(() => `(${ROW_COLUMNS.map(() => '?')})`);
+    const assignments = ROW_COLUMNS.map(column => `${column} = excluded.${column}`);
+    await database.executeQuery(
+        CompiledQuery.raw(
+            `insert into logins (${ROW_COLUMNS}) values ${valueList} on conflict (id) do update set ${assignments}`,
+            logins.map(encodeLogin).flatMap(row => ROW_COLUMNS.map(column => row[column])),
+        ),
+    );
+}
+
+export async function updateLoginRows(
+    database: Database,
+    spaceId: string,
+    ids: readonly string[],
+    fields: Partial<Pick<LoginRow, 'spaceId' | 'lastUsedAt'>>,
+): Promise<void> {
+    await database
+        .updateTable('logins')
+        .set(fields)
+        .where('spaceId', '=', spaceId)
+        .where('id', 'in', buildValueList(ids))
+        .execute();
+}
+
+export async function deleteLoginRows(database: Database, spaceId: string, ids: readonly string[]): Promise<void> {
+    await database.deleteFrom('logins').where('spaceId', '=', spaceId).where('id', 'in', buildValueList(ids)).execute();
+}
+
+export async function deleteSpaceLoginRows(database: Database, spaceId: string): Promise<void> {
+    await database.deleteFrom('logins').where('spaceId', '=', spaceId).execute();
+    await database.deleteFrom('loginExclusions').where('spaceId', '=', spaceId).execute();
+}

@@ -1,0 +1,55 @@
+import { readLogins } from '../../storage/logins';
+import { readPassword } from '../../storage/loginSecrets';
+import type { LoginCredentials } from '../../types/logins';
+import { logError } from '../../utils/log';
+import { formatLoginCsv } from '../../utils/loginCsv';
+import { RefusalError } from '../../utils/refusalError';
+import type { AppThunk } from '../types';
+import { selectLoginSpaceName } from './loginSelectors';
+import { requireUnlocked, runFilePicker } from './passwordLock';
+
+export interface ExportSummary {
+    exportedCount: number;
+    unreadableCount: number;
+}
+
+/** Offers `text` in the system's save sheet, and deletes the temporary copy whatever the outcome. */
+function saveCsvFile(fileName: string, text: string): AppThunk<Promise<boolean>> {
+    return async (dispatch, _getState, { services: { files } }) => {
+        const filePath = await files.writeTemporaryFile(fileName, text);
+        try {
+            return await dispatch(runFilePicker(() => files.saveFile(filePath, 'text/csv')));
+        } finally {
+            await files
+                .deleteFile(filePath)
+                .catch(error => logError('Failed to delete the export; the next launch retries', error));
+        }
+    };
+}
+
+/** Resolves null if the user cancels the save sheet. `onProgress` receives a fraction from 0 to 1. */
+export function exportLogins(
+    spaceId: string,
+    onProgress?: (progress: number) => void,
+): AppThunk<Promise<ExportSummary | null>> {
+    return async (dispatch, getState, { database, services }) => {
+        requireUnlocked(getState(), spaceId);
+        const logins = await readLogins(database, spaceId);
+        const rows: LoginCredentials[] = [];
+        for (const [index, { origin, username, secretRef }] of logins.entries()) {
+            const password = await readPassword(services.secretStore, secretRef);
+            if (password !== null) {
+                rows.push({ origin, username, password });
+            }
+            // The app can go to the background while a large Space is being read.
+            requireUnlocked(getState(), spaceId);
+            onProgress?.((index + 1) / logins.length);
+        }
+        if (rows.length === 0) {
+            throw new RefusalError('This Space has no readable passwords to export.');
+        }
+        const fileName = `Atoll Passwords - ${selectLoginSpaceName(getState(), spaceId)}.csv`;
+        const isSaved = await dispatch(saveCsvFile(fileName, formatLoginCsv(rows)));
+        return isSaved ? { exportedCount: rows.length, unreadableCount: logins.length - rows.length } : null;
+    };
+}

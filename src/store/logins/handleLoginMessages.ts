@@ -1,0 +1,114 @@
+import { z, type ZodType } from 'zod';
+import { MAX_PASSWORD_LENGTH, MAX_USERNAME_LENGTH } from '../../constants/loginLimits';
+import type {
+    LoginFieldBlurredMessage,
+    LoginFieldFocusedMessage,
+    LoginSubmittedMessage,
+} from '../../types/loginMessages';
+import { getHttpOrigin } from '../../utils/url';
+import type { EffectContext } from '../effectContext';
+import type { ScriptMessageSender } from '../pages/pageEventRouter';
+import { selectIsPageVisible } from '../pages/pageSelectors';
+import { pageRemoved } from '../pages/pagesSlice';
+import type { AppThunk, RootState } from '../types';
+import { clearAccountHint, getAccountHint, setAccountHint } from './accountHints';
+import { fillRequested, fillRequestEnded } from './loginsSlice';
+import { discardCandidates } from './saveCandidates';
+import { offerToSave } from './saveThunks';
+
+const usernameSchema = z.string().trim().max(MAX_USERNAME_LENGTH);
+const passwordSchema = z.string().max(MAX_PASSWORD_LENGTH);
+
+const focusSchema: ZodType<LoginFieldFocusedMessage> = z.object({
+    type: z.literal('loginFieldFocused'),
+    role: z.enum(['username', 'currentPassword', 'newPassword']),
+    username: usernameSchema,
+    maxLength: z.int().positive().nullable(),
+});
+
+const blurSchema: ZodType<LoginFieldBlurredMessage> = z.object({ type: z.literal('loginFieldBlurred') });
+
+const submissionSchema: ZodType<LoginSubmittedMessage> = z.object({
+    type: z.literal('loginSubmitted'),
+    username: usernameSchema,
+    currentPassword: passwordSchema,
+    newPassword: passwordSchema,
+});
+
+/** Returns the sender's http(s) origin, or null for a private page, a hidden page or a cross-origin frame. */
+function getEligibleOrigin(state: RootState, { page, origin, isMainFrame }: ScriptMessageSender): string | null {
+    if (page.isPrivate || !selectIsPageVisible(state, page.id)) {
+        return null;
+    }
+    const httpOrigin = getHttpOrigin(origin);
+    return isMainFrame || httpOrigin === getHttpOrigin(page.url) ? httpOrigin : null;
+}
+
+function receiveFocus({ role, username, maxLength }: LoginFieldFocusedMessage, sender: ScriptMessageSender): AppThunk {
+    const { page, messageId } = sender;
+    return (dispatch, getState) => {
+        const origin = getEligibleOrigin(getState(), sender);
+        if (!origin || !messageId) {
+            dispatch(fillRequestEnded(page.id));
+            return;
+        }
+        if (username) {
+            dispatch(setAccountHint(page.id, origin, { username }));
+        }
+        dispatch(fillRequested({ pageId: page.id, spaceId: page.spaceId, messageId, origin, role, maxLength }));
+    };
+}
+
+function receiveSubmission(message: LoginSubmittedMessage, sender: ScriptMessageSender): AppThunk<Promise<void>> {
+    const { id: pageId, spaceId } = sender.page;
+    return async (dispatch, getState) => {
+        const origin = getEligibleOrigin(getState(), sender);
+        if (!origin) {
+            return;
+        }
+        if (message.username) {
+            dispatch(setAccountHint(pageId, origin, { username: message.username }));
+        }
+        const username = dispatch(getAccountHint(pageId, origin))?.username ?? '';
+        const password = message.newPassword || message.currentPassword;
+        const oldPassword = message.newPassword ? message.currentPassword : '';
+        if (password) {
+            dispatch(fillRequestEnded(pageId));
+            await dispatch(offerToSave(pageId, spaceId, { origin, username, password, oldPassword }));
+        }
+    };
+}
+
+/** An unanswered offer and an account hint outlive the document, since signing in navigates. */
+function releaseDocumentState(pageId: string): AppThunk {
+    return dispatch => {
+        dispatch(fillRequestEnded(pageId));
+        dispatch(discardCandidates(candidate => candidate.pageId === pageId && candidate.isDeclined));
+    };
+}
+
+/** Turns the login content script's messages into fill requests and save offers. */
+export function handleLoginMessages({
+    dispatch,
+    onScriptMessage,
+    onPageEvent,
+    onAction,
+    addCleanup,
+}: EffectContext): void {
+    onScriptMessage(focusSchema, (message, sender) => dispatch(receiveFocus(message, sender)));
+    onScriptMessage(blurSchema, (_message, { page }) => dispatch(fillRequestEnded(page.id)));
+    onScriptMessage(submissionSchema, (message, sender) => dispatch(receiveSubmission(message, sender)));
+
+    onPageEvent('navigationCommitted', ({ navigationType }, page) => {
+        if (navigationType !== 'sameDocument') {
+            dispatch(releaseDocumentState(page.id));
+        }
+    });
+    onPageEvent('loadFailed', (_event, page) => dispatch(releaseDocumentState(page.id)));
+    onPageEvent('rendererCrashed', (_event, page) => dispatch(releaseDocumentState(page.id)));
+    onAction(pageRemoved, pageId => {
+        dispatch(releaseDocumentState(pageId));
+        dispatch(clearAccountHint(pageId));
+    });
+    addCleanup(() => dispatch(discardCandidates(() => true)));
+}

@@ -1,0 +1,67 @@
+import { logError } from '../../utils/log';
+import { RefusalError } from '../../utils/refusalError';
+import type { EffectContext } from '../effectContext';
+import { definePerStoreValue } from '../perStoreValue';
+import type { AppThunk, RootState } from '../types';
+import { selectIsUnlocked, selectLockStatus, selectLoginSpaceName } from './loginSelectors';
+import { lockChanged } from './loginsSlice';
+
+/** A file picker that stays open for longer than this is treated as the user having left the app. */
+export const FILE_PICKER_TIMEOUT_MS = 120_000;
+
+const getFilePickerState = definePerStoreValue(() => ({ isOpen: false }));
+
+export function requireUnlocked(state: RootState, spaceId: string): void {
+    if (!selectIsUnlocked(state, spaceId)) {
+        throw new RefusalError('Unlock Passwords and try again.');
+    }
+}
+
+export function unlockPasswords(spaceId: string): AppThunk<Promise<void>> {
+    return async (dispatch, getState, { services }) => {
+        dispatch(lockChanged({ spaceId, status: 'authenticating' }));
+        const reason = `Unlock the passwords in ${selectLoginSpaceName(getState(), spaceId)}`;
+        const status = await services.deviceAuthenticator.authenticateUser(reason).catch(error => {
+            logError('Device authentication failed', error);
+            return 'failed' as const;
+        });
+        // The screen may have closed while the prompt was showing.
+        if (selectLockStatus(getState(), spaceId) === 'authenticating') {
+            dispatch(lockChanged({ spaceId, status }));
+        }
+    };
+}
+
+function lockPasswords(): AppThunk {
+    return (dispatch, getState) => {
+        const { lock } = getState().logins;
+        if (lock?.status === 'authenticated') {
+            dispatch(lockChanged({ ...lock, status: 'locked' }));
+        }
+    };
+}
+
+/** Android's file picker is another activity, so it sends the app to the background although the user has not left. */
+export function runFilePicker<Result>(showPicker: () => Promise<Result>): AppThunk<Promise<Result>> {
+    return async dispatch => {
+        const pickerState = dispatch(getFilePickerState());
+        const openedAt = Date.now();
+        pickerState.isOpen = true;
+        try {
+            return await showPicker();
+        } finally {
+            pickerState.isOpen = false;
+            if (Date.now() - openedAt > FILE_PICKER_TIMEOUT_MS) {
+                dispatch(lockPasswords());
+            }
+        }
+    };
+}
+
+export function lockPasswordsInBackground({ dispatch, onBackground }: EffectContext): void {
+    onBackground(() => {
+        if (!dispatch(getFilePickerState()).isOpen) {
+            dispatch(lockPasswords());
+        }
+    });
+}

@@ -1,0 +1,25 @@
+import type { LoginAccount } from '../types/logins';
+import { formatCount } from './formatCount';
+import type { ParsedLoginCsv } from './loginCsv';
+
+/** Leaves out only `https://`, so that an http login is distinguishable. */
+export function formatLoginOrigin(origin: string): string {
+    return origin.replace(/^https:\/\//, '');
+}
+
+export function formatUsername(username: string): string {
+    return username || 'No username';
+}
+
+export function describeAccount({ origin, username }: LoginAccount): string {
+    return `${formatUsername(username)} on ${formatLoginOrigin(origin)}`;
+}
+
+/** Says what an import leaves behind, or returns an empty string. */
+export function describeOmissions({ noteCount, oneTimeCodeCount }: Omit<ParsedLoginCsv, 'logins'>): string {
+    const omissions = [
+        noteCount > 0 && formatCount(noteCount, 'note'),
+        oneTimeCodeCount > 0 && formatCount(oneTimeCodeCount, 'one-time-code secret'),
+    ].filter(Boolean);
+    return omissions.length > 0 ? `Not imported: ${omissions.join(' and ')}. Keep a copy in your other app.` : '';
+}
