@@ -1,0 +1,77 @@
+import { format } from 'date-fns/format';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Copy from 'lucide-react-native/icons/copy';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useServices } from '../../context/ServicesContext';
+import { useAppDispatch } from '../../hooks/storeHooks';
+import { useLoginActions } from '../../hooks/useLoginActions';
+import { useReportedAction } from '../../hooks/useReportedAction';
+import { restorePreviousPassword } from '../../store/logins/manageThunks';
+import { noticeShown } from '../../store/notice/noticeSlice';
+import type { SavedLogin } from '../../types/logins';
+import { formatUsername } from '../../utils/loginLabels';
+import { IconAction } from '../IconAction';
+import { ItemRow } from '../ItemRow';
+import { RowGroup } from '../RowGroup';
+import { ScrollBody } from '../ScrollBody';
+import { DetailRow } from './DetailRow';
+import { PasswordRow } from './PasswordRow';
+
+interface LoginDetailsProps {
+    login: SavedLogin;
+    onEdit: () => void;
+    onRemoved: () => void;
+}
+
+/** A login's values and the actions on it. */
+export function LoginDetails({ login, onEdit, onRemoved }: LoginDetailsProps): ReactNode {
+    const { id, spaceId, username, previousSecretRef } = login;
+    const dispatch = useAppDispatch();
+    const runAction = useReportedAction();
+    const { clipboard } = useServices();
+    const { canMove, askToMove, askToDelete } = useLoginActions(spaceId, [id], onRemoved);
+    const date = format(login.passwordChangedAt, 'PP');
+    const footnote = login.isDraft
+        ? `Atoll generated this password on ${date} and kept it in case the site accepted it.`
+        : `Password saved on ${date}.`;
+
+    const copyUsername = (): void => {
+        clipboard.copyText(username);
+        dispatch(noticeShown({ message: 'Username copied' }));
+    };
+    const restorePassword = async (): Promise<string> => {
+        await dispatch(restorePreviousPassword(spaceId, id));
+        return 'Previous password restored';
+    };
+
+    return (
+        <ScrollBody>
+            <RowGroup footnote={footnote}>
+                <DetailRow label="Website" value={login.origin} />
+                <DetailRow label="Username" value={formatUsername(username)}>
+                    {username !== '' && (
+                        <IconAction icon={Copy} size={20} label="Copy username" onPress={copyUsername} />
+                    )}
+                </DetailRow>
+                <PasswordRow key={login.secretRef} login={login} version="current" onReenter={onEdit} />
+            </RowGroup>
+            {previousSecretRef !== null && (
+                <RowGroup>
+                    <PasswordRow key={previousSecretRef} login={login} version="previous" />
+                    <ItemRow
+                        icon={RotateCcw}
+                        title="Restore Previous Password"
+                        description="The two passwords swap places."
+                        onPress={() => runAction(restorePassword)}
+                    />
+                </RowGroup>
+            )}
+            <RowGroup>
+                {canMove && <ItemRow icon={ArrowRightLeft} title="Move to Space" onPress={askToMove} />}
+                <ItemRow isDestructive icon={Trash} title="Delete Login" onPress={askToDelete} />
+            </RowGroup>
+        </ScrollBody>
+    );
+}

@@ -1,0 +1,75 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { LoginListState } from '../../hooks/useLoginList';
+import type { SavedLogin } from '../../types/logins';
+import { describeAccount, formatLoginOrigin, formatUsername } from '../../utils/loginLabels';
+import { ItemRow } from '../ItemRow';
+import { SearchField } from '../SearchField';
+import { SiteIcon } from '../SiteIcon';
+import { StatusMessage } from '../StatusMessage';
+import { GroupedList } from './GroupedList';
+import { LoginReadFailure } from './LoginReadFailure';
+
+interface LoginListProps {
+    spaceId: string;
+    list: LoginListState;
+}
+
+/** A Space's logins under a search field. A long-press starts a selection. */
+export function LoginList({ spaceId, list }: LoginListProps): ReactNode {
+    const navigation = useAppNavigation();
+    const { data: listing, selectedIds, toggleLogin } = list;
+
+    const renderLogin = ({ id, origin, username, isDraft }: SavedLogin): ReactNode => (
+        <ItemRow
+            isSingleLine
+            title={formatLoginOrigin(origin)}
+            description={`${isDraft ? 'Generated · ' : ''}${formatUsername(username)}`}
+            label={describeAccount({ origin, username })}
+            leading={<SiteIcon spaceId={spaceId} url={origin} size={32} />}
+            kind={selectedIds ? 'checkbox' : 'link'}
+            isChecked={selectedIds?.has(id)}
+            onPress={() =>
+                selectedIds ? toggleLogin(id) : navigation.navigate('LoginDetails', { spaceId, loginId: id })
+            }
+            onLongPress={() => toggleLogin(id)}
+        />
+    );
+
+    if (!listing) {
+        return list.hasFailed && <LoginReadFailure />;
+    }
+    if (listing.totalCount === 0) {
+        return (
+            <StatusMessage
+                icon={KeyRound}
+                title="No passwords in this Space"
+                message="Sign in to a site and Atoll offers to save the password, or bring yours from another app."
+                action={{ label: 'Import Passwords', onPress: () => navigation.navigate('LoginImport', { spaceId }) }}
+            />
+        );
+    }
+    return (
+        <>
+            <SearchField
+                label="Search sites and usernames"
+                value={list.searchQuery}
+                onChangeText={list.setSearchQuery}
+            />
+            <GroupedList
+                items={listing.logins}
+                renderRow={renderLogin}
+                onEndReached={list.loadMore}
+                ListEmptyComponent={
+                    <StatusMessage
+                        icon={Search}
+                        title="No matching logins"
+                        message="Each Space has its own passwords. Try another word or another Space."
+                    />
+                }
+            />
+        </>
+    );
+}

@@ -1,0 +1,18 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useAppDispatch } from '../../hooks/storeHooks';
+import { loginsChanged } from '../../store/logins/loginsSlice';
+import { StatusMessage } from '../StatusMessage';
+
+/** The content of a screen whose `useLoginQuery` failed. */
+export function LoginReadFailure(): ReactNode {
+    const dispatch = useAppDispatch();
+    return (
+        <StatusMessage
+            icon={TriangleAlert}
+            title="Couldn't read your logins"
+            message="Nothing has been changed or deleted."
+            action={{ label: 'Try Again', onPress: () => dispatch(loginsChanged()) }}
+        />
+    );
+}

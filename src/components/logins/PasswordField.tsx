@@ -1,0 +1,41 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { type ComponentProps, type ReactNode, useState } from 'react';
+import { Platform } from 'react-native';
+import { generatePassword } from '../../utils/generatePassword';
+import { FormField, VERBATIM_INPUT_PROPS } from '../FormField';
+import { IconAction } from '../IconAction';
+
+interface PasswordFieldProps extends ComponentProps<typeof FormField> {
+    onChangeText: (password: string) => void;
+}
+
+/** A masked field with buttons that generate and reveal its value. */
+export function PasswordField(fieldProps: PasswordFieldProps): ReactNode {
+    const [isRevealed, setIsRevealed] = useState(false);
+    const insertGeneratedPassword = (): void => {
+        fieldProps.onChangeText(generatePassword());
+        setIsRevealed(true);
+    };
+    return (
+        <FormField
+            {...VERBATIM_INPUT_PROPS}
+            {...fieldProps}
+            secureTextEntry={!isRevealed}
+            // Android keyboards do not learn words typed with this keyboard type.
+            keyboardType={isRevealed && Platform.OS === 'android' ? 'visible-password' : 'default'}
+            trailing={
+                <>
+                    <IconAction icon={Sparkles} size={20} label="Generate password" onPress={insertGeneratedPassword} />
+                    <IconAction
+                        icon={isRevealed ? EyeOff : Eye}
+                        size={20}
+                        label={isRevealed ? 'Hide password' : 'Show password'}
+                        onPress={() => setIsRevealed(!isRevealed)}
+                    />
+                </>
+            }
+        />
+    );
+}

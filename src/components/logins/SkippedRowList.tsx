@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import type { SkippedRow, SkipReason } from '../../utils/loginCsv';
+import { ItemRow } from '../ItemRow';
+import { GroupedList } from './GroupedList';
+
+const REASON_TEXTS: Record<SkipReason, string> = {
+    malformed: 'Has a stray comma or quotation mark',
+    notLogin: 'Not a login, such as a note or a card',
+    noWebAddress: 'No web address',
+    noPassword: 'No password',
+    tooLong: 'The username or password is too long',
+    invalidEncoding: 'Has unreadable characters. Save the file as UTF-8.',
+};
+
+const MAX_TITLE_LENGTH = 80;
+
+interface SkippedRowListProps {
+    rows: SkippedRow[];
+}
+
+function renderSkippedRow({ rowNumber, title, reason }: SkippedRow): ReactNode {
+    const name = title ? `: ${title.slice(0, MAX_TITLE_LENGTH)}` : '';
+    return <ItemRow title={`Row ${rowNumber}${name}`} description={REASON_TEXTS[reason]} />;
+}
+
+/** The rows of a CSV file that give no login, each with its number and reason. */
+export function SkippedRowList({ rows }: SkippedRowListProps): ReactNode {
+    return <GroupedList items={rows} renderRow={renderSkippedRow} />;
+}

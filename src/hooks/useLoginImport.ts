@@ -1,0 +1,68 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { importLogins, type ImportPreview, type ImportSummary, previewLoginImport } from '../store/logins/importThunks';
+import { noticeShown } from '../store/notice/noticeSlice';
+import type { ImportEntry } from '../types/logins';
+import { logError } from '../utils/log';
+import { RefusalError } from '../utils/refusalError';
+import { useAppDispatch } from './storeHooks';
+
+type ImportStep =
+    | { name: 'start' }
+    | { name: 'refused'; message: string }
+    | { name: 'preview'; preview: ImportPreview }
+    | { name: 'importing'; progress: number }
+    | { name: 'summary'; preview: ImportPreview; summary: ImportSummary };
+
+interface LoginImport {
+    step: ImportStep;
+    selectedEntries: ReadonlySet<ImportEntry>;
+    setSelectedEntries(selectedEntries: ReadonlySet<ImportEntry>): void;
+    chooseFile(): Promise<void>;
+    startImport(preview: ImportPreview): Promise<void>;
+}
+
+function describeReadFailure(error: unknown): string {
+    if (error instanceof RefusalError) {
+        return error.message;
+    }
+    logError('Failed to read a login CSV file', error);
+    return "Check that it's a CSV file in UTF-8 and that it has finished downloading.";
+}
+
+/** The steps of an import. The file's passwords stay in this state, and are gone when the screen closes. */
+export function useLoginImport(spaceId: string): LoginImport {
+    const dispatch = useAppDispatch();
+    const [step, setStep] = useState<ImportStep>({ name: 'start' });
+    const [selectedEntries, setSelectedEntries] = useState<ReadonlySet<ImportEntry>>(new Set());
+    usePreventRemove(step.name === 'importing', () =>
+        dispatch(noticeShown({ message: 'Wait for the import to finish.' })),
+    );
+
+    return {
+        step,
+        selectedEntries,
+        setSelectedEntries,
+        async chooseFile() {
+            try {
+                const preview = await dispatch(previewLoginImport(spaceId));
+                if (preview) {
+                    setSelectedEntries(new Set(preview.entries.filter(entry => entry.status === 'new')));
+                    setStep({ name: 'preview', preview });
+                }
+            } catch (error) {
+                setStep({ name: 'refused', message: describeReadFailure(error) });
+            }
+        },
+        async startImport(preview) {
+            const entries = preview.entries.filter(entry => selectedEntries.has(entry));
+            const showProgress = (progress: number): void => setStep({ name: 'importing', progress });
+            showProgress(0);
+            setStep({
+                name: 'summary',
+                preview,
+                summary: await dispatch(importLogins(spaceId, entries, showProgress)),
+            });
+        },
+    };
+}

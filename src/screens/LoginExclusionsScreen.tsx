@@ -1,0 +1,61 @@
+import Ban from 'lucide-react-native/icons/ban';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useMemo } from 'react';
+import { IconAction } from '../components/IconAction';
+import { ItemRow } from '../components/ItemRow';
+import { GroupedList } from '../components/logins/GroupedList';
+import { LockedScreenFrame } from '../components/logins/LockedScreenFrame';
+import { LoginReadFailure } from '../components/logins/LoginReadFailure';
+import { SiteIcon } from '../components/SiteIcon';
+import { StatusMessage } from '../components/StatusMessage';
+import { useAppDispatch } from '../hooks/storeHooks';
+import { useLoginQuery } from '../hooks/useLoginQuery';
+import { useReportedAction } from '../hooks/useReportedAction';
+import { listExcludedOrigins } from '../store/logins/loginQueries';
+import { removeExclusion } from '../store/logins/saveThunks';
+import type { ScreenProps } from '../types/routes';
+import { formatLoginOrigin } from '../utils/loginLabels';
+
+/** The sites on which a Space never offers to save a password. */
+export function LoginExclusionsScreen({ route }: ScreenProps<'LoginExclusions'>): ReactNode {
+    const { spaceId } = route.params;
+    const dispatch = useAppDispatch();
+    const runAction = useReportedAction();
+    const { data: origins, hasFailed } = useLoginQuery(useMemo(() => listExcludedOrigins(spaceId), [spaceId]));
+
+    const renderOrigin = (origin: string): ReactNode => {
+        const host = formatLoginOrigin(origin);
+        const allowSaving = async (): Promise<string> => {
+            await dispatch(removeExclusion(spaceId, origin));
+            return `Atoll will offer to save passwords on ${host}`;
+        };
+        return (
+            <ItemRow
+                title={host}
+                leading={<SiteIcon spaceId={spaceId} url={origin} size={32} />}
+                trailing={
+                    <IconAction icon={X} size={20} label={`Remove ${host}`} onPress={() => runAction(allowSaving)} />
+                }
+            />
+        );
+    };
+
+    return (
+        <LockedScreenFrame spaceId={spaceId} title="Never-Saved Sites">
+            {origins && (
+                <GroupedList
+                    items={origins}
+                    renderRow={renderOrigin}
+                    ListEmptyComponent={
+                        <StatusMessage
+                            icon={Ban}
+                            title="No sites here"
+                            message="When you choose “Never for this site”, the site is listed here so that you can undo it."
+                        />
+                    }
+                />
+            )}
+            {hasFailed && <LoginReadFailure />}
+        </LockedScreenFrame>
+    );
+}
