@@ -13,6 +13,7 @@ import { privateTabsReducer } from './privateTabs/privateTabsSlice';
 import { reduceRecords } from './records/recordsReducer';
 import { selectionReducer } from './selection/selectionSlice';
 import { settingsReducer } from './settings/settingsSlice';
+import { sidebarReducer } from './sidebar/sidebarSlice';
 import { syncReducers } from './sync';
 
 export const rootReducer = combineReducers({
@@ -24,6 +25,7 @@ export const rootReducer = combineReducers({
     records: reduceRecords,
     selection: selectionReducer,
     settings: settingsReducer,
+    sidebar: sidebarReducer,
     ...archiveReducers,
     ...historyReducers,
     ...layoutReducers,
