@@ -1,4 +1,5 @@
 import { truncateWriteAheadLog, type Database } from '../../storage/database';
+import { eraseDeletedText } from '../../storage/eraseDeletedText';
 import { readSpaceRecords } from '../../storage/records';
 import { readSpaceDeletions, removeSpaceDeletion, writeSpaceDeletion } from '../../storage/spaceDeletions';
 import type { ChangeSet, Space } from '../../types/records';
@@ -61,6 +62,7 @@ export function finishSpaceDeletions(): AppThunk<Promise<void>> {
             for (const owner of [historySpaceData, permissionSpaceData, loginSpaceData]) {
                 await dispatch(owner.deleteItems(spaceId));
             }
+            await eraseDeletedText(database);
             await removeSpaceDeletion(database, spaceId);
             await truncateWriteAheadLog(database);
         }
