@@ -29,11 +29,13 @@ export function getTextColor(background: string): string {
     return isDarkColor(background) ? '#FFFFFF' : '#000000';
 }
 
-/** Moves `color` towards white or black until it reaches 4.5:1 on each of `backgrounds`. */
+/** Lightens or darkens `color`, keeping its hue, until it reaches 4.5:1 on each of `backgrounds`. */
 export function ensureContrast(color: string, backgrounds: readonly string[]): string {
     const limitColor = getTextColor(backgrounds[0]);
+    const { h, s, l } = colord(color).toHsl();
+    const lightnessRange = colord(limitColor).toHsl().l - l;
     for (let step = 0; step < CONTRAST_STEP_COUNT; step++) {
-        const candidate = mixColors(color, limitColor, step / CONTRAST_STEP_COUNT);
+        const candidate = colord({ h, s, l: l + (lightnessRange * step) / CONTRAST_STEP_COUNT }).toHex();
         if (backgrounds.every(background => getContrast(candidate, background) >= MIN_TEXT_CONTRAST)) {
             return candidate;
         }

@@ -43,9 +43,11 @@ function renderGlyph({ iconKind, iconValue, emblemColors, size }: SpaceArtworkPr
 
 /** Draws an emblem, emoji, monogram or symbol on a disc, in a theme's colors. */
 export function SpaceArtwork(props: SpaceArtworkProps): ReactNode {
-    const { size, emblemColors } = props;
+    const { iconKind, size, emblemColors } = props;
+    // An emoji has colors of its own, which show better on the lighter shape color.
+    const backgroundColor = emblemColors[iconKind === 'emoji' ? 1 : 0];
     return (
-        <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: emblemColors[0] }]}>
+        <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor }]}>
             {renderGlyph(props)}
         </View>
     );
