@@ -1,6 +1,5 @@
 import { DEFAULT_SEARCH_ENGINE } from '../constants/searchEngines';
 import type { SearchDefaults, SearchEngine } from '../types/records';
-import type { SearchEngineDraft } from '../types/searchEngines';
 import { normalizeSearchText } from './textSearch';
 import { parseUrl, stripCredentials } from './url';
 
@@ -9,6 +8,8 @@ const MAX_TEMPLATE_LENGTH = 2000;
 
 /** Matches a surrogate pair, or else a lone surrogate, for which `encodeURIComponent` throws. */
 const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+
+export type SearchEngineDraft = Pick<SearchEngine, 'name' | 'template'>;
 
 /** The user-facing error of each field, or null where it is valid. */
 export type SearchEngineErrors = Record<keyof SearchEngineDraft, string | null>;

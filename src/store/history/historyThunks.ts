@@ -2,8 +2,9 @@ import { eraseDeletedText } from '../../storage/eraseDeletedText';
 import { deleteUnvisitedFavicons } from '../../storage/favicons';
 import { deleteHistoryRows } from '../../storage/historyDeletions';
 import { readRecentHistory } from '../../storage/historyQueries';
-import type { HistoryEntry, HistorySelection } from '../../types/history';
+import type { HistoryEntry, HistorySelection, HistoryTimeRange } from '../../types/history';
 import { splitSearchWords } from '../../utils/textSearch';
+import { noticeShown } from '../notice/noticeSlice';
 import { reportFailure } from '../notice/reportFailure';
 import { reloadPage } from '../pages/pageNavigation';
 import { selectMountedPageIds, selectPage } from '../pages/pageSelectors';
@@ -55,7 +56,7 @@ export function deleteHistory(spaceId: string, selection: HistorySelection): App
 }
 
 /** Erases a Space's cookies and website data, and reloads its live pages so that none still looks signed in. */
-export function clearWebsiteData(spaceId: string): AppThunk<Promise<boolean>> {
+function clearWebsiteData(spaceId: string): AppThunk<Promise<boolean>> {
     return async (dispatch, getState, { services }) => {
         try {
             const { dataStoreId } = requireSpace(getState(), spaceId);
@@ -68,5 +69,26 @@ export function clearWebsiteData(spaceId: string): AppThunk<Promise<boolean>> {
             dispatch(reportFailure(error, "Couldn't clear cookies and website data. Try again."));
             return false;
         }
+    };
+}
+
+/** Resolves whether everything was cleared, and tells the user either way. */
+export function clearHistory(
+    spaceId: string,
+    timeRange: HistoryTimeRange,
+    includesWebsiteData: boolean,
+): AppThunk<Promise<boolean>> {
+    return async dispatch => {
+        const isCleared =
+            (await dispatch(deleteHistory(spaceId, { kind: 'timeRange', timeRange }))) &&
+            (!includesWebsiteData || (await dispatch(clearWebsiteData(spaceId))));
+        if (isCleared) {
+            dispatch(
+                noticeShown({
+                    message: includesWebsiteData ? 'History and website data cleared.' : 'History cleared.',
+                }),
+            );
+        }
+        return isCleared;
     };
 }

@@ -3,7 +3,6 @@ import { SEARCH_DEFAULTS_ID } from '../../constants/recordIds';
 import { BUILT_IN_SEARCH_ENGINES } from '../../constants/searchEngines';
 import type { BrowsingScope } from '../../types/pages';
 import type { SearchEngine } from '../../types/records';
-import type { SearchEngineSetting } from '../../types/searchEngines';
 import { resolveSearchEngine } from '../../utils/searchEngines';
 import type { RootState } from '../types';
 
@@ -22,14 +21,8 @@ export function selectSearchEngine(state: RootState, { spaceId, isPrivate }: Bro
     return resolveSearchEngine(selectSearchEngines(state), defaults, overrideId, isPrivate);
 }
 
-/** The engine that a setting names. Undefined if it names none or a deleted one, and so follows the default. */
-export function selectChosenEngine(state: RootState, setting: SearchEngineSetting): SearchEngine | undefined {
-    const engines = selectSearchEngines(state);
+/** The engine of a Space that has no override. */
+export function selectDefaultSearchEngine(state: RootState, isPrivate: boolean): SearchEngine {
     const defaults = state.records.searchDefaults.get(SEARCH_DEFAULTS_ID);
-    if (setting.kind === 'global') {
-        return resolveSearchEngine(engines, defaults, null, false);
-    }
-    const engineId =
-        setting.kind === 'private' ? defaults?.privateId : state.records.spaces.get(setting.spaceId)?.searchEngineId;
-    return engines.find(({ id }) => id === engineId);
+    return resolveSearchEngine(selectSearchEngines(state), defaults, null, isPrivate);
 }

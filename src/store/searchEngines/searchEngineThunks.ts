@@ -3,11 +3,9 @@ import { SEARCH_DEFAULTS_ID } from '../../constants/recordIds';
 import { UNSTAMPED_FIELDS } from '../../constants/records';
 import { DEFAULT_SEARCH_ENGINE } from '../../constants/searchEngines';
 import type { SearchDefaults, SearchEngine } from '../../types/records';
-import type { SearchEngineDraft, SearchEngineSetting } from '../../types/searchEngines';
 import { RefusalError } from '../../utils/refusalError';
-import { trimSearchEngineDraft, validateSearchEngine } from '../../utils/searchEngines';
+import { trimSearchEngineDraft, validateSearchEngine, type SearchEngineDraft } from '../../utils/searchEngines';
 import { commitChanges, type ChangeRule } from '../records/commitChanges';
-import { updateSpace } from '../spaces/spaceThunks';
 import type { AppThunk, RootState } from '../types';
 import { selectSearchEngines } from './searchEngineSelectors';
 
@@ -51,12 +49,9 @@ export function deleteSearchEngine(engineId: string): AppThunk<Promise<boolean>>
     }));
 }
 
-export function chooseSearchEngine(setting: SearchEngineSetting, engineId: string): AppThunk<Promise<boolean>> {
-    if (setting.kind === 'space') {
-        return updateSpace(setting.spaceId, { searchEngineId: engineId });
-    }
-    const edit = setting.kind === 'global' ? { globalId: engineId } : { privateId: engineId };
-    return attemptCommit(state => ({
-        searchDefaults: [{ ...INITIAL_DEFAULTS, ...state.records.searchDefaults.get(SEARCH_DEFAULTS_ID), ...edit }],
-    }));
+export function setDefaultSearchEngine(field: 'globalId' | 'privateId', engineId: string): AppThunk<Promise<boolean>> {
+    return attemptCommit(state => {
+        const defaults = state.records.searchDefaults.get(SEARCH_DEFAULTS_ID) ?? INITIAL_DEFAULTS;
+        return { searchDefaults: [{ ...defaults, [field]: engineId }] };
+    });
 }

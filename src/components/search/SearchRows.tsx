@@ -1,0 +1,51 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Globe from 'lucide-react-native/icons/globe';
+import Search from 'lucide-react-native/icons/search';
+import { useMemo, type ReactNode } from 'react';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { selectSearchEngine } from '../../store/searchEngines/searchEngineSelectors';
+import type { BrowsingScope } from '../../types/pages';
+import { classifyAddressInput } from '../../utils/addressInput';
+import { ItemRow } from '../ItemRow';
+import { RowGroup } from '../RowGroup';
+
+interface SearchRowsProps {
+    scope: BrowsingScope;
+    /** Trimmed, and not empty. */
+    text: string;
+    onOpenUrl: (url: string) => void;
+    onSearch: () => void;
+}
+
+/** The ways to open typed text. The first row does what the keyboard's Go key does. */
+export function SearchRows({ scope, text, onOpenUrl, onSearch }: SearchRowsProps): ReactNode {
+    const engineName = useAppSelector(state => selectSearchEngine(state, scope).name);
+    const input = useMemo(() => classifyAddressInput(text), [text]);
+    const isExternal = input.kind === 'externalUrl';
+
+    const renderAddressRow = (url: string): ReactNode => (
+        <ItemRow
+            icon={isExternal ? ExternalLink : Globe}
+            title={text}
+            label={`Open ${text}`}
+            description={isExternal ? 'Open in another app' : 'Open this address'}
+            isSingleLine
+            onPress={() => onOpenUrl(url)}
+        />
+    );
+
+    return (
+        <RowGroup>
+            {input.kind !== 'search' && renderAddressRow(input.url)}
+            <ItemRow
+                icon={Search}
+                title={text}
+                label={`Search ${engineName} for ${text}`}
+                description={`Search with ${engineName}`}
+                isSingleLine
+                onPress={onSearch}
+            />
+            {input.kind === 'search' && input.alternativeUrl !== null && renderAddressRow(input.alternativeUrl)}
+        </RowGroup>
+    );
+}

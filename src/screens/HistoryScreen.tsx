@@ -1,0 +1,52 @@
+import Clock from 'lucide-react-native/icons/clock';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { ActionButton } from '../components/ActionButton';
+import { DateGroupedList } from '../components/DateGroupedList';
+import { HistoryRow } from '../components/history/HistoryRow';
+import { ScreenFrame } from '../components/ScreenFrame';
+import { SearchField } from '../components/SearchField';
+import { useHistoryEntries } from '../hooks/useHistoryEntries';
+import { useRouteSpace } from '../hooks/useRouteSpace';
+import type { HistoryEntry } from '../types/history';
+import type { ScreenProps } from '../types/routes';
+
+const NO_HISTORY_MESSAGE = {
+    icon: Clock,
+    title: 'No history yet',
+    message: 'Pages you visit in this Space appear here, and in no other Space.',
+};
+const NO_MATCH_MESSAGE = { icon: SearchX, title: 'No matching pages', message: 'Try fewer or different words.' };
+
+const getEntryKey = (entry: HistoryEntry): string => String(entry.id);
+const getEntryTime = (entry: HistoryEntry): number => entry.lastVisitAt;
+
+/** One Space's visited pages, by the day of their last visit. */
+export function HistoryScreen({ navigation, route }: ScreenProps<'History'>): ReactNode {
+    const { spaceId } = route.params;
+    const space = useRouteSpace(spaceId);
+    const [query, setQuery] = useState('');
+    const entries = useHistoryEntries(spaceId, query);
+    return (
+        <ScreenFrame
+            title="History"
+            subtitle={space?.name}
+            trailing={
+                <ActionButton
+                    label="Clear…"
+                    variant="plain"
+                    onPress={() => navigation.navigate('ClearHistory', { spaceId })}
+                />
+            }>
+            <SearchField label="Search history" value={query} onChangeText={setQuery} />
+            <DateGroupedList
+                query={entries}
+                getKey={getEntryKey}
+                getTime={getEntryTime}
+                renderRow={entry => <HistoryRow spaceId={spaceId} entry={entry} />}
+                emptyMessage={query.trim() === '' ? NO_HISTORY_MESSAGE : NO_MATCH_MESSAGE}
+                failureTitle="Couldn't read your history"
+            />
+        </ScreenFrame>
+    );
+}
