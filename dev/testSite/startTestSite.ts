@@ -4,6 +4,7 @@ import { fastify } from 'fastify';
 import { listenOnLoopback } from '../listenOnLoopback';
 import { registerArticlePages } from './pages/article';
 import { registerDialogsPage } from './pages/dialogs';
+import { registerFavicon } from './pages/favicon';
 import { registerLinksPage } from './pages/links';
 import { registerPermissionsPage } from './pages/permissions';
 import { registerPopupSignInPages } from './pages/popupSignIn';
@@ -18,6 +19,7 @@ export async function startTestSite(dataDirectory: string): Promise<string> {
     );
     registerArticlePages(site);
     registerDialogsPage(site);
+    registerFavicon(site);
     registerLinksPage(site);
     registerPermissionsPage(site);
     registerPopupSignInPages(site);

@@ -1,0 +1,10 @@
+import type { FastifyInstance } from 'fastify';
+
+const ICON = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32">
+    <rect width="32" height="32" rx="7" fill="#0b5cad"/>
+    <path d="M9 17l5 5 9-11" fill="none" stroke="#fff" stroke-width="4" stroke-linecap="round"/>
+</svg>`;
+
+export function registerFavicon(site: FastifyInstance): void {
+    site.get('/favicon.ico', (_request, reply) => reply.type('image/svg+xml').send(ICON));
+}
