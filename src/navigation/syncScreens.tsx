@@ -1,1 +1,4 @@
-export const syncScreens = <></>;
+import { SyncSettingsScreen } from '../screens/SyncSettingsScreen';
+import { Stack } from './stack';
+
+export const syncScreens = <Stack.Screen name="SyncSettings" component={SyncSettingsScreen} />;

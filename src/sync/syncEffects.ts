@@ -1,3 +1,13 @@
-import type { Effect } from '../store/effectContext';
+import type { Effect, EffectContext } from '../store/effectContext';
+import { reportFailure } from '../store/notice/reportFailure';
+import { reviewSpaceDeletions } from './remoteSpaceDeletions';
+import { scheduleSyncs } from './scheduleSyncs';
+import { resumeSync } from './syncAccount';
+import { unloadStalePages } from './unloadStalePages';
 
-export const syncEffects: Effect[] = [];
+function resumeAtLaunch({ dispatch }: EffectContext): void {
+    dispatch(resumeSync()).catch(error => dispatch(reportFailure(error, "Couldn't read your sync settings.")));
+    dispatch(reviewSpaceDeletions());
+}
+
+export const syncEffects: Effect[] = [scheduleSyncs, unloadStalePages, resumeAtLaunch];

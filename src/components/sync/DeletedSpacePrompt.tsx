@@ -1,6 +1,34 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { eraseDeletedSpace, keepDeletedSpace } from '../../sync/remoteSpaceDeletions';
+import { formatCount } from '../../utils/formatCount';
+import { AlertDialog } from '../AlertDialog';
 
-/** Asks what to do with the logins of a Space that another device deleted. */
+/** Asks what to do with the logins of a Space that another device deleted. Back postpones it to the next launch. */
 export function DeletedSpacePrompt(): ReactNode {
-    return null;
+    const dispatch = useAppDispatch();
+    const [postponedSpaceIds, setPostponedSpaceIds] = useState<string[]>([]);
+    const deletion = useAppSelector(state =>
+        state.sync.unconfirmedDeletions.find(({ spaceId }) => !postponedSpaceIds.includes(spaceId)),
+    );
+    if (!deletion) {
+        return null;
+    }
+    const { spaceId, name, loginCount } = deletion;
+    return (
+        <AlertDialog
+            key={spaceId}
+            title={`The Space “${name}” was deleted on another device`}
+            message={`It has ${formatCount(loginCount, 'saved password')} on this device only. Keep it as a new Space, or erase it with its passwords, history and website data.`}
+            actions={[
+                {
+                    label: 'Erase from This Device',
+                    variant: 'destructive',
+                    onPress: () => dispatch(eraseDeletedSpace(spaceId)),
+                },
+                { label: 'Keep as New Space', onPress: () => dispatch(keepDeletedSpace(spaceId)) },
+            ]}
+            onCancel={() => setPostponedSpaceIds([...postponedSpaceIds, spaceId])}
+        />
+    );
 }

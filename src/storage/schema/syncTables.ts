@@ -1,1 +1,8 @@
-export interface SyncTables {}
+import type { StoredSyncState } from '../../types/sync';
+
+export interface SyncTables {
+    /** Has exactly one row. */
+    syncState: Omit<StoredSyncState, 'isEnabled' | 'hasPulled'> & { isEnabled: number; hasPulled: number };
+    /** The records, as JSON, of each Space whose deletion is unconfirmed. `id` is the Space's id. */
+    spaceSnapshots: { id: string; records: string };
+}

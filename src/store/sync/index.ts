@@ -1,1 +1,3 @@
-export const syncReducers = {};
+import { syncReducer } from './syncSlice';
+
+export const syncReducers = { sync: syncReducer };

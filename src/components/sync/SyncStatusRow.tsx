@@ -1,0 +1,57 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { selectSyncStatus } from '../../store/sync/syncSelectors';
+import type { SyncProblem } from '../../store/sync/syncSlice';
+import type { SyncStatus } from '../../types/sync';
+import { ItemRow } from '../ItemRow';
+
+const STATUS_ROWS: Record<SyncStatus, { title: string; icon: LucideIcon }> = {
+    off: { title: 'Sync is off', icon: CloudOff },
+    idle: { title: 'Up to date', icon: CloudCheck },
+    syncing: { title: 'Syncing…', icon: RefreshCw },
+    error: { title: 'Sync error', icon: CloudAlert },
+    noCloudAccount: { title: 'No cloud account', icon: UserRoundX },
+};
+
+const RETRY_NOTE = 'Your changes are safe on this device, and Atoll will try again.';
+
+function describeProblem(problem: SyncProblem, providerName: string): string {
+    const descriptions: Record<SyncProblem, string> = {
+        unreachable: `You're offline, or the sync server can't be reached. ${RETRY_NOTE}`,
+        timeout: `The sync server took too long to answer. ${RETRY_NOTE}`,
+        refused: `The sync server refused the request. ${RETRY_NOTE}`,
+        unknownCommit: `The sync server is being restored. ${RETRY_NOTE}`,
+        unauthorized: `Reconnect your ${providerName} to keep syncing.`,
+        recordLimit: 'Your account has reached its sync limit. New items stay on this device.',
+        rejectedRecords:
+            "Some items couldn't be synced, such as a page with a very long address. They stay on this device.",
+        storage: "Couldn't save synced changes. Check that your device has free storage.",
+        noCloudAccount: `Sync can't turn on because this device has no ${providerName}. Sign in from your device's settings, then try again.`,
+        accountChanged: `This is a different ${providerName} from the one you synced with, so nothing was sent. Turn sync on again to add this device's Spaces to it.`,
+    };
+    return descriptions[problem];
+}
+
+/** The status of sync, with its cause and remedy when something is wrong. */
+export function SyncStatusRow(): ReactNode {
+    const { providerName } = useServices().cloudAccount;
+    const status = useAppSelector(selectSyncStatus);
+    const problem = useAppSelector(state => state.sync.problem);
+    return (
+        <View aria-live="polite">
+            <ItemRow
+                {...STATUS_ROWS[status]}
+                description={problem && status !== 'syncing' ? describeProblem(problem, providerName) : undefined}
+                isDestructive={status === 'error'}
+            />
+        </View>
+    );
+}

@@ -1,0 +1,92 @@
+import { format } from 'date-fns/format';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Lock from 'lucide-react-native/icons/lock';
+import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
+import { useState, type ReactNode } from 'react';
+import { ActionButton } from '../components/ActionButton';
+import { ItemRow } from '../components/ItemRow';
+import { RowGroup } from '../components/RowGroup';
+import { ScreenFrame } from '../components/ScreenFrame';
+import { ScrollBody } from '../components/ScrollBody';
+import { StatusMessage } from '../components/StatusMessage';
+import { SwitchRow } from '../components/SwitchRow';
+import { SyncStatusRow } from '../components/sync/SyncStatusRow';
+import { useServices } from '../context/ServicesContext';
+import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { syncRequested } from '../store/sync/syncSlice';
+import { disableSync, enableSync } from '../sync/syncAccount';
+
+/** The sync toggle, the status, and what sync does and does not send. */
+export function SyncSettingsScreen(): ReactNode {
+    const dispatch = useAppDispatch();
+    const { cloudAccount, syncClient } = useServices();
+    const { isEnabled, isSyncing, lastSyncAt, problem } = useAppSelector(state => state.sync);
+    const [isTogglePending, setIsTogglePending] = useState(false);
+
+    const handleToggle = async (shouldEnable: boolean): Promise<void> => {
+        setIsTogglePending(true);
+        await dispatch(shouldEnable ? enableSync() : disableSync());
+        setIsTogglePending(false);
+    };
+
+    if (!syncClient) {
+        return (
+            <ScreenFrame title="Sync">
+                <StatusMessage
+                    icon={CloudOff}
+                    title="Sync isn't available"
+                    message="This version of Atoll has no sync server. Everything stays on this device."
+                />
+            </ScreenFrame>
+        );
+    }
+    return (
+        <ScreenFrame title="Sync">
+            <ScrollBody>
+                <RowGroup
+                    footnote={`Sync uses your ${cloudAccount.providerName}. Only devices signed in to that same account sync together.`}>
+                    <SwitchRow
+                        title="Sync Spaces and tabs"
+                        icon={TabletSmartphone}
+                        value={isEnabled}
+                        isDisabled={isTogglePending}
+                        onValueChange={handleToggle}
+                    />
+                </RowGroup>
+                <RowGroup title="Status">
+                    <SyncStatusRow />
+                    <ItemRow
+                        title="Last sync"
+                        icon={Clock}
+                        description={lastSyncAt ? format(lastSyncAt, 'PPp') : 'Never'}
+                    />
+                </RowGroup>
+                {problem === 'unauthorized' ? (
+                    <ActionButton label="Reconnect" onPress={() => dispatch(enableSync())} />
+                ) : (
+                    <ActionButton
+                        label="Sync Now"
+                        isDisabled={!isEnabled || isSyncing}
+                        onPress={() => dispatch(syncRequested())}
+                    />
+                )}
+                <RowGroup
+                    title="Your data"
+                    footnote="Synced items are encrypted on their way to Atoll's sync server, but not end to end. Turning sync off leaves them on the server.">
+                    <ItemRow
+                        title="Sent to the sync server"
+                        icon={CloudUpload}
+                        description="Spaces and their themes, folders, Split View groups, search engines, and the address and title of each open, saved or archived tab."
+                    />
+                    <ItemRow
+                        title="Never sent"
+                        icon={Lock}
+                        description="Private tabs, history, passwords, site permissions, cookies and other website data."
+                    />
+                </RowGroup>
+            </ScrollBody>
+        </ScreenFrame>
+    );
+}

@@ -1,0 +1,84 @@
+import { sql } from 'kysely';
+import { RECORD_TABLE_NAMES } from '../constants/records';
+import type { Space } from '../types/records';
+import type { SpaceSnapshot } from '../utils/syncSpaces';
+import type { Database } from './database';
+import { readRecordsById, readRecordsWhere, readSpaceRecords } from './records';
+
+const NON_LOCAL_TABLE_NAMES = [...RECORD_TABLE_NAMES, 'spaceDeletions'];
+
+/** Asks SQLite, so that a table added later cannot be forgotten here. */
+async function listTablesWithSpaceId(database: Database): Promise<string[]> {
+    const { rows } = await sql<{ name: string }>`
+        select tables.name from sqlite_schema as tables, pragma_table_info(tables.name) as columns
+        where tables.type = 'table' and columns.name = 'spaceId'
+    `.execute(database);
+    return rows.map(({ name }) => name);
+}
+
+/** True if any row belongs to the Space, including tombstones, history, logins and permissions. */
+export async function hasSpaceRows(database: Database, spaceId: string): Promise<boolean> {
+    const queries = (await listTablesWithSpaceId(database)).map(
+        tableName => sql`select 1 from ${sql.id(tableName)} where spaceId = ${spaceId}`,
+    );
+    const { rows } = await sql`${sql.join(queries, sql` union all `)} limit 1`.execute(database);
+    return rows.length > 0;
+}
+
+/** Moves a Space's device-local rows, such as history, logins and permissions, to the Space's new id. */
+export async function moveLocalRows(transaction: Database, oldSpaceId: string, newSpaceId: string): Promise<void> {
+    const tableNames = await listTablesWithSpaceId(transaction);
+    for (const tableName of tableNames.filter(name => !NON_LOCAL_TABLE_NAMES.includes(name))) {
+        const statement = sql`update ${sql.id(tableName)} set spaceId = ${newSpaceId} where spaceId = ${oldSpaceId}`;
+        await statement.execute(transaction);
+    }
+}
+
+export async function buildSpaceSnapshot(database: Database, space: Space): Promise<SpaceSnapshot> {
+    return {
+        space,
+        themes: (await readRecordsById(database, 'themes', [space.themeId])).filter(({ deleted }) => !deleted),
+        tabs: await readSpaceRecords(database, 'tabs', space.id),
+        folders: await readSpaceRecords(database, 'folders', space.id),
+        splitGroups: await readSpaceRecords(database, 'splitGroups', space.id),
+    };
+}
+
+export async function writeSpaceSnapshot(database: Database, snapshot: SpaceSnapshot): Promise<void> {
+    await database
+        .replaceInto('spaceSnapshots')
+        .values({ id: snapshot.space.id, records: JSON.stringify(snapshot) })
+        .execute();
+}
+
+/** Removes the stored snapshot and returns it, or null if the Space has no unconfirmed deletion. */
+export async function takeSpaceSnapshot(transaction: Database, spaceId: string): Promise<SpaceSnapshot | null> {
+    const row = await transaction
+        .selectFrom('spaceSnapshots')
+        .select('records')
+        .where('id', '=', spaceId)
+        .executeTakeFirst();
+    await transaction.deleteFrom('spaceSnapshots').where('id', '=', spaceId).execute();
+    return row ? JSON.parse(row.records) : null;
+}
+
+/** Reads the records of deleted Spaces that the server may still hold as live. */
+export async function readOrphanedRecords(
+    database: Database,
+): Promise<Pick<SpaceSnapshot, 'tabs' | 'folders' | 'splitGroups'>> {
+    const isInDeletedSpace = sql`spaceId in (select id from spaces where deleted = 1)`;
+    const isLiveOrphan = sql`deleted = 0 and ${isInDeletedSpace}`;
+    // Listing every value of the index's leading columns lets SQLite seek by spaceId.
+    const isIndexed = sql`deleted in (0, 1) and state in ('today', 'pinned', 'archived')`;
+    const isOrphanedTab = sql`${isIndexed} and ${isInDeletedSpace} and (deleted = 0 or isAutoArchived = 1)`;
+    return {
+        tabs: await readRecordsWhere(database, 'tabs', isOrphanedTab),
+        folders: await readRecordsWhere(database, 'folders', isLiveOrphan),
+        splitGroups: await readRecordsWhere(database, 'splitGroups', isLiveOrphan),
+    };
+}
+
+export async function readDeletedSpaceIds(database: Database): Promise<string[]> {
+    const rows = await database.selectFrom('spaces').select('id').where('deleted', '=', 1).execute();
+    return rows.map(({ id }) => id);
+}

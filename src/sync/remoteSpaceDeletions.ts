@@ -1,0 +1,89 @@
+import { v4 as createUuid } from 'uuid';
+import { readSpaceDeletions, removeSpaceDeletion, writeSpaceDeletion } from '../storage/spaceDeletions';
+import { moveLocalRows, readOrphanedRecords, takeSpaceSnapshot } from '../storage/syncSpaces';
+import { loginSpaceData } from '../store/logins/loginSpaceData';
+import { commitChanges } from '../store/records/commitChanges';
+import { finishSpaceDeletions } from '../store/spaces/spaceDeletion';
+import { syncRequested, syncStateChanged } from '../store/sync/syncSlice';
+import type { AppThunk } from '../store/types';
+import type { UnconfirmedSpaceDeletion } from '../types/sync';
+import { logError } from '../utils/log';
+import { toFolderTombstone, toTabTombstone } from '../utils/records';
+import { reassignContentIds, reassignSpaceId } from '../utils/syncSpaces';
+import { commitOrThrow } from './commitOrThrow';
+
+/** Deletes what the device that deleted a Space did not know of, such as a tab that another one opened offline. */
+export function deleteOrphanedRecords(): AppThunk<Promise<unknown>> {
+    return commitOrThrow('user', async (_state, _now, transaction) => {
+        const { tabs, folders, splitGroups } = await readOrphanedRecords(transaction);
+        return {
+            // Clearing isAutoArchived makes the deletion one that is pushed.
+            tabs: tabs.map(tab => ({ ...toTabTombstone(tab), isAutoArchived: false })),
+            folders: folders.map(toFolderTombstone),
+            splitGroups: splitGroups.map(group => ({ ...group, deleted: true })),
+        };
+    });
+}
+
+function confirmSpaceDeletion(spaceId: string): AppThunk<Promise<unknown>> {
+    return commitChanges(async (_state, _now, transaction) => {
+        const snapshot = await takeSpaceSnapshot(transaction, spaceId);
+        if (snapshot) {
+            await writeSpaceDeletion(transaction, snapshot.space, true);
+        }
+        return {};
+    });
+}
+
+/** Wipes each Space that another device deleted, unless it has saved logins here; those are listed for the prompt. */
+export function reviewSpaceDeletions(): AppThunk<Promise<void>> {
+    return async (dispatch, _getState, { database }) => {
+        try {
+            const unconfirmedDeletions: UnconfirmedSpaceDeletion[] = [];
+            const deletions = await readSpaceDeletions(database);
+            for (const { spaceId, name } of deletions.filter(({ isConfirmed }) => !isConfirmed)) {
+                const loginCount = await dispatch(loginSpaceData.countItems(spaceId));
+                if (loginCount > 0) {
+                    unconfirmedDeletions.push({ spaceId, name, loginCount });
+                } else {
+                    await dispatch(confirmSpaceDeletion(spaceId));
+                }
+            }
+            dispatch(syncStateChanged({ unconfirmedDeletions }));
+            await dispatch(finishSpaceDeletions());
+        } catch (error) {
+            logError('Failed to process deleted Spaces; the next sync or launch retries', error);
+        }
+    };
+}
+
+export function eraseDeletedSpace(spaceId: string): AppThunk<Promise<void>> {
+    return async dispatch => {
+        await dispatch(confirmSpaceDeletion(spaceId));
+        await dispatch(reviewSpaceDeletions());
+    };
+}
+
+/** Restores the Space with its tabs, folders and local data. Every record gets a new id, since the old ones are deleted. */
+export function keepDeletedSpace(spaceId: string): AppThunk<Promise<void>> {
+    return async dispatch => {
+        const newSpaceId = createUuid();
+        await dispatch(
+            commitChanges(
+                async (_state, _now, transaction) => {
+                    const snapshot = await takeSpaceSnapshot(transaction, spaceId);
+                    if (!snapshot) {
+                        return {};
+                    }
+                    await removeSpaceDeletion(transaction, spaceId);
+                    await moveLocalRows(transaction, spaceId, newSpaceId);
+                    const changes = reassignSpaceId(reassignContentIds(snapshot, newSpaceId), newSpaceId);
+                    return { ...changes, replacedSpaceIds: { [spaceId]: newSpaceId } };
+                },
+                { origin: 'passive' },
+            ),
+        );
+        await dispatch(reviewSpaceDeletions());
+        dispatch(syncRequested());
+    };
+}

@@ -1,0 +1,83 @@
+import { resetSyncProgress } from '../storage/syncQueue';
+import { updateSyncState } from '../storage/syncState';
+import { selectIsSyncEnabled } from '../store/sync/syncSelectors';
+import { syncStateChanged, type SyncProblem } from '../store/sync/syncSlice';
+import type { AppThunk } from '../store/types';
+import type { RejectionReason } from '../types/syncClient';
+import { logError } from '../utils/log';
+import { SyncRequestError } from '../utils/syncRequestError';
+import { pullChanges } from './pullChanges';
+import { pushChanges } from './pushChanges';
+import { deleteOrphanedRecords, reviewSpaceDeletions } from './remoteSpaceDeletions';
+import { getSessionQueue, openSyncSession } from './syncSession';
+
+function exchangeChanges(): AppThunk<Promise<RejectionReason[]>> {
+    return async dispatch => {
+        const session = await dispatch(openSyncSession());
+        await dispatch(pullChanges(session));
+        await dispatch(deleteOrphanedRecords());
+        return dispatch(pushChanges(session));
+    };
+}
+
+/** After a restore the server may lack any record, so the device exchanges all of them again. */
+function exchangeChangesOrResync(): AppThunk<Promise<RejectionReason[]>> {
+    return async (dispatch, _getState, { database }) => {
+        try {
+            return await dispatch(exchangeChanges());
+        } catch (error) {
+            if (!(error instanceof SyncRequestError && error.kind === 'unknownCommit')) {
+                throw error;
+            }
+            await database.transaction().execute(resetSyncProgress);
+            return dispatch(exchangeChanges());
+        }
+    };
+}
+
+function summarizeRejections(reasons: readonly RejectionReason[]): SyncProblem | null {
+    if (reasons.length === 0) {
+        return null;
+    }
+    return reasons.includes('recordLimit') ? 'recordLimit' : 'rejectedRecords';
+}
+
+function reportSyncFailure(error: unknown): AppThunk {
+    return (dispatch, getState) => {
+        if (!selectIsSyncEnabled(getState())) {
+            return;
+        }
+        if (error instanceof SyncRequestError) {
+            dispatch(syncStateChanged({ problem: error.kind }));
+        } else {
+            logError('Sync failed on this device', error);
+            dispatch(syncStateChanged({ problem: 'storage' }));
+        }
+    };
+}
+
+/** Pulls, then pushes, unless sync is off. Resolves whether both finished. */
+export function runSync(): AppThunk<Promise<boolean>> {
+    return (dispatch, getState, { database }) => {
+        const enqueueTask = dispatch(getSessionQueue());
+        return enqueueTask(async () => {
+            if (!selectIsSyncEnabled(getState())) {
+                return false;
+            }
+            dispatch(syncStateChanged({ isSyncing: true }));
+            try {
+                const rejectionReasons = await dispatch(exchangeChangesOrResync());
+                const lastSyncAt = Date.now();
+                await updateSyncState(database, { lastSyncAt });
+                dispatch(syncStateChanged({ lastSyncAt, problem: summarizeRejections(rejectionReasons) }));
+                return true;
+            } catch (error) {
+                dispatch(reportSyncFailure(error));
+                return false;
+            } finally {
+                await dispatch(reviewSpaceDeletions());
+                dispatch(syncStateChanged({ isSyncing: false }));
+            }
+        });
+    };
+}

@@ -1,0 +1,51 @@
+import { definePerStoreValue } from '../store/perStoreValue';
+import { settingsChanged } from '../store/settings/settingsSlice';
+import { selectIsSyncEnabled } from '../store/sync/syncSelectors';
+import type { AppThunk } from '../store/types';
+import type { PullRequest, PullResponse, PushRequest, PushResponse } from '../types/syncClient';
+import { createSerialQueue } from '../utils/serialQueue';
+import { SyncRequestError } from '../utils/syncRequestError';
+
+export const ID_TOKEN_SECRET_REF = 'sync-id-token';
+
+/** A smaller change of the measured offset is network jitter. */
+const CLOCK_OFFSET_TOLERANCE_MS = 1000;
+
+/** The `SyncClient` of one sync, bound to the device's ID token. */
+export interface SyncSession {
+    pull(request: PullRequest): Promise<PullResponse>;
+    push(request: PushRequest): Promise<PushResponse>;
+}
+
+/** Serializes syncs and account changes, so that no response is applied under another account. */
+export const getSessionQueue = definePerStoreValue(createSerialQueue);
+
+/** Each request of the session throws once sync is off, and each response corrects the clock that stamps edits. */
+export function openSyncSession(): AppThunk<Promise<SyncSession>> {
+    return async (dispatch, getState, { services: { secretStore, syncClient } }) => {
+        // A backup restored to another device has no token, and an unreadable one is replaced in the same way.
+        const idToken = await secretStore.readSecret(ID_TOKEN_SECRET_REF).catch(() => null);
+        if (!idToken || !syncClient) {
+            throw new SyncRequestError('unauthorized', 'The keystore has no readable ID token');
+        }
+
+        async function sendRequest<Result extends { serverTime: number }>(
+            callServer: () => Promise<Result>,
+        ): Promise<Result> {
+            if (!selectIsSyncEnabled(getState())) {
+                throw new Error('Sync was turned off');
+            }
+            const response = await callServer();
+            const serverClockOffsetMs = response.serverTime - Date.now();
+            if (Math.abs(serverClockOffsetMs - getState().settings.serverClockOffsetMs) > CLOCK_OFFSET_TOLERANCE_MS) {
+                dispatch(settingsChanged({ serverClockOffsetMs }));
+            }
+            return response;
+        }
+
+        return {
+            pull: request => sendRequest(() => syncClient.pull(idToken, request)),
+            push: request => sendRequest(() => syncClient.push(idToken, request)),
+        };
+    };
+}

@@ -1,0 +1,21 @@
+import type { EffectContext } from '../store/effectContext';
+import { destroyPage } from '../store/pages/pageLifecycle';
+import { selectIsPageVisible, selectPages } from '../store/pages/pageSelectors';
+import { changesCommitted } from '../store/records/recordsReducer';
+import { isPageBusy } from '../utils/livePages';
+
+/** Destroys the hidden page of a tab that another device navigated, so that opening the tab loads the new URL. */
+export function unloadStalePages({ dispatch, getState, onAction }: EffectContext): void {
+    onAction(changesCommitted, ({ changes, origin }) => {
+        if (origin !== 'sync') {
+            return;
+        }
+        const pages = selectPages(getState());
+        for (const page of pages) {
+            const isStale = changes.tabs?.some(tab => tab.id === page.tabId && tab.url !== page.url);
+            if (isStale && !selectIsPageVisible(getState(), page.id) && !isPageBusy(page, pages)) {
+                dispatch(destroyPage(page.id));
+            }
+        }
+    });
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { validateSpaceName } from './spaces';
+import { isHttpUrl } from './url';
+
+const recordId = z.uuid();
+const hexColor = z.string().regex(/^#[0-9A-Fa-f]{6}$/);
+
+/** The allow-list of sync: a field is sent or accepted only if it is named here. */
+export const PAYLOAD_SCHEMAS = {
+    spaces: z.object({
+        name: z.string().refine(name => validateSpaceName(name) === null),
+        iconKind: z.enum(['emblem', 'emoji', 'monogram', 'symbol']),
+        iconValue: z.string(),
+        themeId: recordId,
+        searchEngineId: recordId.nullable(),
+        blockingLevel: z.enum(['off', 'standard', 'strict']),
+        order: z.int(),
+    }),
+    themes: z.object({
+        templateName: z.string(),
+        emblemColors: z.array(hexColor).length(3),
+        sidebarColor: hexColor,
+    }),
+    tabs: z.object({
+        spaceId: recordId,
+        /** `savedUrl` for a saved page. */
+        url: z.string().refine(isHttpUrl),
+        title: z.string(),
+        hasCustomTitle: z.boolean(),
+        state: z.enum(['today', 'pinned', 'archived']),
+        folderId: recordId.nullable(),
+        splitGroupId: recordId.nullable(),
+        splitIndex: z.int().nullable(),
+        order: z.int(),
+        archivedAt: z.int().min(0).max(Date.UTC(9999, 0)).nullable(),
+    }),
+    folders: z.object({ spaceId: recordId, parentId: recordId.nullable(), name: z.string(), order: z.int() }),
+    splitGroups: z.object({ spaceId: recordId, columnWidths: z.array(z.number().gt(0).lt(1)).min(2).max(4) }),
+    searchEngines: z.object({ name: z.string(), template: z.string().regex(/^https:\/\/.*%s/i) }),
+    searchDefaults: z.object({ globalId: recordId, privateId: recordId }),
+};

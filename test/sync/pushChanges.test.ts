@@ -1,0 +1,183 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { FIRST_SPACE_ID } from '../../src/constants/recordIds';
+import { SyncRequestError } from '../../src/utils/syncRequestError';
+import { FakeSyncClient } from '../fakes/fakeSyncClient';
+import { openLoadedTab } from '../fixtures/browsing';
+import {
+    findSpace,
+    insertTab,
+    readTab,
+    startDevice,
+    startSyncedDevices,
+    syncInOrder,
+    turnOnSync,
+    updateTab,
+} from '../fixtures/syncDevices';
+import { restartTestApp } from '../support/testApp';
+import { installFakeClock } from './fakeClock';
+
+const SAVED_PAGE = { state: 'pinned', savedUrl: 'https://example.com/' };
+
+installFakeClock();
+
+const findServerRecord = (server, recordId) => server.listRecords().find(({ id }) => id === recordId);
+
+it('sends neither a private tab nor a dataStoreId', async () => {
+    const { server, phone } = await startSyncedDevices();
+    await openLoadedTab(phone, 'https://public.example/');
+    await openLoadedTab(phone, 'https://private.example/', '', { isPrivate: true });
+
+    await syncInOrder(phone);
+
+    const sentText = JSON.stringify(server.requests);
+    expect(sentText).toContain('public.example');
+    expect(sentText).not.toContain('private.example');
+    expect(sentText).not.toContain(findSpace(phone, 'Personal').dataStoreId);
+});
+
+it('sends only the allowed fields of a saved page, with savedUrl as its URL', async () => {
+    const { server, phone } = await startSyncedDevices();
+    const tabId = await insertTab(phone, { ...SAVED_PAGE, url: 'https://example.com/inbox/42', zoom: 150 });
+
+    await syncInOrder(phone);
+
+    expect(JSON.parse(findServerRecord(server, tabId).payload)).toEqual({
+        spaceId: FIRST_SPACE_ID,
+        url: SAVED_PAGE.savedUrl,
+        title: '',
+        hasCustomTitle: false,
+        state: 'pinned',
+        folderId: null,
+        splitGroupId: null,
+        splitIndex: null,
+        order: 0,
+        archivedAt: null,
+    });
+});
+
+it('does not send the auto-archive of a tab that is still queued', async () => {
+    const { phone, tablet } = await startSyncedDevices();
+    const tabId = await insertTab(phone);
+    await updateTab(phone, tabId, { state: 'archived', archivedAt: Date.now(), isAutoArchived: true }, 'passive');
+
+    await syncInOrder(phone, tablet);
+
+    expect(await readTab(tablet, tabId)).toMatchObject({ state: 'today' });
+});
+
+it('does not send the deletion of an auto-archived tab that is still queued', async () => {
+    const { phone, tablet } = await startSyncedDevices();
+    const tabId = await insertTab(tablet);
+    await syncInOrder(tablet, phone);
+    await updateTab(phone, tabId, { order: 1 });
+    await updateTab(phone, tabId, { state: 'archived', isAutoArchived: true, deleted: true }, 'passive');
+
+    await syncInOrder(phone, tablet);
+
+    expect(await readTab(tablet, tabId)).toMatchObject({ deleted: false });
+});
+
+it('sends no push when nothing is queued', async () => {
+    const { server, phone, tablet } = await startSyncedDevices();
+    await insertTab(phone);
+    await syncInOrder(phone);
+    const push = jest.spyOn(server, 'push');
+
+    await syncInOrder(phone, tablet);
+
+    expect(push).not.toHaveBeenCalled();
+});
+
+it('keeps an edit made during a push queued', async () => {
+    const { server, phone, tablet } = await startSyncedDevices();
+    const tabId = await insertTab(phone);
+    jest.spyOn(server, 'push').mockImplementationOnce(async (idToken, request) => {
+        await updateTab(phone, tabId, { title: 'Edited during push' });
+        return server.push(idToken, request);
+    });
+
+    await syncInOrder(phone, phone, tablet);
+
+    expect(await readTab(tablet, tabId)).toMatchObject({ title: 'Edited during push' });
+});
+
+it('keeps an edit queued across a failed push and a restart', async () => {
+    const { server, phone } = await startSyncedDevices();
+    const tabId = await insertTab(phone);
+    jest.spyOn(server, 'push').mockRejectedValueOnce(new SyncRequestError('timeout', 'Simulated timeout'));
+    await syncInOrder(phone);
+
+    await restartTestApp(phone);
+
+    expect(findServerRecord(server, tabId)).toBeDefined();
+});
+
+it('applies the version that supersedes a pushed one', async () => {
+    const { server, phone } = await startSyncedDevices();
+    const tabId = await insertTab(phone);
+    jest.spyOn(server, 'push').mockImplementationOnce((idToken, request) => {
+        server.writeRecords([{ ...request.records[0], deleted: true }]);
+        return server.push(idToken, request);
+    });
+
+    await syncInOrder(phone);
+
+    expect(await readTab(phone, tabId)).toMatchObject({ deleted: true, url: '' });
+});
+
+it('stamps an edit with server time on a device whose clock is slow', async () => {
+    const server = new FakeSyncClient();
+    server.getServerTime = () => Date.now() + millisecondsInDay;
+    const device = await turnOnSync(await startDevice(server));
+
+    const tabId = await insertTab(device);
+
+    expect(await readTab(device, tabId)).toMatchObject({ updatedAt: server.getServerTime() });
+});
+
+it('restamps an edit that a fast clock stamped before the first sync', async () => {
+    const server = new FakeSyncClient();
+    server.getServerTime = () => Date.now() - millisecondsInDay;
+    const device = await startDevice(server);
+    const tabId = await insertTab(device);
+
+    await turnOnSync(device);
+
+    expect(findServerRecord(server, tabId)).toMatchObject({ updatedAt: server.getServerTime() });
+});
+
+it('reports an oversized record and pushes the others', async () => {
+    const { server, phone } = await startSyncedDevices();
+    await insertTab(phone, { url: `https://example.com/${'x'.repeat(2_000_000)}` });
+    const tabId = await insertTab(phone);
+
+    await syncInOrder(phone);
+
+    expect(phone.getState().sync.problem).toBe('rejectedRecords');
+    expect(findServerRecord(server, tabId)).toBeDefined();
+});
+
+it('keeps a record queued while the account is at its record limit', async () => {
+    const { server, phone } = await startSyncedDevices();
+    server.maxRecordCount = 0;
+    const tabId = await insertTab(phone);
+    await syncInOrder(phone);
+    expect(phone.getState().sync.problem).toBe('recordLimit');
+
+    server.maxRecordCount = Infinity;
+    await syncInOrder(phone);
+
+    expect(findServerRecord(server, tabId)).toBeDefined();
+});
+
+it('uploads every record again after the server is restored', async () => {
+    const { server, phone } = await startSyncedDevices();
+    await insertTab(phone);
+    await syncInOrder(phone);
+    const expectedRecords = server.listRecords();
+    server.restoreEmptyBackup();
+
+    await syncInOrder(phone);
+
+    expect(new Set(server.listRecords())).toEqual(new Set(expectedRecords));
+});
