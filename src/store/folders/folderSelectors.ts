@@ -1,6 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Folder } from '../../types/records';
+import { SECTION_TITLES } from '../../constants/sidebar';
+import type { Folder, Tab } from '../../types/records';
+import { formatFolderPath } from '../../utils/folders';
 import { buildFolderTree } from '../../utils/folderTree';
+import { isSavedTab } from '../../utils/tabs';
 import { selectSpaceTabs } from '../tabs/tabSelectors';
 import type { RootState } from '../types';
 
@@ -11,3 +14,18 @@ export const selectSpaceFolders = createSelector(
 );
 
 export const selectFolderTree = createSelector([selectSpaceFolders, selectSpaceTabs], buildFolderTree);
+
+/** The user-facing path of `folderId`, or "Pinned" if the Space has no such folder. */
+export function selectSavedLocationName(state: RootState, spaceId: string, folderId: string | null): string {
+    const folder = selectSpaceFolders(state, spaceId).find(({ id }) => id === folderId);
+    return folder ? formatFolderPath(selectFolderTree(state, spaceId), folder) : SECTION_TITLES.pinned;
+}
+
+/** The tab `id` if it is a saved page, or else a page of the same Space that is saved under `url`. */
+export function selectSavedTab(
+    state: RootState,
+    { id, spaceId, url }: { id?: string; spaceId: string; url: string },
+): Tab | undefined {
+    const savedTabs = selectSpaceTabs(state, spaceId).filter(isSavedTab);
+    return savedTabs.find(tab => tab.id === id) ?? savedTabs.find(tab => tab.savedUrl === url);
+}

@@ -16,9 +16,10 @@ const sidebarSlice = createSlice({
     name: 'sidebar',
     initialState,
     reducers: {
-        multiSelectStarted: (_state, action: PayloadAction<string[]>) => ({
+        /** Checks the given items, in addition to any that are checked already. */
+        multiSelectStarted: (state, action: PayloadAction<string[]>) => ({
             isMultiSelecting: true,
-            checkedIds: action.payload,
+            checkedIds: [...new Set([...state.checkedIds, ...action.payload])],
         }),
         multiSelectEnded: () => initialState,
         itemToggled(state, { payload: itemId }: PayloadAction<string>) {

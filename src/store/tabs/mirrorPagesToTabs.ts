@@ -2,7 +2,7 @@ import { MAX_URL_LENGTH } from '../../constants/pageLimits';
 import type { Page } from '../../types/pages';
 import type { Tab } from '../../types/records';
 import { createKeyedThrottle } from '../../utils/keyedThrottle';
-import { isPrivateTab } from '../../utils/tabs';
+import { hasFixedTitle, isPrivateTab } from '../../utils/tabs';
 import { isHttpUrl, stripCredentials } from '../../utils/url';
 import type { EffectContext } from '../effectContext';
 import { selectPage } from '../pages/pageSelectors';
@@ -29,7 +29,7 @@ function buildMirroredTab(state: RootState, pageId: string, hasNavigated: boolea
         // Sync may have changed the tab's URL; a title change must not write the page's older one back.
         return undefined;
     }
-    const keepsTitle = tab.hasCustomTitle || (page.title === '' && url === tab.url);
+    const keepsTitle = hasFixedTitle(tab) || (page.title === '' && url === tab.url);
     const title = keepsTitle ? tab.title : page.title;
     return url === tab.url && title === tab.title ? undefined : { ...tab, url, title };
 }

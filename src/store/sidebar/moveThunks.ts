@@ -1,0 +1,35 @@
+import { SECTION_TITLES } from '../../constants/sidebar';
+import type { ChangeSet } from '../../types/records';
+import type { MoveTarget } from '../../types/sidebar';
+import { moveBetweenSpaces, moveWithinSpace } from '../../utils/moveRules';
+import { resolveItems } from '../../utils/spaceContents';
+import { selectFolderTree } from '../folders/folderSelectors';
+import { selectSpace } from '../spaces/spaceSelectors';
+import { requireSpace } from '../spaces/spaceThunks';
+import type { AppThunk, RootState } from '../types';
+import { selectSpaceContents } from './spaceContentsSelectors';
+import { commitWithUndo } from './undoThunks';
+
+/** The user-facing name of a Space, folder or section. */
+export function selectTargetName(state: RootState, target: MoveTarget): string {
+    if (target.kind === 'space') {
+        return selectSpace(state, target.spaceId)?.name ?? '';
+    }
+    const folder = target.kind === 'folder' && target.folderId ? state.records.folders.get(target.folderId) : undefined;
+    return folder?.name ?? SECTION_TITLES[target.kind];
+}
+
+/** Moves tabs, folders and Split View groups of `spaceId` in one commit, and offers Undo. Resolves false on failure. */
+export function moveItems(spaceId: string, itemIds: readonly string[], target: MoveTarget): AppThunk<Promise<boolean>> {
+    const buildChanges = (state: RootState, now: number): ChangeSet => {
+        const contents = selectSpaceContents(state, spaceId);
+        const items = resolveItems(contents, itemIds);
+        if (target.kind !== 'space') {
+            return moveWithinSpace(state.records, contents, items, target, now);
+        }
+        const targetTree = selectFolderTree(state, requireSpace(state, target.spaceId).id);
+        return moveBetweenSpaces(state.records, contents, items, target.spaceId, targetTree);
+    };
+    return (dispatch, getState) =>
+        dispatch(commitWithUndo(spaceId, `Moved to ${selectTargetName(getState(), target)}`, buildChanges));
+}

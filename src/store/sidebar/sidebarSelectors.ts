@@ -1,0 +1,43 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { BrowserTab } from '../../types/pages';
+import type { SidebarRowModel } from '../../types/sidebar';
+import type { TreeItem } from '../../utils/folderTree';
+import { buildPrivateRows, buildSidebarRows } from '../../utils/sidebarRows';
+import { getRowTabs } from '../../utils/spaceContents';
+import { isPrivateTab } from '../../utils/tabs';
+import { createListSelector } from '../createListSelector';
+import { selectCurrentSpaceId } from '../spaces/spaceSelectors';
+import { selectPrivateTabIds } from '../tabs/openTabSelectors';
+import { selectTab } from '../tabs/tabSelectors';
+import type { RootState } from '../types';
+import { selectCurrentOutline } from './spaceContentsSelectors';
+
+export function selectIsMultiSelecting(state: RootState): boolean {
+    return state.sidebar.isMultiSelecting;
+}
+
+const selectSpaceRows = createSelector([selectCurrentOutline, selectIsMultiSelecting], buildSidebarRows);
+
+const selectPrivateRows = createSelector([selectPrivateTabIds], buildPrivateRows);
+
+export function selectSidebarRows(state: RootState): SidebarRowModel[] {
+    return state.privateTabs.isShown ? selectPrivateRows(state) : selectSpaceRows(state);
+}
+
+/** The tabs that the row of `tabId` shows: one, or those of a Split View group. Empty once the tab is gone. */
+export function selectRowTabs(state: RootState, tabId: string): BrowserTab[] {
+    const tab = selectTab(state, tabId);
+    if (!tab || isPrivateTab(tab) || tab.splitGroupId === null) {
+        return tab ? [tab] : [];
+    }
+    return getRowTabs(selectCurrentOutline(state), tab).flatMap(({ id }) => selectTab(state, id) ?? []);
+}
+
+/** The checked tabs and folders that are still in the current Space. */
+export const selectCheckedItems = createListSelector(
+    [(state: RootState) => state.sidebar.checkedIds, (state: RootState) => state.records, selectCurrentSpaceId],
+    (checkedIds, { tabs, folders }, spaceId): TreeItem[] =>
+        checkedIds
+            .flatMap<TreeItem>(id => tabs.get(id) ?? folders.get(id) ?? [])
+            .filter(item => item.spaceId === spaceId),
+);
