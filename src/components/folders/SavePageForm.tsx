@@ -1,0 +1,88 @@
+import Pin from 'lucide-react-native/icons/pin';
+import { useState, type ReactNode } from 'react';
+import { MAX_TITLE_LENGTH } from '../../constants/pageLimits';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { selectSavedLocationName } from '../../store/folders/folderSelectors';
+import { saveLink, saveTab } from '../../store/tabs/savedPageThunks';
+import { formatHost } from '../../utils/url';
+import { FormField } from '../FormField';
+import { ItemRow } from '../ItemRow';
+import { RowGroup } from '../RowGroup';
+import { SaveAction } from '../SaveAction';
+import { SheetFrame } from '../SheetFrame';
+import { FolderPicker } from './FolderPicker';
+
+export interface SavablePage {
+    /** The id of its tab. A link has none. */
+    id?: string;
+    spaceId: string;
+    url: string;
+    title: string;
+}
+
+interface SavePageFormProps {
+    sheetTitle: string;
+    page: SavablePage;
+    /** Null selects Pinned. */
+    initialFolderId: string | null;
+}
+
+/** The sheet in which the user gives a page its title and chooses its folder. */
+export function SavePageForm({ sheetTitle, page, initialFolderId }: SavePageFormProps): ReactNode {
+    const { spaceId } = page;
+    const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
+    const [title, setTitle] = useState(page.title);
+    const [chosenFolderId, setChosenFolderId] = useState(initialFolderId);
+    const allowClosing = useDiscardGuard(title !== page.title);
+    // The last used folder may have been deleted, or moved to another Space.
+    const folderId = useAppSelector(({ records }) =>
+        chosenFolderId !== null && records.folders.get(chosenFolderId)?.spaceId === spaceId ? chosenFolderId : null,
+    );
+    const locationName = useAppSelector(state => selectSavedLocationName(state, spaceId, folderId));
+
+    const savePage = async (): Promise<void> => {
+        const request = { spaceId, folderId, title };
+        if (await dispatch(page.id ? saveTab(page.id, request) : saveLink(page.url, request))) {
+            allowClosing();
+            navigation.goBack();
+        }
+    };
+    const header = (
+        <>
+            <FormField
+                label="Title"
+                value={title}
+                placeholder={formatHost(page.url)}
+                maxLength={MAX_TITLE_LENGTH}
+                enterKeyHint="done"
+                onChangeText={setTitle}
+            />
+            <RowGroup>
+                <ItemRow
+                    title="Pinned"
+                    icon={Pin}
+                    kind="radio"
+                    isChecked={folderId === null}
+                    onPress={() => setChosenFolderId(null)}
+                />
+            </RowGroup>
+        </>
+    );
+    return (
+        <SheetFrame
+            title={sheetTitle}
+            subtitle={`In ${locationName}`}
+            trailing={<SaveAction onPress={savePage} />}
+            onClose={navigation.goBack}>
+            <FolderPicker
+                spaceId={spaceId}
+                selectedFolderId={folderId}
+                header={header}
+                onChooseFolder={setChosenFolderId}
+            />
+        </SheetFrame>
+    );
+}

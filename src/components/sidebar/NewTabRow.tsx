@@ -1,0 +1,26 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { usePalette } from '../../context/PaletteContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useItemShape } from '../../hooks/useSidebarItem';
+import { AppText } from '../AppText';
+import { TapTarget } from '../TapTarget';
+import { ROW_ICON_SIZE, ROW_TEXT_PROPS, rowStyles } from './rowStyles';
+
+/** Opens New Tab Search. */
+export function NewTabRow(): ReactNode {
+    const navigation = useAppNavigation();
+    const palette = usePalette();
+    const shape = useItemShape();
+    return (
+        <View style={[rowStyles.row, shape]}>
+            <TapTarget label="New Tab" onPress={() => navigation.navigate('NewTabSearch')} style={rowStyles.content}>
+                <Plus size={ROW_ICON_SIZE} color={palette.secondaryText} />
+                <AppText {...ROW_TEXT_PROPS} variant="label" tone="secondaryText">
+                    New Tab
+                </AppText>
+            </TapTarget>
+        </View>
+    );
+}

@@ -1,0 +1,99 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PINNED_COLUMN_COUNT, TILE_ROW_HEIGHT } from '../../constants/sidebar';
+import { usePalette } from '../../context/PaletteContext';
+import { useItemShape, useSelectAction } from '../../hooks/useSidebarItem';
+import { useTabRow } from '../../hooks/useTabRow';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { TapTarget } from '../TapTarget';
+import { TabIcon } from './TabIcon';
+
+const TILE_ICON_SIZE = 28;
+const GROUPED_ICON_SIZE = 13;
+const TILE_MARGIN = 3;
+
+function PinnedTile({ tabId }: { tabId: string }): ReactNode {
+    const palette = usePalette();
+    const shape = useItemShape();
+    const selectAction = useSelectAction(tabId);
+    const content = useTabRow(tabId);
+    if (!content) {
+        return null;
+    }
+    const { tabs, title, label, isCurrent, openTab, closeAction, savedUrlActions } = content;
+    const hasNavigatedAway = savedUrlActions.length > 0;
+    return (
+        <TapTarget
+            label={label}
+            accessibilityHint={hasNavigatedAway ? 'Pinned, and has left its saved page' : 'Pinned'}
+            aria-selected={isCurrent}
+            screenReaderActions={[selectAction, ...savedUrlActions, ...(closeAction ? [closeAction] : [])]}
+            onPress={openTab}
+            onLongPress={selectAction.onPress}
+            style={[
+                styles.tile,
+                shape,
+                { backgroundColor: palette.surface },
+                isCurrent && { borderColor: palette.text },
+            ]}>
+            <View style={styles.icons}>
+                {tabs.map(tab => (
+                    <TabIcon key={tab.id} tab={tab} size={tabs.length > 1 ? GROUPED_ICON_SIZE : TILE_ICON_SIZE} />
+                ))}
+            </View>
+            <AppText isCentered numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.title}>
+                {title}
+            </AppText>
+            <View style={styles.badge}>
+                {hasNavigatedAway && <Undo2 size={11} strokeWidth={2.5} color={palette.text} />}
+                {!hasNavigatedAway && closeAction && (
+                    <View style={[styles.openDot, { backgroundColor: palette.text }]} />
+                )}
+            </View>
+        </TapTarget>
+    );
+}
+
+interface PinnedTilesProps {
+    tabIds: string[];
+}
+
+/** One line of pinned pages. A dot marks an open page, and an arrow one that has left its saved URL. */
+export function PinnedTiles({ tabIds }: PinnedTilesProps): ReactNode {
+    return (
+        <View style={styles.row}>
+            {tabIds.map(tabId => (
+                <View key={tabId} style={styles.cell}>
+                    <PinnedTile tabId={tabId} />
+                </View>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', height: TILE_ROW_HEIGHT, paddingHorizontal: SPACING.sm - TILE_MARGIN },
+    cell: { width: `${100 / PINNED_COLUMN_COUNT}%`, padding: TILE_MARGIN },
+    tile: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 5, paddingHorizontal: SPACING.xs },
+    icons: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignContent: 'center',
+        gap: TILE_ICON_SIZE - 2 * GROUPED_ICON_SIZE,
+        width: TILE_ICON_SIZE,
+        height: TILE_ICON_SIZE,
+    },
+    title: { alignSelf: 'stretch', fontSize: 11, fontWeight: '500' },
+    badge: {
+        position: 'absolute',
+        top: 4,
+        right: 4,
+        width: 11,
+        height: 11,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    openDot: { width: 5, height: 5, borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { usePalette } from '../../context/PaletteContext';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useItemShape, useSelectAction } from '../../hooks/useSidebarItem';
+import { selectIsMultiSelecting } from '../../store/sidebar/sidebarSelectors';
+import { itemToggled } from '../../store/sidebar/sidebarSlice';
+import { SPACING } from '../../theme/tokens';
+import { getIndentWidth } from '../../utils/folders';
+import { CheckMark } from '../CheckMark';
+import { TapTarget, type TapTargetProps } from '../TapTarget';
+import { DragHandle } from './DragHandle';
+import { rowStyles } from './rowStyles';
+
+interface SidebarRowProps extends Pick<TapTargetProps, 'label' | 'accessibilityHint' | 'aria-expanded' | 'onPress'> {
+    itemId: string;
+    depth: number;
+    isCurrent?: boolean;
+    /** Controls with touch targets of their own. */
+    trailing?: ReactNode;
+    children: ReactNode;
+}
+
+/** The frame of a tab's or folder's row. In multi-select it is a checkbox with a drag handle. */
+export function SidebarRow(props: SidebarRowProps): ReactNode {
+    const { itemId, label, depth, isCurrent = false, trailing, children, ...buttonProps } = props;
+    const dispatch = useAppDispatch();
+    const palette = usePalette();
+    const shape = useItemShape();
+    const selectAction = useSelectAction(itemId);
+    const isMultiSelecting = useAppSelector(selectIsMultiSelecting);
+    const isChecked = useAppSelector(state => state.sidebar.checkedIds.includes(itemId));
+
+    const isHighlighted = isMultiSelecting ? isChecked : isCurrent;
+    const modeProps: Partial<TapTargetProps> = isMultiSelecting
+        ? { role: 'checkbox', 'aria-checked': isChecked, onPress: () => dispatch(itemToggled(itemId)) }
+        : { ...buttonProps, 'aria-selected': isCurrent, screenReaderActions: [selectAction] };
+    return (
+        <View
+            style={[
+                rowStyles.row,
+                shape,
+                { marginLeft: SPACING.sm + getIndentWidth(depth) },
+                isHighlighted && { backgroundColor: palette.surface },
+            ]}>
+            {/* `onLongPress` stays set in multi-select: without it, releasing the long-press would count as a tap. */}
+            <TapTarget label={label} {...modeProps} onLongPress={selectAction.onPress} style={rowStyles.content}>
+                {isMultiSelecting && <CheckMark isChecked={isChecked} />}
+                {children}
+            </TapTarget>
+            {trailing}
+            {isMultiSelecting && <DragHandle itemId={itemId} itemLabel={label} />}
+        </View>
+    );
+}

@@ -1,0 +1,76 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDialogs } from '../../context/DialogsContext';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useTabRow } from '../../hooks/useTabRow';
+import { selectIsMultiSelecting } from '../../store/sidebar/sidebarSelectors';
+import { SPACING } from '../../theme/tokens';
+import { toReadableUrl } from '../../utils/textSearch';
+import { AppText } from '../AppText';
+import { IconAction } from '../IconAction';
+import { ROW_ICON_SIZE, ROW_TEXT_PROPS, rowStyles } from './rowStyles';
+import { SidebarRow } from './SidebarRow';
+import { TabIcon } from './TabIcon';
+
+interface TabRowProps {
+    tabId: string;
+    depth: number;
+}
+
+const CONTROL_PROPS = { size: 16, tone: 'secondaryText' } as const;
+
+function TabRowView({ tabId, depth }: TabRowProps): ReactNode {
+    const dialogs = useDialogs();
+    const isMultiSelecting = useAppSelector(selectIsMultiSelecting);
+    const content = useTabRow(tabId);
+    if (!content) {
+        return null;
+    }
+    const { tabs, title, label, isCurrent, openTab, closeAction, savedUrlActions } = content;
+    const showSavedUrlMenu = (): void =>
+        dialogs.showMenu({ title, subtitle: `Now at ${toReadableUrl(tabs[0].url)}`, items: savedUrlActions });
+    const controls = (
+        <>
+            {savedUrlActions.length > 0 && (
+                <IconAction
+                    {...CONTROL_PROPS}
+                    icon={Undo2}
+                    label={`${label} has left its saved page`}
+                    onPress={showSavedUrlMenu}
+                />
+            )}
+            {closeAction && <IconAction {...CONTROL_PROPS} {...closeAction} icon={X} />}
+        </>
+    );
+    return (
+        <SidebarRow
+            itemId={tabId}
+            label={label}
+            depth={depth}
+            isCurrent={isCurrent}
+            trailing={!isMultiSelecting && controls}
+            onPress={openTab}>
+            <View style={styles.icons}>
+                {tabs.map(tab => (
+                    <TabIcon key={tab.id} tab={tab} size={ROW_ICON_SIZE} />
+                ))}
+            </View>
+            <AppText
+                {...ROW_TEXT_PROPS}
+                variant={isCurrent ? 'button' : 'label'}
+                style={[rowStyles.title, styles.title]}>
+                {title}
+            </AppText>
+        </SidebarRow>
+    );
+}
+
+/** The row of a tab, a saved page or a Split View group. */
+export const TabRow = memo(TabRowView);
+
+const styles = StyleSheet.create({
+    icons: { flexDirection: 'row', gap: 2 },
+    title: { marginRight: SPACING.xs },
+});
