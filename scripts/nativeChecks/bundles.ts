@@ -35,9 +35,8 @@ function checkBundle(platform: string, outputDirectory: string): string[] {
         `--bundle-output=${bundlePath}`,
         `--sourcemap-output=${sourceMapPath}`,
     ]);
-    // Gradle moves the debug information to a source map. Xcode's build phase leaves it in the bytecode.
-    const sourceMapFlags = platform === 'android' ? ['-output-source-map'] : [];
-    runCommand(HERMESC_PATH, ['-emit-binary', '-O', '-w', ...sourceMapFlags, '-out', bytecodePath, bundlePath]);
+    // Both builds move the debug information to a source map: Gradle by default, Xcode through ios/.xcode.env.
+    runCommand(HERMESC_PATH, ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecodePath, bundlePath]);
 
     const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
     const problems = listDevelopmentModules(sources).map(modulePath => `the ${platform} bundle contains ${modulePath}`);
