@@ -1,29 +1,28 @@
+import type { ChangeOrigin } from '../../types/records';
 import type { EffectContext } from '../effectContext';
 import { selectTabIdsWithPage } from '../pages/pageSelectors';
+import { changesCommitted } from '../records/recordsReducer';
 import { selectSpaceTabs } from '../tabs/tabSelectors';
 import type { RootState } from '../types';
 import { spaceTabSelected } from './selectionSlice';
 
-function findLastVisitedOpenTabId(state: RootState, spaceId: string): string | null {
+/** Prefers tabs that have a page. After a pull it chooses no other, because a synced tab loads only when opened. */
+function chooseReplacementTabId(state: RootState, spaceId: string, origin: ChangeOrigin): string | null {
     const tabIdsWithPage = selectTabIdsWithPage(state);
-    const openTabs = selectSpaceTabs(state, spaceId).filter(
-        tab => tab.state === 'today' || tabIdsWithPage.includes(tab.id),
-    );
-    return openTabs.length === 0
-        ? null
-        : openTabs.reduce((latest, tab) => (tab.lastVisitedAt >= latest.lastVisitedAt ? tab : latest)).id;
+    const tabs = selectSpaceTabs(state, spaceId);
+    const tabsWithPage = tabs.filter(tab => tabIdsWithPage.includes(tab.id));
+    const candidates =
+        tabsWithPage.length > 0 || origin === 'sync' ? tabsWithPage : tabs.filter(tab => tab.state === 'today');
+    return candidates.sort((first, second) => second.lastVisitedAt - first.lastVisitedAt)[0]?.id ?? null;
 }
 
 /** When a Space's selected tab is closed, archived or moved away, selects the open tab that it visited last. */
-export function repairSelection({ dispatch, getState, onStateChange }: EffectContext): void {
-    onStateChange(
-        state => state.records.tabs,
-        tabs => {
-            for (const [spaceId, tabId] of Object.entries(getState().selection.tabIdBySpaceId)) {
-                if (tabs.get(tabId)?.spaceId !== spaceId) {
-                    dispatch(spaceTabSelected({ spaceId, tabId: findLastVisitedOpenTabId(getState(), spaceId) }));
-                }
+export function repairSelection({ dispatch, getState, onAction }: EffectContext): void {
+    onAction(changesCommitted, ({ origin }) => {
+        for (const [spaceId, tabId] of Object.entries(getState().selection.tabIdBySpaceId)) {
+            if (getState().records.tabs.get(tabId)?.spaceId !== spaceId) {
+                dispatch(spaceTabSelected({ spaceId, tabId: chooseReplacementTabId(getState(), spaceId, origin) }));
             }
-        },
-    );
+        }
+    });
 }
