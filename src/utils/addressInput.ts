@@ -12,7 +12,7 @@ const LOCAL_SUFFIX = /(^|\.)localhost$|\.(corp|example|home|home\.arpa|internal|
 
 /** `scheme://`, or one of the common schemes that take no slashes. Any other `word:` may be a search operator. */
 const EXTERNAL_SCHEME =
-    /^([a-z][a-z\d+.-]*:\/\/|(about|blob|data|facetime|geo|intent|javascript|magnet|mailto|sms|tel):\S)/i;
+    /^([a-z][a-z\d+.-]*:\/\/|(about|blob|content|data|facetime|file|geo|intent|javascript|magnet|mailto|sms|tel):\S)/i;
 
 const IP_LITERAL = /^(\d{1,3}(\.\d{1,3}){3}|\[.+\])$/;
 const DOMAIN_NAME = /^[a-z\d-]+(\.[a-z\d-]+)*$/;
