@@ -88,7 +88,7 @@ module.exports = {
         {
             files: ['test/**'],
             env: { jest: true },
-            rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
+            rules: { '@typescript-eslint/explicit-function-return-type': 'off', 'no-script-url': 'off' },
         },
     ],
 };
