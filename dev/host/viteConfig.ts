@@ -1,6 +1,6 @@
 import type { Server } from 'node:http';
 import path from 'node:path';
-import { transformAsync } from '@babel/core';
+import { transformSync } from '@babel/core';
 import type { InlineConfig, Plugin } from 'vite';
 import { TOKEN_META_NAME } from '../protocol';
 import { createDevSyncPlugin } from '../sync/devSyncPlugin';
@@ -12,6 +12,21 @@ const PREVIEW_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev/preview');
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 const GLOBALS = { __DEV__: 'true', global: 'globalThis' };
 
+/** Vite bundles every dependency again each time it discovers a new one, and Babel takes most of that time. */
+const transformCache = new Map<string, string>();
+
+function transformWorklets(source: string, filename: string): string {
+    const result = transformSync(source, {
+        filename,
+        babelrc: false,
+        configFile: false,
+        retainLines: true,
+        parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
+        plugins: [['react-native-worklets/plugin', { disableSourceMaps: true, omitNativeOnlyData: true }]],
+    });
+    return result?.code ?? source;
+}
+
 const workletsPlugin: Plugin = {
     name: 'worklets',
     enforce: 'pre',
@@ -20,17 +35,21 @@ const workletsPlugin: Plugin = {
             id: { include: /\.(js|tsx?)$/, exclude: /\/\.vite\// },
             code: /['"]worklet['"]|react-native-(reanimated|gesture-handler|worklets)/,
         },
-        async handler(source, filename) {
-            const result = await transformAsync(source, {
-                filename,
-                babelrc: false,
-                configFile: false,
-                retainLines: true,
-                parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
-                plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
-            });
-            return { code: result?.code ?? source, map: null };
+        handler(source, filename) {
+            const cacheKey = `${filename}\n${source}`;
+            const code = transformCache.get(cacheKey) ?? transformWorklets(source, filename);
+            transformCache.set(cacheKey, code);
+            return { code, map: null };
         },
+    },
+};
+
+/** Libraries expect `require('./image.png')` to return an image source, as in Metro. Vite returns a module. */
+const imageRequirePlugin: Plugin = {
+    name: 'image-require',
+    transform: {
+        filter: { code: '.png' },
+        handler: source => ({ code: source.replace(/require\(['"][^'"]+\.png['"]\)/g, '$&.default'), map: null }),
     },
 };
 
@@ -55,7 +74,7 @@ export async function createViteConfig(httpServer: Server, token: string): Promi
             holdUntilCrawlEnd: false,
             rolldownOptions: {
                 moduleTypes: { '.js': 'jsx' },
-                plugins: [workletsPlugin],
+                plugins: [workletsPlugin, imageRequirePlugin],
                 resolve: { extensions: EXTENSIONS },
             },
         },
