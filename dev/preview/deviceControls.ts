@@ -1,7 +1,7 @@
 // The parts of a device that a developer sets, with a query parameter or through `atollPreview` in the console.
 import type { AppLifecycle, AuthenticationResult, Fold, FoldMonitor, LifecycleState } from '../../src/types/device';
 import type { IncomingLinks } from '../../src/types/sharing';
-import { createEmitter } from './emitter';
+import { createEmitter } from '../emitter';
 
 const HINGE_WIDTH = 24;
 const AUTHENTICATION_FAILURES: AuthenticationResult[] = ['cancelled', 'passcodeNotSet', 'failed'];
@@ -18,17 +18,17 @@ let lifecycleState: LifecycleState = 'active';
 export const deviceControls = {
     shareText(text: string): void {
         queuedTexts.push(text);
-        linkArrivals.emit();
+        linkArrivals.emitValue();
     },
     setFold(posture: Fold['posture'] | null): void {
         foldPosture = posture;
-        foldChanges.emit();
+        foldChanges.emitValue();
     },
     setLifecycleState(state: LifecycleState): void {
         lifecycleState = state;
-        lifecycleChanges.emit(state);
+        lifecycleChanges.emitValue(state);
     },
-    sendMemoryWarning: (): void => memoryWarnings.emit(),
+    sendMemoryWarning: (): void => memoryWarnings.emitValue(),
 };
 
 function getFold(): Fold | null {
@@ -73,7 +73,7 @@ export function initializeDevice(): void {
         document.body.classList.add('has-insets');
         document.body.style.setProperty('--insets', insets.map(inset => `${Number(inset)}px`).join(' '));
     }
-    addEventListener('resize', () => foldChanges.emit());
+    addEventListener('resize', () => foldChanges.emitValue());
     document.addEventListener('visibilitychange', () => {
         deviceControls.setLifecycleState(document.hidden ? 'background' : 'active');
     });

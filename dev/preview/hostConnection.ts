@@ -1,6 +1,6 @@
 import { logError } from '../../src/utils/log';
+import { createEmitter } from '../emitter';
 import { SOCKET_PATH, TOKEN_META_NAME, type HostCommands, type HostMessage } from '../protocol';
-import { createEmitter } from './emitter';
 import { showPersistentNotice } from './systemNotice';
 
 type CommandName = keyof HostCommands;
@@ -14,7 +14,7 @@ const socket = new WebSocket(`ws://${location.host}${SOCKET_PATH}?token=${token}
 const socketOpened = new Promise(resolve => socket.addEventListener('open', resolve));
 let callCount = 0;
 
-socket.addEventListener('message', event => hostMessages.emit(JSON.parse(event.data)));
+socket.addEventListener('message', event => hostMessages.emitValue(JSON.parse(event.data)));
 socket.addEventListener('close', () => {
     showPersistentNotice('The preview has stopped, or is open in another tab. Reload to use it here.');
 });

@@ -1,14 +1,14 @@
 import type { Unsubscribe } from '../../src/types/subscription';
 
 export interface Emitter<Value> {
-    emit(value: Value): void;
+    emitValue(value: Value): void;
     subscribe(listener: (value: Value) => void): Unsubscribe;
 }
 
 export function createEmitter<Value = void>(): Emitter<Value> {
     const listeners = new Set<(value: Value) => void>();
     return {
-        emit: value => listeners.forEach(listener => listener(value)),
+        emitValue: value => listeners.forEach(listener => listener(value)),
         subscribe(listener) {
             listeners.add(listener);
             return () => listeners.delete(listener);
