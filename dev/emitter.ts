@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../src/types/subscription';
+import type { Unsubscribe } from '../src/types/subscription';
 
 export interface Emitter<Value> {
     emitValue(value: Value): void;
