@@ -7,6 +7,9 @@ const CONTROL_SELECTOR = 'input:not([type=hidden]), select, button, a';
 /** Longer text is a paragraph or a container's content, not a label. */
 const MAX_LABEL_LENGTH = 80;
 
+/** Bounds the work for a click on a container, whose text can be the whole page. */
+const MAX_NORMALIZED_LENGTH = 2_000;
+
 /** Limits for text that is taken as a label only because it precedes an input. The distance counts DOM nodes. */
 const MAX_PRECEDING_TEXT_LENGTH = 30;
 const MAX_LABEL_DISTANCE = 10;
@@ -52,6 +55,7 @@ export function findOwnerForm(element: Element): HTMLFormElement | null {
 /** Converts text and identifiers to lower-case words: `user[firstName]` becomes `user first name`. */
 export function normalizeWords(text: string | null | undefined): string {
     return (text ?? '')
+        .slice(0, MAX_NORMALIZED_LENGTH)
         .replace(/([a-z])([A-Z])/g, '$1 $2')
         .replace(/[^\p{L}\p{M}]+/gu, ' ')
         .trim()

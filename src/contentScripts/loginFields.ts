@@ -41,6 +41,11 @@ function listPeers(input: DescribedInput, section: FormSection): DescribedInput[
     return section.inputs.filter(peer => peer.isVisible === input.isVisible);
 }
 
+function findPeer(input: DescribedInput, section: FormSection, offset: number): DescribedInput | undefined {
+    const peers = listPeers(input, section);
+    return peers[peers.indexOf(input) + offset];
+}
+
 function isConfirmation(input: DescribedInput): boolean {
     return matchesAny(input.hints, CONFIRMATION_PATTERN);
 }
@@ -55,9 +60,7 @@ function isNewPassword(password: DescribedInput, section: FormSection): boolean 
     // 2. Adjacent passwords are (current, new, confirmation), (current, new) or (new, confirmation).
     const purpose = findPurpose([...readSectionHints(section), ...password.hints]);
     const isDeclaredCurrent = purpose === 'signIn' || password.autocomplete.includes('current password');
-    const peers = listPeers(password, section);
-    const index = peers.indexOf(password);
-    const [previous, next, afterNext] = [-1, 1, 2].map(offset => peers[index + offset] as DescribedInput | undefined);
+    const [previous, next, afterNext] = [-1, 1, 2].map(offset => findPeer(password, section, offset));
     if (previous?.kind === 'password') {
         return isConfirmation(password) || !isDeclaredCurrent;
     }
@@ -69,7 +72,8 @@ function isNewPassword(password: DescribedInput, section: FormSection): boolean 
     // 3. A single password. Sign-in forms use autocomplete="new-password" to turn autofill off, so purpose comes first.
     const isDeclaredNew = purpose === 'signUp' || password.autocomplete.includes('new password');
     const hasSignUpInputs =
-        peers.length > MAX_SIGN_IN_INPUT_COUNT || (previous !== undefined && isConfirmation(previous));
+        listPeers(password, section).length > MAX_SIGN_IN_INPUT_COUNT ||
+        (previous !== undefined && isConfirmation(previous));
     return !isDeclaredCurrent && (isDeclaredNew || hasSignUpInputs);
 }
 
@@ -109,17 +113,30 @@ function isStandaloneUsername(input: DescribedInput, section: FormSection): bool
     }
 }
 
+function findStandaloneUsername(section: FormSection): DescribedInput | undefined {
+    const visibleInputs = section.inputs.filter(input => input.isVisible);
+    const input = findByKind(visibleInputs.length > 0 ? visibleInputs : section.inputs, [
+        ...IDENTIFIER_KINDS,
+        'unknown',
+    ]);
+    return input && isStandaloneUsername(input, section) ? input : undefined;
+}
+
+/** Of two adjacent inputs that are named like a username, the first is a display name or an organization's id. */
+function precedesUsername(input: DescribedInput, section: FormSection): boolean {
+    const next = findPeer(input, section, 1);
+    return next?.kind === 'username' && !isConfirmation(next);
+}
+
 function findUsernames(section: FormSection): DescribedInput[] {
-    const { inputs } = section;
+    const { inputs, firstStepInputs } = section;
     const passwords = inputs.filter(isPassword);
     if (passwords.length === 0) {
-        const visibleInputs = inputs.filter(input => input.isVisible);
-        const input = findByKind(visibleInputs.length > 0 ? visibleInputs : inputs, [...IDENTIFIER_KINDS, 'unknown']);
-        return input && isStandaloneUsername(input, section) ? [input] : [];
+        return [section, { ...section, inputs: firstStepInputs }].flatMap(step => findStandaloneUsername(step) ?? []);
     }
     const pairedUsernames = passwords.flatMap(password => findUsernameFor(password, section) ?? []);
     return [
-        ...inputs.filter(input => input.kind === 'username'),
+        ...inputs.filter(input => input.kind === 'username' && !precedesUsername(input, section)),
         ...pairedUsernames,
         // "Confirm email" repeats the input before it.
         ...pairedUsernames

@@ -16,6 +16,8 @@ export interface FormSection {
     inputs: DescribedInput[];
     /** The buttons that may submit the inputs. */
     buttons: Element[];
+    /** The inputs before the first of `buttons`. A page may render later steps of a sign-in after it. */
+    firstStepInputs: DescribedInput[];
 }
 
 const FORM_HINT_ATTRIBUTES = ['id', 'name', 'aria-label', 'action', 'class'];
@@ -51,16 +53,19 @@ function addInput(section: FormSection, input: DescribedInput): void {
         section.buttons = [];
     }
     section.inputs.push(input);
+    if (section.buttons.length === 0) {
+        section.firstStepInputs.push(input);
+    }
 }
 
 /** Splits the controls of one form. A section ends with the submit buttons that follow a password. */
 export function splitIntoSections(form: HTMLFormElement | null, controls: Element[]): FormSection[] {
-    let section: FormSection = { form, inputs: [], buttons: [] };
+    let section: FormSection = { form, inputs: [], buttons: [], firstStepInputs: [] };
     const sections = [section];
     for (const control of controls) {
         if (isTextInput(control)) {
             if (section.buttons.length > 0 && hasPassword(section)) {
-                section = { form, inputs: [], buttons: [] };
+                section = { form, inputs: [], buttons: [], firstStepInputs: [] };
                 sections.push(section);
             }
             addInput(section, describeInput(control));

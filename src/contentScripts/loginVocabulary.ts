@@ -23,9 +23,9 @@ export const EMAIL_PATTERN = /mail(?!ing)|courriel|correo|e post|почт|邮箱
 
 export const PHONE_PATTERN = /phone|mobile|\btel\b|tel[eé]fon|celular|телефон|手机/;
 
-/** Fields that are never a username: search, codes, personal names, addresses, dates and payment details. */
+/** Fields that are never a username: search, codes, decoys, personal names, addresses, dates and payment details. */
 export const UNRELATED_FIELD_PATTERN =
-    /search|filter|query|^q$|captcha|\botp\b|one time|verification|promo|coupon|referr|invit|answer|(first|last|full|middle|given|family|real|display|sur) ?name|\b[fl]name|vorname|nachname|prénom|apellido|cognome|street|address (line|level)|\bcity|\b(title|subject|message)$|optional|newsletter|subscri(be\b|ption)|\bzip|post(al)? ?code|country|birth|\b(day|month|year)\b|company$|company name|\b(cvv|cvc|cc)\b/;
+    /search|filter|query|^q$|captcha|\botp\b|one time|verification|promo|coupon|referr|invit|answer|(first|last|full|middle|given|family|real|display|sur) ?name|\b[fl]name|vorname|nachname|prénom|apellido|cognome|street|address (line|level)|\bcity|\b(title|subject|message)$|\b(fake|dummy)|optional|newsletter|subscri(be\b|ption)|\bzip|post(al)? ?code|country|birth|\b(day|month|year)\b|company$|company name|\b(cvv|cvc|cc)\b/;
 
 /** Unlike the fields above, a "customer code" can be a username, but only next to a password. */
 export const CODE_PATTERN = /code|token|\bpin\b|código|код|验证码/;

@@ -25,6 +25,10 @@ const PAGES = {
         <input type="password" hidden class="currentPassword"><input type="password" class="currentPassword">`,
     'finds a password that the page renders revealed': '<input name="password" class="currentPassword">',
     'finds the username of step one': '<form><input type="email" class="username"><button>Next</button></form>',
+    'finds the username of step one when later steps are rendered too': `
+        <input type="email" class="username"><button>Continue</button><input><input><input><button>Submit</button>`,
+    'takes the later of two adjacent usernames': `
+        <input name="accountId"><input name="user" class="username"><input type="password" class="currentPassword">`,
     'ignores a newsletter form': '<form><input type="email"><button>Sign up</button></form>',
     'ignores a one-time code': '<form><input name="code"><button>Sign in</button></form>',
     'ignores a masked card code': '<input name="cardNumber"><input type="password" name="cvv">',

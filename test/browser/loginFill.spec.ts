@@ -85,12 +85,14 @@ test('does not fill a hidden password field', async ({ page, loginScript }) => {
 });
 
 test('fills only the username next to the password when a form has two', async ({ page, loginScript }) => {
-    await loginScript.loadHtml('<input name="accountId"><input name="username"><input id="second" type="password">');
+    await loginScript.loadHtml(
+        '<input name="accountId"><input><input name="username"><input id="second" type="password">',
+    );
 
     await page.locator('#second').focus();
     await loginScript.sendReply(LOGIN_REPLY);
 
-    expect(await readValues(page)).toEqual(['', 'ada', LOGIN_REPLY.password]);
+    expect(await readValues(page)).toEqual(['', '', 'ada', LOGIN_REPLY.password]);
 });
 
 test('does not fill another form on the page', async ({ page, loginScript }) => {
