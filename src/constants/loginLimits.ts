@@ -8,6 +8,3 @@ export const MAX_PASSWORD_LENGTH = 10_000;
 
 /** How long a username from step one, or a submitted password that awaits an answer, stays in memory. */
 export const SIGN_IN_TIMEOUT_MS = 10 * 60_000;
-
-/** The Passwords screen reads this many rows at first, and more as the user scrolls. */
-export const INITIAL_LOGIN_ROW_LIMIT = 50;

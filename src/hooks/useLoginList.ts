@@ -1,15 +1,16 @@
-import { useMemo, useState } from 'react';
-import { INITIAL_LOGIN_ROW_LIMIT } from '../constants/loginLimits';
-import { listLogins, type LoginListing } from '../store/logins/loginQueries';
+import { useCallback, useEffect, useState } from 'react';
+import { listLogins } from '../store/logins/loginQueries';
+import type { SavedLogin } from '../types/logins';
 import { toggleSetMember } from '../utils/toggleSetMember';
-import { useAppDispatch } from './storeHooks';
-import { type LoginQueryResult, useLoginQuery } from './useLoginQuery';
+import { useAppDispatch, useAppSelector } from './storeHooks';
+import { type PagedQuery, type PageRange, usePagedQuery } from './usePagedQuery';
 import { useReportedAction } from './useReportedAction';
 
-export interface LoginListState extends LoginQueryResult<LoginListing> {
+export interface LoginListState extends PagedQuery<SavedLogin> {
     searchQuery: string;
     setSearchQuery(searchQuery: string): void;
-    loadMore(): void;
+    /** False when a search merely matches nothing. */
+    isSpaceEmpty: boolean;
     /** Null outside selection mode. The selection persists across searches. */
     selectedIds: ReadonlySet<string> | null;
     startSelection(): void;
@@ -23,28 +24,34 @@ export interface LoginListState extends LoginQueryResult<LoginListing> {
 export function useLoginList(spaceId: string): LoginListState {
     const dispatch = useAppDispatch();
     const runAction = useReportedAction();
-    const [{ searchQuery, rowLimit }, setRange] = useState({ searchQuery: '', rowLimit: INITIAL_LOGIN_ROW_LIMIT });
+    const revision = useAppSelector(state => state.logins.revision);
+    // Null until the user types, so that clearing a search with no matches does not read as an empty Space.
+    const [typedQuery, setSearchQuery] = useState<string | null>(null);
+    const searchQuery = typedQuery ?? '';
     const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
-    const result = useLoginQuery(
-        useMemo(() => listLogins(spaceId, searchQuery, rowLimit), [spaceId, searchQuery, rowLimit]),
+    const query = usePagedQuery(
+        useCallback(
+            (range: PageRange<SavedLogin>) => dispatch(listLogins(spaceId, searchQuery, range)),
+            [dispatch, spaceId, searchQuery],
+        ),
     );
+    const { reloadItems } = query;
+    useEffect(() => {
+        reloadItems();
+    }, [reloadItems, revision]);
 
     return {
-        ...result,
+        ...query,
         searchQuery,
+        setSearchQuery,
+        isSpaceEmpty: query.items.length === 0 && typedQuery === null,
         selectedIds,
-        setSearchQuery: text => setRange({ searchQuery: text, rowLimit: INITIAL_LOGIN_ROW_LIMIT }),
-        loadMore() {
-            if (result.data?.logins.length === rowLimit) {
-                setRange({ searchQuery, rowLimit: rowLimit * 2 });
-            }
-        },
         startSelection: () => setSelectedIds(new Set()),
         endSelection: () => setSelectedIds(null),
         toggleLogin: loginId => setSelectedIds(ids => toggleSetMember(ids ?? new Set<string>(), loginId)),
         selectMatches: () =>
             runAction(async () => {
-                const { logins } = await dispatch(listLogins(spaceId, searchQuery));
+                const logins = await dispatch(listLogins(spaceId, searchQuery));
                 setSelectedIds(ids => new Set([...(ids ?? []), ...logins.map(login => login.id)]));
             }, "Couldn't read your logins."),
     };

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { ADDRESS_INPUT_PROPS, FormField, VERBATIM_INPUT_PROPS } from '../components/FormField';
-import { FooterButtons } from '../components/logins/FooterButtons';
+import { ADDRESS_INPUT_PROPS, FormField, USERNAME_INPUT_PROPS } from '../components/FormField';
 import { LockedScreenFrame } from '../components/logins/LockedScreenFrame';
 import { PasswordField } from '../components/logins/PasswordField';
+import { SaveAction } from '../components/SaveAction';
 import { ScrollBody } from '../components/ScrollBody';
 import { useAppDispatch } from '../hooks/storeHooks';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
@@ -48,7 +48,7 @@ export function LoginEditorScreen({ navigation, route }: ScreenProps<'LoginEdito
         <LockedScreenFrame
             spaceId={spaceId}
             title={login ? 'Edit Login' : 'New Login'}
-            footer={<FooterButtons actions={[{ label: 'Save', onPress: saveLogin }]} />}>
+            trailing={<SaveAction onPress={saveLogin} />}>
             <ScrollBody>
                 <FormField
                     {...ADDRESS_INPUT_PROPS}
@@ -56,7 +56,7 @@ export function LoginEditorScreen({ navigation, route }: ScreenProps<'LoginEdito
                     label="Website"
                     placeholder="example.com"
                 />
-                <FormField {...VERBATIM_INPUT_PROPS} {...bindField('username')} label="Username" inputMode="email" />
+                <FormField {...USERNAME_INPUT_PROPS} {...bindField('username')} label="Username" />
                 <PasswordField
                     {...bindField('password')}
                     label={login ? 'New password' : 'Password'}

@@ -46,7 +46,7 @@ export function PasswordsScreen({ navigation, route }: ScreenProps<'Passwords'>)
         dialogs.showMenu({
             title: 'Passwords',
             items: [
-                ...(list.data?.totalCount ? itemsNeedingLogins : []),
+                ...(list.isSpaceEmpty ? [] : itemsNeedingLogins),
                 {
                     label: 'Import Passwords',
                     icon: FileDown,

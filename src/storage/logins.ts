@@ -1,9 +1,14 @@
 import { CompiledQuery, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { LoginAccount, SavedLogin } from '../types/logins';
 import { getAccountKey, getOriginSite } from '../utils/loginMatching';
-import { getSearchText, splitSearchQuery } from '../utils/loginSearch';
+import { buildLoginSearchText, splitLoginSearchWords } from '../utils/loginSearch';
 import type { Database, DatabaseSchema } from './database';
 import type { LoginRow } from './schema/loginTables';
+
+export interface RowRange {
+    offset: number;
+    limit: number;
+}
 
 type LoginQuery = SelectQueryBuilder<DatabaseSchema, 'logins', object>;
 
@@ -26,7 +31,7 @@ function encodeLogin(login: SavedLogin): LoginRow {
         ...login,
         isDraft: Number(login.isDraft),
         site: getOriginSite(login.origin),
-        searchText: getSearchText(login),
+        searchText: buildLoginSearchText(login),
     };
 }
 
@@ -37,7 +42,7 @@ function buildValueList(values: readonly string[]): RawBuilder<string> {
 
 /** Every read starts here, so that none can leave out the Space. Each word of `searchQuery` must match. */
 function buildLoginQuery(database: Database, spaceId: string, searchQuery = ''): LoginQuery {
-    const words = splitSearchQuery(searchQuery);
+    const words = splitLoginSearchWords(searchQuery);
     return database
         .selectFrom('logins')
         .where('spaceId', '=', spaceId)
@@ -45,19 +50,22 @@ function buildLoginQuery(database: Database, spaceId: string, searchQuery = ''):
 }
 
 async function executeLoginQuery(query: LoginQuery): Promise<SavedLogin[]> {
-    const rows = await query.select(LOGIN_COLUMNS).orderBy('site').orderBy('searchText').orderBy('isDraft').execute();
+    const rows = await query
+        .select(LOGIN_COLUMNS)
+        .orderBy(sql`site, origin, username, isDraft`)
+        .execute();
     return rows.map(row => ({ ...row, isDraft: row.isDraft === 1 }));
 }
 
-/** Reads the matching logins in list order: the first `limit`, or all of them. */
+/** Reads the matching logins in list order: those in `range`, or all of them. */
 export function readLogins(
     database: Database,
     spaceId: string,
     searchQuery = '',
-    limit?: number,
+    range?: RowRange,
 ): Promise<SavedLogin[]> {
     const query = buildLoginQuery(database, spaceId, searchQuery);
-    return executeLoginQuery(limit === undefined ? query : query.limit(limit));
+    return executeLoginQuery(range ? query.offset(range.offset).limit(range.limit) : query);
 }
 
 export function readLoginsById(database: Database, spaceId: string, ids: readonly string[]): Promise<SavedLogin[]> {

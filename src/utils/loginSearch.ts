@@ -1,25 +1,24 @@
 import type { ImportEntry, ImportStatus, LoginAccount } from '../types/logins';
-import { getOriginHost } from './loginMatching';
+import { buildPageSearchText, matchesAllWords, splitSearchWords } from './textSearch';
 
 /** Entries that need a decision come first. */
 const STATUS_ORDER: ImportStatus[] = ['conflict', 'new', 'duplicate'];
 
-/** Each word becomes an SQL condition, and SQLite limits the depth of an expression. */
-const MAX_WORD_COUNT = 20;
-
-/** Returns the text that a search matches against: the host and username in lower case. */
-export function getSearchText({ origin, username }: LoginAccount): string {
-    return `${getOriginHost(origin)} ${username}`.toLowerCase();
+export function buildLoginSearchText({ origin, username }: LoginAccount): string {
+    return buildPageSearchText(username, origin);
 }
 
-/** Returns the words that must all occur in a login's search text. A pasted URL is reduced to its host. */
-export function splitSearchQuery(searchQuery: string): string[] {
-    const text = searchQuery.toLowerCase().replace(/https?:\/\/([^/\s]*)\S*/g, '$1');
-    return text.split(/\s+/).filter(Boolean).slice(0, MAX_WORD_COUNT);
+/** A pasted URL is reduced to its origin, since a login has no path. */
+export function splitLoginSearchWords(searchQuery: string): string[] {
+    return splitSearchWords(searchQuery.replace(/(https?:\/\/[^/\s]*)\S*/gi, '$1'));
 }
 
-export function searchImportEntries(entries: ImportEntry[], searchQuery: string): ImportEntry[] {
-    const words = splitSearchQuery(searchQuery);
-    const matches = entries.filter(entry => words.every(word => getSearchText(entry).includes(word)));
-    return STATUS_ORDER.flatMap(status => matches.filter(entry => entry.status === status));
+/** Returns a function that searches `entries`. Their search texts are built once, not at each keystroke. */
+export function createImportEntrySearch(entries: ImportEntry[]): (searchQuery: string) => ImportEntry[] {
+    const sortedEntries = STATUS_ORDER.flatMap(status => entries.filter(entry => entry.status === status));
+    const searchTexts = sortedEntries.map(buildLoginSearchText);
+    return searchQuery => {
+        const words = splitLoginSearchWords(searchQuery);
+        return sortedEntries.filter((_entry, index) => matchesAllWords(searchTexts[index], words));
+    };
 }

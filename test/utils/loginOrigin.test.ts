@@ -1,4 +1,6 @@
+import fc from 'fast-check';
 import { parseLoginOrigin } from '../../src/utils/loginOrigin';
+import { getHttpOrigin } from '../../src/utils/url';
 
 describe('parseLoginOrigin', () => {
     it.each([
@@ -11,6 +13,17 @@ describe('parseLoginOrigin', () => {
         ['https://a.example\\@b.example/', 'https://a.example'],
     ])('reads %s as %s', (address, expectedOrigin) => {
         expect(parseLoginOrigin(address)).toBe(expectedOrigin);
+    });
+
+    it('agrees with the URL parser on any ASCII host', () => {
+        const hosts = fc.string({ unit: fc.constantFrom('a', 'Z', '0', '0x', '.', '-', 'xn--', '.com', ':443') });
+
+        fc.assert(
+            fc.property(hosts, host => {
+                expect(parseLoginOrigin(`https://${host}`)).toBe(getHttpOrigin(`https://${host}`));
+            }),
+            { numRuns: 2_000 },
+        );
     });
 
     it.each(['', 'http://', 'My bank', 'none', '1.2', 'ada@example.com', 'ftp://example.com', 'mailto:a.b'])(

@@ -4,7 +4,7 @@ import { SPACING } from '../../theme/tokens';
 import type { ImportEntry, ImportStatus } from '../../types/logins';
 import { formatCount } from '../../utils/formatCount';
 import { describeAccount, formatLoginOrigin, formatUsername } from '../../utils/loginLabels';
-import { searchImportEntries } from '../../utils/loginSearch';
+import { createImportEntrySearch } from '../../utils/loginSearch';
 import { toggleSetMember } from '../../utils/toggleSetMember';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
@@ -27,7 +27,8 @@ interface ImportEntryListProps {
 /** The logins of a CSV file, to search and choose from. Select All never selects a replacement. */
 export function ImportEntryList({ entries, selectedEntries, onSelectionChange }: ImportEntryListProps): ReactNode {
     const [searchQuery, setSearchQuery] = useState('');
-    const shownEntries = useMemo(() => searchImportEntries(entries, searchQuery), [entries, searchQuery]);
+    const searchEntries = useMemo(() => createImportEntrySearch(entries), [entries]);
+    const shownEntries = useMemo(() => searchEntries(searchQuery), [searchEntries, searchQuery]);
     const hasShownSelection = shownEntries.some(entry => selectedEntries.has(entry));
     const conflictCount = shownEntries.filter(entry => entry.status === 'conflict').length;
 

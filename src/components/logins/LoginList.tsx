@@ -20,7 +20,7 @@ interface LoginListProps {
 /** A Space's logins under a search field. A long-press starts a selection. */
 export function LoginList({ spaceId, list }: LoginListProps): ReactNode {
     const navigation = useAppNavigation();
-    const { data: listing, selectedIds, toggleLogin } = list;
+    const { selectedIds, toggleLogin } = list;
 
     const renderLogin = ({ id, origin, username, isDraft }: SavedLogin): ReactNode => (
         <ItemRow
@@ -38,10 +38,10 @@ export function LoginList({ spaceId, list }: LoginListProps): ReactNode {
         />
     );
 
-    if (!listing) {
-        return list.hasFailed && <LoginReadFailure />;
+    if (list.status !== 'ready') {
+        return list.status === 'failed' && <LoginReadFailure />;
     }
-    if (listing.totalCount === 0) {
+    if (list.isSpaceEmpty) {
         return (
             <StatusMessage
                 icon={KeyRound}
@@ -59,9 +59,9 @@ export function LoginList({ spaceId, list }: LoginListProps): ReactNode {
                 onChangeText={list.setSearchQuery}
             />
             <GroupedList
-                items={listing.logins}
+                items={list.items}
                 renderRow={renderLogin}
-                onEndReached={list.loadMore}
+                onEndReached={list.loadNextPage}
                 ListEmptyComponent={
                     <StatusMessage
                         icon={Search}

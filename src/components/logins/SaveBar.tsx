@@ -55,7 +55,7 @@ export function SaveBar({ offer }: SaveBarProps): ReactNode {
             fieldLabel: 'Username',
             confirmLabel: 'Done',
             initialText: username,
-            isAddress: true,
+            isUsername: true,
             validateText: validateUsername,
         });
         if (text !== null) {

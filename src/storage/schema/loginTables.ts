@@ -4,7 +4,7 @@ export interface LoginRow extends Omit<SavedLogin, 'isDraft'> {
     isDraft: number;
     /** The registrable domain of `origin`. */
     site: string;
-    /** The host and username in lower case. SQLite's own case folding covers ASCII only. */
+    /** The normalized username and host. SQLite's own case folding covers ASCII only. */
     searchText: string;
 }
 

@@ -1,19 +1,10 @@
 import { readExcludedOrigins } from '../../storage/loginExclusions';
-import { countLogins, readLogins, readLoginsById } from '../../storage/logins';
+import { readLogins, readLoginsById, type RowRange } from '../../storage/logins';
 import type { SavedLogin } from '../../types/logins';
 import type { AppThunk } from '../types';
 
-export interface LoginListing {
-    logins: SavedLogin[];
-    /** The number of logins in the Space, whatever the search. */
-    totalCount: number;
-}
-
-export function listLogins(spaceId: string, searchQuery = '', limit?: number): AppThunk<Promise<LoginListing>> {
-    return async (_dispatch, _getState, { database }) => ({
-        logins: await readLogins(database, spaceId, searchQuery, limit),
-        totalCount: await countLogins(database, spaceId),
-    });
+export function listLogins(spaceId: string, searchQuery = '', range?: RowRange): AppThunk<Promise<SavedLogin[]>> {
+    return (_dispatch, _getState, { database }) => readLogins(database, spaceId, searchQuery, range);
 }
 
 export function findLogin(spaceId: string, loginId: string): AppThunk<Promise<SavedLogin | null>> {

@@ -86,7 +86,7 @@ describe('listLogins', () => {
     ])('searches hosts and usernames (case %#)', async (searchQuery, expectedUsernames) => {
         const { app, spaceId } = await startUnlocked([ADA, { ...BOB, origin: 'https://shop.org', username: 'Жанна' }]);
 
-        const { logins } = await app.dispatch(listLogins(spaceId, searchQuery));
+        const logins = await app.dispatch(listLogins(spaceId, searchQuery));
 
         expect(logins.map(login => login.username)).toEqual(expectedUsernames);
     });

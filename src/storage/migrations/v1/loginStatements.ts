@@ -19,7 +19,7 @@ export const LOGIN_STATEMENTS: readonly string[] = [
         lastUsedAt integer
     ) strict`,
     'create unique index loginsByAccount on logins (spaceId, origin, username) where isDraft = 0',
-    'create index loginsBySite on logins (spaceId, site, searchText, isDraft)',
+    'create index loginsBySite on logins (spaceId, site, origin, username, isDraft)',
     'create table loginExclusions (spaceId text not null, origin text not null, primary key (spaceId, origin)) strict',
     'create table unreferencedSecrets (secretRef text primary key) strict',
     // A row and the list of secrets to delete change in one statement, so a crash cannot separate them.
