@@ -1,4 +1,10 @@
 import { BrowserScreen } from '../screens/BrowserScreen';
-import { Stack } from './stack';
+import { SplitViewChooserSheet } from '../screens/SplitViewChooserSheet';
+import { SHEET_OPTIONS, Stack } from './stack';
 
-export const layoutScreens = <Stack.Screen name="Browser" component={BrowserScreen} />;
+export const layoutScreens = (
+    <>
+        <Stack.Screen name="Browser" component={BrowserScreen} />
+        <Stack.Screen name="SplitViewChooser" component={SplitViewChooserSheet} options={SHEET_OPTIONS} />
+    </>
+);

@@ -1,5 +1,11 @@
-import type { Effect } from '../effectContext';
+import type { Effect, EffectContext } from '../effectContext';
+import { recordActiveIndex } from '../splitGroups/recordActiveIndex';
+import { foldChanged, layoutReducer } from './layoutSlice';
 
-export const layoutReducers = {};
+function trackFold({ dispatch, addCleanup, services }: EffectContext): void {
+    addCleanup(services.foldMonitor.subscribe(fold => dispatch(foldChanged(fold))));
+}
 
-export const layoutEffects: Effect[] = [];
+export const layoutReducers = { layout: layoutReducer };
+
+export const layoutEffects: Effect[] = [trackFold, recordActiveIndex];

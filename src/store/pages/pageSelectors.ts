@@ -3,7 +3,7 @@ import type { BrowsingScope, Page } from '../../types/pages';
 import { isPageBusy } from '../../utils/livePages';
 import { createListSelector } from '../createListSelector';
 import { selectSpace } from '../spaces/spaceSelectors';
-import { selectCurrentTabId, selectVisibleTabIds } from '../tabs/tabSelectors';
+import { selectCurrentTabId, selectOnScreenTabIds } from '../tabs/tabSelectors';
 import type { RootState } from '../types';
 
 /** In order of creation. */
@@ -34,8 +34,8 @@ export const selectTabIdsWithPage = createListSelector([selectPages], (pages): s
     pages.flatMap(page => page.tabId ?? []),
 );
 
-/** The pages of the visible tabs, and any Peek page. */
-export const selectVisiblePageIds = createListSelector([selectPages, selectVisibleTabIds], (pages, tabIds): string[] =>
+/** The pages of the tabs on screen, and any Peek page. */
+export const selectVisiblePageIds = createListSelector([selectPages, selectOnScreenTabIds], (pages, tabIds): string[] =>
     pages.filter(({ tabId }) => tabId === null || tabIds.includes(tabId)).map(({ id }) => id),
 );
 

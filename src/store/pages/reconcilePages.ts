@@ -2,7 +2,7 @@ import type { Page } from '../../types/pages';
 import { chooseLivePageIds, MAX_HIDDEN_LIVE_PAGE_COUNT } from '../../utils/livePages';
 import { isPrivateTab } from '../../utils/tabs';
 import type { EffectContext } from '../effectContext';
-import { selectTab, selectVisibleTabIds } from '../tabs/tabSelectors';
+import { selectTab, selectOnScreenTabIds } from '../tabs/tabSelectors';
 import type { AppThunk, RootState } from '../types';
 import { destroyPage, openPage } from './pageLifecycle';
 import { selectDataStoreId, selectPages, selectTabPage, selectVisiblePageIds } from './pageSelectors';
@@ -20,7 +20,7 @@ function selectOrphanedPageId(state: RootState): string | undefined {
 
 function selectVisibleTabIdWithoutPage(state: RootState): string | undefined {
     const isReady = state.launch.status === 'ready';
-    return selectVisibleTabIds(state).find(tabId => isReady && !selectTabPage(state, tabId));
+    return selectOnScreenTabIds(state).find(tabId => isReady && !selectTabPage(state, tabId));
 }
 
 function evictHiddenPages(maxHiddenCount: number): AppThunk {

@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { BrowserTab } from '../../types/pages';
 import type { Tab } from '../../types/records';
+import { findGroupMembers } from '../../utils/splitGroups';
+import { isPrivateTab } from '../../utils/tabs';
 import { createListSelector } from '../createListSelector';
 import { selectCurrentSpaceId } from '../spaces/spaceSelectors';
 import type { RootState } from '../types';
@@ -30,6 +32,29 @@ export function selectCurrentTabId(state: RootState): string | undefined {
     return selectCurrentTab(state)?.id;
 }
 
-export const selectVisibleTabIds = createListSelector([selectCurrentTabId], (tabId): string[] =>
-    tabId ? [tabId] : [],
+function selectCurrentGroupId(state: RootState): string | null {
+    const tab = selectCurrentTab(state);
+    return tab && !isPrivateTab(tab) ? tab.splitGroupId : null;
+}
+
+const selectCurrentGroupTabIds = createListSelector(
+    [(state: RootState) => state.records.tabs, (state: RootState) => state.records.splitGroups, selectCurrentGroupId],
+    (tabs, splitGroups, groupId): string[] => findGroupMembers({ tabs, splitGroups }, groupId).map(({ id }) => id),
+);
+
+/** The current tab, or all of its Split View group in column order, also where only one page fits on screen. */
+export const selectVisibleTabIds = createListSelector(
+    [selectCurrentTabId, selectCurrentGroupTabIds],
+    (tabId, groupTabIds): string[] => {
+        if (tabId === undefined) {
+            return [];
+        }
+        return groupTabIds.includes(tabId) ? groupTabIds : [tabId];
+    },
+);
+
+/** The visible tabs that the window has room for. Only their pages load and prompt. */
+export const selectOnScreenTabIds = createListSelector(
+    [selectVisibleTabIds, selectCurrentTabId, (state: RootState) => state.layout.showsColumns],
+    (tabIds, currentTabId, showsColumns): string[] => tabIds.filter(tabId => showsColumns || tabId === currentTabId),
 );

@@ -1,3 +1,4 @@
 export type LayoutRoutes = {
     Browser: undefined;
+    SplitViewChooser: undefined;
 };

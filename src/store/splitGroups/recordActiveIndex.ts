@@ -1,0 +1,23 @@
+import type { ChangeSet } from '../../types/records';
+import type { EffectContext } from '../effectContext';
+import { commitChanges } from '../records/commitChanges';
+import type { RootState } from '../types';
+import { selectActiveIndex, selectCurrentSplitGroup } from './splitGroupSelectors';
+
+/** Stores which page of the current group owns the address bar, so that the group reopens on that page. */
+export function recordActiveIndex({ dispatch, getState, onStateChange }: EffectContext): void {
+    const storeActiveIndex = (): void => {
+        const currentGroup = selectCurrentSplitGroup(getState());
+        const activeIndex = selectActiveIndex(getState());
+        if (!currentGroup || currentGroup.activeIndex === activeIndex) {
+            return;
+        }
+        const buildChanges = ({ records }: RootState): ChangeSet => {
+            const group = records.splitGroups.get(currentGroup.id);
+            return group ? { splitGroups: [{ ...group, activeIndex }] } : {};
+        };
+        dispatch(commitChanges(buildChanges, { origin: 'passive' }));
+    };
+    onStateChange(selectActiveIndex, storeActiveIndex);
+    onStateChange(selectCurrentSplitGroup, storeActiveIndex);
+}
