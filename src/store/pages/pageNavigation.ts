@@ -1,7 +1,11 @@
+import { createAction } from '@reduxjs/toolkit';
 import type { AppThunk } from '../types';
 import { createEnginePage } from './pageLifecycle';
 import { selectPage } from './pageSelectors';
 import { pageUpdated } from './pagesSlice';
+
+/** The user asked for the reload, as opposed to the page's own script. The payload is the `pageId`. */
+export const reloadRequested = createAction<string>('pages/reloadRequested');
 
 /** Loads an http(s) URL in a page, first replacing a crashed view or binding a store that was unavailable. */
 export function loadUrlInPage(pageId: string, url: string): AppThunk {
@@ -34,6 +38,7 @@ function replaceUnusableView(pageId: string): AppThunk<boolean> {
 /** Reloads a page, or retries its failed load. */
 export function reloadPage(pageId: string): AppThunk {
     return (dispatch, getState, { services }) => {
+        dispatch(reloadRequested(pageId));
         const failure = selectPage(getState(), pageId)?.failure;
         if (!failure) {
             services.webEngine.reloadPage(pageId);
