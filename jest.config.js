@@ -14,7 +14,6 @@ const TRANSFORMED_PACKAGES = [
     'jose',
     'react-redux',
     'reanimated-color-picker',
-    'rn-emoji-keyboard',
     'standard-navigation',
     'uuid',
 ];

@@ -6,7 +6,6 @@ import { RowGroup } from '../components/RowGroup';
 import { SaveAction } from '../components/SaveAction';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { ScrollBody } from '../components/ScrollBody';
-import { EmojiSheet } from '../components/spaces/EmojiSheet';
 import { SpaceArtwork } from '../components/spaces/SpaceArtwork';
 import { SpaceBrowsingRows } from '../components/spaces/SpaceBrowsingRows';
 import { SpaceIconPicker } from '../components/spaces/SpaceIconPicker';
@@ -27,7 +26,6 @@ export function SpaceEditorScreen({ navigation, route }: ScreenProps<'SpaceEdito
     const [initialDraft] = useState(() => selectSpaceDraft(getState(), spaceId));
     const [edits, setEdits] = useState<Partial<SpaceDraft>>({});
     const [wasSubmitted, setWasSubmitted] = useState(false);
-    const [isBrowsingEmoji, setIsBrowsingEmoji] = useState(false);
     const markSaved = useDiscardGuard(Object.keys(edits).length > 0);
 
     const draft = { ...initialDraft, ...edits };
@@ -73,11 +71,7 @@ export function SpaceEditorScreen({ navigation, route }: ScreenProps<'SpaceEdito
                         onChangeText={name => addEdits({ name })}
                     />
                     <RowGroup title="Icon">
-                        <SpaceIconPicker
-                            draft={draft}
-                            onChangeIcon={addEdits}
-                            onBrowseEmoji={() => setIsBrowsingEmoji(true)}
-                        />
+                        <SpaceIconPicker draft={draft} onChangeIcon={addEdits} />
                     </RowGroup>
                     <RowGroup title="Theme">
                         <PaddedCell>
@@ -87,12 +81,6 @@ export function SpaceEditorScreen({ navigation, route }: ScreenProps<'SpaceEdito
                     <SpaceBrowsingRows fields={draft} onChangeFields={addEdits} />
                 </ScrollBody>
             </ScreenFrame>
-            {isBrowsingEmoji && (
-                <EmojiSheet
-                    onChooseEmoji={emoji => addEdits({ iconValue: emoji })}
-                    onClose={() => setIsBrowsingEmoji(false)}
-                />
-            )}
         </AccentProvider>
     );
 }

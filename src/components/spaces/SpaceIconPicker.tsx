@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { EMBLEMS } from '../../constants/emblems';
 import type { SpaceIconKind } from '../../types/records';
+import { findLastEmoji } from '../../utils/emoji';
 import { resolveIconValue, toMonogram, type SpaceDraft } from '../../utils/spaces';
-import { ActionButton } from '../ActionButton';
 import { FormField } from '../FormField';
 import { PaddedCell } from '../PaddedCell';
 import { SegmentedControl, type Segment } from '../SegmentedControl';
@@ -29,11 +29,10 @@ const OPTIONS_BY_KIND: Record<SpaceIconKind, ReadonlyMap<string, { label: string
 interface SpaceIconPickerProps {
     draft: SpaceDraft;
     onChangeIcon: (icon: Pick<SpaceDraft, 'iconKind' | 'iconValue'>) => void;
-    onBrowseEmoji: () => void;
 }
 
 /** Chooses the kind and the value of a Space's icon. */
-export function SpaceIconPicker({ draft, onChangeIcon, onBrowseEmoji }: SpaceIconPickerProps): ReactNode {
+export function SpaceIconPicker({ draft, onChangeIcon }: SpaceIconPickerProps): ReactNode {
     const { iconKind } = draft;
     const choices = [...OPTIONS_BY_KIND[iconKind]].map(([iconValue, { label }]): GridChoice => ({
         label,
@@ -64,7 +63,16 @@ export function SpaceIconPicker({ draft, onChangeIcon, onBrowseEmoji }: SpaceIco
             ) : (
                 <ChoiceGrid choices={choices} />
             )}
-            {iconKind === 'emoji' && <ActionButton label="All Emoji" variant="secondary" onPress={onBrowseEmoji} />}
+            {iconKind === 'emoji' && (
+                <FormField
+                    label="Any emoji"
+                    hint="Type one with your keyboard's emoji key."
+                    value={draft.iconValue}
+                    autoCorrect={false}
+                    selectTextOnFocus
+                    onChangeText={text => onChangeIcon({ iconKind, iconValue: findLastEmoji(text) ?? draft.iconValue })}
+                />
+            )}
         </PaddedCell>
     );
 }
