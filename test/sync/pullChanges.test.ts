@@ -11,6 +11,7 @@ import {
     insertTab,
     listSpaceNames,
     readTab,
+    shareAccount,
     startDevice,
     startSyncedDevices,
     syncInOrder,
@@ -130,8 +131,7 @@ it('loses nothing when the app is killed at any step of a sync', async () => {
     await interruptAtEveryStep({
         async arrange(tablet) {
             const phone = await turnOnSync(await startDevice(new FakeSyncClient()));
-            tablet.configureServices = phone.configureServices;
-            tablet.configureServices(tablet.services);
+            shareAccount(tablet, phone);
             const deletedSpaceId = await addSpace(tablet, 'Old');
             const { tabId: movedTabId } = await openLoadedTab(tablet, 'https://example.com/');
             const { dataStoreId } = findSpace(tablet, 'Old');

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { eraseDeletedSpace, keepDeletedSpace } from '../../sync/remoteSpaceDeletions';
 import { formatCount } from '../../utils/formatCount';
 import { AlertDialog } from '../AlertDialog';
@@ -7,6 +8,7 @@ import { AlertDialog } from '../AlertDialog';
 /** Asks what to do with the logins of a Space that another device deleted. Back postpones it to the next launch. */
 export function DeletedSpacePrompt(): ReactNode {
     const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
     const [postponedSpaceIds, setPostponedSpaceIds] = useState<string[]>([]);
     const deletion = useAppSelector(state =>
         state.sync.unconfirmedDeletions.find(({ spaceId }) => !postponedSpaceIds.includes(spaceId)),
@@ -21,6 +23,10 @@ export function DeletedSpacePrompt(): ReactNode {
             title={`The Space “${name}” was deleted on another device`}
             message={`It has ${formatCount(loginCount, 'saved password')} on this device only. Keep it as a new Space, or erase it with its passwords, history and website data.`}
             actions={[
+                {
+                    label: 'Export Passwords',
+                    onPress: () => navigation.navigate('Passwords', { spaceId, startsExport: true }),
+                },
                 {
                     label: 'Erase from This Device',
                     variant: 'destructive',

@@ -1,0 +1,133 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { FIRST_SPACE_ID } from '../../src/constants/recordIds';
+import { deleteSpace } from '../../src/store/spaces/spaceDeletion';
+import { selectSpaces } from '../../src/store/spaces/spaceSelectors';
+import { updateSpace } from '../../src/store/spaces/spaceThunks';
+import { eraseDeletedSpace, keepDeletedSpace } from '../../src/sync/remoteSpaceDeletions';
+import { addSpace, openLoadedTab } from '../fixtures/browsing';
+import {
+    findSpace,
+    insertFolder,
+    insertTab,
+    listSpaceNames,
+    startDevice,
+    startSyncedDevices,
+    syncInOrder,
+    turnOnSync,
+    updateTab,
+} from '../fixtures/syncDevices';
+import { restartTestApp } from '../support/testApp';
+import { installFakeClock } from './fakeClock';
+import { NO_LOCAL_DATA, readLocalData, SIGNED_IN_DATA, signInToSite } from './localSpaceData';
+
+let server, phone, tablet, workSpace;
+
+installFakeClock();
+beforeEach(async () => {
+    ({ server, phone, tablet } = await startSyncedDevices());
+    await addSpace(tablet, 'Work');
+    workSpace = findSpace(tablet, 'Work');
+    await syncInOrder(tablet, phone);
+});
+
+async function deleteWorkOnPhone() {
+    await phone.dispatch(deleteSpace(workSpace.id));
+    await syncInOrder(phone, tablet);
+}
+
+it('wipes a Space that has no saved logins without asking', async () => {
+    const { pageId } = await openLoadedTab(tablet, 'https://example.com/');
+    tablet.engine.getSiteData(pageId).set('example.com', 'session=ada');
+
+    await deleteWorkOnPhone();
+
+    expect(listSpaceNames(tablet)).toEqual(['Personal']);
+    expect(tablet.disk.dataStores.has(workSpace.dataStoreId)).toBe(false);
+    expect(await readLocalData(tablet, workSpace)).toEqual(NO_LOCAL_DATA);
+});
+
+it("removes the URL of the Space's auto-archived tab from the server", async () => {
+    const tabId = await insertTab(phone, { spaceId: workSpace.id, url: 'https://work.example/' });
+    await syncInOrder(phone);
+    await updateTab(phone, tabId, { state: 'archived', isAutoArchived: true }, 'passive');
+    expect(JSON.stringify(server.listRecords())).toContain('work.example');
+
+    await phone.dispatch(deleteSpace(workSpace.id));
+    await syncInOrder(phone);
+
+    expect(JSON.stringify(server.listRecords())).not.toContain('work.example');
+});
+
+it('creates one replacement when two devices delete the last two Spaces', async () => {
+    await phone.dispatch(deleteSpace(workSpace.id));
+    await tablet.dispatch(deleteSpace(FIRST_SPACE_ID));
+
+    for (let round = 0; round < 3; round++) {
+        await Promise.all([syncInOrder(phone), syncInOrder(tablet)]);
+    }
+
+    expect(selectSpaces(phone.getState())).toMatchObject([{ id: findSpace(tablet, 'Personal').id }]);
+});
+
+describe('a deleted Space that has saved logins', () => {
+    beforeEach(() => signInToSite(tablet, 'Work'));
+
+    it('disappears but keeps its local data, across a restart, until the user answers', async () => {
+        await deleteWorkOnPhone();
+
+        tablet = await restartTestApp(tablet);
+
+        expect(listSpaceNames(tablet)).toEqual(['Personal']);
+        expect(tablet.getState().sync.unconfirmedDeletions).toMatchObject([{ name: 'Work', loginCount: 1 }]);
+        expect(await readLocalData(tablet, workSpace)).toEqual(SIGNED_IN_DATA);
+    });
+
+    it('loses its local data when the user erases it', async () => {
+        await deleteWorkOnPhone();
+
+        await tablet.dispatch(eraseDeletedSpace(workSpace.id));
+
+        expect(await readLocalData(tablet, workSpace)).toEqual(NO_LOCAL_DATA);
+    });
+
+    it('has its local data when kept as a new Space', async () => {
+        await deleteWorkOnPhone();
+
+        await tablet.dispatch(keepDeletedSpace(workSpace.id));
+        tablet = await restartTestApp(tablet);
+
+        expect(await readLocalData(tablet, findSpace(tablet, 'Work'))).toEqual(SIGNED_IN_DATA);
+    });
+
+    it('reaches other devices with its saved pages when kept as a new Space', async () => {
+        const folderId = await insertFolder(tablet, { spaceId: workSpace.id });
+        await insertTab(tablet, {
+            spaceId: workSpace.id,
+            state: 'pinned',
+            savedUrl: 'https://saved.example/',
+            folderId,
+        });
+        await syncInOrder(tablet, phone);
+        await deleteWorkOnPhone();
+
+        await tablet.dispatch(keepDeletedSpace(workSpace.id));
+        await syncInOrder(tablet, phone);
+
+        const { folders, tabs } = phone.getState().records;
+        const savedPage = [...tabs.values()].find(({ savedUrl }) => savedUrl === 'https://saved.example/');
+        const spaceId = findSpace(phone, 'Work').id;
+        expect([savedPage, folders.get(savedPage.folderId)]).toMatchObject([{ spaceId }, { spaceId }]);
+    });
+
+    it('gets its local data back when an edit on a later day wins over the deletion', async () => {
+        const offlineDevice = await turnOnSync(await startDevice(server));
+        await deleteWorkOnPhone();
+        jest.setSystemTime(Date.now() + millisecondsInDay);
+        await offlineDevice.dispatch(updateSpace(workSpace.id, { name: 'Office' }));
+
+        await syncInOrder(offlineDevice, tablet);
+
+        expect(tablet.getState().sync.unconfirmedDeletions).toEqual([]);
+        expect(await readLocalData(tablet, findSpace(tablet, 'Office'))).toEqual(SIGNED_IN_DATA);
+    });
+});
