@@ -1,11 +1,10 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { importLogins, type ImportPreview, type ImportSummary, previewLoginImport } from '../store/logins/importThunks';
-import { noticeShown } from '../store/notice/noticeSlice';
 import type { ImportEntry } from '../types/logins';
 import { logError } from '../utils/log';
 import { RefusalError } from '../utils/refusalError';
 import { useAppDispatch } from './storeHooks';
+import { useImportGuard } from './useImportGuard';
 
 type ImportStep =
     | { name: 'start' }
@@ -35,9 +34,7 @@ export function useLoginImport(spaceId: string): LoginImport {
     const dispatch = useAppDispatch();
     const [step, setStep] = useState<ImportStep>({ name: 'start' });
     const [selectedEntries, setSelectedEntries] = useState<ReadonlySet<ImportEntry>>(new Set());
-    usePreventRemove(step.name === 'importing', () =>
-        dispatch(noticeShown({ message: 'Wait for the import to finish.' })),
-    );
+    useImportGuard(step.name === 'importing');
 
     return {
         step,

@@ -1,9 +1,9 @@
 import Ban from 'lucide-react-native/icons/ban';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useMemo } from 'react';
+import { GroupedList } from '../components/GroupedList';
 import { IconAction } from '../components/IconAction';
 import { ItemRow } from '../components/ItemRow';
-import { GroupedList } from '../components/logins/GroupedList';
 import { LockedScreenFrame } from '../components/logins/LockedScreenFrame';
 import { LoginReadFailure } from '../components/logins/LoginReadFailure';
 import { SiteIcon } from '../components/SiteIcon';

@@ -1,12 +1,12 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { FooterButtons } from '../components/logins/FooterButtons';
+import { FooterButtons } from '../components/FooterButtons';
 import { ImportPreviewView } from '../components/logins/ImportPreviewView';
 import { ImportSummaryView } from '../components/logins/ImportSummaryView';
 import { LockedScreenFrame } from '../components/logins/LockedScreenFrame';
-import { TransferProgress } from '../components/logins/TransferProgress';
 import { StatusMessage } from '../components/StatusMessage';
+import { TransferProgress } from '../components/TransferProgress';
 import { useAppSelector } from '../hooks/storeHooks';
 import { useLoginImport } from '../hooks/useLoginImport';
 import { selectLoginSpaceName } from '../store/logins/loginSelectors';

@@ -11,7 +11,7 @@ import { IconAction } from '../components/IconAction';
 import { LockedScreenFrame } from '../components/logins/LockedScreenFrame';
 import { LoginList } from '../components/logins/LoginList';
 import { LoginSelectionBar } from '../components/logins/LoginSelectionBar';
-import { TransferProgress } from '../components/logins/TransferProgress';
+import { TransferProgress } from '../components/TransferProgress';
 import { useDialogs } from '../context/DialogsContext';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { useLoginExport } from '../hooks/useLoginExport';

@@ -8,9 +8,9 @@ import { createImportEntrySearch } from '../../utils/loginSearch';
 import { toggleSetMember } from '../../utils/toggleSetMember';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
+import { GroupedList } from '../GroupedList';
 import { ItemRow } from '../ItemRow';
 import { SearchField } from '../SearchField';
-import { GroupedList } from './GroupedList';
 
 const STATUS_NOTES: Record<ImportStatus, string> = {
     new: '',

@@ -5,11 +5,11 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { LoginListState } from '../../hooks/useLoginList';
 import type { SavedLogin } from '../../types/logins';
 import { describeAccount, formatLoginOrigin, formatUsername } from '../../utils/loginLabels';
+import { GroupedList } from '../GroupedList';
 import { ItemRow } from '../ItemRow';
 import { SearchField } from '../SearchField';
 import { SiteIcon } from '../SiteIcon';
 import { StatusMessage } from '../StatusMessage';
-import { GroupedList } from './GroupedList';
 import { LoginReadFailure } from './LoginReadFailure';
 
 interface LoginListProps {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useLoginActions } from '../../hooks/useLoginActions';
-import { FooterButtons } from './FooterButtons';
+import { FooterButtons } from '../FooterButtons';
 
 interface LoginSelectionBarProps {
     spaceId: string;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { SkippedRow, SkipReason } from '../../utils/loginCsv';
+import { GroupedList } from '../GroupedList';
 import { ItemRow } from '../ItemRow';
-import { GroupedList } from './GroupedList';
 
 const REASON_TEXTS: Record<SkipReason, string> = {
     malformed: 'Has a stray comma or quotation mark',

@@ -1,9 +1,9 @@
 import { readLogins } from '../../storage/logins';
 import { readPassword } from '../../storage/loginSecrets';
 import type { LoginCredentials } from '../../types/logins';
-import { logError } from '../../utils/log';
 import { formatLoginCsv } from '../../utils/loginCsv';
 import { RefusalError } from '../../utils/refusalError';
+import { saveTextFile } from '../browser/saveTextFile';
 import type { AppThunk } from '../types';
 import { selectLoginSpaceName } from './loginSelectors';
 import { requireUnlocked, runFilePicker } from './passwordLock';
@@ -11,20 +11,6 @@ import { requireUnlocked, runFilePicker } from './passwordLock';
 export interface ExportSummary {
     exportedCount: number;
     unreadableCount: number;
-}
-
-/** Offers `text` in the system's save sheet, and deletes the temporary copy whatever the outcome. */
-function saveCsvFile(fileName: string, text: string): AppThunk<Promise<boolean>> {
-    return async (dispatch, _getState, { services: { files } }) => {
-        const filePath = await files.writeTemporaryFile(fileName, text);
-        try {
-            return await dispatch(runFilePicker(() => files.saveFile(filePath, 'text/csv')));
-        } finally {
-            await files
-                .deleteFile(filePath)
-                .catch(error => logError('Failed to delete the export; the next launch retries', error));
-        }
-    };
 }
 
 /** Resolves null if the user cancels the save sheet. `onProgress` receives a fraction from 0 to 1. */
@@ -49,7 +35,8 @@ export function exportLogins(
             throw new RefusalError('This Space has no readable passwords to export.');
         }
         const fileName = `Atoll Passwords - ${selectLoginSpaceName(getState(), spaceId)}.csv`;
-        const isSaved = await dispatch(saveCsvFile(fileName, formatLoginCsv(rows)));
+        const text = formatLoginCsv(rows);
+        const isSaved = await dispatch(runFilePicker(() => dispatch(saveTextFile(fileName, 'text/csv', text))));
         return isSaved ? { exportedCount: rows.length, unreadableCount: logins.length - rows.length } : null;
     };
 }

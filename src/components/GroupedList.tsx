@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
-import { SPACING } from '../../theme/tokens';
-import { GroupCell } from '../GroupCell';
+import { SPACING } from '../theme/tokens';
+import { GroupCell } from './GroupCell';
 
 interface GroupedListProps<Item> extends Omit<FlatListProps<Item>, 'data' | 'renderItem'> {
     items: readonly Item[];

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../theme/tokens';
-import { ButtonRow } from '../ButtonRow';
+import { SPACING } from '../theme/tokens';
+import { ButtonRow } from './ButtonRow';
 
 /** A `ButtonRow` with the page margin, for a screen's footer. */
 export function FooterButtons({ actions }: ComponentProps<typeof ButtonRow>): ReactNode {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../theme/tokens';
-import { AppText } from '../AppText';
-import { ProgressMeter } from '../ProgressMeter';
+import { SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+import { ProgressMeter } from './ProgressMeter';
 
 interface TransferProgressProps {
     label: string;
