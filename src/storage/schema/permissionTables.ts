@@ -1,1 +1,5 @@
-export interface PermissionTables {}
+import type { SitePermission } from '../../types/permissions';
+
+export interface PermissionTables {
+    sitePermissions: SitePermission;
+}

@@ -1,5 +1,29 @@
+import { downloadsReducer } from '../downloads/downloadsSlice';
+import { handleDownloads } from '../downloads/handleDownloads';
 import type { Effect } from '../effectContext';
+import { closeExternalLinkPopups } from '../popups/handlePopups';
+import { pendingPopupsReducer } from '../popups/pendingPopupsSlice';
+import { grantPermissions } from '../prompts/grantPermissions';
+import { promptsReducer } from '../prompts/promptsSlice';
+import { queuePrompts } from '../prompts/queuePrompts';
+import { revokePermissions } from '../prompts/revokePermissions';
+import { applyBlockingPolicy } from './applyBlockingPolicy';
+import { discardPrivateChoices } from './discardPrivateChoices';
+import { reducePermissions } from './permissionsReducer';
 
-export const permissionReducers = {};
+export const permissionReducers = {
+    downloads: downloadsReducer,
+    pendingPopups: pendingPopupsReducer,
+    permissions: reducePermissions,
+    prompts: promptsReducer,
+};
 
-export const permissionEffects: Effect[] = [];
+export const permissionEffects: Effect[] = [
+    applyBlockingPolicy,
+    discardPrivateChoices,
+    queuePrompts,
+    grantPermissions,
+    revokePermissions,
+    handleDownloads,
+    closeExternalLinkPopups,
+];

@@ -1,6 +1,17 @@
+import { readSpaceChoices } from '../../storage/permissions';
+import { readSpaceDeletions } from '../../storage/spaceDeletions';
+import { selectSpaces } from '../spaces/spaceSelectors';
 import type { AppThunk } from '../types';
+import { choicesChanged } from './permissionsReducer';
 
 /** Runs at launch, before any page exists. A rejection shows the launch error screen. */
 export function loadSitePermissions(): AppThunk<Promise<void>> {
-    return async () => {};
+    return async (dispatch, getState, { database }) => {
+        const liveSpaces = selectSpaces(getState()).map(({ id, dataStoreId }) => ({ spaceId: id, dataStoreId }));
+        // The user can still choose to keep a Space that another device deleted.
+        const restorableSpaces = (await readSpaceDeletions(database)).filter(({ isConfirmed }) => !isConfirmed);
+        for (const { spaceId, dataStoreId } of [...liveSpaces, ...restorableSpaces]) {
+            dispatch(choicesChanged({ dataStoreId, choicesByOrigin: await readSpaceChoices(database, spaceId) }));
+        }
+    };
 }

@@ -1,11 +1,91 @@
+import { AUTOMATIC_POPUP_WINDOW_MS, MAX_AUTOMATIC_POPUP_COUNT } from '../../constants/permissions';
+import type { PermissionValue } from '../../types/permissions';
+import type { PendingPopup } from '../../types/prompts';
+import { decideNavigation } from '../../utils/navigationPolicy';
+import { getDocumentOrigin } from '../../utils/permissions';
+import { createRateLimiter } from '../../utils/rateLimiter';
 import type { EffectContext } from '../effectContext';
-import { destroyPage } from '../pages/pageLifecycle';
-import { acceptPopup, closePopup } from './popupThunks';
+import { selectPageDecision } from '../permissions/permissionSelectors';
+import type { RootState } from '../types';
+import { pendingPopupSet } from './pendingPopupsSlice';
+import { selectPendingPopup } from './popupSelectors';
+import { acceptPopup, closeBlankPopup, closePopup, refusePopup } from './popupThunks';
 
-/** Opens and closes the windows that pages request. */
-export function handlePopups({ dispatch, onPageEvent }: EffectContext): void {
-    onPageEvent('popupRequested', ({ popupPageId, url, hasUserGesture }, opener) =>
-        hasUserGesture ? dispatch(acceptPopup(opener, popupPageId, url)) : dispatch(destroyPage(popupPageId)),
-    );
+function selectPopupDecision(state: RootState, popup: PendingPopup, hasUserGesture: boolean): PermissionValue {
+    const origin = popup.openerOrigin;
+    return selectPageDecision(state, popup.openerPageId, {
+        kinds: ['popups'],
+        origin,
+        topOrigin: origin,
+        hasUserGesture,
+    });
+}
+
+/** The first blocked pop-up whose opener has lost its web view, or has been denied pop-ups since. */
+function selectExpiredPopupId(state: RootState): string | undefined {
+    const isExpired = (popup: PendingPopup): boolean =>
+        !state.pages.livePageIds.includes(popup.openerPageId) || selectPopupDecision(state, popup, false) === 'deny';
+    return state.pendingPopups.find(popup => popup.isBlocked && isExpired(popup))?.popupPageId;
+}
+
+/**
+ * Opens, blocks and closes the windows that pages request. A blocked window stays pending in the engine, so that it
+ * keeps `window.opener` if the user allows it. Each opener has at most one.
+ */
+export function handlePopups(context: EffectContext): void {
+    const { dispatch, getState, services, addCleanup, onPageEvent, onStateChange } = context;
+    const acquirePermit = createRateLimiter(MAX_AUTOMATIC_POPUP_COUNT, AUTOMATIC_POPUP_WINDOW_MS);
+
+    function refuseBlockedPopup(openerPageId: string): void {
+        const blockedPopup = getState().pendingPopups.find(
+            popup => popup.isBlocked && popup.openerPageId === openerPageId,
+        );
+        if (blockedPopup) {
+            dispatch(refusePopup(blockedPopup.popupPageId));
+        }
+    }
+
+    onPageEvent('popupRequested', async ({ popupPageId, url, hasUserGesture }, opener) => {
+        refuseBlockedPopup(opener.id);
+        const openerOrigin = getDocumentOrigin(opener.url);
+        const popup = { popupPageId, openerPageId: opener.id, openerOrigin, url, isBlocked: true };
+        const decision = selectPopupDecision(getState(), popup, hasUserGesture);
+        const rateLimitKey = `${opener.dataStoreId} ${openerOrigin}`;
+        if (decision === 'deny') {
+            dispatch(refusePopup(popupPageId));
+            return;
+        }
+        dispatch(pendingPopupSet(popup));
+        if (decision === 'allow' && (hasUserGesture || acquirePermit(rateLimitKey, Date.now()))) {
+            await dispatch(acceptPopup(popupPageId));
+        }
+    });
+    onPageEvent('navigationCommitted', ({ pageId, navigationType }) => {
+        if (navigationType !== 'sameDocument') {
+            refuseBlockedPopup(pageId);
+        }
+    });
+    onPageEvent('rendererCrashed', ({ pageId }) => refuseBlockedPopup(pageId));
     onPageEvent('windowClosed', (_event, page) => page.openerPageId && dispatch(closePopup(page)));
+    onStateChange(selectExpiredPopupId, popupPageId => popupPageId && dispatch(refusePopup(popupPageId)));
+
+    // A pending pop-up has no page yet, so `onPageEvent` drops its events.
+    addCleanup(
+        services.webEngine.subscribe(({ type, pageId }) => {
+            if ((type === 'windowClosed' || type === 'rendererCrashed') && selectPendingPopup(getState(), pageId)) {
+                dispatch(refusePopup(pageId));
+            }
+        }),
+    );
+}
+
+/**
+ * Closes a pop-up that was opened only for a link to another app. It must start after `handleExternalNavigations`,
+ * which asks only on behalf of a visible page.
+ */
+export function closeExternalLinkPopups({ dispatch, onPageEvent }: EffectContext): void {
+    onPageEvent(
+        'externalNavigation',
+        ({ pageId, url }) => decideNavigation(url).kind !== 'load' && dispatch(closeBlankPopup(pageId)),
+    );
 }

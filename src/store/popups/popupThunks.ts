@@ -3,20 +3,51 @@ import { isHttpUrl } from '../../utils/url';
 import { destroyPage, INITIAL_PAGE_FIELDS } from '../pages/pageLifecycle';
 import { selectIsPageVisible, selectPage } from '../pages/pageSelectors';
 import { pageAdded, pageCreated } from '../pages/pagesSlice';
+import { selectTab } from '../tabs/tabSelectors';
 import { addTab, discardTab, showTab } from '../tabs/tabThunks';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
+import { pendingPopupRemoved, pendingPopupSet } from './pendingPopupsSlice';
+import { selectPendingPopup } from './popupSelectors';
+
+const BLANK_URL = 'about:blank';
+
+/** A tab's URL is always http(s), whereas its page can be on `about:blank` or a `blob:` URL. */
+function selectOpenerUrl(state: RootState, opener: Page): string {
+    return isHttpUrl(opener.url) ? opener.url : (selectTab(state, opener.tabId)?.url ?? opener.url);
+}
+
+export function refusePopup(popupPageId: string): AppThunk {
+    return dispatch => {
+        dispatch(pendingPopupRemoved(popupPageId));
+        dispatch(destroyPage(popupPageId));
+    };
+}
 
 /** Gives a pending pop-up a tab in its opener's scope, and shows it if the opener is still on screen. */
-export function acceptPopup(opener: Page, popupPageId: string, url: string): AppThunk<Promise<void>> {
+export function acceptPopup(popupPageId: string): AppThunk<Promise<void>> {
     return async (dispatch, getState) => {
-        const tabId = await dispatch(addTab(isHttpUrl(url) ? url : opener.url, opener));
+        const popup = selectPendingPopup(getState(), popupPageId);
+        const opener = selectPage(getState(), popup?.openerPageId);
+        if (!popup?.isBlocked || !opener) {
+            return;
+        }
+        dispatch(pendingPopupSet({ ...popup, isBlocked: false }));
+        const tabId = await dispatch(
+            addTab(isHttpUrl(popup.url) ? popup.url : selectOpenerUrl(getState(), opener), opener),
+        );
         if (!tabId) {
-            dispatch(destroyPage(popupPageId));
+            dispatch(refusePopup(popupPageId));
+            return;
+        }
+        if (!selectPendingPopup(getState(), popupPageId)) {
+            // The window closed while its tab was being committed.
+            await dispatch(discardTab(tabId));
             return;
         }
         const { spaceId, isPrivate, dataStoreId } = opener;
         // Until the pop-up commits, its opener can write to it, so the address bar must not show the requested URL.
-        const identity = { id: popupPageId, tabId, spaceId, isPrivate, dataStoreId, url: 'about:blank' };
+        const identity = { id: popupPageId, tabId, spaceId, isPrivate, dataStoreId, url: BLANK_URL };
+        dispatch(pendingPopupRemoved(popupPageId));
         dispatch(pageAdded({ ...INITIAL_PAGE_FIELDS, ...identity, openerPageId: opener.id }));
         dispatch(pageCreated(popupPageId));
         if (selectIsPageVisible(getState(), opener.id)) {
@@ -34,6 +65,17 @@ export function closePopup(popup: Page): AppThunk<Promise<void>> {
         }
         if (popup.tabId) {
             await dispatch(discardTab(popup.tabId));
+        }
+    };
+}
+
+/** Closes a pop-up that never showed a document, unless it has a download, which closing would cancel on Android. */
+export function closeBlankPopup(pageId: string): AppThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+        const page = selectPage(getState(), pageId);
+        const isDownloading = getState().downloads.some(download => download.pageId === pageId && !download.filePath);
+        if (page?.openerPageId && page.url === BLANK_URL && page.title === '' && !isDownloading) {
+            await dispatch(closePopup(page));
         }
     };
 }

@@ -1,0 +1,83 @@
+import type { LucideIcon } from 'lucide-react-native';
+import AppWindow from 'lucide-react-native/icons/app-window';
+import Bell from 'lucide-react-native/icons/bell';
+import Camera from 'lucide-react-native/icons/camera';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Mic from 'lucide-react-native/icons/mic';
+import Shield from 'lucide-react-native/icons/shield';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme/tokens';
+import type { PermissionKind, PermissionValue } from '../../types/permissions';
+import { AppText } from '../AppText';
+import { ChoiceRow, type Choice } from '../ChoiceRow';
+
+const STANDARD_CHOICES: Choice<PermissionValue>[] = [
+    { value: 'ask', label: 'Ask' },
+    { value: 'allow', label: 'Allow' },
+    { value: 'deny', label: 'Deny' },
+];
+
+const POPUP_CHOICES: Choice<PermissionValue>[] = [
+    { value: 'ask', label: 'Ask', description: 'Opens a window when you tap, and asks about the rest.' },
+    { value: 'allow', label: 'Allow', description: 'Opens windows without asking.' },
+    { value: 'deny', label: 'Deny', description: 'Opens no windows, even when you tap.' },
+];
+
+const BLOCKING_CHOICES: Choice<PermissionValue>[] = [
+    { value: 'ask', label: 'Use Space setting' },
+    { value: 'allow', label: 'Allow ads and trackers' },
+    { value: 'deny', label: 'Block', description: 'Blocks ads and trackers, whatever the Space setting is.' },
+];
+
+interface RowContent {
+    title: string;
+    icon: LucideIcon;
+    choices: Choice<PermissionValue>[];
+    note?: string;
+}
+
+const CONTENT_BY_KIND: Record<PermissionKind, RowContent> = {
+    camera: { title: 'Camera', icon: Camera, choices: STANDARD_CHOICES },
+    mic: { title: 'Microphone', icon: Mic, choices: STANDARD_CHOICES },
+    location: { title: 'Location', icon: MapPin, choices: STANDARD_CHOICES },
+    notifications: {
+        title: 'Notifications',
+        icon: Bell,
+        choices: STANDARD_CHOICES,
+        note: "Sites can't send notifications on this device.",
+    },
+    popups: { title: 'Pop-ups', icon: AppWindow, choices: POPUP_CHOICES },
+    blocking: { title: 'Content blocking', icon: Shield, choices: BLOCKING_CHOICES },
+};
+
+interface PermissionRowProps {
+    kind: PermissionKind;
+    value: PermissionValue;
+    onValueChange: (value: PermissionValue) => unknown;
+}
+
+/** One of a site's six settings. */
+export function PermissionRow({ kind, value, onValueChange }: PermissionRowProps): ReactNode {
+    const { note, ...rowProps } = CONTENT_BY_KIND[kind];
+    return (
+        <>
+            <ChoiceRow {...rowProps} value={value} onValueChange={onValueChange} />
+            {note && (
+                <AppText variant="caption" tone="secondaryText" style={styles.note}>
+                    {note}
+                </AppText>
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    // Aligned with the row's text, which follows a 32-point icon.
+    note: {
+        marginTop: -SPACING.sm,
+        paddingLeft: SPACING.lg + 32 + SPACING.md,
+        paddingRight: SPACING.lg,
+        paddingBottom: SPACING.md,
+    },
+});

@@ -1,0 +1,55 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { PageBar } from '../browser/PageBar';
+
+interface PromptBarProps {
+    title: string;
+    /** A host or a file name. It is truncated from the left, because its end identifies it. */
+    detail: string;
+    leading: ReactNode;
+    children?: ReactNode;
+}
+
+/** A two-line status above the address bar, followed by any controls. */
+export function PromptBar({ title, detail, leading, children }: PromptBarProps): ReactNode {
+    useEffect(() => {
+        AccessibilityInfo.announceForAccessibility(title);
+    }, [title]);
+
+    return (
+        <PageBar>
+            <View style={styles.row}>
+                {leading}
+                <View style={styles.texts}>
+                    <AppText variant="button" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                        {title}
+                    </AppText>
+                    <AppText
+                        variant="caption"
+                        tone="secondaryText"
+                        numberOfLines={1}
+                        ellipsizeMode="head"
+                        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                        {detail}
+                    </AppText>
+                </View>
+                {children}
+            </View>
+        </PageBar>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        alignSelf: 'center',
+        width: '100%',
+        maxWidth: MAX_CONTENT_WIDTH,
+        paddingLeft: SPACING.lg,
+        paddingRight: SPACING.xs,
+    },
+    texts: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,90 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { ItemRow } from '../components/ItemRow';
+import { PermissionRow } from '../components/permissions/PermissionRow';
+import { RowGroup } from '../components/RowGroup';
+import { ScreenFrame } from '../components/ScreenFrame';
+import { ScrollBody } from '../components/ScrollBody';
+import { SiteIcon } from '../components/SiteIcon';
+import { PERMISSION_KINDS } from '../constants/permissions';
+import { useDialogs } from '../context/DialogsContext';
+import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { useReportedAction } from '../hooks/useReportedAction';
+import { useRouteSpace } from '../hooks/useRouteSpace';
+import { selectScopeChoices } from '../store/permissions/permissionSelectors';
+import { changeSiteSetting, clearSiteData, resetSiteSettings } from '../store/permissions/siteSettingsThunks';
+import { selectCurrentSpaceId, selectScopeName } from '../store/spaces/spaceSelectors';
+import type { ScreenProps } from '../types/routes';
+import { formatRequester } from '../utils/permissionLabels';
+import { getOriginSite } from '../utils/permissions';
+
+/** The six settings and the website data of one origin, in one Space or in Private Browsing. */
+export function SiteSettingsScreen({ route }: ScreenProps<'SiteSettings'>): ReactNode {
+    const { origin, ...scope } = route.params;
+    const dispatch = useAppDispatch();
+    const dialogs = useDialogs();
+    const runAction = useReportedAction();
+    const scopeName = useAppSelector(state => selectScopeName(state, scope));
+    const choices = useAppSelector(state => selectScopeChoices(state, scope).get(origin));
+    const currentSpaceId = useAppSelector(selectCurrentSpaceId);
+    // A private tab outlives the Space that it was opened from.
+    if (!useRouteSpace(scope.isPrivate ? currentSpaceId : scope.spaceId)) {
+        return null;
+    }
+
+    const confirmAndClearData = async (): Promise<string | void> => {
+        const site = getOriginSite(origin);
+        const isConfirmed = await dialogs.askConfirmation({
+            title: `Clear data for ${site}?`,
+            message: `This signs you out of ${site} and its subdomains in ${scopeName} only, and reloads their tabs.`,
+            confirmLabel: 'Clear',
+            isDestructive: true,
+        });
+        if (isConfirmed) {
+            await dispatch(clearSiteData(scope, origin));
+            return `Cleared ${site} in ${scopeName}`;
+        }
+    };
+    const footnote = scope.isPrivate
+        ? 'These settings last until you close your last private tab.'
+        : 'Your other Spaces keep their own settings for this site.';
+
+    return (
+        <ScreenFrame title="Site Settings">
+            <ScrollBody>
+                <RowGroup>
+                    <ItemRow
+                        title={formatRequester(origin)}
+                        description={`In ${scopeName}`}
+                        leading={<SiteIcon {...scope} url={origin} size={44} />}
+                    />
+                </RowGroup>
+                <RowGroup title="Permissions" footnote={footnote}>
+                    {PERMISSION_KINDS.map(kind => (
+                        <PermissionRow
+                            key={kind}
+                            kind={kind}
+                            value={choices?.[kind] ?? 'ask'}
+                            onValueChange={value => dispatch(changeSiteSetting(scope, origin, kind, value))}
+                        />
+                    ))}
+                </RowGroup>
+                <RowGroup>
+                    <ItemRow
+                        title="Reset permissions"
+                        icon={RotateCcw}
+                        isDisabled={!choices}
+                        onPress={() => dispatch(resetSiteSettings(scope, origin))}
+                    />
+                    <ItemRow
+                        title="Clear this site's data"
+                        icon={Trash}
+                        isDestructive
+                        onPress={() => runAction(confirmAndClearData, "Couldn't clear this site's data. Try again.")}
+                    />
+                </RowGroup>
+            </ScrollBody>
+        </ScreenFrame>
+    );
+}

@@ -1,0 +1,30 @@
+import type { Download } from '../../types/prompts';
+import { createListSelector } from '../createListSelector';
+import { selectDataStoreId } from '../pages/pageSelectors';
+import { selectCurrentScope, selectSpaces } from '../spaces/spaceSelectors';
+import type { RootState } from '../types';
+
+function selectCurrentDataStoreId(state: RootState): string | undefined {
+    return selectDataStoreId(state, selectCurrentScope(state));
+}
+
+/** The running downloads of the Space on screen, or of Private Browsing. */
+export const selectVisibleDownloads = createListSelector(
+    [(state: RootState) => state.downloads, selectCurrentDataStoreId],
+    (downloads, dataStoreId): Download[] =>
+        downloads.filter(download => download.dataStoreId === dataStoreId && download.filePath === null),
+);
+
+/** What a notice calls `download`. Its file name appears only in its own Space. */
+export function selectDownloadLabel(state: RootState, download: Download): string {
+    return download.dataStoreId === selectCurrentDataStoreId(state) ? download.fileName : 'a file';
+}
+
+/** The first download whose Space was deleted or whose private session ended. */
+export function selectOrphanedDownload(state: RootState): Download | undefined {
+    return state.downloads.find(
+        ({ dataStoreId }) =>
+            dataStoreId !== state.privateTabs.dataStoreId &&
+            !selectSpaces(state).some(space => space.dataStoreId === dataStoreId),
+    );
+}

@@ -1,0 +1,92 @@
+import type { Database } from '../../storage/database';
+import { readSpaceIdOfStore } from '../../storage/historyVisits';
+import { deleteSpaceChoices, writeSiteChoices } from '../../storage/permissions';
+import type { BrowsingScope } from '../../types/pages';
+import type { ChoicesByOrigin, SiteChoices } from '../../types/permissions';
+import { listStoredChoices } from '../../utils/permissions';
+import { RefusalError } from '../../utils/refusalError';
+import { createSerialQueue } from '../../utils/serialQueue';
+import { reportFailure, SAVE_FAILURE_MESSAGE } from '../notice/reportFailure';
+import { selectDataStoreId } from '../pages/pageSelectors';
+import { definePerStoreValue } from '../perStoreValue';
+import type { AppThunk } from '../types';
+import { selectStoreChoices } from './permissionSelectors';
+import { choicesChanged } from './permissionsReducer';
+
+/** Returns a scope's new choices, and the write that stores them in a Space. */
+type ChoiceRule = (currentChoices: ChoicesByOrigin) => {
+    choicesByOrigin: ChoicesByOrigin;
+    writeRows(transaction: Database, spaceId: string): Promise<void>;
+};
+
+const getWriteQueue = definePerStoreValue(createSerialQueue);
+
+/** While a write is queued, its Space can be deleted, or given a new id by sync. */
+async function requireSpaceId(transaction: Database, dataStoreId: string): Promise<string> {
+    const spaceId = await readSpaceIdOfStore(transaction, dataStoreId);
+    if (!spaceId) {
+        throw new RefusalError('That Space has been deleted.');
+    }
+    return spaceId;
+}
+
+/** Writes to SQLite, unless `scope` is private, and then to Redux. Shows any failure, and resolves false after it. */
+function commitChoices(scope: BrowsingScope, rule: ChoiceRule): AppThunk<Promise<boolean>> {
+    return (dispatch, getState, { database }) => {
+        const dataStoreId = selectDataStoreId(getState(), scope);
+        const enqueueTask = dispatch(getWriteQueue());
+        return enqueueTask(async () => {
+            if (!dataStoreId || (scope.isPrivate && dataStoreId !== selectDataStoreId(getState(), scope))) {
+                return false;
+            }
+            const { choicesByOrigin, writeRows } = rule(selectStoreChoices(getState(), dataStoreId));
+            const writeToSpace = async (transaction: Database): Promise<void> =>
+                writeRows(transaction, await requireSpaceId(transaction, dataStoreId));
+            try {
+                if (!scope.isPrivate) {
+                    await database.transaction().execute(writeToSpace);
+                }
+                dispatch(choicesChanged({ dataStoreId, choicesByOrigin }));
+                return true;
+            } catch (error) {
+                dispatch(reportFailure(error, SAVE_FAILURE_MESSAGE));
+                return false;
+            }
+        });
+    };
+}
+
+function replaceSiteChoices(
+    scope: BrowsingScope,
+    origin: string,
+    getChoices: (currentChoices: SiteChoices | undefined) => SiteChoices,
+): AppThunk<Promise<boolean>> {
+    return commitChoices(scope, currentChoices => {
+        const choices = getChoices(currentChoices.get(origin));
+        const choicesByOrigin = new Map(currentChoices).set(origin, choices);
+        if (listStoredChoices(choices).length === 0) {
+            choicesByOrigin.delete(origin);
+        }
+        return {
+            choicesByOrigin,
+            writeRows: (transaction, spaceId) => writeSiteChoices(transaction, spaceId, origin, choices),
+        };
+    });
+}
+
+/** Sets the kinds in `changes`, and leaves the others. Resolves whether it succeeded. */
+export function updateSiteChoices(
+    scope: BrowsingScope,
+    origin: string,
+    changes: SiteChoices,
+): AppThunk<Promise<boolean>> {
+    return replaceSiteChoices(scope, origin, currentChoices => ({ ...currentChoices, ...changes }));
+}
+
+export function resetSiteChoices(scope: BrowsingScope, origin: string): AppThunk<Promise<boolean>> {
+    return replaceSiteChoices(scope, origin, () => ({}));
+}
+
+export function resetAllChoices(scope: BrowsingScope): AppThunk<Promise<boolean>> {
+    return commitChoices(scope, () => ({ choicesByOrigin: new Map(), writeRows: deleteSpaceChoices }));
+}

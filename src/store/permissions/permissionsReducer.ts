@@ -1,0 +1,25 @@
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import type { ChoicesByOrigin } from '../../types/permissions';
+
+/**
+ * Keyed by `dataStoreId`, so that a page reads the choices that belong with its cookies. Private Browsing has its own
+ * data store, and a Space keeps its data store when sync gives it a new id.
+ */
+type PermissionsState = ReadonlyMap<string, ChoicesByOrigin>;
+
+export const choicesChanged = createAction<{ dataStoreId: string; choicesByOrigin: ChoicesByOrigin }>(
+    'permissions/changed',
+);
+
+/** The payload is the `dataStoreId`. */
+export const choicesRemoved = createAction<string>('permissions/removed');
+
+export function reducePermissions(state: PermissionsState = new Map(), action: UnknownAction): PermissionsState {
+    if (choicesChanged.match(action)) {
+        return new Map(state).set(action.payload.dataStoreId, action.payload.choicesByOrigin);
+    }
+    if (choicesRemoved.match(action)) {
+        return new Map([...state].filter(([dataStoreId]) => dataStoreId !== action.payload));
+    }
+    return state;
+}

@@ -1,0 +1,73 @@
+import type { BrowsingScope } from '../../types/pages';
+import type { PermissionKind, PermissionValue } from '../../types/permissions';
+import { isPageBusy } from '../../utils/livePages';
+import { formatRequester } from '../../utils/permissionLabels';
+import { getDocumentOrigin, getOriginSite } from '../../utils/permissions';
+import { noticeShown } from '../notice/noticeSlice';
+import { destroyPage } from '../pages/pageLifecycle';
+import { reloadPage } from '../pages/pageNavigation';
+import { selectDataStoreId, selectIsPageVisible, selectPages } from '../pages/pageSelectors';
+import type { AppThunk } from '../types';
+import { selectScopeChoices } from './permissionSelectors';
+import { resetSiteChoices, updateSiteChoices } from './permissionThunks';
+
+/** Reloads the visible pages of `origin` in `scope`, except those that would lose something. */
+function reloadIdlePages(scope: BrowsingScope, origin: string): AppThunk {
+    return (dispatch, getState) => {
+        const state = getState();
+        const pages = selectPages(state).filter(page => page.dataStoreId === selectDataStoreId(state, scope));
+        pages
+            .filter(page => selectIsPageVisible(state, page.id) && !isPageBusy(page, pages))
+            .filter(page => getDocumentOrigin(page.url) === origin)
+            .forEach(page => dispatch(reloadPage(page.id)));
+    };
+}
+
+export function changeSiteSetting(
+    scope: BrowsingScope,
+    origin: string,
+    kind: PermissionKind,
+    value: PermissionValue,
+): AppThunk<Promise<void>> {
+    return async dispatch => {
+        const isSaved = await dispatch(updateSiteChoices(scope, origin, { [kind]: value }));
+        if (isSaved && kind === 'blocking') {
+            dispatch(reloadIdlePages(scope, origin));
+        }
+    };
+}
+
+/** Returns every setting of `origin` to `ask`, and offers Undo. */
+export function resetSiteSettings(scope: BrowsingScope, origin: string): AppThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+        const previousChoices = selectScopeChoices(getState(), scope).get(origin) ?? {};
+        if (await dispatch(resetSiteChoices(scope, origin))) {
+            const action = {
+                label: 'Undo',
+                onPress: () => dispatch(updateSiteChoices(scope, origin, previousChoices)),
+            };
+            dispatch(noticeShown({ message: `${formatRequester(origin)} was reset`, action }));
+        }
+    };
+}
+
+/** Erases the cookies and storage of `origin`'s whole site from the data store of `scope`, and restarts its pages. */
+export function clearSiteData(scope: BrowsingScope, origin: string): AppThunk<Promise<void>> {
+    return async (dispatch, getState, { services: { webEngine } }) => {
+        const dataStoreId = selectDataStoreId(getState(), scope);
+        if (!dataStoreId) {
+            return;
+        }
+        const site = getOriginSite(origin);
+        const pageIds = selectPages(getState())
+            .filter(page => page.dataStoreId === dataStoreId && getOriginSite(getDocumentOrigin(page.url)) === site)
+            .map(({ id }) => id);
+        try {
+            // A running page could write its session back. It leaves Redux last, because that reopens a visible tab.
+            await Promise.all(pageIds.map(pageId => webEngine.destroyPage(pageId)));
+            await webEngine.clearSiteData(dataStoreId, site);
+        } finally {
+            pageIds.forEach(pageId => dispatch(destroyPage(pageId)));
+        }
+    };
+}

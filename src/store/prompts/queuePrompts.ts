@@ -1,0 +1,50 @@
+import type { Prompt } from '../../types/prompts';
+import { getDocumentOrigin, getOriginSite } from '../../utils/permissions';
+import type { EffectContext } from '../effectContext';
+import type { RootState } from '../types';
+import { selectPromptDecision, selectVisiblePrompt } from './promptSelectors';
+import { grantsEnded, promptQueued, promptRemoved, withdrawalRecorded } from './promptsSlice';
+import { sendAnswer } from './promptThunks';
+
+function selectDeniedPrompt(state: RootState): Prompt | undefined {
+    return state.prompts.queue.find(prompt => selectPromptDecision(state, prompt) === 'deny');
+}
+
+/** Queues the requests of pages, and denies each one whose decision becomes `deny` or whose document ends. */
+export function queuePrompts({ dispatch, getState, onPageEvent, onStateChange }: EffectContext): void {
+    function denyPrompt(prompt: Prompt): void {
+        dispatch(sendAnswer(prompt, { isAccepted: false }));
+    }
+
+    function endDocument(pageId: string): void {
+        const visiblePrompt = selectVisiblePrompt(getState());
+        const { queue } = getState().prompts;
+        queue.filter(prompt => prompt.pageId === pageId).forEach(denyPrompt);
+        if (visiblePrompt?.pageId === pageId) {
+            dispatch(withdrawalRecorded(visiblePrompt));
+        }
+        dispatch(grantsEnded(pageId));
+    }
+
+    onPageEvent('requestOpened', ({ pageId, requestId, request }, page) => {
+        const topOrigin = getDocumentOrigin(page.url);
+        // A server asks for credentials before its document commits, while the page is still on the previous site.
+        const site = getOriginSite(request.kind === 'httpAuth' ? request.origin : topOrigin);
+        dispatch(promptQueued({ pageId, requestId, request, topOrigin, site, isAwaitingSystem: false }));
+    });
+    onPageEvent('requestCancelled', ({ requestId }) => {
+        const visiblePrompt = selectVisiblePrompt(getState());
+        dispatch(promptRemoved(requestId));
+        if (visiblePrompt?.requestId === requestId) {
+            dispatch(withdrawalRecorded(visiblePrompt));
+        }
+    });
+    onPageEvent('navigationCommitted', ({ pageId, navigationType }) => {
+        if (navigationType !== 'sameDocument') {
+            endDocument(pageId);
+        }
+    });
+    onPageEvent('rendererCrashed', ({ pageId }) => endDocument(pageId));
+    // Each denial changes the state, which selects the next prompt to deny.
+    onStateChange(selectDeniedPrompt, prompt => prompt && denyPrompt(prompt));
+}
