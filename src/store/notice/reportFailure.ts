@@ -5,14 +5,18 @@ import { noticeShown } from './noticeSlice';
 
 export const SAVE_FAILURE_MESSAGE = "Couldn't save that change. Check that your device has free storage.";
 
-/** Tells the user that an operation failed: a refusal in its own words, any other error as `userMessage`. */
+/** Returns the text to show for `error`: a refusal's own message, or `userMessage` after logging any other error. */
+export function describeFailure(error: unknown, userMessage: string): string {
+    if (error instanceof RefusalError) {
+        return error.message;
+    }
+    logError(userMessage, error);
+    return userMessage;
+}
+
+/** Tells the user that an operation failed. */
 export function reportFailure(error: unknown, userMessage: string): AppThunk {
     return dispatch => {
-        if (error instanceof RefusalError) {
-            dispatch(noticeShown({ message: error.message }));
-            return;
-        }
-        logError(userMessage, error);
-        dispatch(noticeShown({ message: userMessage }));
+        dispatch(noticeShown({ message: describeFailure(error, userMessage) }));
     };
 }
