@@ -1,8 +1,8 @@
+import { createEmitter } from '../../dev/emitter';
 import { createScriptedTranslator } from '../../dev/scriptedTranslator';
 import type { Fold, LifecycleState } from '../../src/types/device';
 import type { Services } from '../../src/types/services';
 import type { Files } from '../../src/types/sharing';
-import { createEmitter } from './emitter';
 import { createFakePersistence, createFaultInjector, type FakeDisk } from './fakePersistence';
 import { createFakeWebEngine } from './fakeWebEngine';
 

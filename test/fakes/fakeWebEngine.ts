@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
+import { createEmitter } from '../../dev/emitter';
 import type { EngineEvent, NavigationType } from '../../src/types/engineEvents';
 import type { RequestAnswer } from '../../src/types/pageRequests';
 import type { BlockingPolicy, PageViewProps, WebEngine } from '../../src/types/webEngine';
-import { createEmitter } from './emitter';
 
 /** The website data of each data store, by site. It stands for the disk, so it outlives a restart. */
 export type FakeDataStores = Map<string, Map<string, string>>;
