@@ -3,8 +3,10 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { deviceControls, initializeDevice } from './deviceControls';
 import { previewServices } from './previewServices';
+import { enableTouchDrag } from './touchDrag';
 
 Object.assign(globalThis, { atollPreview: { ...deviceControls, services: previewServices } });
 initializeDevice();
+enableTouchDrag();
 
 createRoot(document.getElementById('root')!).render(<App services={previewServices} />);
