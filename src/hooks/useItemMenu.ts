@@ -5,11 +5,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import Ungroup from 'lucide-react-native/icons/ungroup';
 import { MAX_URL_LENGTH } from '../constants/pageLimits';
 import { useDialogs, type MenuItem, type MenuOptions } from '../context/DialogsContext';
 import { renameFolder, setFolderCollapsed } from '../store/folders/folderThunks';
 import { deleteTab } from '../store/sidebar/removalThunks';
+import { selectRowTabs } from '../store/sidebar/sidebarSelectors';
 import { multiSelectEnded } from '../store/sidebar/sidebarSlice';
+import { dissolveSplitView } from '../store/splitGroups/splitGroupThunks';
 import { changeTabUrl, renameTab } from '../store/tabs/editTabThunks';
 import { pinTab, unpinTab } from '../store/tabs/savedPageThunks';
 import type { Folder, Tab } from '../types/records';
@@ -18,7 +21,7 @@ import { isFolder, type TreeItem } from '../utils/folderTree';
 import { formatPageTitle, isPinnedTab } from '../utils/tabs';
 import { toReadableUrl } from '../utils/textSearch';
 import { stripCredentials } from '../utils/url';
-import { useAppDispatch } from './storeHooks';
+import { useAppDispatch, useAppStore } from './storeHooks';
 import { useAppNavigation } from './useAppNavigation';
 import { useArchivePrompt } from './useArchivePrompt';
 import { FOLDER_NAME_FIELD, useFolderPrompt } from './useFolderPrompt';
@@ -63,6 +66,7 @@ function useFolderMenu(spaceId: string): (folder: Folder) => MenuOptions {
 
 function useTabMenu(spaceId: string): (tab: Tab) => MenuOptions {
     const dispatch = useAppDispatch();
+    const store = useAppStore();
     const navigation = useAppNavigation();
     const dialogs = useDialogs();
 
@@ -89,11 +93,20 @@ function useTabMenu(spaceId: string): (tab: Tab) => MenuOptions {
         }
     };
     return tab => {
-        const { id: tabId } = tab;
+        const { id: tabId, splitGroupId } = tab;
+        const rowTabs = selectRowTabs(store.getState(), tabId);
         const deleteItem: MenuItem = { ...DELETE_ITEM, onPress: () => dispatch(deleteTab(spaceId, tabId)) };
         const pinItem: MenuItem = isPinnedTab(tab)
             ? { label: 'Unpin', icon: PinOff, onPress: () => dispatch(unpinTab(tabId)) }
             : { label: 'Pin', icon: Pin, onPress: () => dispatch(pinTab(tabId)) };
+        if (splitGroupId !== null && rowTabs.length > 1) {
+            const separateTabs = (): unknown => dispatch(dissolveSplitView(splitGroupId));
+            return {
+                title: 'Split View',
+                subtitle: rowTabs.map(formatPageTitle).join(', '),
+                items: [pinItem, { label: 'Separate Tabs', icon: Ungroup, onPress: separateTabs }, deleteItem],
+            };
+        }
         return {
             title: formatPageTitle(tab),
             subtitle: toReadableUrl(tab.savedUrl ?? tab.url),

@@ -2,14 +2,13 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { shallowEqual } from 'react-redux';
 import type { MenuItem } from '../context/DialogsContext';
-import { sidebarClosed } from '../store/browser/browserSlice';
 import { selectTabIdsWithPage } from '../store/pages/pageSelectors';
 import { privateTabsClosed } from '../store/privateTabs/privateTabsSlice';
 import { archiveItems, closeItems } from '../store/sidebar/removalThunks';
+import { openRow } from '../store/sidebar/rowThunks';
 import { selectRowTabs } from '../store/sidebar/sidebarSelectors';
 import { replaceSavedUrl, returnToSavedUrl } from '../store/tabs/savedPageThunks';
 import { selectVisibleTabIds } from '../store/tabs/tabSelectors';
-import { showTab } from '../store/tabs/tabThunks';
 import type { AppDispatch } from '../store/types';
 import type { BrowserTab } from '../types/pages';
 import { formatPageTitle, hasLeftSavedUrl, isPrivateTab, isSavedTab } from '../utils/tabs';
@@ -73,10 +72,7 @@ export function useTabRow(tabId: string): TabRowContent | null {
         title: titles.join(' | '),
         label,
         isCurrent,
-        openTab() {
-            dispatch(showTab(tabId));
-            dispatch(sidebarClosed());
-        },
+        openTab: () => dispatch(openRow(tabId)),
         closeAction: isOpen ? createCloseAction(dispatch, tabs, label) : null,
         savedUrlActions: tabs.length === 1 ? listSavedUrlActions(dispatch, tabs[0]) : [],
     };

@@ -1,4 +1,5 @@
 import Archive from 'lucide-react-native/icons/archive';
+import Columns2 from 'lucide-react-native/icons/columns-2';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import X from 'lucide-react-native/icons/x';
@@ -9,8 +10,10 @@ import { useArchivePrompt } from '../../hooks/useArchivePrompt';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useItemMenu } from '../../hooks/useItemMenu';
 import { closeItems } from '../../store/sidebar/removalThunks';
+import { groupItems } from '../../store/sidebar/rowThunks';
 import { selectCheckedItems } from '../../store/sidebar/sidebarSelectors';
 import { multiSelectEnded } from '../../store/sidebar/sidebarSlice';
+import { isFolder } from '../../utils/folderTree';
 import { ActionButton } from '../ActionButton';
 import { TitleBar } from '../TitleBar';
 import { SidebarActionBar, type BarAction } from './SidebarActionBar';
@@ -57,6 +60,13 @@ export function MultiSelectBar({ spaceId }: MultiSelectBarProps): ReactNode {
         },
         { title: 'Archive', icon: Archive, isDisabled, onPress: () => endOnSuccess(askToArchive(items)) },
         { title: 'Close', icon: X, isDisabled, onPress: () => endOnSuccess(dispatch(closeItems(spaceId, itemIds))) },
+        {
+            title: 'Split',
+            label: 'Group into Split View',
+            icon: Columns2,
+            isDisabled: items.length < 2 || items.some(isFolder),
+            onPress: () => endOnSuccess(dispatch(groupItems(spaceId, itemIds))),
+        },
         { title: 'More', icon: Ellipsis, isDisabled: items.length !== 1, onPress: () => showItemMenu(items[0]) },
     ];
     return <SidebarActionBar actions={actions} />;

@@ -7,9 +7,14 @@ import type { RootState } from '../types';
 import { spaceTabSelected } from './selectionSlice';
 
 /** Prefers tabs that have a page. After a pull it chooses no other, because a synced tab loads only when opened. */
-function chooseReplacementTabId(state: RootState, spaceId: string, origin: ChangeOrigin): string | null {
+export function chooseReplacementTabId(
+    state: RootState,
+    spaceId: string,
+    origin: ChangeOrigin,
+    excludedIds: readonly string[] = [],
+): string | null {
     const tabIdsWithPage = selectTabIdsWithPage(state);
-    const tabs = selectSpaceTabs(state, spaceId);
+    const tabs = selectSpaceTabs(state, spaceId).filter(({ id }) => !excludedIds.includes(id));
     const tabsWithPage = tabs.filter(tab => tabIdsWithPage.includes(tab.id));
     const candidates =
         tabsWithPage.length > 0 || origin === 'sync' ? tabsWithPage : tabs.filter(tab => tab.state === 'today');

@@ -3,7 +3,7 @@ import { filterTabs, isFolder, type TreeItem } from '../../utils/folderTree';
 import { formatCount } from '../../utils/formatCount';
 import { toFolderTombstone, toTabTombstone } from '../../utils/records';
 import { findCompleteGroups, getRowTabs, resolveItemsWithDescendants } from '../../utils/spaceContents';
-import { isSavedTab, toArchivedTab, toUngroupedTab } from '../../utils/tabs';
+import { isSavedTab, toArchivedTab } from '../../utils/tabs';
 import { noticeShown } from '../notice/noticeSlice';
 import { selectTabIdsWithPage } from '../pages/pageSelectors';
 import { closeSavedPages, reopenSavedPages } from '../tabs/savedPageLifecycle';
@@ -16,12 +16,15 @@ export function selectAffectedItems(state: RootState, spaceId: string, itemIds: 
     return resolveItemsWithDescendants(selectSpaceContents(state, spaceId), itemIds);
 }
 
-/** Applies `removeTab` to the tabs of `items`, and deletes their folders and emptied Split View groups. */
+/**
+ * Applies `removeTab` to the tabs of `items`, and deletes their folders and emptied Split View groups. An archived tab
+ * keeps `splitGroupId`, from which the archive restores the group.
+ */
 function buildRemoval(state: RootState, spaceId: string, items: TreeItem[], removeTab: (tab: Tab) => Tab): ChangeSet {
     const tabs = filterTabs(items);
     const splitGroups = findCompleteGroups(state.records, selectSpaceContents(state, spaceId), tabs);
     return {
-        tabs: tabs.map(tab => removeTab(toUngroupedTab(tab))),
+        tabs: tabs.map(removeTab),
         folders: items.filter(isFolder).map(toFolderTombstone),
         splitGroups: splitGroups.map(group => ({ ...group, deleted: true })),
     };

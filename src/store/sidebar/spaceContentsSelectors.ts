@@ -3,6 +3,7 @@ import type { Folder, RecordMaps, Tab } from '../../types/records';
 import { buildFolderTree } from '../../utils/folderTree';
 import { hasSamePlacement } from '../../utils/sidebarRows';
 import type { SpaceContents } from '../../utils/spaceContents';
+import { resolveSplitGroups } from '../../utils/splitGroups';
 import { selectSpaceFolders } from '../folders/folderSelectors';
 import { selectCurrentSpaceId } from '../spaces/spaceSelectors';
 import { selectSpaceTabs } from '../tabs/tabSelectors';
@@ -14,8 +15,8 @@ function selectSplitGroupsById(state: RootState): RecordMaps['splitGroups'] {
     return state.records.splitGroups;
 }
 
-function buildSpaceContents(folders: Folder[], tabs: Tab[], _splitGroups: RecordMaps['splitGroups']): SpaceContents {
-    return { ...buildFolderTree(folders, tabs), membersByGroupId: new Map() };
+function buildSpaceContents(folders: Folder[], tabs: Tab[], splitGroups: RecordMaps['splitGroups']): SpaceContents {
+    return { ...buildFolderTree(folders, tabs), membersByGroupId: resolveSplitGroups(tabs, splitGroups) };
 }
 
 export const selectSpaceContents = createSelector(

@@ -34,7 +34,7 @@ function buildMirroredTab(state: RootState, pageId: string, hasNavigated: boolea
     return url === tab.url && title === tab.title ? undefined : { ...tab, url, title };
 }
 
-function mirrorPage(pageId: string, hasNavigated: boolean): AppThunk {
+export function mirrorPage(pageId: string, hasNavigated: boolean): AppThunk {
     return (dispatch, getState) => {
         const page = selectPage(getState(), pageId);
         const tab = selectTab(getState(), page?.tabId);

@@ -1,9 +1,9 @@
 import type { Tab } from '../../types/records';
 import { destroyPage, openPage } from '../pages/pageLifecycle';
 import { selectPages, selectTabPage } from '../pages/pageSelectors';
+import { chooseReplacementTabId } from '../selection/repairSelection';
 import { spaceTabSelected } from '../selection/selectionSlice';
 import type { AppThunk } from '../types';
-import { selectLastVisitedOpenTabId } from './openTabSelectors';
 import { updateTabs } from './updateTabs';
 
 /** Destroys the pages of saved tabs, and returns each tab to its `savedUrl`. */
@@ -12,7 +12,7 @@ export function closeSavedPages(spaceId: string, tabs: readonly Tab[]): AppThunk
     return (dispatch, getState) => {
         // A selected tab would get a new page at once, so the selection moves first.
         if (tabIds.includes(getState().selection.tabIdBySpaceId[spaceId])) {
-            dispatch(spaceTabSelected({ spaceId, tabId: selectLastVisitedOpenTabId(getState(), spaceId, tabIds) }));
+            dispatch(spaceTabSelected({ spaceId, tabId: chooseReplacementTabId(getState(), spaceId, 'user', tabIds) }));
         }
         const pages = selectPages(getState()).filter(({ tabId }) => tabId !== null && tabIds.includes(tabId));
         pages.forEach(page => dispatch(destroyPage(page.id)));
