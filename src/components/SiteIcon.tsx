@@ -1,6 +1,5 @@
 import { memo, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { Image, StyleSheet, Text, View } from 'react-native';
-import { usePalette } from '../context/PaletteContext';
+import { Image, StyleSheet, Text, useColorScheme, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { loadFavicon, selectFavicon } from '../store/history/faviconCache';
 import { FAVICON_BACKGROUND, getMonogramColors } from '../theme/siteIconColors';
@@ -27,7 +26,8 @@ function useFavicon(spaceId: string, host: string, isPrivate: boolean): string |
 }
 
 function SiteIconTile({ spaceId, url, isPrivate = false, size = 28 }: SiteIconProps): ReactNode {
-    const { isDark } = usePalette();
+    // Not the palette's `isDark`: a dark tint looks muddy on the saturated sidebar of light mode.
+    const isDark = useColorScheme() === 'dark' || isPrivate;
     const host = extractHost(url);
     const dataUri = useFavicon(spaceId, host, isPrivate);
     const [undecodableUri, setUndecodableUri] = useState<string>();

@@ -11,7 +11,8 @@ const PNG_DATA_URI = /^data:image\/png;base64,(iVBORw0KGgoAAAANSUhEUg[A-Za-z\d+/
 const WIDTH_BYTE_OFFSET = 16;
 const HEIGHT_BYTE_OFFSET = 20;
 
-const HUE_COUNT = 360;
+/** A prime spreads the hashes more evenly than 360 does. */
+const HUE_COUNT = 359;
 
 export interface SiteMonogram {
     initial: string;

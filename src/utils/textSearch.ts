@@ -37,7 +37,7 @@ const REPLACEMENT_BY_CHARACTER: Record<string, string> = {
 const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENT_BY_CHARACTER).join('')}]`, 'g');
 
 /** Nearly every URL starts with this, so it would match most short queries. */
-const URL_PREFIX = /^(https?:\/\/)?(www\.)?/i;
+const URL_PREFIX = /^(https?:\/\/(www\.)?|www\.)/i;
 
 /** Folds case, accents and compatibility forms, so that texts that differ only in those become equal. */
 export function normalizeSearchText(text: string): string {
@@ -75,7 +75,8 @@ export function buildPageSearchText(title: string, url: string): string {
 
 /** Returns the distinct normalized words of `query`. A word that is a URL matches that URL's search text. */
 export function splitSearchWords(query: string): string[] {
-    const readableWords = query.trim().split(/\s+/, MAX_QUERY_LENGTH).map(toReadableUrl);
+    const typedWords = query.trim().split(/\s+/, MAX_QUERY_LENGTH);
+    const readableWords = typedWords.map(word => (URL_PREFIX.test(word) ? toReadableUrl(word) : word));
     const text = normalizeSearchText(readableWords.join(' ')).slice(0, MAX_QUERY_LENGTH);
     return [...new Set(text.split(' '))].filter(word => word !== '');
 }

@@ -31,7 +31,7 @@ function PageTile({ spaceId, entry }: PageTileProps): ReactNode {
             onPress={() => dispatch(openUrl(entry.url, 'currentTab'))}
             style={styles.tile}>
             <SiteIcon spaceId={spaceId} url={entry.url} size={48} />
-            <AppText variant="caption" isCentered numberOfLines={2} style={styles.tileTitle}>
+            <AppText variant="caption" isCentered numberOfLines={1} style={styles.tileTitle}>
                 {title}
             </AppText>
         </TapTarget>

@@ -1,0 +1,53 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { usePagedQuery, type PageReader } from '../../src/hooks/usePagedQuery';
+import { captureWarnings } from '../support/expectedWarnings';
+
+const ALL_ITEMS = Array.from({ length: 120 }, (_item, index) => index);
+
+const readNumbers: PageReader<number> = async ({ offset, limit }) => ALL_ITEMS.slice(offset, offset + limit);
+
+async function renderQuery(initialReader: PageReader<number>) {
+    const hook = renderHook(({ readPage }: { readPage: PageReader<number> }) => usePagedQuery(readPage), {
+        initialProps: { readPage: initialReader },
+    });
+    await act(async () => {});
+    return { ...hook, loadNextPage: () => act(async () => hook.result.current.loadNextPage()) };
+}
+
+describe('usePagedQuery', () => {
+    it('appends pages until the results end', async () => {
+        const { result, loadNextPage } = await renderQuery(readNumbers);
+
+        await loadNextPage();
+        await loadNextPage();
+
+        expect(result.current).toMatchObject({ items: ALL_ITEMS, hasMore: false });
+    });
+
+    it('reloads as many items as were loaded', async () => {
+        const { result, loadNextPage } = await renderQuery(readNumbers);
+        await loadNextPage();
+
+        await act(result.current.reloadItems);
+
+        expect(result.current.items).toHaveLength(100);
+    });
+
+    it('ignores a slow earlier query', async () => {
+        let resolveSlowRead = (_items: number[]) => {};
+        const { result, rerender } = await renderQuery(() => new Promise(resolve => (resolveSlowRead = resolve)));
+        await act(async () => rerender({ readPage: async () => [2] }));
+
+        await act(async () => resolveSlowRead([1]));
+
+        expect(result.current.items).toEqual([2]);
+    });
+
+    it('reports a failed read as a failure, not as empty results', async () => {
+        captureWarnings();
+
+        const { result } = await renderQuery(() => Promise.reject(new Error('Injected failure')));
+
+        expect(result.current.status).toBe('failed');
+    });
+});
