@@ -28,12 +28,13 @@ export interface PagedQuery<Item> extends QueryResults<Item> {
 
 /**
  * Reads a list a page at a time. `readPage` must be memoized: a new function starts over from the first page.
+ * A new `revision` reloads the loaded pages.
  * Only the latest read is applied, so a slow earlier query never replaces the results of a later one.
  */
-export function usePagedQuery<Item>(readPage: PageReader<Item>): PagedQuery<Item> {
+export function usePagedQuery<Item>(readPage: PageReader<Item>, revision = 0): PagedQuery<Item> {
     const [results, setResults] = useState<QueryResults<Item>>({ items: [], status: 'loading', hasMore: false });
     // The returned functions use these values, so that one called after an `await` never runs an outdated query.
-    const latest = useRef({ readPage, results, readId: 0, isReading: false }).current;
+    const latest = useRef({ readPage, revision, results, readId: 0, isReading: false }).current;
 
     const readAfterItems = useCallback(
         async (keptItems: Item[], limit: number): Promise<void> => {
@@ -72,6 +73,13 @@ export function usePagedQuery<Item>(readPage: PageReader<Item>): PagedQuery<Item
         () => readAfterItems([], Math.max(PAGE_SIZE, latest.results.items.length)),
         [latest, readAfterItems],
     );
+
+    useEffect(() => {
+        if (revision !== latest.revision) {
+            latest.revision = revision;
+            reloadItems();
+        }
+    }, [latest, reloadItems, revision]);
 
     return { ...results, loadNextPage, reloadItems };
 }

@@ -1,13 +1,15 @@
 import Clock from 'lucide-react-native/icons/clock';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { ActionButton } from '../components/ActionButton';
 import { DateGroupedList } from '../components/DateGroupedList';
 import { HistoryRow } from '../components/history/HistoryRow';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { SearchField } from '../components/SearchField';
-import { useHistoryEntries } from '../hooks/useHistoryEntries';
+import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { usePagedQuery, type PageReader } from '../hooks/usePagedQuery';
 import { useRouteSpace } from '../hooks/useRouteSpace';
+import { readHistoryPage } from '../store/history/historyThunks';
 import type { HistoryEntry } from '../types/history';
 import type { ScreenProps } from '../types/routes';
 
@@ -24,9 +26,16 @@ const getEntryTime = (entry: HistoryEntry): number => entry.lastVisitAt;
 /** One Space's visited pages, by the day of their last visit. */
 export function HistoryScreen({ navigation, route }: ScreenProps<'History'>): ReactNode {
     const { spaceId } = route.params;
+    const dispatch = useAppDispatch();
     const space = useRouteSpace(spaceId);
     const [query, setQuery] = useState('');
-    const entries = useHistoryEntries(spaceId, query);
+    const deletionCount = useAppSelector(state => state.history.deletionCount);
+    const readPage = useCallback<PageReader<HistoryEntry>>(
+        ({ limit, lastItem }) => dispatch(readHistoryPage(spaceId, query, limit, lastItem)),
+        [dispatch, spaceId, query],
+    );
+    const entries = usePagedQuery(readPage, deletionCount);
+
     return (
         <ScreenFrame
             title="History"
