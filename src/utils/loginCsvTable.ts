@@ -57,6 +57,21 @@ function isHeader(headerNames: string[]): boolean {
     return hasColumn('password') && hasColumn('username') && (hasColumn('url') || hasColumn('urlList'));
 }
 
+/** Returns a space if the header and the first data row both have one after their delimiters. */
+function detectPadding(text: string, delimiter: string, rows: string[][]): string {
+    const leadingRows = rows.filter(cells => cells.some(hasContent)).slice(0, 2);
+    if (!leadingRows.every(cells => cells.slice(1, 3).some(cell => cell.startsWith(' ')))) {
+        return '';
+    }
+    // With mixed padding, a leading space may or may not be part of a password.
+    if (new RegExp(`${delimiter}\\S`).test(text)) {
+        throw new RefusalError(
+            'This file has a space after only some of its separators. Remove those spaces and try again.',
+        );
+    }
+    return ' ';
+}
+
 /** Papa Parse's own detection is quadratic on fully quoted files, and a title above the header misleads it. */
 function detectLayout(text: string): CsvLayout {
     const sample = text.slice(0, HEADER_SEARCH_LENGTH);
@@ -65,13 +80,9 @@ function detectLayout(text: string): CsvLayout {
         const rows = Papa.parse<string[]>(sample, { delimiter, newline }).data;
         const headerIndex = rows.findIndex(cells => isHeader(cells.map(normalizeHeaderName)));
         if (headerIndex >= 0) {
-            const leadingRows = rows
-                .slice(headerIndex)
-                .filter(cells => cells.some(hasContent))
-                .slice(0, 2);
-            const isPadded = leadingRows.every(cells => cells[1]?.startsWith(' ') && cells[2]?.startsWith(' '));
+            const padding = detectPadding(text, delimiter, rows.slice(headerIndex));
             const headerNames = rows[headerIndex].map(normalizeHeaderName);
-            return { delimiter: isPadded ? `${delimiter} ` : delimiter, newline, headerIndex, headerNames };
+            return { delimiter: delimiter + padding, newline, headerIndex, headerNames };
         }
     }
     throw new RefusalError(

@@ -96,6 +96,7 @@ describe('parseLoginCsv', () => {
         ['larger than 10 MB', `${HEADER}\n${'x'.repeat(10 * 1024 * 1024)}`],
         ['no header row', ROW],
         ['no header row', ''],
+        ['a space after only some', 'url, username, password, note\na.example, ada,"p,w", a note'],
         ['Row 2 has a quotation mark', `${HEADER}\nhttps://a.example,ada,"pw\n${ROW}\n`],
     ])('refuses a file with the message "%s" (case %#)', async (message, text) => {
         await expect(parseLoginCsv(text)).rejects.toThrow(message);
