@@ -1,1 +1,10 @@
-export const pageToolScreens = <></>;
+import { PageMenuSheet } from '../screens/PageMenuSheet';
+import { ShareInSheet } from '../screens/ShareInSheet';
+import { SHEET_OPTIONS, Stack } from './stack';
+
+export const pageToolScreens = (
+    <Stack.Group screenOptions={SHEET_OPTIONS}>
+        <Stack.Screen name="PageMenu" component={PageMenuSheet} />
+        <Stack.Screen name="ShareIn" component={ShareInSheet} />
+    </Stack.Group>
+);

@@ -1,6 +1,24 @@
 import type { ReactNode } from 'react';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { selectCurrentPage } from '../../store/pages/pageSelectors';
+import { selectCurrentTabId } from '../../store/tabs/tabSelectors';
+import { FindBar } from './FindBar';
+import { ZoomBar } from './ZoomBar';
 
-/** The find, reader and translation bars, above the address bar. */
+/** The bars of the current page's tools, above the address bar. */
 export function PageToolBars(): ReactNode {
+    const tabId = useAppSelector(selectCurrentTabId);
+    const pageId = useAppSelector(state => selectCurrentPage(state)?.id);
+    const toolBar = useAppSelector(state => state.pageToolBar);
+    const hasSystemFindBar = useAppSelector(state => state.launch.hasSystemFindBar);
+    if (!tabId || !pageId) {
+        return null;
+    }
+    if (toolBar?.kind === 'zoom') {
+        return <ZoomBar tabId={tabId} />;
+    }
+    if (toolBar?.kind === 'find' && !hasSystemFindBar) {
+        return <FindBar pageId={pageId} query={toolBar.query} findResult={toolBar.findResult} />;
+    }
     return null;
 }

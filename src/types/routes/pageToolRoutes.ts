@@ -1,3 +1,4 @@
 export type PageToolRoutes = {
     PageMenu: undefined;
+    ShareIn: undefined;
 };

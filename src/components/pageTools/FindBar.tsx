@@ -1,0 +1,72 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { usePalette } from '../../context/PaletteContext';
+import { useServices } from '../../context/ServicesContext';
+import { useAppDispatch } from '../../hooks/storeHooks';
+import type { FindResult } from '../../store/pageTools/toolBarSlice';
+import { closeToolBar, findText } from '../../store/pageTools/toolBarThunks';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { VERBATIM_INPUT_PROPS } from '../FormField';
+import { IconAction } from '../IconAction';
+import { ToolBarRow } from './ToolBarRow';
+
+interface FindBarProps {
+    pageId: string;
+    query: string;
+    findResult: FindResult | null;
+}
+
+/** The query field, the match count, and the buttons for the previous and next match. */
+export function FindBar({ pageId, query, findResult }: FindBarProps): ReactNode {
+    const dispatch = useAppDispatch();
+    const palette = usePalette();
+    const { webEngine } = useServices();
+    const result = query === '' ? null : findResult;
+    const hasMatch = result !== null && result.matchCount > 0;
+    const showPreviousMatch = (): void => webEngine.findNextMatch(pageId, false);
+    const showNextMatch = (): void => webEngine.findNextMatch(pageId, true);
+
+    return (
+        <ToolBarRow onDone={() => dispatch(closeToolBar())}>
+            <TextInput
+                {...VERBATIM_INPUT_PROPS}
+                aria-label="Find in page"
+                placeholder="Find in page"
+                placeholderTextColor={palette.secondaryText}
+                keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+                enterKeyHint="search"
+                disableFullscreenUI
+                autoFocus={query === ''}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                value={query}
+                onChangeText={text => dispatch(findText(pageId, text))}
+                style={[styles.input, { color: palette.text }]}
+            />
+            {result && (
+                <AppText
+                    variant="caption"
+                    tone={hasMatch ? 'secondaryText' : 'danger'}
+                    aria-live="polite"
+                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                    {hasMatch ? `${result.activeMatchIndex + 1} of ${result.matchCount}` : 'No matches'}
+                </AppText>
+            )}
+            <IconAction icon={ChevronUp} label="Previous match" isDisabled={!hasMatch} onPress={showPreviousMatch} />
+            <IconAction icon={ChevronDown} label="Next match" isDisabled={!hasMatch} onPress={showNextMatch} />
+        </ToolBarRow>
+    );
+}
+
+const styles = StyleSheet.create({
+    input: {
+        flex: 1,
+        minWidth: 0,
+        minHeight: MIN_TOUCH_SIZE,
+        paddingLeft: SPACING.md,
+        paddingRight: SPACING.xs,
+        fontSize: 16,
+    },
+});

@@ -1,0 +1,70 @@
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Link from 'lucide-react-native/icons/link';
+import Search from 'lucide-react-native/icons/search';
+import Share from 'lucide-react-native/icons/share';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState, type ReactNode } from 'react';
+import { useAppDispatch } from '../../hooks/storeHooks';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useSheetDispatch } from '../../hooks/useSheetDispatch';
+import { copyUrl, shareCurrentPage } from '../../store/browser/shareUrl';
+import { exportPdf } from '../../store/pageTools/exportPdf';
+import { openToolBar } from '../../store/pageTools/toolBarThunks';
+import type { AppThunk } from '../../store/types';
+import type { Page } from '../../types/pages';
+import { getHttpOrigin } from '../../utils/url';
+import { ActionGrid, type GridAction } from './ActionGrid';
+
+interface PageToolGridProps {
+    page: Page;
+}
+
+type SystemSheet = 'share' | 'export';
+
+/** The page menu's tools. Those that need a document are disabled on an error page. */
+export function PageToolGrid({ page }: PageToolGridProps): ReactNode {
+    const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
+    const closeAndDispatch = useSheetDispatch();
+    const [pendingSheet, setPendingSheet] = useState<SystemSheet | null>(null);
+    const { id: pageId, spaceId, isPrivate, failure } = page;
+    const url = failure?.url ?? page.url;
+    const origin = getHttpOrigin(url);
+    const isDisabled = failure !== null;
+
+    // The menu closes last, because iOS dismisses a system sheet together with the modal that presented it.
+    const presentSystemSheet = async (sheet: SystemSheet, thunk: AppThunk<Promise<void>>): Promise<void> => {
+        setPendingSheet(sheet);
+        await dispatch(thunk);
+        if (navigation.isFocused()) {
+            navigation.goBack();
+        }
+    };
+
+    const actions: GridAction[] = [
+        { title: 'Find', icon: Search, isDisabled, onPress: () => closeAndDispatch(openToolBar('find', pageId)) },
+        { title: 'Zoom', icon: ALargeSmall, isDisabled, onPress: () => closeAndDispatch(openToolBar('zoom', pageId)) },
+        {
+            title: 'Site Settings',
+            icon: SlidersHorizontal,
+            isDisabled: origin === null,
+            onPress: () => origin && navigation.replace('SiteSettings', { spaceId, isPrivate, origin }),
+        },
+        {
+            title: 'Share',
+            icon: Share,
+            isPending: pendingSheet === 'share',
+            onPress: () => presentSystemSheet('share', shareCurrentPage()),
+        },
+        { title: 'Copy Link', icon: Link, onPress: () => closeAndDispatch(copyUrl(url)) },
+        {
+            title: 'Export PDF',
+            icon: FileDown,
+            isDisabled,
+            isPending: pendingSheet === 'export',
+            onPress: () => presentSystemSheet('export', exportPdf(page)),
+        },
+    ];
+    return <ActionGrid actions={actions} />;
+}

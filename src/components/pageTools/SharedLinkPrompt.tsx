@@ -1,0 +1,19 @@
+import { useNavigationState } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+
+/** Presents the Space chooser over whichever screen is open, for as long as a shared link is queued. */
+export function SharedLinkPrompt(): ReactNode {
+    const navigation = useAppNavigation();
+    const hasQueuedLink = useAppSelector(state => state.sharedLinks.length > 0);
+    const isPresented = useNavigationState(state => state.routes.some(route => route.name === 'ShareIn'));
+    useEffect(() => {
+        if (hasQueuedLink && !isPresented) {
+            Keyboard.dismiss();
+            navigation.navigate('ShareIn');
+        }
+    }, [navigation, hasQueuedLink, isPresented]);
+    return null;
+}

@@ -1,0 +1,73 @@
+import History from 'lucide-react-native/icons/history';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import VenetianMask from 'lucide-react-native/icons/venetian-mask';
+import type { ReactNode } from 'react';
+import { SplitViewMenuRows } from '../components/browser/SplitViewMenuRows';
+import { IconAction } from '../components/IconAction';
+import { ItemRow } from '../components/ItemRow';
+import { ActionGrid, type GridAction } from '../components/pageTools/ActionGrid';
+import { PageToolGrid } from '../components/pageTools/PageToolGrid';
+import { SavePageRows } from '../components/pageTools/SavePageRows';
+import { RowGroup } from '../components/RowGroup';
+import { ScrollBody } from '../components/ScrollBody';
+import { SheetFrame } from '../components/SheetFrame';
+import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { selectCurrentPage } from '../store/pages/pageSelectors';
+import { privateBrowsingShown } from '../store/privateTabs/privateTabsSlice';
+import { selectCurrentScope, selectScopeName } from '../store/spaces/spaceSelectors';
+import type { ScreenProps } from '../types/routes';
+import { formatPageTitle } from '../utils/tabs';
+import { formatHost } from '../utils/url';
+
+/** The toolbar's menu: the current page's tools, if there is a page, and shortcuts to the rest of the app. */
+export function PageMenuSheet({ navigation }: ScreenProps<'PageMenu'>): ReactNode {
+    const dispatch = useAppDispatch();
+    const page = useAppSelector(selectCurrentPage);
+    const { spaceId, isPrivate } = useAppSelector(selectCurrentScope);
+    const scopeName = useAppSelector(state => selectScopeName(state, { spaceId, isPrivate }));
+
+    const openSettings = (): void => navigation.replace('Settings');
+    const openPrivateTab = (): void => {
+        dispatch(privateBrowsingShown());
+        navigation.replace('NewTabSearch');
+    };
+    const privateTabShortcut: GridAction = { title: 'New Private Tab', icon: VenetianMask, onPress: openPrivateTab };
+    const shortcuts: GridAction[] = isPrivate
+        ? [privateTabShortcut]
+        : [
+              { title: 'New Tab', icon: Plus, onPress: () => navigation.replace('NewTabSearch') },
+              privateTabShortcut,
+              { title: 'History', icon: History, onPress: () => navigation.replace('History', { spaceId }) },
+              { title: 'Passwords', icon: KeyRound, onPress: () => navigation.replace('Passwords', { spaceId }) },
+          ];
+    // With the rows for saving and Split View, the menu fits a small phone only if the shortcuts take one line.
+    const isCompact = page !== undefined && !isPrivate;
+
+    return (
+        <SheetFrame
+            title={page?.failure ? formatHost(page.failure.url) : page ? formatPageTitle(page) : 'Menu'}
+            subtitle={scopeName}
+            trailing={
+                isCompact && <IconAction icon={Settings} label="Settings" tone="secondaryText" onPress={openSettings} />
+            }
+            onClose={navigation.goBack}>
+            <ScrollBody>
+                {page && <PageToolGrid key={page.id} page={page} />}
+                <SavePageRows />
+                <SplitViewMenuRows />
+                {isCompact ? (
+                    <ActionGrid actions={shortcuts} />
+                ) : (
+                    <RowGroup>
+                        {shortcuts.map(shortcut => (
+                            <ItemRow key={shortcut.title} {...shortcut} />
+                        ))}
+                        <ItemRow icon={Settings} title="Settings" onPress={openSettings} />
+                    </RowGroup>
+                )}
+            </ScrollBody>
+        </SheetFrame>
+    );
+}
