@@ -1,0 +1,62 @@
+import { IMPORT_FOLDER_NAME } from '../../../src/constants/bookmarks';
+import { exportBookmarks } from '../../../src/store/bookmarks/bookmarkThunks';
+import { renameFolder } from '../../../src/store/folders/folderThunks';
+import { renameTab } from '../../../src/store/tabs/editTabThunks';
+import { parseBookmarkHtml } from '../../../src/utils/bookmarkHtml';
+import { createLink, importBookmarkFile, readSavedNodes } from '../../fixtures/bookmarks';
+import { addSpace } from '../../fixtures/browsing';
+import { browseInTab, startAppWithOutline } from '../../fixtures/sidebar';
+import type { TestApp } from '../../support/testApp';
+
+const OUTLINE = { pinned: ['Mail'], folders: [{ Reading: [{ Empty: [] }, 'News'] }], today: ['Weather'] };
+const EXPECTED_NODES = [
+    createLink('Mail'),
+    { name: 'Reading', children: [{ name: 'Empty', children: [] }, createLink('News')] },
+];
+
+async function exportHtml(app: TestApp, spaceId: string) {
+    await app.dispatch(exportBookmarks(spaceId));
+    return [...app.services.files.savedFiles.values()].pop()!;
+}
+
+async function exportNodes(app: TestApp, spaceId: string) {
+    return (await parseBookmarkHtml(await exportHtml(app, spaceId))).nodes;
+}
+
+describe('exportBookmarks', () => {
+    it("writes pins and folders, but not Today's tabs", async () => {
+        const { app, spaceId } = await startAppWithOutline(OUTLINE);
+
+        expect(await exportNodes(app, spaceId)).toEqual(EXPECTED_NODES);
+    });
+
+    it('writes the saved URL of a page that has navigated away', async () => {
+        const { app, spaceId } = await startAppWithOutline(OUTLINE);
+        await browseInTab(app, 'Mail', 'https://mail.example/inbox');
+
+        expect(await exportNodes(app, spaceId)).toEqual(EXPECTED_NODES);
+    });
+
+    it("omits another Space's pages", async () => {
+        const { app, spaceId } = await startAppWithOutline(OUTLINE);
+        const workId = await addSpace(app, 'Work');
+
+        expect(await exportNodes(app, workId)).toEqual([]);
+        expect(await exportNodes(app, spaceId)).toEqual(EXPECTED_NODES);
+    });
+
+    it.each(['a < b </A>', 'R&D &amp; Q&A', `"double" and 'single'`, '👩🏽‍💻 🇯🇵', 'مرحبا بالعالم', '\u200Fשלום (2)'])(
+        'gives a file that imports as the same tree when titles are %s',
+        async title => {
+            const { app, spaceId } = await startAppWithOutline({ pinned: ['Mail'], folders: [{ Reading: ['News'] }] });
+            await app.dispatch(renameFolder('Reading', title));
+            await app.dispatch(renameTab('News', title));
+            const workId = await addSpace(app, 'Work');
+
+            await importBookmarkFile(app, workId, await exportHtml(app, spaceId));
+
+            const children = [createLink('Mail'), { name: title, children: [{ ...createLink('News'), title }] }];
+            expect(readSavedNodes(app, workId)).toEqual([{ name: IMPORT_FOLDER_NAME, children }]);
+        },
+    );
+});
