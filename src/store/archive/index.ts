@@ -1,5 +1,7 @@
 import type { Effect } from '../effectContext';
+import { reduceArchiveRevision } from './archiveRevision';
+import { autoArchiveTabs } from './autoArchiveTabs';
 
-export const archiveReducers = {};
+export const archiveReducers = { archiveRevision: reduceArchiveRevision };
 
-export const archiveEffects: Effect[] = [];
+export const archiveEffects: Effect[] = [autoArchiveTabs];

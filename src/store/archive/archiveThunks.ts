@@ -1,0 +1,62 @@
+import { readArchivedTabs, readArchivedTabWithGroup, type ArchiveFilter } from '../../storage/archive';
+import { eraseDeletedText } from '../../storage/eraseDeletedText';
+import type { ChangeSet } from '../../types/records';
+import { buildRestoreChanges } from '../../utils/archiveRules';
+import { getOrderBeforeAll } from '../../utils/order';
+import { toTabTombstone } from '../../utils/records';
+import { reportFailure } from '../notice/reportFailure';
+import { commitChanges, type ChangeRule } from '../records/commitChanges';
+import { requireSpace } from '../spaces/spaceThunks';
+import { selectSpaceTabs } from '../tabs/tabSelectors';
+import type { AppThunk } from '../types';
+
+const ERASURE_FAILURE_MESSAGE =
+    "Deleted, but Atoll couldn't erase every trace. Check that your device has free storage.";
+
+/**
+ * Returns an archived tab, with its Split View group, to the top of Today. Resolves false after a failure, which it
+ * has shown, or if the Space's archive has no such tab.
+ */
+export function restoreArchivedTab(spaceId: string, tabId: string): AppThunk<Promise<boolean>> {
+    const buildChanges: ChangeRule = async (state, now, transaction) => {
+        const tabs = await readArchivedTabWithGroup(transaction, requireSpace(state, spaceId).id, tabId);
+        return buildRestoreChanges(state.records, tabs, getOrderBeforeAll(selectSpaceTabs(state, spaceId)), now);
+    };
+    return async dispatch => Boolean((await dispatch(commitChanges(buildChanges)))?.tabs?.length);
+}
+
+/** An auto-archived tab is still open on the user's other devices, so its deletion is passive and stays local. */
+function commitTombstones(spaceId: string, filter: ArchiveFilter): AppThunk<Promise<ChangeSet | null>> {
+    const buildChanges: ChangeRule = async (_state, _now, transaction) => ({
+        tabs: (await readArchivedTabs(transaction, spaceId, filter)).map(toTabTombstone),
+    });
+    return commitChanges(buildChanges, { origin: filter.isAutoArchived ? 'passive' : 'user' });
+}
+
+/** Deletes `tabId`, or every archived tab without it. Resolves true once their text has left the database file. */
+function eraseArchivedTabs(spaceId: string, tabId?: string): AppThunk<Promise<boolean>> {
+    return async (dispatch, _getState, { database }) => {
+        for (const isAutoArchived of [false, true]) {
+            if (!(await dispatch(commitTombstones(spaceId, { isAutoArchived, tabId })))) {
+                return false;
+            }
+        }
+        try {
+            await eraseDeletedText(database);
+            return true;
+        } catch (error) {
+            dispatch(reportFailure(error, ERASURE_FAILURE_MESSAGE));
+            return false;
+        }
+    };
+}
+
+/** Leaves the rest of the tab's Split View group archived. Resolves false after a failure, which it has shown. */
+export function deleteArchivedTab(spaceId: string, tabId: string): AppThunk<Promise<boolean>> {
+    return eraseArchivedTabs(spaceId, tabId);
+}
+
+/** Resolves false after a failure, which it has shown. */
+export function clearArchive(spaceId: string): AppThunk<Promise<boolean>> {
+    return eraseArchivedTabs(spaceId);
+}
