@@ -1,0 +1,92 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Trash from 'lucide-react-native/icons/trash';
+import { memo, type ReactNode } from 'react';
+import { useDialogs } from '../../context/DialogsContext';
+import { useAppDispatch } from '../../hooks/storeHooks';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { deleteArchivedTab, restoreArchivedTab } from '../../store/archive/archiveThunks';
+import { sidebarClosed } from '../../store/browser/browserSlice';
+import { copyUrl } from '../../store/browser/shareUrl';
+import { noticeShown } from '../../store/notice/noticeSlice';
+import { showTab } from '../../store/tabs/tabThunks';
+import type { ArchiveEntry } from '../../types/archive';
+import { formatCount } from '../../utils/formatCount';
+import { formatPageTitle } from '../../utils/tabs';
+import { formatHost } from '../../utils/url';
+import { IconAction } from '../IconAction';
+import { PageRow } from '../search/PageRow';
+
+interface ArchiveRowProps {
+    spaceId: string;
+    entry: ArchiveEntry;
+}
+
+function ArchiveRowContent({ spaceId, entry }: ArchiveRowProps): ReactNode {
+    const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
+    const dialogs = useDialogs();
+    const { id: tabId, url, otherMemberCount } = entry;
+    const title = formatPageTitle(entry);
+    const isGrouped = otherMemberCount > 0;
+
+    const reopenTab = async (): Promise<void> => {
+        if (await dispatch(restoreArchivedTab(spaceId, tabId))) {
+            dispatch(showTab(tabId));
+            dispatch(sidebarClosed());
+            navigation.popToTop();
+        }
+    };
+
+    const restoreTab = async (): Promise<void> => {
+        if (await dispatch(restoreArchivedTab(spaceId, tabId))) {
+            dispatch(noticeShown({ message: 'Restored to Today' }));
+        }
+    };
+
+    const showActions = (): void =>
+        dialogs.showMenu({
+            title,
+            subtitle: formatHost(url),
+            items: [
+                {
+                    label: 'Restore to Today',
+                    description: isGrouped
+                        ? `In Split View with ${formatCount(otherMemberCount, 'other page')}`
+                        : undefined,
+                    icon: ArchiveRestore,
+                    onPress: restoreTab,
+                },
+                { label: 'Copy Link', icon: Copy, onPress: () => dispatch(copyUrl(url)) },
+                {
+                    label: 'Delete from Archive',
+                    icon: Trash,
+                    isDestructive: true,
+                    onPress: () => dispatch(deleteArchivedTab(spaceId, tabId)),
+                },
+            ],
+        });
+
+    return (
+        <PageRow
+            scope={{ spaceId, isPrivate: false }}
+            page={entry}
+            note={isGrouped ? 'Split View' : undefined}
+            onPress={reopenTab}
+            onLongPress={showActions}
+            trailing={
+                <IconAction
+                    icon={Ellipsis}
+                    label={`Actions for ${title}`}
+                    tone="secondaryText"
+                    size={20}
+                    onPress={showActions}
+                />
+            }
+        />
+    );
+}
+
+/** An archived tab. A tap reopens it; its menu restores it without leaving the Archive, or deletes it. */
+export const ArchiveRow = memo(ArchiveRowContent);

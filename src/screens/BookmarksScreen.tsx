@@ -1,0 +1,71 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import type { ActionButtonProps } from '../components/ActionButton';
+import { BookmarkActions } from '../components/bookmarks/BookmarkActions';
+import { BookmarkImportReport } from '../components/bookmarks/BookmarkImportReport';
+import { FooterButtons } from '../components/FooterButtons';
+import { ScreenFrame } from '../components/ScreenFrame';
+import { ScrollBody } from '../components/ScrollBody';
+import { StatusMessage } from '../components/StatusMessage';
+import { TransferProgress } from '../components/TransferProgress';
+import { useBookmarkImport } from '../hooks/useBookmarkImport';
+import { useRouteSpace } from '../hooks/useRouteSpace';
+import type { Space } from '../types/records';
+import type { ScreenProps } from '../types/routes';
+
+/** Imports a bookmarks file into a Space, or exports that Space's saved pages. */
+export function BookmarksScreen({ navigation, route }: ScreenProps<'Bookmarks'>): ReactNode {
+    const { spaceId } = route.params;
+    const chosenSpace = useRouteSpace(spaceId);
+    const { step, chooseFile, startImport, cancelImport } = useBookmarkImport(spaceId);
+
+    const renderContent = (space: Space): ReactNode => {
+        switch (step.name) {
+            case 'start':
+                return (
+                    <BookmarkActions
+                        space={space}
+                        onChooseSpace={id => navigation.setParams({ spaceId: id })}
+                        onImport={chooseFile}
+                    />
+                );
+            case 'reading':
+                return <TransferProgress label="Reading the file" progress={step.progress} />;
+            case 'refused':
+                return (
+                    <ScrollBody>
+                        <StatusMessage icon={TriangleAlert} title="Couldn't import that file" message={step.message} />
+                    </ScrollBody>
+                );
+            case 'preview':
+                return (
+                    <BookmarkImportReport summary={step.preview.summary} spaceName={space.name} isImported={false} />
+                );
+            case 'importing':
+                return <TransferProgress label="Importing bookmarks" progress={step.progress} />;
+            case 'summary':
+                return <BookmarkImportReport summary={step.summary} spaceName={space.name} isImported />;
+        }
+    };
+
+    const getFooterActions = (): ActionButtonProps[] | null => {
+        const cancelAction = { label: 'Cancel', onPress: cancelImport };
+        if (step.name === 'preview' && step.preview.summary.linkCount > 0) {
+            return [cancelAction, { label: 'Import', onPress: () => startImport(step.preview) }];
+        }
+        if (step.name === 'preview' || step.name === 'refused') {
+            return [cancelAction, { label: 'Choose Another File', onPress: chooseFile }];
+        }
+        return step.name === 'summary' ? [{ label: 'Done', onPress: navigation.goBack }] : null;
+    };
+    const footerActions = getFooterActions();
+
+    return (
+        <ScreenFrame
+            title="Bookmarks"
+            subtitle={step.name === 'preview' ? step.preview.fileName : chosenSpace?.name}
+            footer={footerActions && <FooterButtons actions={footerActions} />}>
+            {chosenSpace && renderContent(chosenSpace)}
+        </ScreenFrame>
+    );
+}
