@@ -14,7 +14,8 @@ export function readDirtyRecords(database: Database): Promise<RecordLists> {
     return database.transaction().execute(async transaction => ({
         spaces: await readRecordsWhere(transaction, 'spaces', IS_DIRTY),
         themes: await readRecordsWhere(transaction, 'themes', IS_DIRTY),
-        tabs: await readRecordsWhere(transaction, 'tabs', IS_DIRTY),
+        // The deletion of an auto-archived tab is local to this device.
+        tabs: await readRecordsWhere(transaction, 'tabs', sql`${IS_DIRTY} and not (deleted and isAutoArchived)`),
         folders: await readRecordsWhere(transaction, 'folders', IS_DIRTY),
         splitGroups: await readRecordsWhere(transaction, 'splitGroups', IS_DIRTY),
         searchEngines: await readRecordsWhere(transaction, 'searchEngines', IS_DIRTY),

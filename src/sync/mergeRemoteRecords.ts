@@ -33,14 +33,16 @@ async function mergeSpace(transaction: Database, remote: Space, liveLocal: Space
 export async function mergeRemoteRecords(
     state: RootState,
     transaction: Database,
-    remoteRecords: RecordLists,
+    pages: readonly RecordLists[],
 ): Promise<ChangeSet> {
     async function mergeTable<Name extends RecordTableName>(
         tableName: Name,
         mergeRecord: (remote: RecordByTable[Name], local?: RecordByTable[Name]) => RecordByTable[Name] = remote =>
             remote,
     ): Promise<RecordByTable[Name][]> {
-        const remotes: RecordByTable[Name][] = remoteRecords[tableName];
+        // A record that changed during the download is in two pages; the later version is the winner.
+        const versions = pages.flatMap((page): RecordByTable[Name][] => page[tableName]);
+        const remotes = [...new Map(versions.map(remote => [remote.id, remote])).values()];
         const ids = remotes.map(({ id }) => id);
         const locals = ids.length > 0 ? await readRecordsById(transaction, tableName, ids) : [];
         const localById = new Map(locals.map(local => [local.id, local]));

@@ -2,28 +2,27 @@ import { FIRST_SPACE_ID } from '../constants/recordIds';
 import { readSyncState, updateSyncState } from '../storage/syncState';
 import { finishSpaceDeletions } from '../store/spaces/spaceDeletion';
 import type { AppThunk } from '../store/types';
-import type { WireRecord } from '../types/syncClient';
+import type { RecordLists } from '../types/records';
 import { decodeWireRecords } from '../utils/syncCodec';
-import { getRecordKey } from '../utils/syncProtocol';
 import { commitOrThrow } from './commitOrThrow';
 import { claimFirstLaunchSpace, reconcileFirstLaunchSpace } from './firstLaunchSpace';
 import { mergeRemoteRecords } from './mergeRemoteRecords';
 import type { SyncSession } from './syncSession';
 
+/** Decodes each page as it arrives, so that validating a large account does not block the UI. */
 async function downloadAllPages(
     session: SyncSession,
     initialToken: string | null,
-): Promise<{ wireRecords: WireRecord[]; changeToken: string }> {
-    // A record that changes during the download arrives twice; the later version is the winner.
-    const recordsByKey = new Map<string, WireRecord>();
+): Promise<{ pages: RecordLists[]; changeToken: string }> {
+    const pages: RecordLists[] = [];
     let changeToken = initialToken;
     let hasMore: boolean;
     do {
-        const page = await session.pull({ changeToken });
-        page.records.forEach(record => recordsByKey.set(getRecordKey(record), record));
-        ({ changeToken, hasMore } = page);
+        const response = await session.pull({ changeToken });
+        pages.push(decodeWireRecords(response.records));
+        ({ changeToken, hasMore } = response);
     } while (hasMore);
-    return { wireRecords: [...recordsByKey.values()], changeToken };
+    return { pages, changeToken };
 }
 
 /** Applies all pages in one commit: a single page could delete a Space before the next one moves its tabs out. */
@@ -33,22 +32,21 @@ export function pullChanges(session: SyncSession): AppThunk<Promise<void>> {
         if (!syncState.hasPulled) {
             await dispatch(claimFirstLaunchSpace(session));
         }
-        const { wireRecords, changeToken } = await downloadAllPages(session, syncState.changeToken);
+        const { pages, changeToken } = await downloadAllPages(session, syncState.changeToken);
         if (changeToken === syncState.changeToken) {
             return;
         }
-        const remoteRecords = decodeWireRecords(wireRecords);
 
         // An unfinished wipe must not outlive its tombstone, or it would erase a Space that this pull brings back.
         await dispatch(finishSpaceDeletions());
-        const accountSpace = remoteRecords.spaces.find(({ id }) => id === FIRST_SPACE_ID);
+        const accountSpace = pages.flatMap(({ spaces }) => spaces.filter(({ id }) => id === FIRST_SPACE_ID)).pop();
         if (!syncState.hasPulled && accountSpace) {
             await dispatch(reconcileFirstLaunchSpace(accountSpace));
         }
         await dispatch(
             commitOrThrow('sync', async (state, _now, transaction) => {
                 await updateSyncState(transaction, { changeToken, hasPulled: 1 });
-                return mergeRemoteRecords(state, transaction, remoteRecords);
+                return mergeRemoteRecords(state, transaction, pages);
             }),
         );
     };

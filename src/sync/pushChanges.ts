@@ -31,7 +31,7 @@ function pushPage(session: SyncSession, records: WireRecord[]): AppThunk<Promise
             commitOrThrow('sync', async (state, _now, transaction) => {
                 await updateSyncState(transaction, { changeToken });
                 await markVersionsSynced(transaction, settledRecords);
-                return mergeRemoteRecords(state, transaction, decodeWireRecords(winners));
+                return mergeRemoteRecords(state, transaction, [decodeWireRecords(winners)]);
             }),
         );
         return results.flatMap((result, index) =>

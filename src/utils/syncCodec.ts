@@ -54,10 +54,8 @@ function encodeRecord(tableName: RecordTableName, record: SyncedRecord): WireRec
     return { type: tableName, id, updatedAt, changeId, deleted, payloadVersion: PAYLOAD_VERSION, payload };
 }
 
-/** Omits a deleted auto-archived tab, because that deletion is local to this device. */
 export function encodeWireRecords(records: Partial<RecordLists>): WireRecord[] {
-    const tabs = records.tabs?.filter(tab => !(tab.deleted && tab.isAutoArchived)).map(toStampedTab);
-    const stampedRecords = { ...records, tabs };
+    const stampedRecords = { ...records, tabs: records.tabs?.map(toStampedTab) };
     return RECORD_TABLE_NAMES.flatMap(
         tableName => stampedRecords[tableName]?.map(record => encodeRecord(tableName, record)) ?? [],
     );

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { validateSearchEngine } from './searchEngines';
 import { validateSpaceName } from './spaces';
 import { isHttpUrl } from './url';
 
@@ -36,6 +37,8 @@ export const PAYLOAD_SCHEMAS = {
     }),
     folders: z.object({ spaceId: recordId, parentId: recordId.nullable(), name: z.string(), order: z.int() }),
     splitGroups: z.object({ spaceId: recordId, columnWidths: z.array(z.number().gt(0).lt(1)).min(2).max(4) }),
-    searchEngines: z.object({ name: z.string(), template: z.string().regex(/^https:\/\/.*%s/i) }),
+    searchEngines: z
+        .object({ name: z.string(), template: z.string() })
+        .refine(engine => validateSearchEngine(engine, []).template === null),
     searchDefaults: z.object({ globalId: recordId, privateId: recordId }),
 };

@@ -126,6 +126,22 @@ it.each([
     expect([await readTab(phone, tabId), await readTab(tablet, tabId)]).toMatchObject([{ deleted }, { deleted }]);
 });
 
+it('applies the later version of a record that changes between two pages', async () => {
+    const { server, phone, tablet } = await startSyncedDevices();
+    const spaceId = await addSpace(phone, 'Work');
+    await syncInOrder(phone);
+    jest.spyOn(server, 'pull').mockImplementationOnce(async (idToken, request) => {
+        const firstPage = await server.pull(idToken, request);
+        await phone.dispatch(deleteSpace(spaceId));
+        await syncInOrder(phone);
+        return { ...firstPage, hasMore: true };
+    });
+
+    await syncInOrder(tablet);
+
+    expect(listSpaceNames(tablet)).toEqual(['Personal']);
+});
+
 it('loses nothing when the app is killed at any step of a sync', async () => {
     captureWarnings();
     await interruptAtEveryStep({
