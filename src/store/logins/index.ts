@@ -1,4 +1,5 @@
 import type { Effect, EffectContext } from '../effectContext';
+import { forgetReplacedSpaces } from './forgetReplacedSpaces';
 import { handleLoginMessages } from './handleLoginMessages';
 import { cleanUpSecrets, enqueueLoginTask } from './loginQueue';
 import { loginsReducer } from './loginsSlice';
@@ -11,4 +12,9 @@ function recoverInterruptedWrites({ dispatch }: EffectContext): void {
 
 export const loginReducers = { logins: loginsReducer };
 
-export const loginEffects: Effect[] = [recoverInterruptedWrites, handleLoginMessages, lockPasswordsInBackground];
+export const loginEffects: Effect[] = [
+    recoverInterruptedWrites,
+    handleLoginMessages,
+    lockPasswordsInBackground,
+    forgetReplacedSpaces,
+];

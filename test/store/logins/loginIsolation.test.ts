@@ -3,6 +3,7 @@ import { selectVisibleSaveOffer } from '../../../src/store/logins/loginSelectors
 import { addLogin, deleteLogins, readLoginPassword } from '../../../src/store/logins/manageThunks';
 import { unlockPasswords } from '../../../src/store/logins/passwordLock';
 import { acceptSaveOffer, excludeOfferedOrigin } from '../../../src/store/logins/saveThunks';
+import { commitChanges } from '../../../src/store/records/commitChanges';
 import { deleteSpace } from '../../../src/store/spaces/spaceDeletion';
 import { addSpace } from '../../fixtures/browsing';
 import {
@@ -116,6 +117,19 @@ describe('a submitted login', () => {
             expect(text).toContain(BOB.username);
             expect(text).not.toContain(BOB.password);
         }
+    });
+});
+
+describe("replacing a Space's id", () => {
+    it('leaves no offer, fill request or open lock for the Space that takes over the old id', async () => {
+        const { app, spaceId, frame } = await startOnLoginPage();
+        await frame.submitForm(BOB_SIGN_IN);
+        await frame.focusField();
+        await app.dispatch(unlockPasswords(spaceId));
+
+        await app.dispatch(commitChanges(() => ({ replacedSpaceIds: { [spaceId]: 'new-id' } })));
+
+        expect(app.getState().logins).toMatchObject({ saveOffers: [], fillRequest: null, lock: { status: 'locked' } });
     });
 });
 
