@@ -1,3 +1,4 @@
+import { isTextVisible, listTextNodes } from '../../src/contentScripts/textNodes';
 import { postToHost } from './postToHost';
 
 let matches: Range[] = [];
@@ -7,9 +8,8 @@ let activeMatchIndex = 0;
 function collectMatches(query: string): Range[] {
     const pattern = new RegExp(query.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'), 'giu');
     const ranges: Range[] = [];
-    const walker = document.createTreeWalker(document.documentElement, NodeFilter.SHOW_TEXT);
-    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
-        const visibleText = node.parentElement?.checkVisibility() ? (node.nodeValue ?? '') : '';
+    for (const node of listTextNodes(document.documentElement, 'head')) {
+        const visibleText = isTextVisible(node) ? node.data : '';
         for (const match of visibleText.matchAll(pattern)) {
             const range = new Range();
             range.setStart(node, match.index);

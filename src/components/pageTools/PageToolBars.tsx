@@ -1,16 +1,21 @@
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectCurrentPage } from '../../store/pages/pageSelectors';
+import { selectIsReaderOpen } from '../../store/pageTools/readerThunks';
 import { selectCurrentTabId } from '../../store/tabs/tabSelectors';
 import { FindBar } from './FindBar';
+import { ReaderBar } from './ReaderBar';
+import { TranslationBar } from './TranslationBar';
 import { ZoomBar } from './ZoomBar';
 
-/** The bars of the current page's tools, above the address bar. */
+/** The bars of the current page's tools, above the address bar. The find and zoom bars replace the others. */
 export function PageToolBars(): ReactNode {
     const tabId = useAppSelector(selectCurrentTabId);
     const pageId = useAppSelector(state => selectCurrentPage(state)?.id);
     const toolBar = useAppSelector(state => state.pageToolBar);
     const hasSystemFindBar = useAppSelector(state => state.launch.hasSystemFindBar);
+    const isReaderOpen = useAppSelector(state => pageId !== undefined && selectIsReaderOpen(state, pageId));
+    const translationRun = useAppSelector(state => (pageId ? state.translations[pageId] : undefined));
     if (!tabId || !pageId) {
         return null;
     }
@@ -20,5 +25,10 @@ export function PageToolBars(): ReactNode {
     if (toolBar?.kind === 'find' && !hasSystemFindBar) {
         return <FindBar pageId={pageId} query={toolBar.query} findResult={toolBar.findResult} />;
     }
-    return null;
+    return (
+        <>
+            {translationRun && <TranslationBar run={translationRun} />}
+            {isReaderOpen && <ReaderBar pageId={pageId} />}
+        </>
+    );
 }

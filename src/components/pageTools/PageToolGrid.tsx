@@ -1,15 +1,19 @@
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import FileDown from 'lucide-react-native/icons/file-down';
+import Languages from 'lucide-react-native/icons/languages';
 import Link from 'lucide-react-native/icons/link';
 import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
-import { useAppDispatch } from '../../hooks/storeHooks';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsArticle, useReaderColors } from '../../hooks/useReader';
 import { useSheetDispatch } from '../../hooks/useSheetDispatch';
 import { copyUrl, shareCurrentPage } from '../../store/browser/shareUrl';
 import { exportPdf } from '../../store/pageTools/exportPdf';
+import { closeReader, openReader, selectIsReaderOpen } from '../../store/pageTools/readerThunks';
 import { openToolBar } from '../../store/pageTools/toolBarThunks';
 import type { AppThunk } from '../../store/types';
 import type { Page } from '../../types/pages';
@@ -27,6 +31,9 @@ export function PageToolGrid({ page }: PageToolGridProps): ReactNode {
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
     const closeAndDispatch = useSheetDispatch();
+    const isArticle = useIsArticle(page);
+    const isReaderOpen = useAppSelector(state => selectIsReaderOpen(state, page.id));
+    const readerColors = useReaderColors();
     const [pendingSheet, setPendingSheet] = useState<SystemSheet | null>(null);
     const { id: pageId, spaceId, isPrivate, failure } = page;
     const url = failure?.url ?? page.url;
@@ -45,6 +52,7 @@ export function PageToolGrid({ page }: PageToolGridProps): ReactNode {
     const actions: GridAction[] = [
         { title: 'Find', icon: Search, isDisabled, onPress: () => closeAndDispatch(openToolBar('find', pageId)) },
         { title: 'Zoom', icon: ALargeSmall, isDisabled, onPress: () => closeAndDispatch(openToolBar('zoom', pageId)) },
+        { title: 'Translate', icon: Languages, isDisabled, onPress: () => navigation.replace('Translate', { pageId }) },
         {
             title: 'Site Settings',
             icon: SlidersHorizontal,
@@ -66,5 +74,11 @@ export function PageToolGrid({ page }: PageToolGridProps): ReactNode {
             onPress: () => presentSystemSheet('export', exportPdf(page)),
         },
     ];
-    return <ActionGrid actions={actions} />;
+    const readerAction: GridAction = {
+        title: isReaderOpen ? 'Hide Reader' : 'Reader',
+        icon: BookOpenText,
+        onPress: () => closeAndDispatch(isReaderOpen ? closeReader(pageId) : openReader(pageId, readerColors)),
+    };
+    // Reader is last, so that no other tool moves when the page turns out to be an article.
+    return <ActionGrid actions={isArticle || isReaderOpen ? [...actions, readerAction] : actions} />;
 }

@@ -1,13 +1,25 @@
 import type { Effect } from '../effectContext';
 import { receiveSharedLinks } from '../shareIn/receiveSharedLinks';
 import { sharedLinksReducer } from '../shareIn/sharedLinksSlice';
+import { endDocumentTools } from './endDocumentTools';
+import { pollLanguageDownloads } from './pollLanguageDownloads';
+import { readerReducer } from './readerSlice';
 import { toolBarReducer } from './toolBarSlice';
-import { trackPageTools } from './trackPageTools';
+import { trackToolBar } from './trackToolBar';
+import { translationsReducer } from './translationsSlice';
 import { applyZoom } from './zoom';
 
 export const pageToolReducers = {
     pageToolBar: toolBarReducer,
+    readerPageIds: readerReducer,
     sharedLinks: sharedLinksReducer,
+    translations: translationsReducer,
 };
 
-export const pageToolEffects: Effect[] = [applyZoom, trackPageTools, receiveSharedLinks];
+export const pageToolEffects: Effect[] = [
+    applyZoom,
+    trackToolBar,
+    endDocumentTools,
+    pollLanguageDownloads,
+    receiveSharedLinks,
+];

@@ -1,4 +1,5 @@
 export type PageToolRoutes = {
     PageMenu: undefined;
     ShareIn: undefined;
+    Translate: { pageId: string };
 };

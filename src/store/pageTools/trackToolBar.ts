@@ -4,7 +4,7 @@ import { findResultReceived } from './toolBarSlice';
 import { closeToolBar } from './toolBarThunks';
 
 /** Records find results, and closes the find or zoom bar when its page navigates or leaves the address bar. */
-export function trackPageTools({ dispatch, getState, onPageEvent, onStateChange }: EffectContext): void {
+export function trackToolBar({ dispatch, getState, onPageEvent, onStateChange }: EffectContext): void {
     onPageEvent('findResult', ({ pageId, matchCount, activeMatchIndex }) =>
         dispatch(findResultReceived({ pageId, matchCount, activeMatchIndex })),
     );

@@ -1,0 +1,38 @@
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../context/PaletteContext';
+import { useAppDispatch } from '../../hooks/storeHooks';
+import { useReaderColors } from '../../hooks/useReader';
+import { closeReader, setReaderColors } from '../../store/pageTools/readerThunks';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { ToolBarRow } from './ToolBarRow';
+
+interface ReaderBarProps {
+    pageId: string;
+}
+
+/** Says that a page is in Reader, and keeps Reader in the app's light or dark appearance. */
+export function ReaderBar({ pageId }: ReaderBarProps): ReactNode {
+    const dispatch = useAppDispatch();
+    const palette = usePalette();
+    const colors = useReaderColors();
+    useEffect(() => {
+        dispatch(setReaderColors(pageId, colors));
+    }, [dispatch, pageId, colors]);
+    return (
+        <ToolBarRow onDone={() => dispatch(closeReader(pageId))}>
+            <View style={styles.title}>
+                <BookOpenText size={20} color={palette.secondaryText} />
+                <AppText variant="button" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                    Reader
+                </AppText>
+            </View>
+        </ToolBarRow>
+    );
+}
+
+const styles = StyleSheet.create({
+    title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingLeft: SPACING.md },
+});

@@ -1,0 +1,6 @@
+// The package's root is CommonJS, so importing it would bundle the whole parser.
+import isProbablyReaderable from '@mozilla/readability/Readability-readerable';
+
+export function isArticle(): boolean {
+    return document.contentType.includes('html') && isProbablyReaderable(document);
+}

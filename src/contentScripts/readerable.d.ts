@@ -1,0 +1,3 @@
+declare module '@mozilla/readability/Readability-readerable' {
+    export { isProbablyReaderable as default } from '@mozilla/readability';
+}

@@ -1,0 +1,25 @@
+import { useEffect, useMemo, useState } from 'react';
+import { usePalette } from '../context/PaletteContext';
+import { detectArticle } from '../store/pageTools/readerThunks';
+import { createPalette } from '../theme/palette';
+import type { Page } from '../types/pages';
+import type { ReaderColors } from '../types/pageTools';
+import { useAppDispatch } from './storeHooks';
+
+/** Not the Space's color, which a page could read and use to recognize the user. */
+const READER_LINK_COLOR = '#2F6FDE';
+
+export function useReaderColors(): ReaderColors {
+    const { isDark } = usePalette();
+    return useMemo(() => createPalette(isDark, READER_LINK_COLOR), [isDark]);
+}
+
+/** Checks the page on mount, and again when it navigates or finishes loading. */
+export function useIsArticle({ id: pageId, url, isLoading, failure }: Page): boolean {
+    const dispatch = useAppDispatch();
+    const [articleUrl, setArticleUrl] = useState<string | null>(null);
+    useEffect(() => {
+        dispatch(detectArticle(pageId)).then(isArticle => setArticleUrl(isArticle ? url : null));
+    }, [dispatch, pageId, url, isLoading]);
+    return articleUrl === url && failure === null;
+}

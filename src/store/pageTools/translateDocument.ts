@@ -1,0 +1,50 @@
+import { z, type ZodType } from 'zod';
+import { MAX_BATCH_LENGTH, MAX_BATCH_SIZE } from '../../constants/translation';
+import type { TranslationRun } from '../../types/pageTools';
+import type { AppThunk, RootState } from '../types';
+import { callContentScript } from './callContentScript';
+import { translationUpdated } from './translationsSlice';
+
+const segmentCountSchema = z.int().nonnegative();
+const batchSchema = z.array(z.string().max(MAX_BATCH_LENGTH)).min(1).max(MAX_BATCH_SIZE);
+
+/** False once the run has been cancelled or replaced. */
+export function selectIsRunCurrent(state: RootState, { id, pageId }: Pick<TranslationRun, 'id' | 'pageId'>): boolean {
+    return state.translations[pageId]?.id === id;
+}
+
+/** Translates a document batch by batch, and stops as soon as `run` is no longer current. */
+export function translateDocument(run: TranslationRun): AppThunk<Promise<'translated' | 'noText' | 'failed'>> {
+    const { id, pageId, pair } = run;
+    return async (dispatch, getState, { services: { translator } }) => {
+        async function callScript<Result>(
+            functionName: string,
+            parameters: unknown[],
+            resultSchema: ZodType<Result>,
+        ): Promise<Result | null> {
+            return selectIsRunCurrent(getState(), run)
+                ? dispatch(callContentScript(pageId, { entry: 'translation', functionName, parameters, resultSchema }))
+                : null;
+        }
+
+        const segmentCount = await callScript('startTranslation', [id], segmentCountSchema);
+        if (segmentCount === null) {
+            return 'failed';
+        }
+        let startIndex = 0;
+        while (startIndex < segmentCount) {
+            const texts = await callScript('readBatch', [id, startIndex], batchSchema);
+            if (!texts) {
+                return 'failed';
+            }
+            const translations = await translator.translateTexts(pair, texts);
+            const isComplete = translations.length === texts.length;
+            if (!isComplete || !(await callScript('writeBatch', [id, startIndex, translations], z.boolean()))) {
+                return 'failed';
+            }
+            startIndex += texts.length;
+            dispatch(translationUpdated({ id, pageId, progress: Math.min(1, startIndex / segmentCount) }));
+        }
+        return segmentCount === 0 ? 'noText' : 'translated';
+    };
+}
