@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useSafeAreaPadding } from '../hooks/useSafeAreaPadding';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { MAX_CONTENT_WIDTH } from '../theme/tokens';
 import { IconAction } from './IconAction';
-import { KeyboardSafeView } from './KeyboardSafeView';
 import { NoticeBar } from './NoticeBar';
+import { PaneView } from './PaneView';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
 interface ScreenFrameProps extends TitleBarProps {
@@ -21,11 +21,11 @@ interface ScreenFrameProps extends TitleBarProps {
 export function ScreenFrame({ children, footer, leading, ...titleBarProps }: ScreenFrameProps): ReactNode {
     const navigation = useAppNavigation();
     const palette = usePalette();
-    const safeAreaPadding = useSafeAreaPadding();
+    const { overlay } = useWindowLayout();
     return (
-        <KeyboardSafeView style={{ backgroundColor: palette.background }}>
-            <View style={[styles.fill, safeAreaPadding]}>
-                <View style={styles.column}>
+        <View style={[styles.fill, { backgroundColor: palette.background }]}>
+            <PaneView pane={overlay}>
+                <View style={[styles.column, { paddingBottom: overlay.insets.bottom }]}>
                     <TitleBar
                         {...titleBarProps}
                         leading={leading ?? <IconAction icon={ChevronLeft} label="Back" onPress={navigation.goBack} />}
@@ -36,8 +36,8 @@ export function ScreenFrame({ children, footer, leading, ...titleBarProps }: Scr
                     </View>
                     {footer}
                 </View>
-            </View>
-        </KeyboardSafeView>
+            </PaneView>
+        </View>
     );
 }
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
 import { useBackHandler } from '../hooks/useBackHandler';
-import { useSafeAreaPadding } from '../hooks/useSafeAreaPadding';
-import { KeyboardSafeView } from './KeyboardSafeView';
+import { useWindowLayout } from '../hooks/useWindowLayout';
+import { PaneView } from './PaneView';
 
 interface ScrimProps {
     /** Called by Android's Back, the screen reader's escape gesture and, if `closesOnTap`, a tap outside the panel. */
@@ -16,7 +16,7 @@ interface ScrimProps {
 /** Dims its parent behind a panel. It is an ordinary view: iOS drops a native modal that follows another too soon. */
 export function Scrim({ onClose, closesOnTap, contentStyle, children }: ScrimProps): ReactNode {
     const palette = usePalette();
-    const safeAreaPadding = useSafeAreaPadding();
+    const { overlay } = useWindowLayout();
     useBackHandler(true, onClose);
     return (
         <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
@@ -26,9 +26,9 @@ export function Scrim({ onClose, closesOnTap, contentStyle, children }: ScrimPro
                 onPress={() => closesOnTap && onClose()}
                 style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
             />
-            <KeyboardSafeView pointerEvents="box-none">
-                <View style={[styles.content, safeAreaPadding, contentStyle]}>{children}</View>
-            </KeyboardSafeView>
+            <PaneView pane={overlay}>
+                <View style={[styles.content, { paddingBottom: overlay.insets.bottom }, contentStyle]}>{children}</View>
+            </PaneView>
         </View>
     );
 }

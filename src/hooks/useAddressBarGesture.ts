@@ -8,8 +8,12 @@ import { getSwipeDirection, SWIPE_ACTIVATION_DISTANCE } from '../utils/swipe';
 import { useAppDispatch } from './storeHooks';
 import { useSidebar } from './useSidebar';
 
-/** A swipe across the address bar changes the tab, and a swipe up opens the sidebar. */
-export function useAddressBarGesture(swipeOffset: SharedValue<number>, isEnabled: boolean): PanGesture {
+/** A swipe across the address bar changes the tab, and a swipe up opens the sidebar. Both offsets follow it. */
+export function useAddressBarGesture(
+    pageOffset: SharedValue<number>,
+    barOffset: SharedValue<number>,
+    isEnabled: boolean,
+): PanGesture {
     const dispatch = useAppDispatch();
     const { openSidebar } = useSidebar();
     return useMemo(() => {
@@ -18,9 +22,11 @@ export function useAddressBarGesture(swipeOffset: SharedValue<number>, isEnabled
             .withTestId('addressBarSwipe')
             .enabled(isEnabled)
             .minDistance(SWIPE_ACTIVATION_DISTANCE)
-            .onUpdate(({ translationX, translationY }) =>
-                swipeOffset.set(Math.abs(translationX) > Math.abs(translationY) ? translationX : 0),
-            )
+            .onUpdate(({ translationX, translationY }) => {
+                const offset = Math.abs(translationX) > Math.abs(translationY) ? translationX : 0;
+                pageOffset.set(offset);
+                barOffset.set(offset);
+            })
             .onEnd(({ translationX, translationY, velocityX, velocityY }, isCompleted) => {
                 const isHorizontal = Math.abs(translationX) > Math.abs(translationY);
                 const direction = isHorizontal
@@ -31,7 +37,8 @@ export function useAddressBarGesture(swipeOffset: SharedValue<number>, isEnabled
                 } else if (isCompleted && direction === -1) {
                     scheduleOnRN(openSidebar);
                 }
-                swipeOffset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
+                pageOffset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
+                barOffset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
             });
-    }, [dispatch, openSidebar, swipeOffset, isEnabled]);
+    }, [dispatch, openSidebar, pageOffset, barOffset, isEnabled]);
 }

@@ -1,37 +1,34 @@
 import { useCallback } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard } from 'react-native';
 import { sidebarClosed, sidebarOpened } from '../store/browser/browserSlice';
 import { settingsChanged } from '../store/settings/settingsSlice';
-import { useAppDispatch, useAppSelector } from './storeHooks';
-
-const MIN_DOCKING_WINDOW_WIDTH = 700;
+import { useAppDispatch } from './storeHooks';
+import { useWindowLayout } from './useWindowLayout';
 
 interface SidebarControls {
-    isDocked: boolean;
+    isDrawer: boolean;
     isOpen: boolean;
+    canClose: boolean;
     openSidebar(): void;
     closeSidebar(): void;
 }
 
-/** Opens and closes the sidebar at any window width. To close only a sliding one, dispatch `sidebarClosed`. */
+/** Opens and closes the sidebar in any layout. To close it unless it is docked, dispatch `sidebarClosed`. */
 export function useSidebar(): SidebarControls {
     const dispatch = useAppDispatch();
-    const isDocked = useWindowDimensions().width >= MIN_DOCKING_WINDOW_WIDTH;
-    const isOpen = useAppSelector(state =>
-        isDocked ? !state.settings.isSidebarCollapsed : state.browser.isSidebarOpen,
-    );
+    const { sidebarMode, isSidebarShown: isOpen, canCloseSidebar: canClose } = useWindowLayout();
 
     const setOpen = useCallback(
         (shouldOpen: boolean) => {
             Keyboard.dismiss();
             dispatch(shouldOpen ? sidebarOpened() : sidebarClosed());
-            if (isDocked) {
+            if (sidebarMode === 'docked') {
                 dispatch(settingsChanged({ isSidebarCollapsed: !shouldOpen }));
             }
         },
-        [dispatch, isDocked],
+        [dispatch, sidebarMode],
     );
     const openSidebar = useCallback(() => setOpen(true), [setOpen]);
     const closeSidebar = useCallback(() => setOpen(false), [setOpen]);
-    return { isDocked, isOpen, openSidebar, closeSidebar };
+    return { isDrawer: sidebarMode === 'drawer', isOpen, canClose, openSidebar, closeSidebar };
 }

@@ -1,72 +1,79 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BottomBar } from '../components/browser/BottomBar';
+import { BrowserContent } from '../components/browser/BrowserContent';
+import { BrowserControls } from '../components/browser/BrowserControls';
 import { ExternalAppPrompt } from '../components/browser/ExternalAppPrompt';
-import { PageLayer } from '../components/browser/PageLayer';
+import { LinkMenu } from '../components/browser/LinkMenu';
 import { SidebarDrawer } from '../components/browser/SidebarDrawer';
-import { KeyboardSafeView } from '../components/KeyboardSafeView';
-import { LoginBars } from '../components/logins/LoginBars';
-import { NoticeBar } from '../components/NoticeBar';
-import { PageToolBars } from '../components/pageTools/PageToolBars';
+import { SharedLinkPrompt } from '../components/pageTools/SharedLinkPrompt';
+import { PaneView } from '../components/PaneView';
 import { PagePrompts } from '../components/prompts/PagePrompts';
-import { PromptBars } from '../components/prompts/PromptBars';
-import { AddressSuggestions } from '../components/search/AddressSuggestions';
 import { Sidebar } from '../components/sidebar/Sidebar';
 import { DeletedSpacePrompt } from '../components/sync/DeletedSpacePrompt';
 import { usePalette } from '../context/PaletteContext';
+import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useAddressEditor } from '../hooks/useAddressEditor';
+import { useBrowserMotion } from '../hooks/useBrowserMotion';
 import { usePageBackHandler } from '../hooks/usePageBackHandler';
-import { useSidebar } from '../hooks/useSidebar';
+import { useWindowLayout } from '../hooks/useWindowLayout';
+import { sidebarClosed } from '../store/browser/browserSlice';
+import { columnVisibilityChanged } from '../store/layout/layoutSlice';
+import { selectIsPeekOpen } from '../store/pages/pageSelectors';
+import type { WindowLayout } from '../types/layout';
 
-/** The page, the bars beneath it, the sidebar, and the prompts that pages raise. */
+/** Tells the store which pages the layout puts on screen, and keeps a docked sidebar from turning into an open drawer. */
+function useLayoutReporting({ showsColumns, sidebarMode }: WindowLayout): void {
+    const dispatch = useAppDispatch();
+    useLayoutEffect(() => {
+        dispatch(columnVisibilityChanged(showsColumns));
+    }, [dispatch, showsColumns]);
+    useLayoutEffect(
+        () => () => {
+            dispatch(sidebarClosed());
+        },
+        [dispatch, sidebarMode],
+    );
+}
+
+/** The pages, the sidebar, and the menus and prompts that pages raise. */
 export function BrowserScreen(): ReactNode {
     const palette = usePalette();
-    const insets = useSafeAreaInsets();
-    const sidebar = useSidebar();
+    const layout = useWindowLayout();
     const editor = useAddressEditor();
-    const swipeOffset = useSharedValue(0);
-    const isDrawerOpen = sidebar.isOpen && !sidebar.isDocked;
+    const motion = useBrowserMotion();
+    const isPeekOpen = useAppSelector(selectIsPeekOpen);
+    const { sidebar, sidebarMode, isSidebarShown } = layout;
+    const isDrawerOpen = isSidebarShown && sidebarMode === 'drawer';
     usePageBackHandler();
+    useLayoutReporting(layout);
 
+    const sidebarControls = layout.controlsPosition === 'sidebar' && !isPeekOpen && (
+        <BrowserControls editor={editor} motion={motion} availableWidth={sidebar.frame.width - sidebar.insets.left} />
+    );
     return (
         <View style={[styles.fill, { backgroundColor: palette.chrome }]}>
-            <View collapsable={false} aria-hidden={isDrawerOpen} style={styles.row}>
-                {sidebar.isDocked && sidebar.isOpen && (
-                    <View style={styles.dockedSidebar}>
-                        <Sidebar />
-                    </View>
+            <View
+                collapsable={false}
+                aria-hidden={isDrawerOpen}
+                style={[styles.fill, isPeekOpen && { backgroundColor: palette.scrim }]}>
+                {isSidebarShown && !isDrawerOpen && (
+                    <PaneView pane={sidebar} style={styles.sidebar}>
+                        <Sidebar controls={sidebarControls} />
+                    </PaneView>
                 )}
-                <KeyboardSafeView style={{ paddingTop: insets.top }}>
-                    <View style={styles.fill}>
-                        <PageLayer swipeOffset={swipeOffset} />
-                        {editor.isEditing && (
-                            <AddressSuggestions query={editor.query} onResultOpened={editor.stopEditing} />
-                        )}
-                        {!isDrawerOpen && <NoticeBar />}
-                    </View>
-                    {!editor.isEditing && (
-                        <>
-                            <PromptBars />
-                            <PageToolBars />
-                            <LoginBars />
-                        </>
-                    )}
-                    <BottomBar editor={editor} swipeOffset={swipeOffset} />
-                </KeyboardSafeView>
+                <BrowserContent layout={layout} editor={editor} motion={motion} showsNotices={!isDrawerOpen} />
             </View>
-            {isDrawerOpen && <SidebarDrawer />}
-            {isDrawerOpen && <NoticeBar />}
+            {isDrawerOpen && <SidebarDrawer pane={sidebar} dragDistance={motion.drawerDragDistance} />}
+            <LinkMenu />
             <PagePrompts />
             <ExternalAppPrompt />
             <DeletedSpacePrompt />
+            <SharedLinkPrompt />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    row: { flex: 1, flexDirection: 'row' },
-    dockedSidebar: { width: 300 },
+    sidebar: { overflow: 'hidden' },
 });

@@ -1,3 +1,5 @@
+import type { Span } from '../types/layout';
+
 /** A fraction of the page area, like every width in this module. */
 export const MIN_COLUMN_WIDTH = 0.2;
 
@@ -8,7 +10,7 @@ function roundWidth(width: number): number {
     return Math.round(width * 1e6) / 1e6;
 }
 
-export function sumWidths(widths: readonly number[]): number {
+function sumWidths(widths: readonly number[]): number {
     'worklet';
     return widths.reduce((sum, width) => sum + width, 0);
 }
@@ -35,4 +37,22 @@ export function moveColumnDivider(widths: readonly number[], dividerIndex: numbe
     movedWidths[dividerIndex] = roundWidth(leftWidth);
     movedWidths[dividerIndex + 1] = roundWidth(pairWidth - movedWidths[dividerIndex]);
     return movedWidths;
+}
+
+export function countColumnsLeftOfHinge(columnCount: number): number {
+    'worklet';
+    return Math.ceil(columnCount / 2);
+}
+
+/** Returns the range of column `index`. A `hinge` overrides `widths`: half of the columns share each side equally. */
+export function getColumnSpan(widths: readonly number[], index: number, hinge: Span | null): Span {
+    'worklet';
+    if (hinge === null) {
+        return { start: sumWidths(widths.slice(0, index)), end: sumWidths(widths.slice(0, index + 1)) };
+    }
+    const leftCount = countColumnsLeftOfHinge(widths.length);
+    const isOnLeft = index < leftCount;
+    const width = isOnLeft ? hinge.start / leftCount : (1 - hinge.end) / (widths.length - leftCount);
+    const start = isOnLeft ? index * width : hinge.end + (index - leftCount) * width;
+    return { start, end: start + width };
 }

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import type { SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { usePalette } from '../../context/PaletteContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
@@ -20,7 +20,7 @@ import { SpaceIcon } from '../spaces/SpaceIcon';
 import { TapTarget } from '../TapTarget';
 import { AddressField } from './AddressField';
 
-export interface AddressBarProps {
+interface AddressBarProps {
     editor: AddressEditor;
     swipeOffset: SharedValue<number>;
 }
@@ -47,7 +47,9 @@ export function AddressBar({ editor, swipeOffset }: AddressBarProps): ReactNode 
     const scope = useAppSelector(selectCurrentScope);
     const scopeName = useAppSelector(state => selectScopeName(state, scope));
     const hasBorder = useAppSelector(state => state.settings.borders);
-    const gesture = useAddressBarGesture(swipeOffset, !editor.isEditing);
+    const barOffset = useSharedValue(0);
+    const gesture = useAddressBarGesture(swipeOffset, barOffset, !editor.isEditing);
+    const swipeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: barOffset.get() }] }));
 
     const openSpaceSwitcher = (): void => {
         editor.stopEditing();
@@ -57,10 +59,11 @@ export function AddressBar({ editor, swipeOffset }: AddressBarProps): ReactNode 
     return (
         <GestureDetector gesture={gesture}>
             <View collapsable={false} style={styles.row}>
-                <View
+                <Animated.View
                     style={[
                         styles.pill,
                         { backgroundColor: palette.surface, borderColor: hasBorder ? palette.accent : palette.surface },
+                        swipeStyle,
                     ]}>
                     <TapTarget
                         label={`Spaces, now in ${scopeName}`}
@@ -79,7 +82,7 @@ export function AddressBar({ editor, swipeOffset }: AddressBarProps): ReactNode 
                             onPress={() => editor.changeText('')}
                         />
                     )}
-                </View>
+                </Animated.View>
                 {editor.isEditing && (
                     <ActionButton label="Cancel" variant="plain" onPress={editor.stopEditing} style={styles.cancel} />
                 )}
@@ -89,7 +92,7 @@ export function AddressBar({ editor, swipeOffset }: AddressBarProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row' },
+    row: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
     pill: { flex: 1, flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.large },
     spaceButton: { alignItems: 'center', justifyContent: 'center' },
     cancel: { paddingRight: 4 },

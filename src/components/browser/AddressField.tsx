@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import { useServices } from '../../context/ServicesContext';
@@ -8,7 +8,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { selectCurrentUrl } from '../../store/pages/pageSelectors';
 import { showAdjacentTab } from '../../store/tabs/tabThunks';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
-import { formatHost } from '../../utils/url';
 import { VERBATIM_INPUT_PROPS } from '../FormField';
 import { AddressSummary } from './AddressSummary';
 
@@ -35,7 +34,6 @@ export function AddressField({ editor }: AddressFieldProps): ReactNode {
     const palette = usePalette();
     const { haptics } = useServices();
     const url = useAppSelector(selectCurrentUrl);
-    const host = useMemo(() => url && formatHost(url), [url]);
     const selection = useInitialSelection(editor);
 
     const openSearch = (): void => {
@@ -61,7 +59,7 @@ export function AddressField({ editor }: AddressFieldProps): ReactNode {
                 }
                 value={editor.text}
                 selection={selection}
-                placeholder={editor.isEditing || !host ? 'Search or enter address' : undefined}
+                placeholder={editor.isEditing || !url ? 'Search or enter address' : undefined}
                 placeholderTextColor={palette.secondaryText}
                 inputMode="search"
                 enterKeyHint="go"
@@ -73,9 +71,7 @@ export function AddressField({ editor }: AddressFieldProps): ReactNode {
                 onSubmitEditing={editor.submitText}
                 style={[styles.input, { color: palette.text }]}
             />
-            {!editor.isEditing && host ? (
-                <AddressSummary host={host} isInsecure={url?.startsWith('http:') === true} />
-            ) : null}
+            {!editor.isEditing && url ? <AddressSummary url={url} /> : null}
         </Pressable>
     );
 }

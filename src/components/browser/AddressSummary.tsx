@@ -1,21 +1,22 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/tokens';
+import { formatHost } from '../../utils/url';
 import { AppText } from '../AppText';
 
 interface AddressSummaryProps {
-    host: string;
-    isInsecure: boolean;
+    url: string;
 }
 
-/** The host over the idle address field. It is truncated from the left, so a long subdomain cannot hide the site. */
-export function AddressSummary({ host, isInsecure }: AddressSummaryProps): ReactNode {
+/** The host of `url`, centered over its parent. It is truncated from the left, so a long subdomain cannot hide the site. */
+export function AddressSummary({ url }: AddressSummaryProps): ReactNode {
     const palette = usePalette();
+    const host = useMemo(() => formatHost(url), [url]);
     return (
         <View style={styles.summary}>
-            {isInsecure && (
+            {url.startsWith('http:') && (
                 <View accessible role="img" aria-label="Not secure">
                     <LockOpen size={15} color={palette.danger} />
                 </View>

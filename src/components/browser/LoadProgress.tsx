@@ -1,21 +1,25 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { selectCurrentPage } from '../../store/pages/pageSelectors';
+import { selectPage } from '../../store/pages/pageSelectors';
 import type { RootState } from '../../store/types';
 import { ProgressMeter } from '../ProgressMeter';
+
+interface LoadProgressProps {
+    pageId: string | undefined;
+}
 
 /** Shows that a load has started before the engine reports any progress. */
 const MIN_SHOWN_PROGRESS = 0.08;
 
-function selectLoadProgress(state: RootState): number | null {
-    const page = selectCurrentPage(state);
+function selectLoadProgress(state: RootState, pageId: string | undefined): number | null {
+    const page = selectPage(state, pageId);
     return page?.isLoading ? Math.max(state.pages.progressByPageId[page.id] ?? 0, MIN_SHOWN_PROGRESS) : null;
 }
 
-/** The line along the top of the bottom bar. Nothing else renders when load progress changes. */
-export function LoadProgress(): ReactNode {
-    const progress = useAppSelector(selectLoadProgress);
+/** A line along the top of its parent. Nothing else renders when load progress changes. */
+export function LoadProgress({ pageId }: LoadProgressProps): ReactNode {
+    const progress = useAppSelector(state => selectLoadProgress(state, pageId));
     return (
         progress !== null && (
             <View style={styles.line}>

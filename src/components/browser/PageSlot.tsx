@@ -1,40 +1,105 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useServices } from '../../context/ServicesContext';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { usePalette } from '../../context/PaletteContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { reloadPage } from '../../store/pages/pageNavigation';
-import { selectIsPageVisible, selectPage } from '../../store/pages/pageSelectors';
-import { PageFailureView } from './PageFailureView';
+import { useFocusedSideStyle } from '../../hooks/useFocusedSideStyle';
+import { usePageFrameStyle, type PageArrangement } from '../../hooks/usePageFrameStyle';
+import { closePeek } from '../../store/layout/peekThunks';
+import { selectIsPageVisible, selectIsPeekOpen, selectPage } from '../../store/pages/pageSelectors';
+import { focusSplitPage } from '../../store/splitGroups/splitGroupThunks';
+import { selectVisibleTabIds } from '../../store/tabs/tabSelectors';
+import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADIUS, SPACING } from '../../theme/tokens';
+import type { WindowLayout } from '../../types/layout';
+import { ColumnHeader } from './ColumnHeader';
+import { PageContent } from './PageContent';
+import { PeekBackdrop, PeekHeader } from './PeekParts';
 
 interface PageSlotProps {
     pageId: string;
+    layout: WindowLayout;
+    arrangement: PageArrangement;
 }
 
-function PageSlotView({ pageId }: PageSlotProps): ReactNode {
+function PageSlotView({ pageId, layout, arrangement }: PageSlotProps): ReactNode {
     const dispatch = useAppDispatch();
-    const { PageView } = useServices().webEngine;
-    const isVisible = useAppSelector(state => selectIsPageVisible(state, pageId));
-    const isCreated = useAppSelector(state => selectPage(state, pageId)?.isCreated);
-    const viewGeneration = useAppSelector(state => selectPage(state, pageId)?.viewGeneration);
-    const failure = useAppSelector(state => selectPage(state, pageId)?.failure);
+    const palette = usePalette();
+    const tabId = useAppSelector(state => selectPage(state, pageId)?.tabId);
+    const index = useAppSelector(state => selectVisibleTabIds(state).indexOf(tabId ?? ''));
+    const isPeek = tabId === null;
+    const isInteractive = useAppSelector(
+        state => isPeek || (selectIsPageVisible(state, pageId) && !selectIsPeekOpen(state)),
+    );
+    const frameStyle = usePageFrameStyle(index, arrangement);
+    const sheetStyle = useFocusedSideStyle(layout, MAX_CONTENT_WIDTH);
+    const columnCount = arrangement.showsColumns ? arrangement.columnWidths.length : 1;
+    const isColumn = columnCount > 1 && index !== -1;
+
+    /** Returns false, which leaves the touch to the page. */
+    const handleTouchStart = (): boolean => {
+        dispatch(focusSplitPage(index));
+        return false;
+    };
 
     // `collapsable={false}` keeps each native parent fixed; flattening one would move, and so destroy, the web view.
     return (
-        <View
+        <Animated.View
             collapsable={false}
-            aria-hidden={!isVisible}
-            style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}>
-            <View collapsable={false} aria-hidden={Boolean(failure)} style={StyleSheet.absoluteFill}>
-                {isCreated && <PageView key={viewGeneration} pageId={pageId} />}
-            </View>
-            {failure && <PageFailureView failure={failure} onRetry={() => dispatch(reloadPage(pageId))} />}
-        </View>
+            testID={`pageSlot-${pageId}`}
+            aria-hidden={!isInteractive}
+            onAccessibilityEscape={isPeek ? () => dispatch(closePeek()) : undefined}
+            style={[
+                styles.slot,
+                !isInteractive && styles.inert,
+                !isPeek && index === -1 && styles.hidden,
+                isColumn && index > 0 && styles.afterDivider,
+                isColumn && index < columnCount - 1 && styles.beforeDivider,
+                frameStyle,
+            ]}>
+            {isPeek && <PeekBackdrop />}
+            <Animated.View
+                collapsable={false}
+                entering={isPeek ? FadeInDown.duration(MOTION_DURATION_MS) : undefined}
+                style={[
+                    styles.panel,
+                    { backgroundColor: palette.surface },
+                    isColumn && styles.column,
+                    isPeek && [styles.sheet, sheetStyle],
+                ]}>
+                {isPeek && <PeekHeader pageId={pageId} />}
+                {isColumn && (
+                    <ColumnHeader
+                        pageId={pageId}
+                        index={index}
+                        hasSidebarButton={index === 0 && layout.controlsPosition === 'sidebar'}
+                    />
+                )}
+                <PageContent
+                    pageId={pageId}
+                    onStartShouldSetResponderCapture={isColumn ? handleTouchStart : undefined}
+                />
+            </Animated.View>
+        </Animated.View>
     );
 }
 
-/** One live page. A hidden one is transparent, because `display: 'none'` unmounts a web view on iOS. */
+/**
+ * One live page: alone, as a column, or as the Peek sheet. Its web view has the same ancestors in all three. A hidden
+ * page is transparent, because `display: 'none'` unmounts a web view on iOS.
+ */
 export const PageSlot = memo(PageSlotView);
 
 const styles = StyleSheet.create({
-    hidden: { opacity: 0, pointerEvents: 'none' },
+    slot: { position: 'absolute', top: 0, bottom: 0, left: 0, width: '100%' },
+    inert: { pointerEvents: 'none' },
+    hidden: { opacity: 0 },
+    afterDivider: { paddingLeft: SPACING.xs },
+    beforeDivider: { paddingRight: SPACING.xs },
+    panel: { flex: 1, overflow: 'hidden' },
+    column: { borderRadius: RADIUS.medium },
+    sheet: {
+        marginTop: SPACING.xxl + SPACING.sm,
+        borderTopLeftRadius: RADIUS.sheet,
+        borderTopRightRadius: RADIUS.sheet,
+    },
 });

@@ -11,12 +11,15 @@ import { TapTarget } from '../TapTarget';
 
 const MAX_SHOWN_COUNT = 99;
 
-/** Shows the number of open tabs, and opens the sidebar or hides a docked one. */
+/** Shows the number of open tabs, and opens or hides the sidebar. Absent where the sidebar always shows. */
 export function TabCountButton(): ReactNode {
     const palette = usePalette();
-    const { isDocked, isOpen, openSidebar, closeSidebar } = useSidebar();
+    const { isDrawer, isOpen, canClose, openSidebar, closeSidebar } = useSidebar();
     const tabCount = useAppSelector(state => selectOpenTabIds(state).length);
-    const hidesSidebar = isDocked && isOpen;
+    const hidesSidebar = isOpen && !isDrawer;
+    if (!canClose) {
+        return null;
+    }
     return (
         <TapTarget
             label={hidesSidebar ? 'Hide sidebar' : 'Open sidebar'}

@@ -12,14 +12,11 @@ import { selectCurrentPage } from '../../store/pages/pageSelectors';
 import { IconAction } from '../IconAction';
 import { TabCountButton } from './TabCountButton';
 
-/** Back, forward, share, the tab count and the menu. */
-export function Toolbar(): ReactNode {
-    const dispatch = useAppDispatch();
-    const navigation = useAppNavigation();
+/** Back and forward. */
+export function HistoryButtons(): ReactNode {
     const { canGoBack, canGoForward, goBack, goForward } = usePageHistory();
-    const hasPage = useAppSelector(state => selectCurrentPage(state) !== undefined);
     return (
-        <View style={styles.toolbar}>
+        <>
             <IconAction icon={ChevronLeft} label="Go back" size={26} isDisabled={!canGoBack} onPress={goBack} />
             <IconAction
                 icon={ChevronRight}
@@ -28,6 +25,17 @@ export function Toolbar(): ReactNode {
                 isDisabled={!canGoForward}
                 onPress={goForward}
             />
+        </>
+    );
+}
+
+/** Share, the tab count and the menu. */
+export function PageButtons(): ReactNode {
+    const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
+    const hasPage = useAppSelector(state => selectCurrentPage(state) !== undefined);
+    return (
+        <>
             <IconAction
                 icon={Share}
                 label="Share page"
@@ -36,6 +44,16 @@ export function Toolbar(): ReactNode {
             />
             <TabCountButton />
             <IconAction icon={Ellipsis} label="Menu" onPress={() => navigation.navigate('PageMenu')} />
+        </>
+    );
+}
+
+/** The row of buttons below the address bar. */
+export function Toolbar(): ReactNode {
+    return (
+        <View style={styles.toolbar}>
+            <HistoryButtons />
+            <PageButtons />
         </View>
     );
 }

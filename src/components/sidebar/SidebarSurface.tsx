@@ -16,5 +16,5 @@ export function SidebarSurface({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    surface: { flex: 1, paddingRight: 0 },
+    surface: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import type { Effect, EffectContext } from '../effectContext';
 import { recordActiveIndex } from '../splitGroups/recordActiveIndex';
+import { handleLinkPresses } from './handleLinkPresses';
 import { foldChanged, layoutReducer } from './layoutSlice';
 
 function trackFold({ dispatch, addCleanup, services }: EffectContext): void {
@@ -8,4 +9,4 @@ function trackFold({ dispatch, addCleanup, services }: EffectContext): void {
 
 export const layoutReducers = { layout: layoutReducer };
 
-export const layoutEffects: Effect[] = [trackFold, recordActiveIndex];
+export const layoutEffects: Effect[] = [trackFold, recordActiveIndex, handleLinkPresses];

@@ -1,10 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Fold } from '../../types/device';
-import { pageRemoved } from '../pages/pagesSlice';
+import type { BrowsingScope } from '../../types/pages';
 
-/** A link that the user long-pressed in the page `pageId`. */
-export interface PressedLink {
-    pageId: string;
+/** A link that the user long-pressed, and the scope of its page. */
+export interface PressedLink extends BrowsingScope {
     url: string;
     text: string;
 }
@@ -37,12 +36,6 @@ const layoutSlice = createSlice({
             state.pressedLink = null;
         },
     },
-    extraReducers: builder =>
-        builder.addCase(pageRemoved, (state, { payload: pageId }) => {
-            if (state.pressedLink?.pageId === pageId) {
-                state.pressedLink = null;
-            }
-        }),
 });
 
 export const { foldChanged, columnVisibilityChanged, linkMenuOpened, linkMenuClosed } = layoutSlice.actions;

@@ -24,10 +24,23 @@ export function selectCurrentPage(state: RootState): Page | undefined {
     return selectTabPage(state, selectCurrentTabId(state));
 }
 
+export function selectPeekPage(state: RootState): Page | undefined {
+    return selectPages(state).find(page => page.tabId === null);
+}
+
+export function selectIsPeekOpen(state: RootState): boolean {
+    return selectPeekPage(state) !== undefined;
+}
+
+/** The URL that failed if the page shows an error, and otherwise the page's own. */
+export function selectPageUrl(state: RootState, pageId: string | undefined): string | undefined {
+    const page = selectPage(state, pageId);
+    return page?.failure?.url ?? page?.url;
+}
+
 /** The URL that the address bar stands for, or undefined on the new-tab page. */
 export function selectCurrentUrl(state: RootState): string | undefined {
-    const page = selectCurrentPage(state);
-    return page?.failure?.url ?? page?.url;
+    return selectPageUrl(state, selectCurrentPage(state)?.id);
 }
 
 export const selectTabIdsWithPage = createListSelector([selectPages], (pages): string[] =>

@@ -40,6 +40,12 @@ const pagesSlice = createSlice({
         loadProgressed(state, { payload }: PayloadAction<{ pageId: string; progress: number }>) {
             state.progressByPageId[payload.pageId] = payload.progress;
         },
+        /** The system ended the renderer of a page that was not on screen. Its next mount loads it again. */
+        pageReclaimed(state, { payload: id }: PayloadAction<string>) {
+            const viewGeneration = (state.pagesById[id]?.viewGeneration ?? 0) + 1;
+            updatePage(state, { id, viewGeneration, isRestoring: true });
+            state.livePageIds = state.livePageIds.filter(pageId => pageId !== id);
+        },
         livePagesChanged(state, action: PayloadAction<string[]>) {
             state.livePageIds = action.payload;
         },
@@ -57,6 +63,6 @@ const pagesSlice = createSlice({
         }),
 });
 
-export const { pageAdded, pageCreated, pageUpdated, pageRemoved, loadProgressed, livePagesChanged } =
+export const { pageAdded, pageCreated, pageUpdated, pageRemoved, pageReclaimed, loadProgressed, livePagesChanged } =
     pagesSlice.actions;
 export const pagesReducer = pagesSlice.reducer;

@@ -5,7 +5,7 @@ import type { EffectContext } from '../effectContext';
 import { selectTab, selectOnScreenTabIds } from '../tabs/tabSelectors';
 import type { AppThunk, RootState } from '../types';
 import { destroyPage, openPage } from './pageLifecycle';
-import { selectDataStoreId, selectPages, selectTabPage, selectVisiblePageIds } from './pageSelectors';
+import { selectDataStoreId, selectIsPeekOpen, selectPages, selectTabPage, selectVisiblePageIds } from './pageSelectors';
 import { livePagesChanged } from './pagesSlice';
 
 /** True if the page's tab is gone or in another Space, or if its data store is no longer the one of its scope. */
@@ -19,11 +19,12 @@ function selectOrphanedPageId(state: RootState): string | undefined {
 }
 
 function selectVisibleTabIdWithoutPage(state: RootState): string | undefined {
-    const isReady = state.launch.status === 'ready';
-    return selectOnScreenTabIds(state).find(tabId => isReady && !selectTabPage(state, tabId));
+    // Pages are drawn in order of creation, so one that opened now would cover the Peek sheet.
+    const canOpenPage = state.launch.status === 'ready' && !selectIsPeekOpen(state);
+    return selectOnScreenTabIds(state).find(tabId => canOpenPage && !selectTabPage(state, tabId));
 }
 
-function evictHiddenPages(maxHiddenCount: number): AppThunk {
+function updateLivePages(maxHiddenCount: number): AppThunk {
     return (dispatch, getState) => {
         const state = getState();
         const { livePageIds } = state.pages;
@@ -39,7 +40,8 @@ function evictHiddenPages(maxHiddenCount: number): AppThunk {
  * Derives pages from tabs, so that no thunk has to: destroys orphaned pages, opens one for each visible tab, and
  * evicts the least recently used. Each step changes the state, which selects the next page to handle.
  */
-export function reconcilePages({ dispatch, getState, onStateChange, addCleanup, services }: EffectContext): void {
+export function reconcilePages(context: EffectContext): void {
+    const { dispatch, getState, onStateChange, onForeground, addCleanup, services } = context;
     onStateChange(selectOrphanedPageId, pageId => pageId && dispatch(destroyPage(pageId)));
     onStateChange(selectVisibleTabIdWithoutPage, tabId => {
         const tab = selectTab(getState(), tabId);
@@ -48,6 +50,8 @@ export function reconcilePages({ dispatch, getState, onStateChange, addCleanup, 
             dispatch(openPage({ tabId: id, spaceId, isPrivate: isPrivateTab(tab), url, isRestoring: true }));
         }
     });
-    onStateChange(selectVisiblePageIds, () => dispatch(evictHiddenPages(MAX_HIDDEN_LIVE_PAGE_COUNT)));
-    addCleanup(services.appLifecycle.subscribeToMemoryWarnings(() => dispatch(evictHiddenPages(0))));
+    onStateChange(selectVisiblePageIds, () => dispatch(updateLivePages(MAX_HIDDEN_LIVE_PAGE_COUNT)));
+    // Remounts a visible page whose renderer the system reclaimed while the app was in the background.
+    onForeground(() => dispatch(updateLivePages(MAX_HIDDEN_LIVE_PAGE_COUNT)));
+    addCleanup(services.appLifecycle.subscribeToMemoryWarnings(() => dispatch(updateLivePages(0))));
 }

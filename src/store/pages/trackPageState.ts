@@ -1,15 +1,24 @@
 import { z } from 'zod';
 import { MAX_TITLE_LENGTH } from '../../constants/pageLimits';
 import type { EffectContext } from '../effectContext';
-import { loadProgressed, pageUpdated } from './pagesSlice';
+import { selectIsPageVisible } from './pageSelectors';
+import { loadProgressed, pageReclaimed, pageUpdated } from './pagesSlice';
 
 const audioMessageSchema = z.object({ type: z.literal('audioChanged'), isPlaying: z.boolean() });
 const fieldEditMessageSchema = z.object({ type: z.literal('fieldEdited') });
 
 const NEW_DOCUMENT_FIELDS = { failure: null, isRestoring: false, isPlayingAudio: false, hasEditedFields: false };
 
+const CRASHED_VIEW_FIELDS = {
+    ...NEW_DOCUMENT_FIELDS,
+    canGoBack: false,
+    canGoForward: false,
+    isLoading: false,
+    isCapturing: false,
+};
+
 /** Keeps each page's state in step with the engine. */
-export function trackPageState({ dispatch, onPageEvent, onScriptMessage }: EffectContext): void {
+export function trackPageState({ dispatch, getState, onPageEvent, onScriptMessage, services }: EffectContext): void {
     onPageEvent('navigationCommitted', ({ url, navigationType }, { id }) => {
         const documentFields = navigationType === 'sameDocument' ? {} : { ...NEW_DOCUMENT_FIELDS, title: '' };
         dispatch(pageUpdated({ id, url, ...documentFields }));
@@ -23,8 +32,9 @@ export function trackPageState({ dispatch, onPageEvent, onScriptMessage }: Effec
         dispatch(pageUpdated({ id: page.id, isLoading: false, failure: { url: url || page.url, reason } })),
     );
     onPageEvent('rendererCrashed', (_event, { id, url }) => {
-        const failure = { url, reason: 'crashed' } as const;
-        dispatch(pageUpdated({ ...NEW_DOCUMENT_FIELDS, id, isLoading: false, isCapturing: false, failure }));
+        const isOnScreen = selectIsPageVisible(getState(), id) && services.appLifecycle.getState() === 'active';
+        dispatch(pageUpdated({ ...CRASHED_VIEW_FIELDS, id }));
+        dispatch(isOnScreen ? pageUpdated({ id, failure: { url, reason: 'crashed' } }) : pageReclaimed(id));
     });
     onScriptMessage(audioMessageSchema, ({ isPlaying }, { page }) =>
         dispatch(pageUpdated({ id: page.id, isPlayingAudio: isPlaying })),

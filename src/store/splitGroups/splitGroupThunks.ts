@@ -60,3 +60,13 @@ export function resizeColumns(groupId: string, columnWidths: number[]): AppThunk
         return changes !== null;
     };
 }
+
+/** Gives the address bar to the page at `index` of the group on screen, if there is one. */
+export function focusSplitPage(index: number): AppThunk {
+    return (dispatch, getState) => {
+        const tabId = selectVisibleTabIds(getState())[index];
+        if (tabId && tabId !== selectCurrentTabId(getState())) {
+            dispatch(showTab(tabId));
+        }
+    };
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { reloadPage } from '../../store/pages/pageNavigation';
+import { selectPage } from '../../store/pages/pageSelectors';
+import { PageFailureView } from './PageFailureView';
+
+interface PageContentProps extends Pick<ViewProps, 'onStartShouldSetResponderCapture'> {
+    pageId: string;
+}
+
+/** A page's web view, and the error page that covers it after a failure. */
+export function PageContent({ pageId, ...viewProps }: PageContentProps): ReactNode {
+    const dispatch = useAppDispatch();
+    const { PageView } = useServices().webEngine;
+    const isCreated = useAppSelector(state => selectPage(state, pageId)?.isCreated);
+    const viewGeneration = useAppSelector(state => selectPage(state, pageId)?.viewGeneration);
+    const failure = useAppSelector(state => selectPage(state, pageId)?.failure);
+    return (
+        <View {...viewProps} collapsable={false} style={styles.content}>
+            <View collapsable={false} aria-hidden={Boolean(failure)} style={StyleSheet.absoluteFill}>
+                {isCreated && <PageView key={viewGeneration} pageId={pageId} />}
+            </View>
+            {failure && <PageFailureView failure={failure} onRetry={() => dispatch(reloadPage(pageId))} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { flex: 1 },
+});

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { usePalette } from '../../context/PaletteContext';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { closePeek, keepPeekAsTab } from '../../store/layout/peekThunks';
+import { selectPage, selectPageUrl } from '../../store/pages/pageSelectors';
+import { SPACING } from '../../theme/tokens';
+import { ButtonRow } from '../ButtonRow';
+import { SpaceIcon } from '../spaces/SpaceIcon';
+import { AddressSummary } from './AddressSummary';
+import { LoadProgress } from './LoadProgress';
+
+const SPACE_ICON_SIZE = 26;
+
+interface PeekHeaderProps {
+    pageId: string;
+}
+
+/** Dims the pages behind the Peek sheet. A tap on it, or Android's Back, closes the sheet. */
+export function PeekBackdrop(): ReactNode {
+    const dispatch = useAppDispatch();
+    const { scrim } = usePalette();
+    const closeSheet = (): void => dispatch(closePeek());
+    useBackHandler(true, closeSheet);
+    return (
+        <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={closeSheet}
+            style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
+        />
+    );
+}
+
+/** The top of the Peek sheet: the icon of the page's Space, its host and its load progress. */
+export function PeekHeader({ pageId }: PeekHeaderProps): ReactNode {
+    const { chrome } = usePalette();
+    const page = useAppSelector(state => selectPage(state, pageId));
+    const url = useAppSelector(state => selectPageUrl(state, pageId) ?? '');
+    return (
+        <View style={[styles.header, { backgroundColor: chrome }]}>
+            {page && <SpaceIcon spaceId={page.spaceId} isPrivate={page.isPrivate} size={SPACE_ICON_SIZE} />}
+            <View style={styles.address}>
+                <AddressSummary url={url} />
+            </View>
+            <View style={styles.progress}>
+                <LoadProgress pageId={pageId} />
+            </View>
+        </View>
+    );
+}
+
+/** The bottom of the Peek sheet. It replaces the address bar, which belongs to the page behind. */
+export function PeekActions(): ReactNode {
+    const dispatch = useAppDispatch();
+    return (
+        <View style={styles.actions}>
+            <ButtonRow
+                actions={[
+                    { label: 'Close', variant: 'plain', onPress: () => dispatch(closePeek()) },
+                    { label: 'Keep as Tab', onPress: () => dispatch(keepPeekAsTab()) },
+                ]}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { flexDirection: 'row', alignItems: 'center', height: 50, paddingHorizontal: SPACING.lg },
+    address: { flex: 1, alignSelf: 'stretch', marginLeft: SPACING.sm, marginRight: SPACING.sm + SPACE_ICON_SIZE },
+    progress: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 3 },
+    actions: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+});

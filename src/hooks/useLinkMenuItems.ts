@@ -1,0 +1,60 @@
+import Copy from 'lucide-react-native/icons/copy';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Eye from 'lucide-react-native/icons/eye';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Layers from 'lucide-react-native/icons/layers';
+import Share from 'lucide-react-native/icons/share';
+import SquarePlus from 'lucide-react-native/icons/square-plus';
+import VenetianMask from 'lucide-react-native/icons/venetian-mask';
+import type { MenuItem } from '../context/DialogsContext';
+import { openUrl } from '../store/browser/openAddress';
+import { copyUrl, shareUrl } from '../store/browser/shareUrl';
+import type { PressedLink } from '../store/layout/layoutSlice';
+import { openPeek } from '../store/layout/peekThunks';
+import { selectSpaces } from '../store/spaces/spaceSelectors';
+import { openUrlInNewTab } from '../store/tabs/tabThunks';
+import { decideNavigation } from '../utils/navigationPolicy';
+import { isHttpUrl, stripCredentials } from '../utils/url';
+import { useAppDispatch, useAppSelector } from './storeHooks';
+import { useAppNavigation } from './useAppNavigation';
+
+/** The actions for a long-pressed link. From a private page, only `onChooseSpace` leads to anything being stored. */
+export function useLinkMenuItems(link: PressedLink, onChooseSpace: () => void): MenuItem[] {
+    const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
+    const hasOtherSpaces = useAppSelector(state => selectSpaces(state).length > 1);
+    const { url, text, spaceId } = link;
+
+    const sharingItems = [
+        { label: 'Copy Link', icon: Copy, onPress: () => dispatch(copyUrl(url)) },
+        { label: 'Share Link', icon: Share, onPress: () => dispatch(shareUrl(url, text)) },
+    ];
+    if (!isHttpUrl(url)) {
+        const appItem = {
+            label: 'Open in Another App',
+            icon: ExternalLink,
+            onPress: () => dispatch(openUrl(url, 'newTab')),
+        };
+        return decideNavigation(url).kind === 'askToOpenApp' ? [appItem, ...sharingItems] : sharingItems;
+    }
+
+    const openTab = (isPrivate: boolean): unknown => dispatch(openUrlInNewTab(url, { spaceId, isPrivate }));
+    const peekItem = { label: 'Peek', icon: Eye, onPress: () => dispatch(openPeek(url, link)) };
+    const privateTabItem = { label: 'Open in Private Tab', icon: VenetianMask, onPress: () => openTab(true) };
+    if (link.isPrivate) {
+        const description = "The page joins that Space's tabs and history.";
+        const spaceItem = { label: 'Open in a Space', description, icon: Layers, onPress: onChooseSpace };
+        return [peekItem, privateTabItem, spaceItem, ...sharingItems];
+    }
+
+    const saveLink = (): void =>
+        navigation.navigate('SaveToFolder', { spaceId, url: stripCredentials(url), title: text });
+    return [
+        peekItem,
+        { label: 'Open in New Tab', icon: SquarePlus, onPress: () => openTab(false) },
+        privateTabItem,
+        ...(hasOtherSpaces ? [{ label: 'Open in Another Space', icon: Layers, onPress: onChooseSpace }] : []),
+        { label: 'Save to Folder', icon: FolderPlus, onPress: saveLink },
+        ...sharingItems,
+    ];
+}

@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { selectCurrentSplitGroup } from '../store/splitGroups/splitGroupSelectors';
+import type { WindowLayout } from '../types/layout';
+import { computeWindowLayout } from '../utils/windowLayout';
+import { useAppSelector } from './storeHooks';
+
+/** The layout of the window. Read its frames outside any `PaneView`, which replaces the safe-area insets. */
+export function useWindowLayout(): WindowLayout {
+    const size = useWindowDimensions();
+    const insets = useSafeAreaInsets();
+    const fold = useAppSelector(state => state.layout.fold);
+    const hasSplitView = useAppSelector(state => selectCurrentSplitGroup(state) !== undefined);
+    const isSidebarOpen = useAppSelector(state => state.browser.isSidebarOpen);
+    const isSidebarCollapsed = useAppSelector(state => state.settings.isSidebarCollapsed);
+    return useMemo(
+        () => computeWindowLayout({ size, insets, fold, hasSplitView, isSidebarOpen, isSidebarCollapsed }),
+        [size, insets, fold, hasSplitView, isSidebarOpen, isSidebarCollapsed],
+    );
+}

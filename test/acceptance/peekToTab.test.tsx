@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+import { selectCurrentPage, selectPeekPage } from '../../src/store/pages/pageSelectors';
+import { selectCurrentTab } from '../../src/store/tabs/tabSelectors';
+import { addSpace, openLoadedTab } from '../fixtures/browsing';
+import { LINK_URL, longPressLink } from '../fixtures/links';
+import { pressControl, renderApp, runAndSettle } from '../support/renderApp';
+import { readStoredText, startTestApp } from '../support/testApp';
+
+async function peekAtLink(isPrivate = false) {
+    const app = await startTestApp();
+    const spaceId = await addSpace(app, 'Work');
+    const source = await openLoadedTab(app, 'https://news.example/', 'News', { isPrivate });
+    await renderApp(app);
+
+    await longPressLink(app, source.pageId);
+    await pressControl('Peek');
+    const peekPage = app.engine.getPage(selectPeekPage(app.getState())!.id);
+    await runAndSettle(() => app.engine.finishLoad(peekPage.id, LINK_URL, 'Story'));
+    return { app, spaceId, source, peekPage };
+}
+
+it('keeps a peeked link as a new today tab in the current Space', async () => {
+    const { app, spaceId } = await peekAtLink();
+
+    await pressControl('Keep as Tab');
+
+    expect(selectCurrentTab(app.getState())).toMatchObject({ spaceId, state: 'today', url: LINK_URL, title: 'Story' });
+    expect(app.getState().records.tabs.size).toBe(2);
+});
+
+it('keeps the page without reloading it', async () => {
+    const { app, peekPage } = await peekAtLink();
+
+    await pressControl('Keep as Tab');
+
+    expect(selectCurrentPage(app.getState())?.id).toBe(peekPage.id);
+    expect(peekPage).toMatchObject({ mountCount: 1, requestedUrls: [LINK_URL] });
+});
+
+it("shows the peeked page's host in place of the address bar", async () => {
+    await peekAtLink();
+
+    expect(screen.getByText('linked.example')).toBeOnTheScreen();
+    expect(screen.queryByText('news.example')).toBeNull();
+});
+
+it('returns to the untouched page on Close', async () => {
+    const { app, source } = await peekAtLink();
+
+    await pressControl('Close');
+
+    expect([...app.getState().records.tabs.keys()]).toEqual([source.tabId]);
+    expect([...app.engine.pages.values()]).toMatchObject([{ id: source.pageId, mountCount: 1 }]);
+});
+
+it.each([false, true])('loads in the data store of the page it came from, with isPrivate=%s', async isPrivate => {
+    const { app, source, peekPage } = await peekAtLink(isPrivate);
+
+    expect(peekPage.dataStoreId).toBe(app.engine.getPage(source.pageId).dataStoreId);
+});
+
+it.each([false, true])('stores a kept page unless it is private, with isPrivate=%s', async isPrivate => {
+    const { app } = await peekAtLink(isPrivate);
+
+    await pressControl('Keep as Tab');
+
+    expect(selectCurrentTab(app.getState())).toMatchObject({ url: LINK_URL });
+    expect(readStoredText(app).includes('linked.example')).toBe(!isPrivate);
+});
