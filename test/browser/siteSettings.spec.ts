@@ -1,0 +1,99 @@
+import { expect } from '@playwright/test';
+import { TEST_LOGINS } from '../../dev/testSite/testLogins';
+import type { AppDriver } from './support/appDriver';
+import { test } from './support/previewTest';
+
+async function rememberCameraGrant(app: AppDriver) {
+    await app.openTestSite('/permissions');
+    await app.webPage.clickElement('Use camera');
+    await expect(app.getControl('Allow')).toBeEnabled();
+    await app.pressControl('Remember for this site');
+    await app.pressControl('Allow');
+    await app.webPage.expectText('Camera: allowed');
+}
+
+/** The site must have a stored choice. */
+async function openSiteSettings(app: AppDriver, spaceName: string) {
+    await app.pressControl(/^Spaces, now in/);
+    await app.pressControl(`Settings for ${spaceName}`);
+    await app.pressControl('Site Settings');
+    await app.pressControl(app.preview.testSiteUrl);
+}
+
+async function returnToBrowser(app: AppDriver) {
+    for (const controlOnScreen of ['Camera', 'Search sites', 'Edit Space']) {
+        await expect(app.getControl(controlOnScreen)).toBeVisible();
+        await app.pressControl('Back');
+    }
+}
+
+test('a remembered grant survives a restart, and another Space still prompts', async ({ app }) => {
+    await rememberCameraGrant(app);
+
+    await app.restartApp();
+    await app.webPage.clickElement('Use camera');
+    await app.webPage.expectText('Camera: allowed');
+
+    await app.createSpace('Work');
+    await app.openTestSite('/permissions');
+    await app.webPage.clickElement('Use camera');
+    await expect(app.page.getByRole('alertdialog')).toContainText('In Work');
+    await app.pressControl('Deny');
+    await app.webPage.expectText('Camera: denied');
+});
+
+test('changing allow to deny ends a running capture', async ({ app }) => {
+    const countLiveTracks = () =>
+        app.webPage.runScript('String(tracks.filter(track => track.readyState === "live").length)');
+    await rememberCameraGrant(app);
+    expect(await countLiveTracks()).toBe('1');
+
+    await openSiteSettings(app, 'Personal');
+    await app.pressControl('Camera');
+    await app.pressControl('Deny');
+    await returnToBrowser(app);
+
+    await expect(async () => expect(await countLiveTracks()).toBe('0')).toPass();
+});
+
+test('clearing a site signs out this Space and leaves the other signed in', async ({ app }) => {
+    await app.openTestSite();
+    await app.webPage.submitLogin(TEST_LOGINS[0]);
+    await app.webPage.expectText('Signed in as alice');
+    await app.createSpace('Work');
+    await rememberCameraGrant(app);
+    await app.openTestSite();
+    await app.webPage.submitLogin(TEST_LOGINS[1]);
+    await app.webPage.expectText('Signed in as bob');
+
+    await openSiteSettings(app, 'Work');
+    await app.pressControl("Clear this site's data");
+    await app.pressControl('Clear');
+    await returnToBrowser(app);
+
+    await app.webPage.expectText('Test logins');
+    await app.switchToSpace('Personal');
+    await app.openTestSite('/?reloaded');
+    await expect.poll(() => app.webPage.runScript('location.search').catch(String)).toBe('?reloaded');
+    await app.webPage.expectText('Signed in as alice');
+});
+
+test('blocking dialogs ends an alert loop', async ({ app }) => {
+    await app.openTestSite('/dialogs');
+    await app.webPage.clickElement('Alert 50 times');
+
+    await app.pressControl('OK');
+    await app.pressControl('Block more dialogs');
+
+    await app.webPage.expectText('Alerts: ended');
+});
+
+test('a blocked pop-up has window.opener once it is allowed', async ({ app }) => {
+    await app.openTestSite('/automatic-popup');
+    await expect(app.page.getByText('Pop-up blocked')).toBeVisible();
+
+    await app.pressControl('Allow');
+
+    await app.webPage.expectText('Identity provider');
+    expect(await app.webPage.runScript('String(window.opener !== null)')).toBe('true');
+});
