@@ -1,5 +1,6 @@
 import { FIRST_SPACE_ID } from '../constants/recordIds';
 import { readSyncState, updateSyncState } from '../storage/syncState';
+import { archiveExpiredTabs } from '../store/archive/autoArchiveTabs';
 import { finishSpaceDeletions } from '../store/spaces/spaceDeletion';
 import type { AppThunk } from '../store/types';
 import type { RecordLists } from '../types/records';
@@ -49,5 +50,7 @@ export function pullChanges(session: SyncSession): AppThunk<Promise<void>> {
                 return mergeRemoteRecords(state, transaction, pages);
             }),
         );
+        // Auto-archive is not pushed, so a first pull brings every tab that other devices auto-archived as a Today tab.
+        await dispatch(archiveExpiredTabs());
     };
 }

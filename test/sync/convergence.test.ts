@@ -1,6 +1,7 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import fc from 'fast-check';
 import { readLaunchRecords } from '../../src/storage/records';
+import { settingsChanged } from '../../src/store/settings/settingsSlice';
 import { deleteSpace } from '../../src/store/spaces/spaceDeletion';
 import { updateSpace } from '../../src/store/spaces/spaceThunks';
 import { selectSyncStatus } from '../../src/store/sync/syncSelectors';
@@ -81,6 +82,8 @@ async function runScenario({ clockSkewsMs, steps }) {
         push: (idToken, request) => server.push(idToken, request).then(loseResponseInMode('losePushResponse')),
     };
     const devices = await Promise.all(clockSkewsMs.map(() => startDevice(lossyClient)));
+    // Auto-archive is local to a device, so it would make the devices differ by design.
+    devices.forEach(device => device.dispatch(settingsChanged({ autoArchiveLimit: 'never' })));
 
     async function runStep({ deviceIndex, elapsedMs = 0, editName, choice, syncMode }) {
         const device = devices[deviceIndex];

@@ -98,6 +98,16 @@ it("keeps a saved page's current URL and zoom when another device renames it", a
     expect(await readTab(tablet, tabId)).toMatchObject({ title: 'Mail', ...localFields });
 });
 
+it('auto-archives a pulled tab whose last edit is older than the limit', async () => {
+    const { phone, tablet } = await startSyncedDevices();
+    const tabId = await insertTab(phone);
+    jest.setSystemTime(Date.now() + millisecondsInDay);
+
+    await syncInOrder(phone, tablet);
+
+    expect(await readTab(tablet, tabId)).toMatchObject({ state: 'archived', isAutoArchived: true });
+});
+
 it('returns a deleted auto-archived tab to Today when another device edits it', async () => {
     const { phone, tablet } = await startSyncedDevices();
     const tabId = await insertTab(tablet);

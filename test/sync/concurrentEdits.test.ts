@@ -1,0 +1,93 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { FIRST_SPACE_ID } from '../../src/constants/recordIds';
+import { selectFolderTree } from '../../src/store/folders/folderSelectors';
+import { commitChanges } from '../../src/store/records/commitChanges';
+import { moveItems } from '../../src/store/sidebar/moveThunks';
+import { archiveItems, closeItems } from '../../src/store/sidebar/removalThunks';
+import { selectSidebarRows } from '../../src/store/sidebar/sidebarSelectors';
+import { selectSpaceContents } from '../../src/store/sidebar/spaceContentsSelectors';
+import { saveLink, saveTab } from '../../src/store/tabs/savedPageThunks';
+import { groupTabs } from '../../src/utils/splitGroupRules';
+import { openLoadedTab } from '../fixtures/browsing';
+import { insertFolder, insertTab, startSyncedDevices, syncInOrder } from '../fixtures/syncDevices';
+import { installFakeClock } from './fakeClock';
+
+const SAVED_URL = 'https://example.com/';
+const spaceId = FIRST_SPACE_ID;
+
+let phone, tablet;
+
+installFakeClock();
+beforeEach(async () => {
+    ({ phone, tablet } = await startSyncedDevices());
+});
+
+const syncBothWays = () => syncInOrder(phone, tablet, phone);
+const readFolderTree = () => selectFolderTree(phone.getState(), spaceId);
+const commitGroup = (device, tabIds) => device.dispatch(commitChanges(({ records }) => groupTabs(records, tabIds)));
+
+it('keeps a page saved when another device browses in its stale Today tab a day later', async () => {
+    const folderId = await insertFolder(phone);
+    const { tabId, pageId } = await openLoadedTab(tablet, SAVED_URL);
+    await syncBothWays();
+    await phone.dispatch(saveTab(tabId, { spaceId, folderId, title: 'Saved' }));
+    jest.setSystemTime(Date.now() + millisecondsInDay);
+    tablet.engine.finishLoad(pageId, 'https://example.com/next', 'Next');
+    await jest.advanceTimersByTimeAsync(1000);
+
+    await syncBothWays();
+
+    expect(readFolderTree().childrenByFolderId.get(folderId)).toMatchObject([{ savedUrl: SAVED_URL }]);
+    expect(readFolderTree().todayTabs).toMatchObject([{ url: 'https://example.com/next' }]);
+});
+
+it('restores a tab on other devices when its synced deletion is undone', async () => {
+    await tablet.dispatch(closeItems(spaceId, [await insertTab(tablet)]));
+    await syncBothWays();
+
+    await tablet.getState().notice.action.onPress();
+    await syncBothWays();
+
+    expect(readFolderTree().todayTabs).toHaveLength(1);
+});
+
+it('shows two folders that were moved into each other at the root', async () => {
+    const folderIds = [await insertFolder(phone, { order: 0 }), await insertFolder(phone, { order: 1 })];
+    await syncBothWays();
+    await phone.dispatch(moveItems(spaceId, [folderIds[0]], { kind: 'folder', folderId: folderIds[1] }));
+    await tablet.dispatch(moveItems(spaceId, [folderIds[1]], { kind: 'folder', folderId: folderIds[0] }));
+
+    await syncBothWays();
+
+    expect(folderIds.map(id => phone.getState().records.folders.get(id).parentId)).toEqual([
+        folderIds[1],
+        folderIds[0],
+    ]);
+    expect(readFolderTree().rootFolders).toHaveLength(2);
+});
+
+it('shows a page that was saved into a deleted folder at the root', async () => {
+    const folderId = await insertFolder(phone);
+    await syncBothWays();
+    await phone.dispatch(archiveItems(spaceId, [folderId]));
+    await tablet.dispatch(saveLink(SAVED_URL, { spaceId, folderId, title: 'Saved' }));
+
+    await syncBothWays();
+
+    expect(readFolderTree().pinnedTabs).toMatchObject([{ savedUrl: SAVED_URL }]);
+});
+
+it('shows the fifth tab of a group as a plain tab', async () => {
+    const tabIds = await Promise.all([0, 1, 2, 3, 4].map(order => insertTab(phone, { order })));
+    await commitGroup(phone, tabIds.slice(0, 3));
+    await syncBothWays();
+    await commitGroup(phone, [tabIds[0], tabIds[3]]);
+    const expectedRowCount = selectSidebarRows(phone.getState()).length;
+    await commitGroup(tablet, [tabIds[0], tabIds[4]]);
+
+    await syncBothWays();
+
+    const groups = [...selectSpaceContents(phone.getState(), spaceId).membersByGroupId.values()];
+    expect(groups.map(members => members.length)).toEqual([4]);
+    expect(selectSidebarRows(phone.getState())).toHaveLength(expectedRowCount);
+});
