@@ -2,6 +2,9 @@ import { sql, type RawBuilder } from 'kysely';
 import type { HistoryEntry } from '../types/history';
 import type { Database } from './database';
 
+/** SQLite reads a negative `limit` as none. */
+const NO_LIMIT = -1;
+
 interface HistoryQuery {
     /** From `splitSearchWords`. */
     words: readonly string[];
@@ -28,10 +31,11 @@ function buildWordClauses(words: readonly string[]): RawBuilder<unknown> {
     return sql.join(clauses, sql` `);
 }
 
-async function readEntries(database: Database, spaceId: string, clauses: RawBuilder<unknown>): Promise<HistoryEntry[]> {
-    const { rows } = await sql<HistoryEntry>`
-        select id, url, title, site, visitCount, lastVisitAt from historyEntries
-        where spaceId = ${spaceId} ${clauses}`.execute(database);
+async function readEntriesWhere(database: Database, condition: RawBuilder<unknown>): Promise<HistoryEntry[]> {
+    const columns = sql`id, url, title, site, visitCount, lastVisitAt`;
+    const { rows } = await sql<HistoryEntry>`select ${columns} from historyEntries where ${condition}`.execute(
+        database,
+    );
     return rows;
 }
 
@@ -42,27 +46,22 @@ export function readRecentHistory(
     { words, limit, lastEntry }: RecentHistoryQuery,
 ): Promise<HistoryEntry[]> {
     const pageClause = lastEntry ? sql`and (lastVisitAt, id) < (${lastEntry.lastVisitAt}, ${lastEntry.id})` : sql``;
-    const clauses = sql`${pageClause} ${buildWordClauses(words)} order by lastVisitAt desc, id desc limit ${limit}`;
-    return readEntries(database, spaceId, clauses);
-}
-
-/** A bound on frecency keeps the search a range scan of the index; a subquery with `limit` would copy every row. */
-function buildScanClause(spaceId: string, scanRowCount: number): RawBuilder<unknown> {
-    return sql`and frecency >= ifnull((
-        select frecency from historyEntries where spaceId = ${spaceId}
-        order by frecency desc limit 1 offset ${scanRowCount - 1}
-    ), 0)`;
+    const condition = sql`spaceId = ${spaceId} ${pageClause} ${buildWordClauses(words)}`;
+    return readEntriesWhere(database, sql`${condition} order by lastVisitAt desc, id desc limit ${limit}`);
 }
 
 /** Reads matching entries, the highest frecency first. */
 export function readFrequentHistory(
     database: Database,
     spaceId: string,
-    { words, limit, scanRowCount }: FrequentHistoryQuery,
+    { words, limit, scanRowCount = NO_LIMIT }: FrequentHistoryQuery,
 ): Promise<HistoryEntry[]> {
-    const scanClause = scanRowCount ? buildScanClause(spaceId, scanRowCount) : sql``;
-    const clauses = sql`${scanClause} ${buildWordClauses(words)} order by frecency desc limit ${limit}`;
-    return readEntries(database, spaceId, clauses);
+    // SQLite streams these rows from the index in order, and stops at the last match that it needs.
+    const rankedRows = sql`
+        select id, searchText from historyEntries where spaceId = ${spaceId}
+        order by frecency desc limit ${scanRowCount}`;
+    const matchingIds = sql`select id from (${rankedRows}) where true ${buildWordClauses(words)} limit ${limit}`;
+    return readEntriesWhere(database, sql`id in (${matchingIds}) order by frecency desc`);
 }
 
 export async function countHistoryEntries(database: Database, spaceId: string): Promise<number> {

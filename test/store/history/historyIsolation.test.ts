@@ -1,6 +1,9 @@
 import { FIRST_SPACE_ID } from '../../../src/constants/recordIds';
+import { createArchiveReader } from '../../../src/store/archive/archiveReader';
 import { loadFavicon, selectFavicon } from '../../../src/store/history/faviconCache';
 import { findSuggestions } from '../../../src/store/history/suggestions';
+import { commitChanges } from '../../../src/store/records/commitChanges';
+import { createTodayTab, toArchivedTab } from '../../../src/utils/tabs';
 import { addSpace, openLoadedTab } from '../../fixtures/browsing';
 import { addSavedPages, addVisits, createFaviconUri, listHistory, sendFavicon } from '../../fixtures/history';
 import { restartTestApp, startTestApp, waitUntilIdle, type TestApp } from '../../support/testApp';
@@ -16,6 +19,11 @@ async function browseInWorkSpace() {
     await sendFavicon(app, pageId, ORIGIN, createFaviconUri());
     await addVisits(app, [{ url: `${ORIGIN}/visited` }]);
     await addSavedPages(app, [{ url: `${ORIGIN}/saved` }]);
+    await app.dispatch(
+        commitChanges((_state, now) => ({
+            tabs: [toArchivedTab(createTodayTab(workId, `${ORIGIN}/archived`, 0, now), now)],
+        })),
+    );
     return { app: await restartTestApp(app), workId };
 }
 
@@ -29,6 +37,7 @@ const READER_BY_LIST_NAME: Record<string, (app: TestApp, spaceId: string) => Pro
     'suggested history': async (app, spaceId) => (await searchSpace(app, spaceId)).historyEntries,
     'suggested saved pages': async (app, spaceId) => (await searchSpace(app, spaceId)).savedPages,
     'most used pages': async (app, spaceId) => (await searchSpace(app, spaceId, '')).historyEntries,
+    archive: (app, spaceId) => app.dispatch(createArchiveReader(spaceId))('', { offset: 0, limit: 10 }),
     favicons: async (app, spaceId) => {
         [...app.getState().records.spaces.keys()].forEach(id => app.dispatch(loadFavicon(id, HOST)));
         await waitUntilIdle();

@@ -56,6 +56,14 @@ describe('history suggestions', () => {
         expect((await findTitles(app, ' ')).history).toEqual(['frequent', 'new', 'old']);
     });
 
+    it.each(['keystroke', 'full'] as const)('are the highest ranked of many matches in a %s search', async depth => {
+        const app = await startTestApp();
+        const pages = createPages('visited', 20).map((page, index) => ({ ...page, ageMs: (index + 10) % 20 }));
+        await addVisits(app, pages);
+
+        expect((await findTitles(app, 'report', depth)).history).toEqual(pages.slice(10, 14).map(({ title }) => title));
+    });
+
     it('leave an entry beyond the keystroke range to the full search', async () => {
         const app = await startTestApp();
         await addVisits(app, [{ url: 'https://old.example/', title: 'Forgotten', ageMs: millisecondsInDay }]);
