@@ -1,6 +1,5 @@
 import { format } from 'date-fns/format';
 import Copy from 'lucide-react-native/icons/copy';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListX from 'lucide-react-native/icons/list-x';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactNode } from 'react';
@@ -14,8 +13,7 @@ import { openUrlInNewTab } from '../../store/tabs/tabThunks';
 import type { HistoryEntry } from '../../types/history';
 import { formatCount } from '../../utils/formatCount';
 import { formatPageTitle } from '../../utils/tabs';
-import { IconAction } from '../IconAction';
-import { PageRow } from '../search/PageRow';
+import { PageRowWithMenu } from '../search/PageRowWithMenu';
 
 interface HistoryRowProps {
     spaceId: string;
@@ -65,21 +63,12 @@ function HistoryRowContent({ spaceId, entry }: HistoryRowProps): ReactNode {
         });
 
     return (
-        <PageRow
+        <PageRowWithMenu
             scope={scope}
             page={entry}
             note={format(entry.lastVisitAt, 'p')}
             onPress={openEntry}
-            onLongPress={showActions}
-            trailing={
-                <IconAction
-                    icon={Ellipsis}
-                    label={`Actions for ${title}`}
-                    tone="secondaryText"
-                    size={20}
-                    onPress={showActions}
-                />
-            }
+            onShowMenu={showActions}
         />
     );
 }

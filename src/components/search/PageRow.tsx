@@ -5,7 +5,7 @@ import { toReadableUrl } from '../../utils/textSearch';
 import { ItemRow, type ItemRowProps } from '../ItemRow';
 import { SiteIcon } from '../SiteIcon';
 
-interface PageRowProps extends Pick<ItemRowProps, 'trailing' | 'onPress' | 'onLongPress'> {
+export interface PageRowProps extends Pick<ItemRowProps, 'trailing' | 'onPress' | 'onLongPress'> {
     scope: BrowsingScope;
     page: { title: string; url: string };
     /** Precedes the address. */
