@@ -1,5 +1,5 @@
 import type { Folder, Tab } from '../types/records';
-import { compareByOrder } from './order';
+import { sortByOrder } from './order';
 
 export type TreeItem = Tab | Folder;
 
@@ -47,13 +47,12 @@ export function buildFolderTree(folders: readonly Folder[], tabs: readonly Tab[]
         siblings.push(folder);
         parentByFolderId.set(folder.id, foldersById.get(parentId) ?? null);
     }
-    for (const tab of tabs) {
+    tabs.forEach(tab => {
         const siblings = tab.state === 'today' ? todayTabs : (childrenByFolderId.get(tab.folderId) ?? pinnedTabs);
         siblings.push(tab);
-    }
-    for (const siblings of [pinnedTabs, rootFolders, todayTabs, ...childrenByFolderId.values()]) {
-        siblings.sort(compareByOrder);
-    }
+    });
+    // `tabs` is usually oldest first, and Today is newest first.
+    [pinnedTabs, rootFolders, todayTabs.reverse(), ...childrenByFolderId.values()].forEach(sortByOrder);
     return { pinnedTabs, rootFolders, todayTabs, childrenByFolderId, parentByFolderId };
 }
 

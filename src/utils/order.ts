@@ -9,6 +9,16 @@ export function compareByOrder(first: OrderedItem, second: OrderedItem): number 
     return first.order - second.order || (first.id < second.id ? -1 : 1);
 }
 
+/** Sorts in place. Most lists are stored in order, and checking that costs a fraction of a sort. */
+export function sortByOrder(items: OrderedItem[]): void {
+    for (let index = 1; index < items.length; index++) {
+        if (items[index - 1].order >= items[index].order) {
+            items.sort(compareByOrder);
+            return;
+        }
+    }
+}
+
 export function getOrderBeforeAll(items: readonly OrderedItem[]): number {
     return items.reduce((minimum, item) => Math.min(minimum, item.order), ORDER_GAP) - ORDER_GAP;
 }

@@ -1,5 +1,6 @@
 import type { RecordMaps, SplitGroup, Tab } from '../types/records';
 import {
+    filterTabs,
     getChildren,
     isFolder,
     listTreeItems,
@@ -21,7 +22,20 @@ export function getRowTabs({ membersByGroupId }: SpaceContents, tab: Tab): Tab[]
 
 /** A Split View group has one row, at the position of its first tab. */
 export function hasOwnRow(contents: SpaceContents, tab: Tab): boolean {
-    return tab.splitGroupId === null || getRowTabs(contents, tab)[0].id === tab.id;
+    return getRowTabs(contents, tab)[0].id === tab.id;
+}
+
+/** Returns every tab in sidebar order, with the tabs of a Split View group together. */
+export function listTabsInRowOrder(contents: SpaceContents): Tab[] {
+    const tabs: Tab[] = [];
+    filterTabs(listTreeItems(contents)).forEach(tab => {
+        if (tab.splitGroupId === null) {
+            tabs.push(tab);
+        } else if (hasOwnRow(contents, tab)) {
+            tabs.push(...getRowTabs(contents, tab));
+        }
+    });
+    return tabs;
 }
 
 /**

@@ -1,7 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Tab } from '../../types/records';
-import { filterTabs, listTreeItems } from '../../utils/folderTree';
-import { getRowTabs, hasOwnRow } from '../../utils/spaceContents';
+import { listTabsInRowOrder } from '../../utils/spaceContents';
 import { createListSelector } from '../createListSelector';
 import { selectTabIdsWithPage } from '../pages/pageSelectors';
 import { selectCurrentOutline } from '../sidebar/spaceContentsSelectors';
@@ -12,9 +10,7 @@ export const selectPrivateTabIds = createListSelector(
     (tabs): string[] => tabs.map(({ id }) => id),
 );
 
-const selectTabsInSidebarOrder = createSelector([selectCurrentOutline], (outline): Tab[] =>
-    filterTabs(listTreeItems(outline)).flatMap(tab => (hasOwnRow(outline, tab) ? getRowTabs(outline, tab) : [])),
-);
+const selectTabsInSidebarOrder = createSelector([selectCurrentOutline], listTabsInRowOrder);
 
 const selectOpenSpaceTabIds = createSelector(
     [selectTabsInSidebarOrder, selectTabIdsWithPage],
