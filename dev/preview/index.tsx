@@ -2,11 +2,13 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { deviceControls, initializeDevice } from './deviceControls';
+import { reportMovedViews } from './movedViews';
 import { previewServices } from './previewServices';
 import { enableTouchDrag } from './touchDrag';
 
 Object.assign(globalThis, { atollPreview: { ...deviceControls, services: previewServices } });
 initializeDevice();
 enableTouchDrag();
+reportMovedViews();
 
 createRoot(document.getElementById('root')!).render(<App services={previewServices} />);
