@@ -23,6 +23,10 @@ export function MoveItemsScreen({ navigation, route }: ScreenProps<'MoveItems'>)
     const folderCount = useAppSelector(state => itemIds.filter(id => state.records.folders.has(id)).length);
 
     const moveToTarget = async (target: MoveTarget): Promise<void> => {
+        // A second tap can arrive while the sheet fades out.
+        if (!navigation.isFocused()) {
+            return;
+        }
         navigation.goBack();
         if (await dispatch(moveItems(spaceId, itemIds, target))) {
             dispatch(multiSelectEnded());

@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { MAX_URL_LENGTH } from '../constants/pageLimits';
 import type { ChangeSet, RecordMaps, Tab } from '../types/records';
 import type { Container, ContainerPosition } from '../types/sidebar';
 import { groupByKey } from './collections';
@@ -8,6 +9,17 @@ import { toTabTombstone } from './records';
 import { RefusalError } from './refusalError';
 import { findCompleteGroups, type SpaceContents } from './spaceContents';
 import { toUngroupedTab } from './tabs';
+import { isHttpUrl } from './url';
+
+function requireSavableUrl(url: string): string {
+    if (!isHttpUrl(url)) {
+        throw new RefusalError('Only web pages can be saved.');
+    }
+    if (url.length > MAX_URL_LENGTH) {
+        throw new RefusalError("That page's address is too long to save.");
+    }
+    return url;
+}
 
 /** Pinned and Today hold no folders, so a folder that is sent there goes to the root. */
 function assignContainer(item: TreeItem, container: Container, now: number): TreeItem {
@@ -16,7 +28,7 @@ function assignContainer(item: TreeItem, container: Container, now: number): Tre
         return { ...item, parentId: folderId };
     }
     if (container.kind !== 'today') {
-        return { ...item, state: 'pinned', folderId, savedUrl: item.savedUrl ?? item.url };
+        return { ...item, state: 'pinned', folderId, savedUrl: item.savedUrl ?? requireSavableUrl(item.url) };
     }
     // Without a new `lastVisitedAt`, a page that was saved long ago would be auto-archived at once.
     const unsavedFields = {

@@ -5,6 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useItemShape, useSelectAction } from '../../hooks/useSidebarItem';
 import { selectIsMultiSelecting } from '../../store/sidebar/sidebarSelectors';
 import { itemToggled } from '../../store/sidebar/sidebarSlice';
+import { selectIsPrivateShown } from '../../store/spaces/spaceSelectors';
 import { SPACING } from '../../theme/tokens';
 import { getIndentWidth } from '../../utils/folders';
 import { CheckMark } from '../CheckMark';
@@ -29,12 +30,13 @@ export function SidebarRow(props: SidebarRowProps): ReactNode {
     const shape = useItemShape();
     const selectAction = useSelectAction(itemId);
     const isMultiSelecting = useAppSelector(selectIsMultiSelecting);
+    const isSelectable = !useAppSelector(selectIsPrivateShown);
     const isChecked = useAppSelector(state => state.sidebar.checkedIds.includes(itemId));
 
     const isHighlighted = isMultiSelecting ? isChecked : isCurrent;
     const modeProps: Partial<TapTargetProps> = isMultiSelecting
         ? { role: 'checkbox', 'aria-checked': isChecked, onPress: () => dispatch(itemToggled(itemId)) }
-        : { ...buttonProps, 'aria-selected': isCurrent, screenReaderActions: [selectAction] };
+        : { ...buttonProps, 'aria-selected': isCurrent, screenReaderActions: isSelectable ? [selectAction] : [] };
     return (
         <View
             style={[
@@ -44,7 +46,11 @@ export function SidebarRow(props: SidebarRowProps): ReactNode {
                 isHighlighted && { backgroundColor: palette.surface },
             ]}>
             {/* `onLongPress` stays set in multi-select: without it, releasing the long-press would count as a tap. */}
-            <TapTarget label={label} {...modeProps} onLongPress={selectAction.onPress} style={rowStyles.content}>
+            <TapTarget
+                label={label}
+                {...modeProps}
+                onLongPress={isSelectable ? selectAction.onPress : undefined}
+                style={rowStyles.content}>
                 {isMultiSelecting && <CheckMark isChecked={isChecked} />}
                 {children}
             </TapTarget>

@@ -1,6 +1,6 @@
 import PanelLeftClose from 'lucide-react-native/icons/panel-left-close';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { usePalette } from '../../context/PaletteContext';
@@ -10,7 +10,7 @@ import { useSidebar } from '../../hooks/useSidebar';
 import { privateBrowsingShown } from '../../store/privateTabs/privateTabsSlice';
 import { spaceShown } from '../../store/selection/selectionSlice';
 import { selectCurrentScope, selectScopeName, selectSpaces } from '../../store/spaces/spaceSelectors';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 import type { BrowsingScope } from '../../types/pages';
 import { IconAction } from '../IconAction';
 import { SpaceIcon } from '../spaces/SpaceIcon';
@@ -41,10 +41,20 @@ export function SpaceStrip(): ReactNode {
     const { closeSidebar } = useSidebar();
     const spaces = useAppSelector(selectSpaces);
     const { spaceId, isPrivate } = useAppSelector(selectCurrentScope);
+    const scrollerRef = useRef<ScrollView>(null);
+    const revealCurrentSpace = (): void => {
+        const previousIndex = Math.max(spaces.findIndex(({ id }) => id === spaceId) - 1, 0);
+        scrollerRef.current?.scrollTo({ x: previousIndex * MIN_TOUCH_SIZE, animated: false });
+    };
     return (
         <View style={styles.strip}>
             <View style={styles.spaces}>
-                <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
+                <ScrollView
+                    ref={scrollerRef}
+                    onContentSizeChange={revealCurrentSpace}
+                    horizontal
+                    showsHorizontalScrollIndicator={false}
+                    style={styles.scroller}>
                     {spaces.map(({ id }) => (
                         <ScopeButton
                             key={id}

@@ -1,4 +1,3 @@
-import { MAX_URL_LENGTH } from '../../constants/pageLimits';
 import type { ChangeSet, Tab } from '../../types/records';
 import type { Container } from '../../types/sidebar';
 import { isFolder } from '../../utils/folderTree';
@@ -6,7 +5,6 @@ import { moveWithinSpace } from '../../utils/moveRules';
 import { RefusalError } from '../../utils/refusalError';
 import { resolveItems } from '../../utils/spaceContents';
 import { createTodayTab, toRenamedTab } from '../../utils/tabs';
-import { isHttpUrl } from '../../utils/url';
 import { noticeShown } from '../notice/noticeSlice';
 import { loadUrlInPage } from '../pages/pageNavigation';
 import { selectTabPage } from '../pages/pageSelectors';
@@ -67,9 +65,6 @@ export function saveTab(tabId: string, request: SaveRequest): AppThunk<Promise<b
 export function saveLink(url: string, request: SaveRequest): AppThunk<Promise<boolean>> {
     const { spaceId, folderId, title } = request;
     const buildChanges = (state: RootState, now: number): ChangeSet => {
-        if (!isHttpUrl(url) || url.length > MAX_URL_LENGTH) {
-            throw new RefusalError("That link can't be saved.");
-        }
         const contents = selectSpaceContents(state, requireSpace(state, spaceId).id);
         const tab = toRenamedTab(createTodayTab(spaceId, url, 0, now), title);
         return moveWithinSpace(state.records, contents, [tab], toContainer(folderId), now);

@@ -77,7 +77,7 @@ describe('saving a link', () => {
 
         await app.dispatch(saveLink('mailto:a@example.com', { spaceId, folderId: null, title: '' }));
 
-        expect(app.getState().notice?.message).toBe("That link can't be saved.");
+        expect(app.getState().notice?.message).toBe('Only web pages can be saved.');
         expect(readOutline(app)).toEqual({});
     });
 });

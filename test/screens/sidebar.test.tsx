@@ -1,0 +1,265 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { sidebarOpened } from '../../src/store/browser/browserSlice';
+import { spaceShown } from '../../src/store/selection/selectionSlice';
+import { settingsChanged } from '../../src/store/settings/settingsSlice';
+import { selectCurrentTabId } from '../../src/store/tabs/tabSelectors';
+import { addSpace, openLoadedTab } from '../fixtures/browsing';
+import { browseInTab, findTab, getUrl, readOutline, startAppWithOutline, type Outline } from '../fixtures/sidebar';
+import { captureWarnings } from '../support/expectedWarnings';
+import { enterText, pressControl, renderApp, runAndSettle } from '../support/renderApp';
+import { measureSidebarRendering } from '../support/sidebarRendering';
+import type { TestApp } from '../support/testApp';
+
+const OUTLINE = {
+    pinned: ['Mail'],
+    folders: [{ Projects: ['Roadmap', { Research: ['Paper'] }] }],
+    today: ['News', 'Shop'],
+};
+
+async function renderSidebar(outline: Outline = OUTLINE, arrangeApp?: (app: TestApp) => unknown) {
+    const { app } = await startAppWithOutline(outline);
+    await arrangeApp?.(app);
+    app.dispatch(sidebarOpened());
+    await renderApp(app);
+    return app;
+}
+
+async function checkRows(firstName: string, ...otherNames: string[]) {
+    await runAndSettle(() => fireEvent(screen.getByRole('button', { name: firstName }), 'longPress'));
+    for (const name of otherNames) {
+        await pressControl(name, 'checkbox');
+    }
+}
+
+async function chooseRowAction(rowName: string, actionName: string) {
+    await checkRows(rowName);
+    await pressControl('More');
+    await pressControl(actionName);
+}
+
+describe('the sidebar', () => {
+    it('shows a tapped tile and closes', async () => {
+        const app = await renderSidebar();
+
+        await pressControl('Mail');
+
+        expect(selectCurrentTabId(app.getState())).toBe('Mail');
+        expect(app.getState().browser.isSidebarOpen).toBe(false);
+    });
+
+    it('hides the pages of a tapped folder', async () => {
+        await renderSidebar();
+
+        await pressControl('Research');
+
+        expect(screen.getByText('Roadmap')).toBeOnTheScreen();
+        expect(screen.queryByText('Paper')).toBeNull();
+    });
+
+    it('archives a Today tab from its row, and restores it on Undo', async () => {
+        await renderSidebar();
+        await pressControl('Archive News');
+        expect(screen.queryByText('News')).toBeNull();
+
+        await pressControl('Undo');
+
+        expect(screen.getByText('News')).toBeOnTheScreen();
+    });
+
+    it('closes an open saved page and keeps its row', async () => {
+        await renderSidebar(OUTLINE, app => browseInTab(app, 'Roadmap'));
+
+        await pressControl('Close Roadmap');
+
+        expect(screen.getByText('Roadmap')).toBeOnTheScreen();
+        expect(screen.queryByLabelText('Close Roadmap')).toBeNull();
+    });
+
+    it('offers the way back on a saved page that has navigated away', async () => {
+        const app = await renderSidebar(OUTLINE, startedApp => browseInTab(startedApp, 'Roadmap', getUrl('other')));
+
+        await pressControl('Roadmap has left its saved page');
+        await pressControl('Back to saved page');
+
+        expect(findTab(app, 'Roadmap').url).toBe(getUrl('Roadmap'));
+    });
+
+    it('creates a folder from the Space menu', async () => {
+        const app = await renderSidebar({});
+
+        await pressControl('Space menu');
+        await pressControl('New Folder');
+        await enterText('Folder name', ' Trips ');
+        await pressControl('Create');
+
+        expect(readOutline(app)).toEqual({ folders: [{ Trips: [] }] });
+    });
+
+    it('applies the corner radius and border settings', async () => {
+        await renderSidebar(OUTLINE, app => app.dispatch(settingsChanged({ tabCornerRadius: 3, borders: true })));
+
+        expect(screen.getByLabelText('Mail')).toHaveStyle({ borderRadius: 3 });
+        expect(screen.getByLabelText('Mail')).not.toHaveStyle({ borderColor: 'transparent' });
+    });
+
+    it('renders two rows when a tab is selected, and none for load progress', async () => {
+        expect(await measureSidebarRendering(100)).toMatchObject({ selectionRenderCount: 2, progressRenderCount: 0 });
+    });
+});
+
+describe('the sidebar in Private Browsing', () => {
+    const openPrivateTab = (app: TestApp) => openLoadedTab(app, getUrl('secret'), 'Secret', { isPrivate: true });
+
+    it("lists the private tabs and nothing of the Space's", async () => {
+        await renderSidebar(OUTLINE, openPrivateTab);
+
+        expect(screen.getByText('Secret')).toBeOnTheScreen();
+        expect(screen.queryByText(/^(Mail|Projects|News|Archive|History)$/)).toBeNull();
+    });
+
+    it('offers no multi-select', async () => {
+        const app = await renderSidebar(OUTLINE, openPrivateTab);
+
+        await checkRows('Secret');
+
+        expect(app.getState().sidebar.isMultiSelecting).toBe(false);
+    });
+
+    it('closes every private tab with Close All', async () => {
+        const app = await renderSidebar(OUTLINE, openPrivateTab);
+
+        await pressControl('Close All');
+
+        expect(app.getState().privateTabs.tabs).toEqual([]);
+    });
+});
+
+describe('multi-select', () => {
+    it('moves the checked items to another Space, and ends', async () => {
+        const { app, spaceId } = await startAppWithOutline(OUTLINE);
+        const workId = await addSpace(app, 'Work');
+        app.dispatch(spaceShown(spaceId));
+        app.dispatch(sidebarOpened());
+        await renderApp(app);
+
+        await checkRows('Shop', 'Research');
+        await pressControl('Move');
+        await pressControl('Move to Work');
+
+        expect(readOutline(app, workId)).toEqual({ folders: [{ Research: ['Paper'] }], today: ['Shop'] });
+        expect(screen.queryByText('Done')).toBeNull();
+    });
+
+    it('keeps the items checked when the write fails', async () => {
+        captureWarnings();
+        const app = await renderSidebar();
+        await checkRows('News', 'Shop');
+        app.services.faults.failAfterSteps(0);
+
+        await pressControl('Close');
+
+        expect(screen.getByText(/^Couldn't save that change/)).toBeOnTheScreen();
+        expect(screen.getByText('2 selected')).toBeOnTheScreen();
+    });
+
+    it('groups the checked tabs into one row, in sidebar order', async () => {
+        const app = await renderSidebar();
+
+        await checkRows('Shop', 'News');
+        await pressControl('Group into Split View');
+        await runAndSettle(() => app.dispatch(sidebarOpened()));
+
+        expect(screen.getByLabelText('Split View: News, Shop')).toBeOnTheScreen();
+    });
+
+    it('says how many pages a folder holds before deleting it', async () => {
+        const app = await renderSidebar();
+
+        await chooseRowAction('Projects', 'Delete');
+        expect(screen.getByText('It holds 2 pages, which will go to the Archive.')).toBeOnTheScreen();
+        await pressControl('Delete');
+
+        expect(readOutline(app).folders).toBeUndefined();
+    });
+
+    it('renames a tab', async () => {
+        const app = await renderSidebar();
+
+        await chooseRowAction('Mail', 'Rename');
+        await enterText('Title', 'Inbox');
+        await pressControl('Save');
+
+        expect(readOutline(app).pinned).toEqual(['Inbox']);
+    });
+
+    it('rejects an edited address that is not a web address', async () => {
+        const app = await renderSidebar();
+
+        await chooseRowAction('Mail', 'Edit Address');
+        await enterText('Address', 'file:///notes.txt');
+        await pressControl('Save');
+
+        expect(screen.getByText('Enter a web address, such as example.com.')).toBeOnTheScreen();
+        expect(findTab(app, 'Mail').savedUrl).toBe(getUrl('Mail'));
+    });
+
+    it('reorders a row through an accessibility action', async () => {
+        const app = await renderSidebar();
+        await checkRows('News');
+
+        const event = { nativeEvent: { actionName: 'Move down' } };
+        await runAndSettle(() => fireEvent(screen.getByLabelText('Reorder News'), 'accessibilityAction', event));
+
+        expect(readOutline(app).today).toEqual(['Shop', 'News']);
+    });
+});
+
+describe('the Save to Folder sheet', () => {
+    it('saves under an edited title in a folder that a search found', async () => {
+        const app = await renderSidebar();
+
+        await chooseRowAction('News', 'Save to Folder');
+        await enterText('Title', 'Headlines');
+        await enterText('Search folders', 'rese');
+        await pressControl('Projects / Research', 'radio');
+        await pressControl('Save');
+
+        expect(readOutline(app).folders).toEqual([{ Projects: ['Roadmap', { Research: ['Paper', 'Headlines'] }] }]);
+    });
+
+    it('preselects the folder that was created in place for the previous page', async () => {
+        const app = await renderSidebar({ today: ['News', 'Shop'] });
+        await chooseRowAction('News', 'Save to Folder');
+        // `pressControl` would wait for the handler, which waits for the dialog's answer.
+        fireEvent.press(screen.getByRole('button', { name: 'New Folder' }));
+        await enterText('Folder name', 'Later');
+        await pressControl('Create');
+        await pressControl('Save');
+
+        await chooseRowAction('Shop', 'Save to Folder');
+        await pressControl('Save');
+
+        expect(readOutline(app)).toEqual({ folders: [{ Later: ['News', 'Shop'] }] });
+    });
+
+    it('says where the URL of a Today tab is already saved, and removes it from there', async () => {
+        const app = await renderSidebar(OUTLINE, startedApp => openLoadedTab(startedApp, getUrl('Paper'), 'Copy'));
+
+        await chooseRowAction('Copy', 'Save to Folder');
+        expect(screen.getByText('In Projects / Research')).toBeOnTheScreen();
+        await pressControl('Remove');
+
+        expect(readOutline(app).folders).toEqual([{ Projects: ['Roadmap', { Research: [] }] }]);
+    });
+
+    it('moves a page that is already saved', async () => {
+        const app = await renderSidebar();
+
+        await chooseRowAction('Paper', 'Save to Folder');
+        await pressControl('Move');
+        await pressControl('Pinned', 'radio');
+        await pressControl('Save');
+
+        expect(readOutline(app).pinned).toEqual(['Mail', 'Paper']);
+    });
+});
