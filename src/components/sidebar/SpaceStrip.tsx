@@ -38,7 +38,7 @@ function ScopeButton({ isSelected, ...scope }: ScopeButtonProps): ReactNode {
 /** The row of Spaces at the top of the sidebar, with New Space and Private Browsing. */
 export function SpaceStrip(): ReactNode {
     const navigation = useAppNavigation();
-    const { closeSidebar } = useSidebar();
+    const { canClose, closeSidebar } = useSidebar();
     const spaces = useAppSelector(selectSpaces);
     const { spaceId, isPrivate } = useAppSelector(selectCurrentScope);
     const scrollerRef = useRef<ScrollView>(null);
@@ -67,7 +67,7 @@ export function SpaceStrip(): ReactNode {
                 <IconAction icon={Plus} label="New Space" onPress={() => navigation.navigate('SpaceEditor', {})} />
             </View>
             <ScopeButton spaceId={spaceId} isPrivate isSelected={isPrivate} />
-            <IconAction icon={PanelLeftClose} label="Close sidebar" onPress={closeSidebar} />
+            {canClose && <IconAction icon={PanelLeftClose} label="Close sidebar" onPress={closeSidebar} />}
         </View>
     );
 }
