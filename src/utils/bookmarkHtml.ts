@@ -7,6 +7,9 @@ import { yieldToEventLoop } from './yieldToEventLoop';
 
 const CHARACTERS_PER_CHUNK = 2 ** 17;
 
+/** Icons are most of a browser's export. Removing them is much faster than letting the parser scan them. */
+const ICON_ATTRIBUTE = / ICON="data:[^"]*"/g;
+
 const FILE_HEADER = `<!DOCTYPE NETSCAPE-Bookmark-file-1>
 <META HTTP-EQUIV="Content-Type" CONTENT="text/html; charset=UTF-8">
 <TITLE>Bookmarks</TITLE>
@@ -55,7 +58,7 @@ export async function parseBookmarkHtml(
             onProgress?.(offset / text.length);
             await yieldToEventLoop();
         }
-        parser.write(text.slice(offset, offset + CHARACTERS_PER_CHUNK));
+        parser.write(text.slice(offset, offset + CHARACTERS_PER_CHUNK).replace(ICON_ATTRIBUTE, ''));
     }
     // `end` closes every open element.
     const isTruncated = builder.hasOpenList();

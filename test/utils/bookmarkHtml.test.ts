@@ -90,6 +90,14 @@ describe('parseBookmarkHtml', () => {
         expect(bookmarks).toMatchObject({ nodes: [MAIL], skippedEntries: [{ reason: 'truncatedFile' }] });
     });
 
+    it.each([700, 300_000])('reads a link that has an icon of %i characters', async characterCount => {
+        const icon = `data:image/png;base64,${'A'.repeat(characterCount)}`;
+
+        const { nodes } = await parseEntries(`<DT><A ICON="${icon}" HREF="${MAIL.url}">Mail</A>${NEWS_HTML}`);
+
+        expect(nodes).toEqual([MAIL, NEWS]);
+    });
+
     it('lets timers run between the chunks of a large file', async () => {
         const handleTimer = jest.fn();
         setTimeout(handleTimer, 0);
