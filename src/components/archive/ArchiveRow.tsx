@@ -1,6 +1,5 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Copy from 'lucide-react-native/icons/copy';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactNode } from 'react';
 import { useDialogs } from '../../context/DialogsContext';
@@ -15,8 +14,7 @@ import type { ArchiveEntry } from '../../types/archive';
 import { formatCount } from '../../utils/formatCount';
 import { formatPageTitle } from '../../utils/tabs';
 import { formatHost } from '../../utils/url';
-import { IconAction } from '../IconAction';
-import { PageRow } from '../search/PageRow';
+import { PageRowWithMenu } from '../search/PageRowWithMenu';
 
 interface ArchiveRowProps {
     spaceId: string;
@@ -69,21 +67,12 @@ function ArchiveRowContent({ spaceId, entry }: ArchiveRowProps): ReactNode {
         });
 
     return (
-        <PageRow
+        <PageRowWithMenu
             scope={{ spaceId, isPrivate: false }}
             page={entry}
             note={isGrouped ? 'Split View' : undefined}
             onPress={reopenTab}
-            onLongPress={showActions}
-            trailing={
-                <IconAction
-                    icon={Ellipsis}
-                    label={`Actions for ${title}`}
-                    tone="secondaryText"
-                    size={20}
-                    onPress={showActions}
-                />
-            }
+            onShowMenu={showActions}
         />
     );
 }

@@ -50,18 +50,22 @@ export function BookmarkActions({ space, onChooseSpace, onImport }: BookmarkActi
                     isDisabled={isPickerOpen}
                     onPress={() => runExclusively(onImport)}
                 />
-                <ItemRow
-                    title={`Export from ${space.name}`}
-                    description={
-                        savedPageCount === 0
-                            ? 'Pin a page or save it to a folder first'
-                            : `${formatCount(savedPageCount, 'page')} from Pinned and Folders, as an HTML file`
-                    }
-                    icon={FileUp}
-                    kind="link"
-                    isDisabled={isPickerOpen || savedPageCount === 0}
-                    onPress={() => runExclusively(exportFile)}
-                />
+                {savedPageCount === 0 ? (
+                    <ItemRow
+                        title="Nothing to export"
+                        description="Pin a page or save it to a folder first"
+                        icon={FileUp}
+                    />
+                ) : (
+                    <ItemRow
+                        title={`Export from ${space.name}`}
+                        description={`${formatCount(savedPageCount, 'page')} from Pinned and Folders, as an HTML file`}
+                        icon={FileUp}
+                        kind="link"
+                        isDisabled={isPickerOpen}
+                        onPress={() => runExclusively(exportFile)}
+                    />
+                )}
             </RowGroup>
             <SpaceChooser title="Space" selectedSpaceId={space.id} onChooseSpace={onChooseSpace} />
         </ScrollBody>
