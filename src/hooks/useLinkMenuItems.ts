@@ -9,7 +9,7 @@ import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import type { MenuItem } from '../context/DialogsContext';
 import { openUrl } from '../store/browser/openAddress';
 import { copyUrl, shareUrl } from '../store/browser/shareUrl';
-import type { PressedLink } from '../store/layout/layoutSlice';
+import { linkMenuOpened, type PressedLink } from '../store/layout/layoutSlice';
 import { openPeek } from '../store/layout/peekThunks';
 import { selectSpaces } from '../store/spaces/spaceSelectors';
 import { openUrlInNewTab } from '../store/tabs/tabThunks';
@@ -18,8 +18,8 @@ import { isHttpUrl, stripCredentials } from '../utils/url';
 import { useAppDispatch, useAppSelector } from './storeHooks';
 import { useAppNavigation } from './useAppNavigation';
 
-/** The actions for a long-pressed link. From a private page, only `onChooseSpace` leads to anything being stored. */
-export function useLinkMenuItems(link: PressedLink, onChooseSpace: () => void): MenuItem[] {
+/** The actions for a long-pressed link. From a private page, only opening it in a Space stores anything. */
+export function useLinkMenuItems(link: PressedLink): MenuItem[] {
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
     const hasOtherSpaces = useAppSelector(state => selectSpaces(state).length > 1);
@@ -39,11 +39,12 @@ export function useLinkMenuItems(link: PressedLink, onChooseSpace: () => void): 
     }
 
     const openTab = (isPrivate: boolean): unknown => dispatch(openUrlInNewTab(url, { spaceId, isPrivate }));
+    const listSpaces = (): unknown => dispatch(linkMenuOpened({ link, step: 'spaces' }));
     const peekItem = { label: 'Peek', icon: Eye, onPress: () => dispatch(openPeek(url, link)) };
     const privateTabItem = { label: 'Open in Private Tab', icon: VenetianMask, onPress: () => openTab(true) };
     if (link.isPrivate) {
         const description = "The page joins that Space's tabs and history.";
-        const spaceItem = { label: 'Open in a Space', description, icon: Layers, onPress: onChooseSpace };
+        const spaceItem = { label: 'Open in a Space', description, icon: Layers, onPress: listSpaces };
         return [peekItem, privateTabItem, spaceItem, ...sharingItems];
     }
 
@@ -53,7 +54,7 @@ export function useLinkMenuItems(link: PressedLink, onChooseSpace: () => void): 
         peekItem,
         { label: 'Open in New Tab', icon: SquarePlus, onPress: () => openTab(false) },
         privateTabItem,
-        ...(hasOtherSpaces ? [{ label: 'Open in Another Space', icon: Layers, onPress: onChooseSpace }] : []),
+        ...(hasOtherSpaces ? [{ label: 'Open in Another Space', icon: Layers, onPress: listSpaces }] : []),
         { label: 'Save to Folder', icon: FolderPlus, onPress: saveLink },
         ...sharingItems,
     ];

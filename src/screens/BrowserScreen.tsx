@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BrowserContent } from '../components/browser/BrowserContent';
 import { BrowserControls } from '../components/browser/BrowserControls';
@@ -12,16 +12,18 @@ import { Sidebar } from '../components/sidebar/Sidebar';
 import { DeletedSpacePrompt } from '../components/sync/DeletedSpacePrompt';
 import { usePalette } from '../context/PaletteContext';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
-import { useAddressEditor } from '../hooks/useAddressEditor';
+import { useAddressEditor, type AddressEditor } from '../hooks/useAddressEditor';
 import { useBrowserMotion } from '../hooks/useBrowserMotion';
 import { usePageBackHandler } from '../hooks/usePageBackHandler';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { sidebarClosed } from '../store/browser/browserSlice';
 import { columnVisibilityChanged } from '../store/layout/layoutSlice';
 import { selectIsPeekOpen } from '../store/pages/pageSelectors';
+import { selectCurrentScope } from '../store/spaces/spaceSelectors';
+import { selectCurrentTabId } from '../store/tabs/tabSelectors';
 import type { WindowLayout } from '../types/layout';
 
-/** Tells the store which pages the layout puts on screen, and keeps a docked sidebar from turning into an open drawer. */
+/** Tells the store whether columns fit, and keeps a docked sidebar from turning into an open drawer. */
 function useLayoutReporting({ showsColumns, sidebarMode }: WindowLayout): void {
     const dispatch = useAppDispatch();
     useLayoutEffect(() => {
@@ -35,6 +37,16 @@ function useLayoutReporting({ showsColumns, sidebarMode }: WindowLayout): void {
     );
 }
 
+/** A sidebar beside the page stays usable during editing. Text typed for one tab or Space must not go to another. */
+function useEditingReset(editor: AddressEditor, isPeekOpen: boolean): void {
+    const scope = useAppSelector(selectCurrentScope);
+    const tabId = useAppSelector(selectCurrentTabId);
+    const stopEditing = useEffectEvent(() => editor.isEditing && editor.stopEditing());
+    useEffect(() => {
+        stopEditing();
+    }, [scope, tabId, isPeekOpen]);
+}
+
 /** The pages, the sidebar, and the menus and prompts that pages raise. */
 export function BrowserScreen(): ReactNode {
     const palette = usePalette();
@@ -42,10 +54,12 @@ export function BrowserScreen(): ReactNode {
     const editor = useAddressEditor();
     const motion = useBrowserMotion();
     const isPeekOpen = useAppSelector(selectIsPeekOpen);
+    const isLinkMenuOpen = useAppSelector(state => state.layout.linkMenu !== null);
     const { sidebar, sidebarMode, isSidebarShown } = layout;
     const isDrawerOpen = isSidebarShown && sidebarMode === 'drawer';
     usePageBackHandler();
     useLayoutReporting(layout);
+    useEditingReset(editor, isPeekOpen);
 
     const sidebarControls = layout.controlsPosition === 'sidebar' && !isPeekOpen && (
         <BrowserControls editor={editor} motion={motion} availableWidth={sidebar.frame.width - sidebar.insets.left} />
@@ -54,7 +68,7 @@ export function BrowserScreen(): ReactNode {
         <View style={[styles.fill, { backgroundColor: palette.chrome }]}>
             <View
                 collapsable={false}
-                aria-hidden={isDrawerOpen}
+                aria-hidden={isDrawerOpen || isLinkMenuOpen}
                 style={[styles.fill, isPeekOpen && { backgroundColor: palette.scrim }]}>
                 {isSidebarShown && !isDrawerOpen && (
                     <PaneView pane={sidebar} style={styles.sidebar}>

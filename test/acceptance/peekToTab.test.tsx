@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { selectCurrentPage, selectPeekPage } from '../../src/store/pages/pageSelectors';
 import { selectCurrentTab } from '../../src/store/tabs/tabSelectors';
 import { addSpace, openLoadedTab } from '../fixtures/browsing';
@@ -66,4 +66,18 @@ it.each([false, true])('stores a kept page unless it is private, with isPrivate=
 
     expect(selectCurrentTab(app.getState())).toMatchObject({ url: LINK_URL });
     expect(readStoredText(app).includes('linked.example')).toBe(!isPrivate);
+});
+
+it('asks before a tap outside the sheet discards typed text', async () => {
+    const { app, peekPage } = await peekAtLink();
+    await runAndSettle(() =>
+        app.engine.postScriptMessage(peekPage.id, 'https://linked.example', { type: 'fieldEdited' }),
+    );
+
+    await runAndSettle(() => {
+        fireEvent.press(screen.getByTestId('peekBackdrop', { includeHiddenElements: true }));
+    });
+
+    expect(screen.getByText('Close this page?')).toBeOnTheScreen();
+    expect(peekPage.isMounted).toBe(true);
 });

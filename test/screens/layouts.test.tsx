@@ -16,6 +16,7 @@ import {
     setWindowSize,
     submitAddress,
     TABLET_WINDOW,
+    typeInAddressBar,
 } from '../support/renderApp';
 import { startTestApp } from '../support/testApp';
 
@@ -126,6 +127,16 @@ describe('the sidebar', () => {
         await runAndSettle(() => setWindowSize(PHONE_WINDOW));
 
         expect(screen.queryByLabelText('New Space')).toBeNull();
+    });
+
+    it('discards text typed in Private Browsing when it switches to a Space', async () => {
+        await renderPages(1, TABLET_WINDOW);
+        await pressControl('Switch to Private Browsing');
+        await typeInAddressBar('private query');
+
+        await pressControl('Switch to Personal');
+
+        expect(screen.getByLabelText('Address bar')).toHaveDisplayValue('');
     });
 
     it('closes again after a short swipe from the left edge', async () => {

@@ -10,7 +10,7 @@ interface AddressSummaryProps {
     url: string;
 }
 
-/** The host of `url`, centered over its parent. It is truncated from the left, so a long subdomain cannot hide the site. */
+/** The host of `url`, over its parent. It is truncated from the left, so a long subdomain cannot hide the site. */
 export function AddressSummary({ url }: AddressSummaryProps): ReactNode {
     const palette = usePalette();
     const host = useMemo(() => formatHost(url), [url]);

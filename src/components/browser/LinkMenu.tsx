@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useLinkMenuItems } from '../../hooks/useLinkMenuItems';
 import { linkMenuClosed, type PressedLink } from '../../store/layout/layoutSlice';
@@ -9,30 +9,24 @@ import { ScrollBody } from '../ScrollBody';
 import { SheetFrame } from '../SheetFrame';
 import { SpaceChooser } from '../spaces/SpaceChooser';
 
-interface LinkActionsProps {
-    link: PressedLink;
-    onChooseSpace: () => void;
-}
-
-interface LinkSpaceSheetProps {
+interface LinkSheetProps {
     link: PressedLink;
     onClose: () => void;
 }
 
-function LinkActions({ link, onChooseSpace }: LinkActionsProps): ReactNode {
-    const dispatch = useAppDispatch();
-    const items = useLinkMenuItems(link, onChooseSpace);
+function LinkActions({ link, onClose }: LinkSheetProps): ReactNode {
+    const items = useLinkMenuItems(link);
     return (
         <ActionMenu
             title={link.text || formatHost(link.url)}
             subtitle={stripCredentials(link.url)}
             items={items}
-            onClose={() => dispatch(linkMenuClosed())}
+            onClose={onClose}
         />
     );
 }
 
-function LinkSpaceSheet({ link, onClose }: LinkSpaceSheetProps): ReactNode {
+function LinkSpaceSheet({ link, onClose }: LinkSheetProps): ReactNode {
     const dispatch = useAppDispatch();
     const openInSpace = (spaceId: string): void => {
         onClose();
@@ -53,10 +47,11 @@ function LinkSpaceSheet({ link, onClose }: LinkSpaceSheetProps): ReactNode {
 
 /** The menu of a long-pressed link, and the list of Spaces that one of its items leads to. */
 export function LinkMenu(): ReactNode {
-    const link = useAppSelector(state => state.layout.pressedLink);
-    const [linkAwaitingSpace, setLinkAwaitingSpace] = useState<PressedLink | null>(null);
-    if (linkAwaitingSpace) {
-        return <LinkSpaceSheet link={linkAwaitingSpace} onClose={() => setLinkAwaitingSpace(null)} />;
+    const dispatch = useAppDispatch();
+    const menu = useAppSelector(state => state.layout.linkMenu);
+    if (!menu) {
+        return null;
     }
-    return link && <LinkActions link={link} onChooseSpace={() => setLinkAwaitingSpace(link)} />;
+    const Sheet = menu.step === 'actions' ? LinkActions : LinkSpaceSheet;
+    return <Sheet link={menu.link} onClose={() => dispatch(linkMenuClosed())} />;
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useDialogs } from '../../context/DialogsContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { closePeek, keepPeekAsTab } from '../../store/layout/peekThunks';
-import { selectPage, selectPageUrl } from '../../store/pages/pageSelectors';
+import { selectPage, selectPageUrl, selectPeekPage } from '../../store/pages/pageSelectors';
 import { SPACING } from '../../theme/tokens';
 import { ButtonRow } from '../ButtonRow';
 import { SpaceIcon } from '../spaces/SpaceIcon';
@@ -13,19 +14,33 @@ import { LoadProgress } from './LoadProgress';
 
 const SPACE_ICON_SIZE = 26;
 
+const DISCARD_CONFIRMATION = {
+    title: 'Close this page?',
+    message: 'What you typed in it will be lost.',
+    confirmLabel: 'Close Page',
+    isDestructive: true,
+};
+
 interface PeekHeaderProps {
     pageId: string;
 }
 
-/** Dims the pages behind the Peek sheet. A tap on it, or Android's Back, closes the sheet. */
+/** Dims the pages behind the sheet. A tap on it, or Android's Back, closes Peek, asking if text would be lost. */
 export function PeekBackdrop(): ReactNode {
     const dispatch = useAppDispatch();
     const { scrim } = usePalette();
-    const closeSheet = (): void => dispatch(closePeek());
+    const { askConfirmation } = useDialogs();
+    const hasEditedFields = useAppSelector(state => selectPeekPage(state)?.hasEditedFields);
+    const closeSheet = async (): Promise<void> => {
+        if (!hasEditedFields || (await askConfirmation(DISCARD_CONFIRMATION))) {
+            dispatch(closePeek());
+        }
+    };
     useBackHandler(true, closeSheet);
     return (
         <Pressable
             aria-hidden
+            testID="peekBackdrop"
             tabIndex={-1}
             onPress={closeSheet}
             style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}

@@ -17,13 +17,13 @@ export function handleLinkPresses({ dispatch, getState, onPageEvent, onStateChan
         }
         const singleLineText = text.slice(0, MAX_TITLE_LENGTH).replace(/\s+/g, ' ').trim();
         services.haptics.playFeedback('impact');
-        dispatch(linkMenuOpened({ spaceId, isPrivate, url, text: singleLineText }));
+        dispatch(linkMenuOpened({ link: { spaceId, isPrivate, url, text: singleLineText }, step: 'actions' }));
     });
     onStateChange(
         state => selectCurrentPage(state)?.id,
         () => {
             dispatch(leavePeek());
-            if (getState().layout.pressedLink) {
+            if (getState().layout.linkMenu) {
                 dispatch(linkMenuClosed());
             }
         },

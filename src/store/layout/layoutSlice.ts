@@ -8,15 +8,19 @@ export interface PressedLink extends BrowsingScope {
     text: string;
 }
 
+interface LinkMenuState {
+    link: PressedLink;
+    step: 'actions' | 'spaces';
+}
+
 interface LayoutState {
     fold: Fold | null;
     /** False until the Browser screen finds room for columns, so that a phone loads one page of a group at launch. */
     showsColumns: boolean;
-    /** The link whose menu is open. */
-    pressedLink: PressedLink | null;
+    linkMenu: LinkMenuState | null;
 }
 
-const initialState: LayoutState = { fold: null, showsColumns: false, pressedLink: null };
+const initialState: LayoutState = { fold: null, showsColumns: false, linkMenu: null };
 
 const layoutSlice = createSlice({
     name: 'layout',
@@ -28,12 +32,12 @@ const layoutSlice = createSlice({
         columnVisibilityChanged(state, action: PayloadAction<boolean>) {
             state.showsColumns = action.payload;
         },
-        linkMenuOpened(state, action: PayloadAction<PressedLink>) {
+        linkMenuOpened(state, action: PayloadAction<LinkMenuState>) {
             // A page must not replace the link while the user is reading the menu.
-            state.pressedLink ??= action.payload;
+            state.linkMenu ??= action.payload;
         },
         linkMenuClosed(state) {
-            state.pressedLink = null;
+            state.linkMenu = null;
         },
     },
 });

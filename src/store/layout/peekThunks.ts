@@ -1,13 +1,19 @@
 import { MAX_URL_LENGTH } from '../../constants/pageLimits';
-import type { BrowsingScope, Page } from '../../types/pages';
+import type { BrowsingScope } from '../../types/pages';
+import { isPageBusy } from '../../utils/livePages';
+import { createSerialQueue } from '../../utils/serialQueue';
 import { isHttpUrl } from '../../utils/url';
 import { noticeShown } from '../notice/noticeSlice';
 import { destroyPage, openPage } from '../pages/pageLifecycle';
 import { selectPages, selectPageUrl, selectPeekPage } from '../pages/pageSelectors';
 import { pageUpdated } from '../pages/pagesSlice';
+import { definePerStoreValue } from '../perStoreValue';
 import { mirrorPage } from '../tabs/mirrorPagesToTabs';
 import { addTab, showTab } from '../tabs/tabThunks';
 import type { AppThunk } from '../types';
+
+/** Serial, so that two requests that overlap a write give the page one tab. */
+const getAttachmentQueue = definePerStoreValue(createSerialQueue);
 
 export function closePeek(): AppThunk {
     return (dispatch, getState) => {
@@ -27,38 +33,45 @@ export function openPeek(url: string, { spaceId, isPrivate }: BrowsingScope): Ap
 }
 
 /** Gives the Peek page a tab in its own scope, without reloading it. Resolves the tab's id, or null on failure. */
-function attachTab(page: Page): AppThunk<Promise<string | null>> {
-    return async (dispatch, getState) => {
-        const url = selectPageUrl(getState(), page.id) ?? '';
-        if (!isHttpUrl(url) || url.length > MAX_URL_LENGTH) {
-            dispatch(noticeShown({ message: 'This page has no address that a tab could reopen.' }));
-            return null;
-        }
-        const tabId = await dispatch(addTab(url, page));
-        if (tabId) {
-            dispatch(pageUpdated({ id: page.id, tabId }));
-            dispatch(mirrorPage(page.id, true));
-        }
-        return tabId;
+function attachTab(pageId: string): AppThunk<Promise<string | null>> {
+    return (dispatch, getState) => {
+        const enqueueTask = dispatch(getAttachmentQueue());
+        return enqueueTask(async () => {
+            const page = selectPeekPage(getState());
+            const url = selectPageUrl(getState(), pageId) ?? '';
+            if (page?.id !== pageId) {
+                return null;
+            }
+            if (!isHttpUrl(url) || url.length > MAX_URL_LENGTH) {
+                dispatch(noticeShown({ message: 'This page has no address that a tab could reopen.' }));
+                return null;
+            }
+            const tabId = await dispatch(addTab(url, page));
+            if (tabId) {
+                dispatch(pageUpdated({ id: pageId, tabId }));
+                dispatch(mirrorPage(pageId, true));
+            }
+            return tabId;
+        });
     };
 }
 
 export function keepPeekAsTab(): AppThunk<Promise<void>> {
     return async (dispatch, getState) => {
         const page = selectPeekPage(getState());
-        const tabId = page && (await dispatch(attachTab(page)));
+        const tabId = page && (await dispatch(attachTab(page.id)));
         if (tabId) {
             dispatch(showTab(tabId));
         }
     };
 }
 
-/** Ends Peek because another page is shown. A page that opened a pop-up becomes a tab, so that a sign-in can finish. */
+/** Ends Peek because another page is shown. A busy page, such as the opener of a sign-in pop-up, becomes a tab. */
 export function leavePeek(): AppThunk<Promise<void>> {
     return async (dispatch, getState) => {
         const page = selectPeekPage(getState());
-        if (page && selectPages(getState()).some(({ openerPageId }) => openerPageId === page.id)) {
-            await dispatch(attachTab(page));
+        if (page && isPageBusy(page, selectPages(getState()))) {
+            await dispatch(attachTab(page.id));
         }
         dispatch(closePeek());
     };
