@@ -21,7 +21,7 @@ export function formatDocumentStyles({ isDark, surface }: ReaderColors): string 
 export function formatArticleStyles({ text, secondaryText, accent, fill, border }: ReaderColors): string {
     return `
         :host { all: initial !important; display: block !important; }
-        article {
+        :host > article {
             max-width: 38em;
             margin: 0 auto;
             padding: 24px 20px 48px;
@@ -45,5 +45,5 @@ export function formatArticleStyles({ text, secondaryText, accent, fill, border 
         table { border-collapse: collapse; }
         th, td { padding: 0.3em 0.6em; border: 1px solid ${border}; }
         hr { border: 0; border-top: 1px solid ${border}; }
-        @media print { article, article * { color: black; } pre { background: none; } }`;
+        @media print { * { color: black !important; background: none !important; } }`;
 }

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { usePalette } from '../context/PaletteContext';
-import { detectArticle } from '../store/pageTools/readerThunks';
+import { detectArticle, setReaderColors } from '../store/pageTools/readerThunks';
 import { createPalette } from '../theme/palette';
 import type { Page } from '../types/pages';
 import type { ReaderColors } from '../types/pageTools';
@@ -12,6 +12,17 @@ const READER_LINK_COLOR = '#2F6FDE';
 export function useReaderColors(): ReaderColors {
     const { isDark } = usePalette();
     return useMemo(() => createPalette(isDark, READER_LINK_COLOR), [isDark]);
+}
+
+/** Keeps the Reader of `pageId`, if given, in the app's light or dark appearance. */
+export function useReaderAppearance(pageId: string | undefined): void {
+    const dispatch = useAppDispatch();
+    const colors = useReaderColors();
+    useEffect(() => {
+        if (pageId) {
+            dispatch(setReaderColors(pageId, colors));
+        }
+    }, [dispatch, pageId, colors]);
 }
 
 /** Checks the page on mount, and again when it navigates or finishes loading. */

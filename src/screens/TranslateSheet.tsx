@@ -13,13 +13,14 @@ import { selectPage } from '../store/pages/pageSelectors';
 import { detectPageLanguage } from '../store/pageTools/translationThunks';
 import type { ScreenProps } from '../types/routes';
 
-/** Chooses the languages of a translation. It closes to reveal the page once the first batch is written. */
+/** Chooses the languages of a translation. It closes once the first batch is written, or if the page navigates. */
 export function TranslateSheet({ navigation, route }: ScreenProps<'Translate'>): ReactNode {
     const { pageId } = route.params;
     const dispatch = useAppDispatch();
     const palette = usePalette();
     const { translator } = useServices();
-    const hasPage = useAppSelector(state => selectPage(state, pageId) !== undefined);
+    const url = useAppSelector(state => selectPage(state, pageId)?.url);
+    const [initialUrl] = useState(url);
     const writingRunId = useAppSelector(state => {
         const run = state.translations[pageId];
         return run?.progress ? run.id : null;
@@ -28,7 +29,7 @@ export function TranslateSheet({ navigation, route }: ScreenProps<'Translate'>):
     const languages = useAsyncValue(useCallback(() => translator.listLanguages(), [translator]));
     const detectedLanguage = useAsyncValue(useCallback(() => dispatch(detectPageLanguage(pageId)), [dispatch, pageId]));
 
-    const shouldClose = !hasPage || (writingRunId !== null && writingRunId !== initialRunId);
+    const shouldClose = url !== initialUrl || (writingRunId !== null && writingRunId !== initialRunId);
     useEffect(() => {
         if (shouldClose && navigation.isFocused()) {
             navigation.goBack();

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useReaderAppearance } from '../../hooks/useReader';
 import { selectCurrentPage } from '../../store/pages/pageSelectors';
 import { selectIsReaderOpen } from '../../store/pageTools/readerThunks';
 import { selectCurrentTabId } from '../../store/tabs/tabSelectors';
@@ -16,6 +17,8 @@ export function PageToolBars(): ReactNode {
     const hasSystemFindBar = useAppSelector(state => state.launch.hasSystemFindBar);
     const isReaderOpen = useAppSelector(state => pageId !== undefined && selectIsReaderOpen(state, pageId));
     const translationRun = useAppSelector(state => (pageId ? state.translations[pageId] : undefined));
+    useReaderAppearance(isReaderOpen ? pageId : undefined);
+
     if (!tabId || !pageId) {
         return null;
     }

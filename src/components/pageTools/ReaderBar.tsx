@@ -1,10 +1,9 @@
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppDispatch } from '../../hooks/storeHooks';
-import { useReaderColors } from '../../hooks/useReader';
-import { closeReader, setReaderColors } from '../../store/pageTools/readerThunks';
+import { closeReader } from '../../store/pageTools/readerThunks';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { ToolBarRow } from './ToolBarRow';
@@ -13,14 +12,10 @@ interface ReaderBarProps {
     pageId: string;
 }
 
-/** Says that a page is in Reader, and keeps Reader in the app's light or dark appearance. */
+/** Says that a page is in Reader, and ends it. */
 export function ReaderBar({ pageId }: ReaderBarProps): ReactNode {
     const dispatch = useAppDispatch();
     const palette = usePalette();
-    const colors = useReaderColors();
-    useEffect(() => {
-        dispatch(setReaderColors(pageId, colors));
-    }, [dispatch, pageId, colors]);
     return (
         <ToolBarRow onDone={() => dispatch(closeReader(pageId))}>
             <View style={styles.title}>

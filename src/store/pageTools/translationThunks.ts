@@ -58,6 +58,7 @@ export function translatePage(pageId: string, pair: LanguagePair): AppThunk<Prom
         const id = createUuid();
         const run: TranslationRun = { id, pageId, pair, startedAt: Date.now(), status: 'translating', progress: 0 };
         dispatch(closeToolBar());
+        dispatch(showOriginal(pageId));
         dispatch(translationStarted(run));
         try {
             if ((await translator.getPairStatus(pair)) === 'downloadRequired' && selectIsRunCurrent(getState(), run)) {
