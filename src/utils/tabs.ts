@@ -35,9 +35,17 @@ export function createTodayTab(spaceId: string, url: string, order: number, now:
     };
 }
 
-/** A saved page is archived under its `savedUrl`. */
+/** A saved page is archived under its `savedUrl`, and its title follows the page again once it is restored. */
 export function toArchivedTab(tab: Tab, now: number): Tab {
-    return { ...tab, state: 'archived', url: tab.savedUrl ?? tab.url, savedUrl: null, folderId: null, archivedAt: now };
+    return {
+        ...tab,
+        state: 'archived',
+        url: tab.savedUrl ?? tab.url,
+        savedUrl: null,
+        folderId: null,
+        hasCustomTitle: tab.state === 'today' && tab.hasCustomTitle,
+        archivedAt: now,
+    };
 }
 
 export function isSavedTab(tab: BrowserTab): tab is Tab & { state: 'pinned' } {
