@@ -1,3 +1,5 @@
+import type { Tab } from './records';
+
 /** A list of siblings. `folderId` null is the root of the folder tree. */
 export type Container = { kind: 'pinned' } | { kind: 'today' } | { kind: 'folder'; folderId: string | null };
 
@@ -7,24 +9,21 @@ export type ContainerPosition = Container & { afterId?: string | null };
 /** In another Space, a Today tab goes to Today, a saved page to Pinned and a folder to the root. */
 export type MoveTarget = ContainerPosition | { kind: 'space'; spaceId: string };
 
-/** Sibling rows share one instance. */
 export interface RowLocation {
     container: Container;
     /** The number of enclosing folders. */
     depth: number;
 }
 
-/** A tab, or the Split View group whose first tab has `id`. */
-export interface TabRowModel {
-    kind: 'tab';
-    id: string;
-    location: RowLocation;
-}
+/**
+ * A tab, or the Split View group whose first tab it is. The record itself serves as the row, because allocating an
+ * object per tab would dominate the cost of a long list.
+ */
+export type TabRowModel = Pick<Tab, 'id' | 'state' | 'folderId'> & { kind?: undefined };
 
 export interface FolderRowModel {
     kind: 'folder';
     id: string;
-    location: RowLocation;
     isCollapsed: boolean;
     /** Includes the pages of subfolders. */
     pageCount: number;
@@ -32,7 +31,7 @@ export interface FolderRowModel {
 
 export type ItemRowModel = TabRowModel | FolderRowModel;
 
-/** Rows hold ids and no titles or URLs, so that browsing leaves the list's data unchanged. */
+/** Rows expose ids and no titles or URLs, so that browsing leaves the list's data unchanged. */
 export type SidebarRowModel =
     | ItemRowModel
     | { kind: 'heading'; id: string; container: Container }

@@ -1,8 +1,15 @@
 import { PINNED_COLUMN_COUNT } from '../constants/sidebar';
 import type { Folder, Tab } from '../types/records';
-import type { Container, FolderRowModel, RowLocation, SidebarRowModel } from '../types/sidebar';
+import type {
+    Container,
+    FolderRowModel,
+    ItemRowModel,
+    RowLocation,
+    SidebarRowModel,
+    TabRowModel,
+} from '../types/sidebar';
 import { splitIntoChunks } from './collections';
-import { getChildren, type TreeItem } from './folderTree';
+import { getChildren, type FolderTree } from './folderTree';
 import { hasOwnRow, type SpaceContents } from './spaceContents';
 
 const NEW_TAB_ROW: SidebarRowModel = { kind: 'newTab', id: 'newTab' };
@@ -19,58 +26,77 @@ export function hasSamePlacement(first: Tab, second: Tab): boolean {
     );
 }
 
-/** Flattens a Space into the rows of its sidebar. In multi-select, pinned tabs are rows, so that they can be dragged. */
-export function buildSidebarRows(contents: SpaceContents, isMultiSelecting: boolean): SidebarRowModel[] {
-    const rows: SidebarRowModel[] = [];
+function createHeading(container: Container): SidebarRowModel {
+    return { kind: 'heading', id: `heading/${container.kind}`, container };
+}
 
-    /** Returns the number of pages among `items` and their descendants. */
-    function appendItems(items: readonly TreeItem[], location: RowLocation, isVisible: boolean): number {
-        let pageCount = items.length;
-        // This runs once per tab, where a function call doubles the cost, so the common case makes none.
-        items.forEach(item => {
-            if ('parentId' in item) {
-                pageCount += appendFolder(item, location, isVisible) - 1;
-            } else if (isVisible && (item.splitGroupId === null || hasOwnRow(contents, item))) {
-                rows.push({ kind: 'tab', id: item.id, location });
-            }
-        });
-        return pageCount;
-    }
+function buildFolderRows(tree: FolderTree): SidebarRowModel[] {
+    const folderRows = [createHeading({ kind: 'folder', folderId: null })];
 
-    function appendFolder({ id, isCollapsed }: Folder, location: RowLocation, isVisible: boolean): number {
-        const row: FolderRowModel = { kind: 'folder', id, location, isCollapsed, pageCount: 0 };
+    /** Returns the number of pages in the folder and its subfolders. */
+    function appendFolder({ id, isCollapsed }: Folder, isVisible: boolean): number {
+        const row: FolderRowModel = { kind: 'folder', id, isCollapsed, pageCount: 0 };
         if (isVisible) {
-            rows.push(row);
+            folderRows.push(row);
         }
-        const childLocation: RowLocation = { container: { kind: 'folder', folderId: id }, depth: location.depth + 1 };
-        row.pageCount = appendItems(getChildren(contents, id), childLocation, isVisible && !isCollapsed);
+        const showsChildren = isVisible && !isCollapsed;
+        row.pageCount = getChildren(tree, id).reduce((pageCount, item) => {
+            if ('parentId' in item) {
+                return pageCount + appendFolder(item, showsChildren);
+            }
+            if (showsChildren) {
+                folderRows.push(item);
+            }
+            return pageCount + 1;
+        }, 0);
         return row.pageCount;
     }
 
-    function appendSection(container: Container, items: readonly TreeItem[]): void {
-        rows.push({ kind: 'heading', id: `heading/${container.kind}`, container });
-        if (container.kind === 'today' && !isMultiSelecting) {
-            rows.push(NEW_TAB_ROW);
-        }
-        appendItems(items, { container, depth: 0 }, true);
-    }
+    tree.rootFolders.forEach(folder => appendFolder(folder, true));
+    return folderRows;
+}
 
-    if (isMultiSelecting) {
-        appendSection({ kind: 'pinned' }, contents.pinnedTabs);
-    } else {
-        const tileIds = contents.pinnedTabs.filter(tab => hasOwnRow(contents, tab)).map(({ id }) => id);
-        splitIntoChunks(tileIds, PINNED_COLUMN_COUNT).forEach((tabIds, index) => {
-            rows.push({ kind: 'pinnedTiles', id: `pinnedTiles/${index}`, tabIds });
-        });
-    }
-    if (contents.rootFolders.length > 0) {
-        appendSection({ kind: 'folder', folderId: null }, contents.rootFolders);
-    }
-    appendSection({ kind: 'today' }, contents.todayTabs);
-    return rows;
+function buildTileRows(contents: SpaceContents): SidebarRowModel[] {
+    const tileIds = contents.pinnedTabs.filter(tab => hasOwnRow(contents, tab)).map(({ id }) => id);
+    return splitIntoChunks(tileIds, PINNED_COLUMN_COUNT).map((tabIds, index) => ({
+        kind: 'pinnedTiles',
+        id: `pinnedTiles/${index}`,
+        tabIds,
+    }));
+}
+
+/** Flattens a Space into the rows of its sidebar. In multi-select, pinned tabs are rows, so they can be dragged. */
+export function buildSidebarRows(contents: SpaceContents, isMultiSelecting: boolean): SidebarRowModel[] {
+    const pinnedRows = isMultiSelecting
+        ? [createHeading({ kind: 'pinned' }), ...contents.pinnedTabs]
+        : buildTileRows(contents);
+    const rows = pinnedRows.concat(
+        contents.rootFolders.length > 0 ? buildFolderRows(contents) : [],
+        createHeading({ kind: 'today' }),
+        isMultiSelecting ? [] : NEW_TAB_ROW,
+        contents.todayTabs,
+    );
+    const mergedRows = new Set<SidebarRowModel>(
+        [...contents.membersByGroupId.values()].flatMap(members => members.slice(1)),
+    );
+    return mergedRows.size > 0 ? rows.filter(row => !mergedRows.has(row)) : rows;
 }
 
 export function buildPrivateRows(tabIds: readonly string[]): SidebarRowModel[] {
-    const location: RowLocation = { container: { kind: 'today' }, depth: 0 };
-    return [NEW_TAB_ROW, ...tabIds.map((id): SidebarRowModel => ({ kind: 'tab', id, location }))];
+    return [NEW_TAB_ROW, ...tabIds.map((id): TabRowModel => ({ id, state: 'today', folderId: null }))];
+}
+
+export function isItemRow(row: SidebarRowModel | undefined): row is ItemRowModel {
+    return row !== undefined && (row.kind === undefined || row.kind === 'folder');
+}
+
+/** Returns where `tree` shows a row, which differs from its stored parent if that had to be repaired. */
+export function getRowLocation(tree: FolderTree, row: ItemRowModel): RowLocation {
+    if (row.kind !== 'folder' && (row.state === 'today' || !tree.childrenByFolderId.has(row.folderId))) {
+        return { container: { kind: row.state === 'today' ? 'today' : 'pinned' }, depth: 0 };
+    }
+    const getParentId = (id: string): string | null => tree.parentByFolderId.get(id)?.id ?? null;
+    const countFolders = (id: string | null): number => (id === null ? 0 : countFolders(getParentId(id)) + 1);
+    const folderId = row.kind === 'folder' ? getParentId(row.id) : row.folderId;
+    return { container: { kind: 'folder', folderId }, depth: countFolders(folderId) };
 }

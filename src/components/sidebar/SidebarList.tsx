@@ -1,13 +1,16 @@
 import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, type FlatList, type ListRenderItemInfo } from 'react-native';
+import { StyleSheet, type FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { ROW_HEIGHT, TILE_ROW_HEIGHT } from '../../constants/sidebar';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useSidebarDrag } from '../../hooks/useSidebarDrag';
 import { selectIsMultiSelecting } from '../../store/sidebar/sidebarSelectors';
+import { selectCurrentOutline } from '../../store/sidebar/spaceContentsSelectors';
 import { MOTION_DURATION_MS } from '../../theme/tokens';
 import type { SidebarRowModel } from '../../types/sidebar';
+import type { FolderTree } from '../../utils/folderTree';
+import { getRowLocation, isItemRow } from '../../utils/sidebarRows';
 import { FolderRow } from './FolderRow';
 import { NewTabRow } from './NewTabRow';
 import { PinnedTiles } from './PinnedTiles';
@@ -20,18 +23,18 @@ const WINDOW_SIZE = 5;
 const INITIAL_ROW_COUNT = 16;
 const DRAG_ACTIVATION_DISTANCE = 4;
 
-function renderRow({ item: row }: ListRenderItemInfo<SidebarRowModel>): ReactElement {
+function renderRow(tree: FolderTree, row: SidebarRowModel): ReactElement {
     switch (row.kind) {
         case 'pinnedTiles':
             return <PinnedTiles tabIds={row.tabIds} />;
         case 'heading':
             return <SectionHeading section={row.container.kind} />;
         case 'folder':
-            return <FolderRow folderId={row.id} depth={row.location.depth} pageCount={row.pageCount} />;
+            return <FolderRow folderId={row.id} depth={getRowLocation(tree, row).depth} pageCount={row.pageCount} />;
         case 'newTab':
             return <NewTabRow />;
-        case 'tab':
-            return <TabRow tabId={row.id} depth={row.location.depth} />;
+        default:
+            return <TabRow tabId={row.id} depth={getRowLocation(tree, row).depth} />;
     }
 }
 
@@ -43,6 +46,7 @@ function getRowKey(row: SidebarRowModel): string {
 export function SidebarList(): ReactNode {
     const listRef = useRef<FlatList<SidebarRowModel>>(null);
     const { rows, handleReorder } = useSidebarDrag();
+    const outline = useAppSelector(selectCurrentOutline);
     const isMultiSelecting = useAppSelector(selectIsMultiSelecting);
     const firstCheckedId = useAppSelector(state => state.sidebar.checkedIds[0]);
 
@@ -58,7 +62,7 @@ export function SidebarList(): ReactNode {
     // Multi-select turns the tiles into rows, which can push the long-pressed row off the screen.
     const revealCheckedRow = useEffectEvent(() => {
         const index = rows.findIndex(({ id }) => id === firstCheckedId);
-        const hasPinnedRows = rows[1].kind === 'tab';
+        const hasPinnedRows = isItemRow(rows[1]);
         if (hasPinnedRows && index !== -1) {
             listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
         }
@@ -75,7 +79,7 @@ export function SidebarList(): ReactNode {
             ref={listRef}
             testID="sidebarList"
             data={rows}
-            renderItem={renderRow}
+            renderItem={({ item }) => renderRow(outline, item)}
             keyExtractor={getRowKey}
             getItemLayout={(_rows, index) => ({
                 index,

@@ -1,8 +1,10 @@
-import { findAdjacentPosition, findDropPosition, isItemRow } from '../../utils/sidebarDrop';
+import { findAdjacentPosition, findDropPosition } from '../../utils/sidebarDrop';
+import { isItemRow } from '../../utils/sidebarRows';
 import { selectCurrentSpaceId } from '../spaces/spaceSelectors';
 import type { AppThunk } from '../types';
 import { moveItems } from './moveThunks';
 import { selectSidebarRows } from './sidebarSelectors';
+import { selectCurrentOutline } from './spaceContentsSelectors';
 
 /** Commits a drag. A checked row takes the other checked items with it. */
 export function dropRow(fromIndex: number, toIndex: number): AppThunk<Promise<void>> {
@@ -12,7 +14,7 @@ export function dropRow(fromIndex: number, toIndex: number): AppThunk<Promise<vo
         const row = rows[fromIndex];
         if (isItemRow(row)) {
             const itemIds = state.sidebar.checkedIds.includes(row.id) ? state.sidebar.checkedIds : [row.id];
-            const position = findDropPosition(rows, itemIds, fromIndex, toIndex);
+            const position = findDropPosition(selectCurrentOutline(state), rows, itemIds, fromIndex, toIndex);
             await dispatch(moveItems(selectCurrentSpaceId(state), itemIds, position));
         }
     };
@@ -21,9 +23,10 @@ export function dropRow(fromIndex: number, toIndex: number): AppThunk<Promise<vo
 /** Swaps an item with its previous (-1) or next (1) sibling: a screen reader's alternative to a drag. */
 export function shiftItem(itemId: string, offset: -1 | 1): AppThunk<Promise<void>> {
     return async (dispatch, getState) => {
-        const position = findAdjacentPosition(selectSidebarRows(getState()), itemId, offset);
+        const state = getState();
+        const position = findAdjacentPosition(selectCurrentOutline(state), selectSidebarRows(state), itemId, offset);
         if (position) {
-            await dispatch(moveItems(selectCurrentSpaceId(getState()), [itemId], position));
+            await dispatch(moveItems(selectCurrentSpaceId(state), [itemId], position));
         }
     };
 }

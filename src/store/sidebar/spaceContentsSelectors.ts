@@ -9,7 +9,7 @@ import { selectCurrentSpaceId } from '../spaces/spaceSelectors';
 import { selectSpaceTabs } from '../tabs/tabSelectors';
 import type { RootState } from '../types';
 
-const CACHED_OUTLINE_COUNT = 16;
+const CACHED_OUTLINE_COUNT = 8;
 
 function selectSplitGroupsById(state: RootState): RecordMaps['splitGroups'] {
     return state.records.splitGroups;

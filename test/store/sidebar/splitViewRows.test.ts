@@ -3,7 +3,7 @@ import { archiveItems, archiveTodayTabs, closeItems } from '../../../src/store/s
 import { selectSidebarRows } from '../../../src/store/sidebar/sidebarSelectors';
 import { selectSpaceContents } from '../../../src/store/sidebar/spaceContentsSelectors';
 import { selectOpenTabIds } from '../../../src/store/tabs/openTabSelectors';
-import { isItemRow } from '../../../src/utils/sidebarDrop';
+import { isItemRow } from '../../../src/utils/sidebarRows';
 import { addSpace } from '../../fixtures/browsing';
 import { pressUndo, readOutline, startAppWithOutline } from '../../fixtures/sidebar';
 import type { TestApp } from '../../support/testApp';
