@@ -14,7 +14,7 @@ import { useReportedAction } from '../hooks/useReportedAction';
 import { listExcludedOrigins } from '../store/logins/loginQueries';
 import { removeExclusion } from '../store/logins/saveThunks';
 import type { ScreenProps } from '../types/routes';
-import { formatLoginOrigin } from '../utils/loginLabels';
+import { formatOrigin } from '../utils/formatOrigin';
 
 /** The sites on which a Space never offers to save a password. */
 export function LoginExclusionsScreen({ route }: ScreenProps<'LoginExclusions'>): ReactNode {
@@ -24,7 +24,7 @@ export function LoginExclusionsScreen({ route }: ScreenProps<'LoginExclusions'>)
     const { data: origins, hasFailed } = useLoginQuery(useMemo(() => listExcludedOrigins(spaceId), [spaceId]));
 
     const renderOrigin = (origin: string): ReactNode => {
-        const host = formatLoginOrigin(origin);
+        const host = formatOrigin(origin);
         const allowSaving = async (): Promise<string> => {
             await dispatch(removeExclusion(spaceId, origin));
             return `Atoll will offer to save passwords on ${host}`;

@@ -1,18 +1,14 @@
 import type { LoginAccount } from '../types/logins';
 import { formatCount } from './formatCount';
+import { formatOrigin } from './formatOrigin';
 import type { ParsedLoginCsv } from './loginCsv';
-
-/** Leaves out only `https://`, so that an http login is distinguishable. */
-export function formatLoginOrigin(origin: string): string {
-    return origin.replace(/^https:\/\//, '');
-}
 
 export function formatUsername(username: string): string {
     return username || 'No username';
 }
 
 export function describeAccount({ origin, username }: LoginAccount): string {
-    return `${formatUsername(username)} on ${formatLoginOrigin(origin)}`;
+    return `${formatUsername(username)} on ${formatOrigin(origin)}`;
 }
 
 /** Says what an import leaves behind, or returns an empty string. */

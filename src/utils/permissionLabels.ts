@@ -1,7 +1,7 @@
 import { OPAQUE_ORIGIN } from '../constants/permissions';
 import type { DevicePermissionKind } from '../types/pageRequests';
 import type { PermissionKind, SiteChoices } from '../types/permissions';
-import { formatLoginOrigin } from './loginLabels';
+import { formatOrigin } from './formatOrigin';
 import { listStoredChoices } from './permissions';
 
 const NOUN_BY_KIND: Record<PermissionKind, string> = {
@@ -15,7 +15,7 @@ const NOUN_BY_KIND: Record<PermissionKind, string> = {
 
 /** Names the origin of a request at the start of a sentence. */
 export function formatRequester(origin: string): string {
-    return origin === OPAQUE_ORIGIN ? 'An unidentified page' : formatLoginOrigin(origin);
+    return origin === OPAQUE_ORIGIN ? 'An unidentified page' : formatOrigin(origin);
 }
 
 /** For example, "camera and microphone". */

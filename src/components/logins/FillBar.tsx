@@ -11,8 +11,9 @@ import { fillGeneratedPassword, fillLogin, listOfferedLogins } from '../../store
 import { selectLoginSpaceName } from '../../store/logins/loginSelectors';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/tokens';
 import type { FillRequest, SavedLogin } from '../../types/logins';
+import { formatOrigin } from '../../utils/formatOrigin';
 import { MIN_GENERATED_PASSWORD_LENGTH } from '../../utils/generatePassword';
-import { formatLoginOrigin, formatUsername } from '../../utils/loginLabels';
+import { formatUsername } from '../../utils/loginLabels';
 import { AppText } from '../AppText';
 import { PageBar } from '../browser/PageBar';
 import { IconAction } from '../IconAction';
@@ -39,7 +40,7 @@ export function FillBar({ request }: FillBarProps): ReactNode {
     };
     const renderLogin = ({ item: login }: { item: SavedLogin }): ReactElement => {
         const title = formatUsername(login.username);
-        const details = [login.isDraft && 'Generated', login.origin !== origin && formatLoginOrigin(login.origin)];
+        const details = [login.isDraft && 'Generated', login.origin !== origin && formatOrigin(login.origin)];
         const detail = details.filter(Boolean).join(' · ');
         return (
             <FillChip

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import type { ImportEntry, ImportStatus } from '../../types/logins';
 import { formatCount } from '../../utils/formatCount';
-import { describeAccount, formatLoginOrigin, formatUsername } from '../../utils/loginLabels';
+import { formatOrigin } from '../../utils/formatOrigin';
+import { describeAccount, formatUsername } from '../../utils/loginLabels';
 import { createImportEntrySearch } from '../../utils/loginSearch';
 import { toggleSetMember } from '../../utils/toggleSetMember';
 import { ActionButton } from '../ActionButton';
@@ -45,7 +46,7 @@ export function ImportEntryList({ entries, selectedEntries, onSelectionChange }:
     };
     const renderEntry = (entry: ImportEntry): ReactNode => (
         <ItemRow
-            title={formatLoginOrigin(entry.origin)}
+            title={formatOrigin(entry.origin)}
             description={`${formatUsername(entry.username)}${STATUS_NOTES[entry.status]}`}
             label={describeAccount(entry)}
             kind={entry.status === 'duplicate' ? 'action' : 'checkbox'}

@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { LoginListState } from '../../hooks/useLoginList';
 import type { SavedLogin } from '../../types/logins';
-import { describeAccount, formatLoginOrigin, formatUsername } from '../../utils/loginLabels';
+import { formatOrigin } from '../../utils/formatOrigin';
+import { describeAccount, formatUsername } from '../../utils/loginLabels';
 import { GroupedList } from '../GroupedList';
 import { ItemRow } from '../ItemRow';
 import { SearchField } from '../SearchField';
@@ -25,7 +26,7 @@ export function LoginList({ spaceId, list }: LoginListProps): ReactNode {
     const renderLogin = ({ id, origin, username, isDraft }: SavedLogin): ReactNode => (
         <ItemRow
             isSingleLine
-            title={formatLoginOrigin(origin)}
+            title={formatOrigin(origin)}
             description={`${isDraft ? 'Generated · ' : ''}${formatUsername(username)}`}
             label={describeAccount({ origin, username })}
             leading={<SiteIcon spaceId={spaceId} url={origin} size={32} />}

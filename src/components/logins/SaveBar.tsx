@@ -15,8 +15,9 @@ import {
 import { noticeShown } from '../../store/notice/noticeSlice';
 import { MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
 import type { SaveOffer } from '../../types/logins';
+import { formatOrigin } from '../../utils/formatOrigin';
 import { validateUsername } from '../../utils/loginForm';
-import { formatLoginOrigin, formatUsername } from '../../utils/loginLabels';
+import { formatUsername } from '../../utils/loginLabels';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { PageBar } from '../browser/PageBar';
@@ -81,7 +82,7 @@ export function SaveBar({ offer }: SaveBarProps): ReactNode {
                             {formatUsername(username)}
                         </AppText>
                         <AppText {...DETAIL_PROPS} ellipsizeMode="head">
-                            {formatLoginOrigin(origin)}
+                            {formatOrigin(origin)}
                         </AppText>
                     </View>
                     <IconAction
