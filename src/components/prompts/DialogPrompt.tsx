@@ -8,6 +8,9 @@ import { AppText } from '../AppText';
 import { FormField, VERBATIM_INPUT_PROPS } from '../FormField';
 import { PromptFrame } from './PromptFrame';
 
+/** After any longer message, focusing the field could scroll the title, which names the origin, out of view. */
+const SHORT_MESSAGE_PATTERN = /^.{0,100}$/;
+
 interface DialogPromptProps {
     prompt: Prompt<DialogRequest>;
 }
@@ -38,7 +41,7 @@ export function DialogPrompt({ prompt }: DialogPromptProps): ReactNode {
                     {...VERBATIM_INPUT_PROPS}
                     label="Your answer"
                     value={text}
-                    autoFocus
+                    autoFocus={SHORT_MESSAGE_PATTERN.test(message)}
                     selectTextOnFocus
                     onChangeText={setText}
                     onSubmitEditing={acceptDialog}

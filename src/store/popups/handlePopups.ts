@@ -5,6 +5,7 @@ import { decideNavigation } from '../../utils/navigationPolicy';
 import { getDocumentOrigin } from '../../utils/permissions';
 import { createRateLimiter } from '../../utils/rateLimiter';
 import type { EffectContext } from '../effectContext';
+import { noticeShown } from '../notice/noticeSlice';
 import { selectPageDecision } from '../permissions/permissionSelectors';
 import type { RootState } from '../types';
 import { pendingPopupSet } from './pendingPopupsSlice';
@@ -53,6 +54,11 @@ export function handlePopups(context: EffectContext): void {
         const rateLimitKey = `${opener.dataStoreId} ${openerOrigin}`;
         if (decision === 'deny') {
             dispatch(refusePopup(popupPageId));
+            if (hasUserGesture) {
+                dispatch(
+                    noticeShown({ message: 'Pop-ups are denied for this site. You can change that in Site Settings.' }),
+                );
+            }
             return;
         }
         dispatch(pendingPopupSet(popup));

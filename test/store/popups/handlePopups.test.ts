@@ -66,6 +66,14 @@ describe('a blocked pop-up', () => {
     });
 });
 
+it.each([true, false])('explains a denied pop-up only after a tap: hasUserGesture=%s', async hasUserGesture => {
+    await site.storeChoices({ popups: 'deny' });
+
+    app.engine.requestPopup(site.pageId, OTHER_ORIGIN, hasUserGesture);
+
+    expect(app.getState().notice !== null).toBe(hasUserGesture);
+});
+
 describe('an allowed pop-up', () => {
     it("opens in its opener's Space, behind the Space on screen", async () => {
         await site.storeChoices({ popups: 'allow' });
