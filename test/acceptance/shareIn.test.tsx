@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { launchStatusChanged } from '../../src/store/launch/launchSlice';
 import { selectCurrentPage } from '../../src/store/pages/pageSelectors';
 import { spaceShown } from '../../src/store/selection/selectionSlice';
 import { selectCurrentSpaceId, selectSpace } from '../../src/store/spaces/spaceSelectors';
@@ -23,6 +24,13 @@ async function renderWithTwoSpaces() {
     const fixture = await startWithTwoSpaces();
     await renderApp(fixture.app);
     return fixture;
+}
+
+/** Mounts the navigator after its container, as a real launch does. */
+async function renderFromLaunchScreen(app: TestApp) {
+    app.dispatch(launchStatusChanged('loading'));
+    await renderApp(app);
+    await runAndSettle(() => app.dispatch(launchStatusChanged('ready')));
 }
 
 function shareTexts(app: TestApp, ...texts: string[]) {
@@ -90,7 +98,7 @@ describe('a link shared from another app', () => {
         await openLoadedTab(app, 'https://mail.example/', 'Mail', { spaceId: workId });
         const configureServices = services => services.incomingLinks.shareText(SHARED_URL);
         const restartedApp = await restartTestApp({ ...app, configureServices });
-        await renderApp(restartedApp);
+        await renderFromLaunchScreen(restartedApp);
 
         await pressControl('Open in Work');
 

@@ -1,5 +1,5 @@
 import { useNavigationState } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -9,11 +9,15 @@ export function SharedLinkPrompt(): ReactNode {
     const navigation = useAppNavigation();
     const hasQueuedLink = useAppSelector(state => state.sharedLinks.length > 0);
     const isPresented = useNavigationState(state => state.routes.some(route => route.name === 'ShareIn'));
+    // The navigator's mount effect runs after this component's, and discards a navigation that was made before it.
+    const [isNavigatorMounted, setIsNavigatorMounted] = useState(false);
+    useEffect(() => setIsNavigatorMounted(true), []);
+
     useEffect(() => {
-        if (hasQueuedLink && !isPresented) {
+        if (isNavigatorMounted && hasQueuedLink && !isPresented) {
             Keyboard.dismiss();
             navigation.navigate('ShareIn');
         }
-    }, [navigation, hasQueuedLink, isPresented]);
+    }, [navigation, isNavigatorMounted, hasQueuedLink, isPresented]);
     return null;
 }
