@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useBackHandler } from '../../hooks/useBackHandler';
-import { MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { PageBar } from '../browser/PageBar';
+import { PageBarRow } from '../browser/PageBarRow';
 import { TapTarget } from '../TapTarget';
 
 interface BarButtonProps {
@@ -27,24 +27,14 @@ export function BarButton({ title, isDisabled, onPress }: BarButtonProps): React
 export function ToolBarRow({ onDone, children }: PropsWithChildren<{ onDone: () => unknown }>): ReactNode {
     useBackHandler(true, onDone);
     return (
-        <PageBar>
-            <View style={styles.row}>
-                {children}
-                <BarButton title="Done" onPress={onDone} />
-            </View>
-        </PageBar>
+        <PageBarRow style={styles.row}>
+            {children}
+            <BarButton title="Done" onPress={onDone} />
+        </PageBarRow>
     );
 }
 
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        alignSelf: 'center',
-        width: '100%',
-        maxWidth: MAX_CONTENT_WIDTH,
-        paddingHorizontal: SPACING.xs,
-        paddingVertical: 2,
-    },
+    row: { paddingLeft: SPACING.xs, paddingVertical: 2 },
     button: { justifyContent: 'center', paddingHorizontal: SPACING.md },
 });

@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { PageBar } from '../browser/PageBar';
+import { PageBarRow } from '../browser/PageBarRow';
 
 interface PromptBarProps {
     title: string;
@@ -19,37 +19,27 @@ export function PromptBar({ title, detail, leading, children }: PromptBarProps):
     }, [title]);
 
     return (
-        <PageBar>
-            <View style={styles.row}>
-                {leading}
-                <View style={styles.texts}>
-                    <AppText variant="button" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-                        {title}
-                    </AppText>
-                    <AppText
-                        variant="caption"
-                        tone="secondaryText"
-                        numberOfLines={1}
-                        ellipsizeMode="head"
-                        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-                        {detail}
-                    </AppText>
-                </View>
-                {children}
+        <PageBarRow style={styles.row}>
+            {leading}
+            <View style={styles.texts}>
+                <AppText variant="button" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                    {title}
+                </AppText>
+                <AppText
+                    variant="caption"
+                    tone="secondaryText"
+                    numberOfLines={1}
+                    ellipsizeMode="head"
+                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                    {detail}
+                </AppText>
             </View>
-        </PageBar>
+            {children}
+        </PageBarRow>
     );
 }
 
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        alignSelf: 'center',
-        width: '100%',
-        maxWidth: MAX_CONTENT_WIDTH,
-        paddingLeft: SPACING.lg,
-        paddingRight: SPACING.xs,
-    },
+    row: { paddingLeft: SPACING.lg },
     texts: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 });
