@@ -13,7 +13,6 @@ const TRANSFORMED_PACKAGES = [
     'immer',
     'jose',
     'react-redux',
-    'reanimated-color-picker',
     'standard-navigation',
     'uuid',
 ];
@@ -33,7 +32,7 @@ module.exports = {
             preset: '@react-native/jest-preset',
             resolver: 'react-native-reanimated/jest/resolver',
             setupFiles: ['react-native-gesture-handler/jestSetup'],
-            setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts'],
+            setupFilesAfterEnv: ['<rootDir>/test/support/unmountAfterEach.ts', '<rootDir>/test/support/setUpJest.ts'],
             testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
             testPathIgnorePatterns: ['<rootDir>/test/server/'],
         },
