@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -36,12 +36,20 @@ export function AppViews({ runtime }: AppViewsProps): ReactNode {
     );
 }
 
-/** Starts the app on the services that the entry point supplies. */
-export function App({ services }: AppProps): ReactNode {
-    const [runtime] = useState(() => createAppRuntime(services));
-    useEffect(() => {
+/** Android mounts the root again each time that it recreates the activity, and the runtime must outlive that. */
+const runtimeByServices = new WeakMap<Services, AppRuntime>();
+
+function getStartedRuntime(services: Services): AppRuntime {
+    let runtime = runtimeByServices.get(services);
+    if (!runtime) {
+        runtime = createAppRuntime(services);
+        runtimeByServices.set(services, runtime);
         runtime.startApp();
-        return runtime.stopApp;
-    }, [runtime]);
-    return <AppViews runtime={runtime} />;
+    }
+    return runtime;
+}
+
+/** Runs the app on the services that the entry point supplies. */
+export function App({ services }: AppProps): ReactNode {
+    return <AppViews runtime={getStartedRuntime(services)} />;
 }
