@@ -1,24 +1,33 @@
+import { colord, type HslColor } from 'colord';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import ColorPicker, { HueSlider, Panel1, type ColorFormatsObject } from 'reanimated-color-picker';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 import { parseHexColor } from '../../utils/themes';
 import { FormField, VERBATIM_INPUT_PROPS } from '../FormField';
 import { PaddedCell } from '../PaddedCell';
+import { SliderRow } from '../SliderRow';
+
+const CHANNELS = [
+    { key: 'h', title: 'Hue', unit: '°', maximumValue: 360 },
+    { key: 's', title: 'Saturation', unit: '%', maximumValue: 100 },
+    { key: 'l', title: 'Lightness', unit: '%', maximumValue: 100 },
+] as const;
+
+/** Sixths, because a hue gradient changes direction every 60 degrees. */
+const GRADIENT_STOPS = [0, 1, 2, 3, 4, 5, 6].map(index => index / 6);
 
 interface ColorEditorProps {
     initialColor: string;
     onChangeColor: (color: string) => void;
 }
 
-/** A color picker, with a hex field as its keyboard and screen reader alternative. */
+/** A color picker: one slider per channel, and a hex field. */
 export function ColorEditor({ initialColor, onChangeColor }: ColorEditorProps): ReactNode {
     const [text, setText] = useState(initialColor);
-    // The picker animates to each new `value`, so it must not be fed the colors that it reports.
-    const [typedColor, setTypedColor] = useState(initialColor);
+    // Not derived from `text`, which loses the hue of a gray.
+    const [channelValues, setChannelValues] = useState<HslColor>(() => colord(initialColor).toHsl());
 
-    const handlePick = ({ hex }: ColorFormatsObject): void => {
-        const color = hex.slice(0, 7).toUpperCase();
+    const handleSlide = (nextValues: HslColor): void => {
+        const color = colord(nextValues).toHex().toUpperCase();
+        setChannelValues(nextValues);
         setText(color);
         onChangeColor(color);
     };
@@ -26,30 +35,35 @@ export function ColorEditor({ initialColor, onChangeColor }: ColorEditorProps): 
         const color = parseHexColor(typedText);
         setText(typedText);
         if (color) {
-            setTypedColor(color);
+            setChannelValues(colord(color).toHsl());
             onChangeColor(color);
         }
     };
 
     return (
-        <PaddedCell>
-            <ColorPicker value={typedColor} thumbSize={28} boundedThumb onChangeJS={handlePick} style={styles.picker}>
-                <Panel1 accessibilityLabel="Saturation and brightness" style={styles.panel} />
-                <HueSlider accessibilityLabel="Hue" sliderThickness={MIN_TOUCH_SIZE} style={styles.slider} />
-            </ColorPicker>
-            <FormField
-                {...VERBATIM_INPUT_PROPS}
-                label="Hex color"
-                value={text}
-                error={parseHexColor(text) ? null : 'Use six hex digits, such as #0E6F78.'}
-                onChangeText={handleTyping}
-            />
-        </PaddedCell>
+        <>
+            {CHANNELS.map(({ key, ...channel }) => (
+                <SliderRow
+                    key={key}
+                    {...channel}
+                    minimumValue={0}
+                    step={1}
+                    value={channelValues[key]}
+                    trackColors={GRADIENT_STOPS.map(stop =>
+                        colord({ ...channelValues, [key]: stop * channel.maximumValue }).toHex(),
+                    )}
+                    onValueChange={value => handleSlide({ ...channelValues, [key]: value })}
+                />
+            ))}
+            <PaddedCell>
+                <FormField
+                    {...VERBATIM_INPUT_PROPS}
+                    label="Hex color"
+                    value={text}
+                    error={parseHexColor(text) ? null : 'Use six hex digits, such as #0E6F78.'}
+                    onChangeText={handleTyping}
+                />
+            </PaddedCell>
+        </>
     );
 }
-
-const styles = StyleSheet.create({
-    picker: { gap: SPACING.md },
-    panel: { height: 130, borderRadius: RADIUS.medium },
-    slider: { borderRadius: RADIUS.medium },
-});
