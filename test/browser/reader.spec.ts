@@ -124,6 +124,16 @@ test('restores the markup, typed text and scroll position on closing', async ({ 
     expect(await readPageState()).toEqual(expectedState);
 });
 
+test('closes on pagehide, before the back/forward cache keeps the document', async ({ app, page }) => {
+    await app.loadHtml(createArticleHtml());
+    await app.openReader();
+    await locateTitle(page).waitFor();
+
+    await page.evaluate(() => dispatchEvent(new Event('pagehide')));
+
+    await expect(locateTitle(page)).toHaveCount(0);
+});
+
 test.describe('on a phone', () => {
     test.use({ isMobile: true });
 

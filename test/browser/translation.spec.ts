@@ -69,6 +69,16 @@ test('restores the original markup, also after translating twice', async ({ app,
     expect(await page.content()).toBe(expectedHtml);
 });
 
+test('restores the original text on pagehide, before the back/forward cache keeps it', async ({ app, page }) => {
+    await app.loadHtml('<p>Hola</p>');
+    await app.translatePage();
+    await page.getByText('[en] Hola').waitFor();
+
+    await page.evaluate(() => dispatchEvent(new Event('pagehide')));
+
+    expect(await page.textContent('p')).toBe('Hola');
+});
+
 test('keeps text that the page changed during or after the translation', async ({ app, page }) => {
     const changeText = selector => page.locator(selector).evaluate(element => (element.firstChild.data = 'Nuevo'));
     app.translator.translateTexts = async (_pair, texts) => {
