@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import type { Pane } from '../types/layout';
-import { getFrameMargins } from '../utils/windowLayout';
 import { KeyboardSafeView } from './KeyboardSafeView';
 
 interface PaneViewProps extends Pick<ViewProps, 'style' | 'children'> {
@@ -11,10 +10,13 @@ interface PaneViewProps extends Pick<ViewProps, 'style' | 'children'> {
 
 /** Confines its children to `pane`, above the keyboard, and gives them its insets. Its parent must fill the window. */
 export function PaneView({ pane, style, children }: PaneViewProps): ReactNode {
-    const margins = getFrameMargins(pane.frame, useWindowDimensions());
+    const { x: left, y: top, width, height } = pane.frame;
     return (
         <SafeAreaInsetsContext value={pane.insets}>
-            <KeyboardSafeView collapsable={false} pointerEvents="box-none" style={[styles.pane, margins, style]}>
+            <KeyboardSafeView
+                collapsable={false}
+                pointerEvents="box-none"
+                style={[styles.pane, { left, top, width, height }, style]}>
                 {children}
             </KeyboardSafeView>
         </SafeAreaInsetsContext>

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { selectCurrentSplitGroup } from '../store/splitGroups/splitGroupSelectors';
 import type { WindowLayout } from '../types/layout';
 import { computeWindowLayout } from '../utils/windowLayout';
@@ -8,7 +7,8 @@ import { useAppSelector } from './storeHooks';
 
 /** The layout of the window. Read its frames outside any `PaneView`, which replaces the safe-area insets. */
 export function useWindowLayout(): WindowLayout {
-    const size = useWindowDimensions();
+    // On iOS, `useWindowDimensions` misses a resize that happens while the app is inactive.
+    const size = useSafeAreaFrame();
     const insets = useSafeAreaInsets();
     const fold = useAppSelector(state => state.layout.fold);
     const hasSplitView = useAppSelector(state => selectCurrentSplitGroup(state) !== undefined);

@@ -15,7 +15,7 @@ const MIN_ONE_ROW_BAR_WIDTH = 440;
 const MIN_SIDE_LENGTH = 240;
 
 /** Returns the distance from each edge of `frame` to the same edge of the window. */
-export function getFrameMargins({ x, y, width, height }: Rect, size: Size): Insets {
+function getFrameMargins({ x, y, width, height }: Rect, size: Size): Insets {
     return { top: y, right: size.width - x - width, bottom: size.height - y - height, left: x };
 }
 
