@@ -18,7 +18,7 @@ import { isHttpUrl, stripCredentials } from '../utils/url';
 import { useAppDispatch, useAppSelector } from './storeHooks';
 import { useAppNavigation } from './useAppNavigation';
 
-/** The actions for a long-pressed link. From a private page, only opening it in a Space stores anything. */
+/** The actions for a long-pressed link. A private page gets none that would store its link. */
 export function useLinkMenuItems(link: PressedLink): MenuItem[] {
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
@@ -39,15 +39,13 @@ export function useLinkMenuItems(link: PressedLink): MenuItem[] {
     }
 
     const openTab = (isPrivate: boolean): unknown => dispatch(openUrlInNewTab(url, { spaceId, isPrivate }));
-    const listSpaces = (): unknown => dispatch(linkMenuOpened({ link, step: 'spaces' }));
     const peekItem = { label: 'Peek', icon: Eye, onPress: () => dispatch(openPeek(url, link)) };
     const privateTabItem = { label: 'Open in Private Tab', icon: VenetianMask, onPress: () => openTab(true) };
     if (link.isPrivate) {
-        const description = "The page joins that Space's tabs and history.";
-        const spaceItem = { label: 'Open in a Space', description, icon: Layers, onPress: listSpaces };
-        return [peekItem, privateTabItem, spaceItem, ...sharingItems];
+        return [peekItem, privateTabItem, ...sharingItems];
     }
 
+    const listSpaces = (): unknown => dispatch(linkMenuOpened({ link, step: 'spaces' }));
     const saveLink = (): void =>
         navigation.navigate('SaveToFolder', { spaceId, url: stripCredentials(url), title: text });
     return [

@@ -25,7 +25,7 @@ function getItemLabels() {
 describe('the items', () => {
     it.each([
         [{}, ['Peek', 'Open in New Tab', 'Open in Private Tab', 'Open in Another Space', 'Save to Folder']],
-        [{ isPrivate: true }, ['Peek', 'Open in Private Tab', 'Open in a Space']],
+        [{ isPrivate: true }, ['Peek', 'Open in Private Tab']],
         [{ url: 'mailto:alice@example.com' }, ['Open in Another App']],
         [{ url: 'data:text/plain,note' }, []],
     ])('for %j are %j, copy and share', async (options, expectedLabels) => {
@@ -46,13 +46,10 @@ it.each([
     expect(selectCurrentPage(app.getState())).toMatchObject({ url: LINK_URL, spaceId: workSpaceId, isPrivate });
 });
 
-it.each([
-    ['Open in Another Space', false],
-    ['Open in a Space', true],
-])("%s loads the link in the chosen Space's data store", async (label, isPrivate) => {
-    const { app, personalSpace } = await openLinkMenu({ isPrivate });
+it("loads the link in the chosen Space's data store", async () => {
+    const { app, personalSpace } = await openLinkMenu();
 
-    await pressControl(label);
+    await pressControl('Open in Another Space');
     await pressControl('Open in Personal');
 
     expect(selectCurrentPage(app.getState())).toMatchObject({ url: LINK_URL, dataStoreId: personalSpace.dataStoreId });

@@ -35,11 +35,7 @@ function LinkSpaceSheet({ link, onClose }: LinkSheetProps): ReactNode {
     return (
         <SheetFrame title="Choose a Space" subtitle={stripCredentials(link.url)} showsNotices={false} onClose={onClose}>
             <ScrollBody>
-                <SpaceChooser
-                    labelPrefix="Open in"
-                    excludedSpaceId={link.isPrivate ? undefined : link.spaceId}
-                    onChooseSpace={openInSpace}
-                />
+                <SpaceChooser labelPrefix="Open in" excludedSpaceId={link.spaceId} onChooseSpace={openInSpace} />
             </ScrollBody>
         </SheetFrame>
     );
