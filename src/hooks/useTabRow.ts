@@ -3,13 +3,11 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { shallowEqual } from 'react-redux';
 import type { MenuItem } from '../context/DialogsContext';
 import { selectTabIdsWithPage } from '../store/pages/pageSelectors';
-import { privateTabsClosed } from '../store/privateTabs/privateTabsSlice';
-import { archiveItems, closeItems } from '../store/sidebar/removalThunks';
-import { openRow } from '../store/sidebar/rowThunks';
+import { closeRow, openRow } from '../store/sidebar/rowThunks';
 import { selectRowTabs } from '../store/sidebar/sidebarSelectors';
 import { replaceSavedUrl, returnToSavedUrl } from '../store/tabs/savedPageThunks';
 import { selectVisibleTabIds } from '../store/tabs/tabSelectors';
-import type { AppDispatch } from '../store/types';
+import type { AppThunk } from '../store/types';
 import type { BrowserTab } from '../types/pages';
 import { formatPageTitle, hasLeftSavedUrl, isPrivateTab, isSavedTab } from '../utils/tabs';
 import { useAppDispatch, useAppSelector } from './storeHooks';
@@ -27,7 +25,7 @@ interface TabRowContent {
     savedUrlActions: MenuItem[];
 }
 
-export function listSavedUrlActions(dispatch: AppDispatch, tab: BrowserTab): MenuItem[] {
+export function listSavedUrlActions(dispatch: (thunk: AppThunk<unknown>) => unknown, tab: BrowserTab): MenuItem[] {
     if (!hasLeftSavedUrl(tab)) {
         return [];
     }
@@ -35,16 +33,6 @@ export function listSavedUrlActions(dispatch: AppDispatch, tab: BrowserTab): Men
         { label: 'Back to saved page', icon: Undo2, onPress: () => dispatch(returnToSavedUrl(tab.id)) },
         { label: 'Save current page instead', icon: Bookmark, onPress: () => dispatch(replaceSavedUrl(tab.id)) },
     ];
-}
-
-function createCloseAction(dispatch: AppDispatch, tabs: BrowserTab[], label: string): MenuItem {
-    const [{ id, spaceId }] = tabs;
-    if (tabs.some(isPrivateTab)) {
-        return { label: `Close ${label}`, onPress: () => dispatch(privateTabsClosed([id])) };
-    }
-    return tabs.some(isSavedTab)
-        ? { label: `Close ${label}`, onPress: () => dispatch(closeItems(spaceId, [id])) }
-        : { label: `Archive ${label}`, onPress: () => dispatch(archiveItems(spaceId, [id])) };
 }
 
 /** Ignores `lastVisitedAt`, so that a visit does not render the row again. */
@@ -67,13 +55,14 @@ export function useTabRow(tabId: string): TabRowContent | null {
     }
     const titles = tabs.map(formatPageTitle);
     const label = tabs.length > 1 ? `Split View: ${titles.join(', ')}` : titles[0];
+    const closeVerb = tabs.some(isPrivateTab) || tabs.some(isSavedTab) ? 'Close' : 'Archive';
     return {
         tabs,
         title: titles.join(' | '),
         label,
         isCurrent,
         openTab: () => dispatch(openRow(tabId)),
-        closeAction: isOpen ? createCloseAction(dispatch, tabs, label) : null,
+        closeAction: isOpen ? { label: `${closeVerb} ${label}`, onPress: () => dispatch(closeRow(tabId)) } : null,
         savedUrlActions: tabs.length === 1 ? listSavedUrlActions(dispatch, tabs[0]) : [],
     };
 }

@@ -4,12 +4,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import type { ReactNode } from 'react';
-import { SplitViewMenuRows } from '../components/browser/SplitViewMenuRows';
 import { IconAction } from '../components/IconAction';
 import { ItemRow } from '../components/ItemRow';
 import { ActionGrid, type GridAction } from '../components/pageTools/ActionGrid';
 import { PageToolGrid } from '../components/pageTools/PageToolGrid';
-import { SavePageRows } from '../components/pageTools/SavePageRows';
+import { TabActions } from '../components/pageTools/TabActions';
 import { RowGroup } from '../components/RowGroup';
 import { ScrollBody } from '../components/ScrollBody';
 import { SheetFrame } from '../components/SheetFrame';
@@ -42,7 +41,7 @@ export function PageMenuSheet({ navigation }: ScreenProps<'PageMenu'>): ReactNod
               { title: 'History', icon: History, onPress: () => navigation.replace('History', { spaceId }) },
               { title: 'Passwords', icon: KeyRound, onPress: () => navigation.replace('Passwords', { spaceId }) },
           ];
-    // With the rows for saving and Split View, the menu fits a small phone only if the shortcuts take one line.
+    // With the page's tools and the tab's actions, the menu fits a small phone only if the shortcuts take one line.
     const isCompact = page !== undefined && !isPrivate;
 
     return (
@@ -55,8 +54,7 @@ export function PageMenuSheet({ navigation }: ScreenProps<'PageMenu'>): ReactNod
             onClose={navigation.goBack}>
             <ScrollBody>
                 {page && <PageToolGrid key={page.id} page={page} />}
-                <SavePageRows />
-                <SplitViewMenuRows />
+                <TabActions />
                 {isCompact ? (
                     <ActionGrid actions={shortcuts} />
                 ) : (

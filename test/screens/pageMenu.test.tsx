@@ -83,6 +83,33 @@ describe('the page menu', () => {
         expect(selectCurrentTab(app.getState()).savedUrl).toBe(OTHER_URL);
     });
 
+    it('archives a Today tab, and shows it again on Undo', async () => {
+        const { app } = await renderWithPage();
+        await chooseFromMenu('Archive Tab');
+        expect(screen.getByText('Archived 1 tab')).toBeOnTheScreen();
+
+        await pressControl('Undo');
+
+        expect(selectCurrentTab(app.getState()).url).toBe(PAGE_URL);
+    });
+
+    it('closes the page of a pinned tab and keeps the pin', async () => {
+        const { app } = await renderPinnedPageAtOtherUrl();
+
+        await chooseFromMenu('Close Tab');
+
+        expect(app.engine.pages.size).toBe(0);
+        expect([...app.getState().records.tabs.values()]).toMatchObject([{ state: 'pinned', url: PAGE_URL }]);
+    });
+
+    it('closes a private tab', async () => {
+        const { app } = await renderWithPage({ isPrivate: true });
+
+        await chooseFromMenu('Close Tab');
+
+        expect(app.getState().privateTabs.tabs).toEqual([]);
+    });
+
     it('copies the link', async () => {
         const { app } = await renderWithPage();
         const copyText = jest.spyOn(app.services.clipboard, 'copyText');

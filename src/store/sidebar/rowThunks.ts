@@ -1,9 +1,13 @@
 import { resolveItems, getRowTabs } from '../../utils/spaceContents';
+import { isPrivateTab, isSavedTab } from '../../utils/tabs';
 import { sidebarClosed } from '../browser/browserSlice';
+import { privateTabsClosed } from '../privateTabs/privateTabsSlice';
 import { selectActiveMember } from '../splitGroups/splitGroupSelectors';
 import { groupIntoSplitView } from '../splitGroups/splitGroupThunks';
 import { showTab } from '../tabs/tabThunks';
 import type { AppThunk } from '../types';
+import { archiveItems, closeItems } from './removalThunks';
+import { selectRowTabs } from './sidebarSelectors';
 import { selectCurrentOutline, selectSpaceContents } from './spaceContentsSelectors';
 
 /** Shows the tab of a row and closes the drawer. A Split View group opens on the page that it last showed. */
@@ -14,6 +18,19 @@ export function openRow(tabId: string): AppThunk {
         const rowTabs = storedTab && getRowTabs(selectCurrentOutline(state), storedTab);
         dispatch(showTab(rowTabs ? selectActiveMember(state, rowTabs).id : tabId));
         dispatch(sidebarClosed());
+    };
+}
+
+/** Closes a row's private tab or saved page, which stays saved. Archives a row of Today tabs. */
+export function closeRow(tabId: string): AppThunk {
+    return (dispatch, getState) => {
+        const tabs = selectRowTabs(getState(), tabId);
+        if (tabs.some(isPrivateTab)) {
+            dispatch(privateTabsClosed([tabId]));
+        } else if (tabs.length > 0) {
+            const removeItems = tabs.some(isSavedTab) ? closeItems : archiveItems;
+            dispatch(removeItems(tabs[0].spaceId, [tabId]));
+        }
     };
 }
 
