@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BrowserContent } from '../components/browser/BrowserContent';
@@ -15,6 +16,7 @@ import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useAddressEditor, type AddressEditor } from '../hooks/useAddressEditor';
 import { useBrowserMotion } from '../hooks/useBrowserMotion';
 import { usePageBackHandler } from '../hooks/usePageBackHandler';
+import { usePageKeyboardDismissal } from '../hooks/usePageKeyboardDismissal';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { sidebarClosed } from '../store/browser/browserSlice';
 import { columnVisibilityChanged } from '../store/layout/layoutSlice';
@@ -50,6 +52,7 @@ function useEditingReset(editor: AddressEditor, isPeekOpen: boolean): void {
 /** The pages, the sidebar, and the menus and prompts that pages raise. */
 export function BrowserScreen(): ReactNode {
     const palette = usePalette();
+    const isFocused = useIsFocused();
     const layout = useWindowLayout();
     const editor = useAddressEditor();
     const motion = useBrowserMotion();
@@ -58,6 +61,7 @@ export function BrowserScreen(): ReactNode {
     const { sidebar, sidebarMode, isSidebarShown } = layout;
     const isDrawerOpen = isSidebarShown && sidebarMode === 'drawer';
     usePageBackHandler();
+    usePageKeyboardDismissal(!isFocused || isDrawerOpen || isLinkMenuOpen);
     useLayoutReporting(layout);
     useEditingReset(editor, isPeekOpen);
 

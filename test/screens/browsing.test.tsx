@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { selectCurrentTabId } from '../../src/store/tabs/tabSelectors';
 import type { EngineEvent } from '../../src/types/engineEvents';
 import { openLoadedTab } from '../fixtures/browsing';
@@ -21,7 +22,7 @@ async function renderPage(url = 'https://mail.example/') {
     await renderApp(app);
     const emitEvent = (fields: object) =>
         runAndSettle(() => app.engine.emitEvent({ pageId, ...fields } as EngineEvent));
-    return { app, tabId, page: app.engine.getPage(pageId), emitEvent };
+    return { app, tabId, pageId, page: app.engine.getPage(pageId), emitEvent };
 }
 
 describe('the address bar', () => {
@@ -68,6 +69,20 @@ describe('the address bar', () => {
 
         expect(screen.getByText("Atoll doesn't open that kind of address.")).toBeOnTheScreen();
         expect(page.requestedUrls).toHaveLength(1);
+    });
+});
+
+describe("a page's keyboard", () => {
+    beforeEach(() => jest.mocked(KeyboardController.isVisible).mockReturnValue(true));
+    afterEach(() => jest.mocked(KeyboardController.isVisible).mockReturnValue(false));
+
+    it.each(['Open sidebar', 'Spaces, now in Personal'])('closes when "%s" covers the page', async label => {
+        const { app, pageId } = await renderPage();
+        const runContentScript = jest.spyOn(app.services.webEngine, 'runContentScript');
+
+        await pressControl(label);
+
+        expect(runContentScript).toHaveBeenCalledWith(pageId, expect.stringContaining('.blur()'));
     });
 });
 

@@ -2,7 +2,6 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLoginQuery } from '../../hooks/useLoginQuery';
@@ -33,11 +32,7 @@ export function FillBar({ request }: FillBarProps): ReactNode {
     const { data: logins, hasFailed } = useLoginQuery(useMemo(() => listOfferedLogins(request), [request]));
     const canGenerate = role === 'newPassword' && (maxLength ?? Infinity) >= MIN_GENERATED_PASSWORD_LENGTH;
 
-    const openPasswords = (): void => {
-        // React Native's `Keyboard.dismiss` does not reach a field inside a web view.
-        KeyboardController.dismiss();
-        navigation.navigate('Passwords', { spaceId });
-    };
+    const openPasswords = (): void => navigation.navigate('Passwords', { spaceId });
     const renderLogin = ({ item: login }: { item: SavedLogin }): ReactElement => {
         const title = formatUsername(login.username);
         const details = [login.isDraft && 'Generated', login.origin !== origin && formatOrigin(login.origin)];
