@@ -8,6 +8,9 @@ import { getSwipeDirection, SWIPE_ACTIVATION_DISTANCE } from '../utils/swipe';
 import { useAppDispatch } from './storeHooks';
 import { useSidebar } from './useSidebar';
 
+/** The new tab starts this far from its position, on the side that the finger came from. */
+const ENTRY_DISTANCE = 120;
+
 /** A swipe across the address bar changes the tab, and a swipe up opens the sidebar. Both offsets follow it. */
 export function useAddressBarGesture(
     pageOffset: SharedValue<number>,
@@ -17,7 +20,14 @@ export function useAddressBarGesture(
     const dispatch = useAppDispatch();
     const { openSidebar } = useSidebar();
     return useMemo(() => {
-        const changeTab = (offset: -1 | 1): void => dispatch(showAdjacentTab(offset));
+        const changeTab = (offset: -1 | 1): void => {
+            if (dispatch(showAdjacentTab(offset))) {
+                for (const viewOffset of [pageOffset, barOffset]) {
+                    viewOffset.set(offset * ENTRY_DISTANCE);
+                    viewOffset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
+                }
+            }
+        };
         return Gesture.Pan()
             .withTestId('addressBarSwipe')
             .enabled(isEnabled)

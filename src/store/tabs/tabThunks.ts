@@ -29,8 +29,8 @@ export function showTab(tabId: string): AppThunk {
     };
 }
 
-/** Shows the previous (-1) or next (1) open tab, if there is one. */
-export function showAdjacentTab(offset: -1 | 1): AppThunk {
+/** Shows the previous (-1) or next (1) open tab. Returns whether there is one. */
+export function showAdjacentTab(offset: -1 | 1): AppThunk<boolean> {
     return (dispatch, getState) => {
         const tabIds = selectOpenTabIds(getState());
         const currentTabId = selectCurrentTabId(getState());
@@ -38,6 +38,7 @@ export function showAdjacentTab(offset: -1 | 1): AppThunk {
         if (adjacentTabId) {
             dispatch(showTab(adjacentTabId));
         }
+        return adjacentTabId !== undefined;
     };
 }
 
