@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { sidebarOpened } from '../../src/store/browser/browserSlice';
 import { spaceShown } from '../../src/store/selection/selectionSlice';
 import { settingsChanged } from '../../src/store/settings/settingsSlice';
 import { selectCurrentTabId } from '../../src/store/tabs/tabSelectors';
+import { MIN_TOUCH_SIZE } from '../../src/theme/tokens';
 import { addSpace, openLoadedTab } from '../fixtures/browsing';
 import { browseInTab, findTab, getUrl, readOutline, startAppWithOutline, type Outline } from '../fixtures/sidebar';
 import { captureWarnings } from '../support/expectedWarnings';
@@ -95,6 +97,15 @@ describe('the sidebar', () => {
         expect(readOutline(app)).toEqual({ folders: [{ Trips: [] }] });
     });
 
+    it('scrolls the Space strip to a Space that becomes current', async () => {
+        const app = await renderSidebar(OUTLINE, startedApp => addSpace(startedApp, 'Work'));
+        const clubId = await runAndSettle(() => addSpace(app, 'Club'));
+
+        await runAndSettle(() => app.dispatch(spaceShown(clubId)));
+
+        expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ x: MIN_TOUCH_SIZE, animated: true });
+    });
+
     it('applies the corner radius and border settings', async () => {
         await renderSidebar(OUTLINE, app => app.dispatch(settingsChanged({ tabCornerRadius: 3, borders: true })));
 
@@ -148,6 +159,15 @@ describe('multi-select', () => {
 
         expect(readOutline(app, workId)).toEqual({ folders: [{ Research: ['Paper'] }], today: ['Shop'] });
         expect(screen.queryByText('Done')).toBeNull();
+    });
+
+    it('names the Space whose folders Move lists', async () => {
+        await renderSidebar();
+
+        await checkRows('Shop');
+        await pressControl('Move');
+
+        expect(screen.getByRole('heading', { name: 'Folders in Personal' })).toBeOnTheScreen();
     });
 
     it('keeps the items checked when the write fails', async () => {

@@ -6,10 +6,12 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFolderPrompt } from '../../hooks/useFolderPrompt';
 import { selectFolderTree } from '../../store/folders/folderSelectors';
+import { selectScopeName } from '../../store/spaces/spaceSelectors';
 import { SPACING } from '../../theme/tokens';
 import { formatFolderPath, getIndentWidth, listFolderChoices, type FolderChoice } from '../../utils/folders';
 import { AppText } from '../AppText';
 import { GroupCell } from '../GroupCell';
+import { GroupHeading } from '../GroupHeading';
 import { IconAction } from '../IconAction';
 import { IconBadge } from '../IconBadge';
 import { ItemRow } from '../ItemRow';
@@ -32,6 +34,7 @@ export function FolderPicker(props: FolderPickerProps): ReactNode {
     const { spaceId, selectedFolderId, excludedIds, header, onChooseFolder } = props;
     const askToCreateFolder = useFolderPrompt(spaceId);
     const tree = useAppSelector(state => selectFolderTree(state, spaceId));
+    const spaceName = useAppSelector(state => selectScopeName(state, { spaceId, isPrivate: false }));
     const [query, setQuery] = useState('');
     const choices = useMemo(() => listFolderChoices(tree, query, excludedIds), [tree, query, excludedIds]);
     const isSearching = query.trim() !== '';
@@ -87,6 +90,9 @@ export function FolderPicker(props: FolderPickerProps): ReactNode {
                 <>
                     {/* The keyboard leaves little room, so the results of a search take that of the header. */}
                     {!isSearching && <View style={[styles.inset, styles.header]}>{header}</View>}
+                    <View style={styles.inset}>
+                        <GroupHeading title={`Folders in ${spaceName}`} />
+                    </View>
                     {tree.rootFolders.length > 0 && (
                         <SearchField label="Search folders" value={query} onChangeText={setQuery} />
                     )}
@@ -112,6 +118,6 @@ export function FolderPicker(props: FolderPickerProps): ReactNode {
 const styles = StyleSheet.create({
     content: { paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
     inset: { paddingHorizontal: SPACING.lg },
-    header: { gap: SPACING.lg, paddingBottom: SPACING.lg },
+    header: { gap: SPACING.md, paddingBottom: SPACING.md },
     note: { padding: SPACING.lg },
 });

@@ -1,6 +1,6 @@
 import PanelLeftClose from 'lucide-react-native/icons/panel-left-close';
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { usePalette } from '../../context/PaletteContext';
@@ -42,16 +42,21 @@ export function SpaceStrip(): ReactNode {
     const spaces = useAppSelector(selectSpaces);
     const { spaceId, isPrivate } = useAppSelector(selectCurrentScope);
     const scrollerRef = useRef<ScrollView>(null);
-    const revealCurrentSpace = (): void => {
-        const previousIndex = Math.max(spaces.findIndex(({ id }) => id === spaceId) - 1, 0);
-        scrollerRef.current?.scrollTo({ x: previousIndex * MIN_TOUCH_SIZE, animated: false });
-    };
+    const previousIndex = Math.max(spaces.findIndex(({ id }) => id === spaceId) - 1, 0);
+    const revealCurrentSpace = useCallback(
+        (animated: boolean) => {
+            scrollerRef.current?.scrollTo({ x: previousIndex * MIN_TOUCH_SIZE, animated });
+        },
+        [previousIndex],
+    );
+    useEffect(() => revealCurrentSpace(true), [revealCurrentSpace]);
     return (
         <View style={styles.strip}>
             <View style={styles.spaces}>
                 <ScrollView
                     ref={scrollerRef}
-                    onContentSizeChange={revealCurrentSpace}
+                    onContentSizeChange={() => revealCurrentSpace(false)}
+                    onLayout={() => revealCurrentSpace(false)}
                     horizontal
                     showsHorizontalScrollIndicator={false}
                     style={styles.scroller}>
