@@ -35,7 +35,7 @@ export function createScreencast({ cdp, emitFrame, getSettings }: PageSession): 
             await Promise.all([
                 cdp.send('Emulation.setDeviceMetricsOverride', { ...size, deviceScaleFactor: 0, mobile: false }),
                 wasStreaming || cdp.send('Page.startScreencast', { format: 'jpeg', quality: 85 }),
-            ]);
+            ]).catch(ignoreTeardownError);
         },
         async stopStream() {
             isStreaming = false;

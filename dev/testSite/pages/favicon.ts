@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 
 const ICON = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32">
     <rect width="32" height="32" rx="7" fill="#0b5cad"/>
-    <path d="M9 17l5 5 9-11" fill="none" stroke="#fff" stroke-width="4" stroke-linecap="round"/>
+    <path d="M13 7h6v7l6 11H7l6-11z" fill="#fff"/>
 </svg>`;
 
 export function registerFavicon(site: FastifyInstance): void {
