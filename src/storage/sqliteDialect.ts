@@ -9,11 +9,28 @@ import {
     type QueryResult,
 } from 'kysely';
 import type { SqlConnection, SqlValue } from '../types/persistence';
+import { logError } from '../utils/log';
 import { createSerialQueue } from '../utils/serialQueue';
 
 function createDriver(sqlConnection: SqlConnection): Driver {
+    let isRollbackPending = false;
+
+    async function finishRollback(): Promise<void> {
+        await sqlConnection.executeSql('rollback', []).catch(error => {
+            // SQLite rolls back by itself after some errors, such as a full disk.
+            if (!String(error).includes('no transaction is active')) {
+                throw error;
+            }
+        });
+        isRollbackPending = false;
+    }
+
     const connection: DatabaseConnection = {
         async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+            // A write that joined the failed transaction would be acknowledged and never committed.
+            if (isRollbackPending) {
+                await finishRollback();
+            }
             const { rows, affectedRowCount } = await sqlConnection.executeSql(sql, parameters as SqlValue[]);
             return { rows: rows as Row[], numAffectedRows: BigInt(affectedRowCount) };
         },
@@ -43,7 +60,10 @@ function createDriver(sqlConnection: SqlConnection): Driver {
         releaseConnection: async () => releaseQueue?.(),
         beginTransaction: () => executeStatement('begin'),
         commitTransaction: () => executeStatement('commit'),
-        rollbackTransaction: () => executeStatement('rollback'),
+        async rollbackTransaction() {
+            isRollbackPending = true;
+            await finishRollback().catch(error => logError('Rollback failed; the next statement retries it', error));
+        },
     };
 }
 
