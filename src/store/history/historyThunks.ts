@@ -6,8 +6,8 @@ import type { HistoryEntry, HistorySelection, HistoryTimeRange } from '../../typ
 import { splitSearchWords } from '../../utils/textSearch';
 import { noticeShown } from '../notice/noticeSlice';
 import { reportFailure } from '../notice/reportFailure';
-import { reloadPage } from '../pages/pageNavigation';
-import { selectMountedPageIds, selectPage } from '../pages/pageSelectors';
+import { selectPages } from '../pages/pageSelectors';
+import { runWithPagesDestroyed } from '../pages/runWithPagesDestroyed';
 import { requireSpace } from '../spaces/spaceThunks';
 import type { AppThunk } from '../types';
 import { getHistoryQueue } from './historyQueue';
@@ -55,15 +55,13 @@ export function deleteHistory(spaceId: string, selection: HistorySelection): App
     };
 }
 
-/** Erases a Space's cookies and website data, and reloads its live pages so that none still looks signed in. */
+/** Erases a Space's cookies and website data, and restarts its pages so that none still looks signed in. */
 function clearWebsiteData(spaceId: string): AppThunk<Promise<boolean>> {
     return async (dispatch, getState, { services }) => {
         try {
             const { dataStoreId } = requireSpace(getState(), spaceId);
-            await services.webEngine.clearStore(dataStoreId);
-            selectMountedPageIds(getState())
-                .filter(pageId => selectPage(getState(), pageId)?.dataStoreId === dataStoreId)
-                .forEach(pageId => dispatch(reloadPage(pageId)));
+            const pages = selectPages(getState()).filter(page => page.dataStoreId === dataStoreId);
+            await dispatch(runWithPagesDestroyed(pages, () => services.webEngine.clearStore(dataStoreId)));
             return true;
         } catch (error) {
             dispatch(reportFailure(error, "Couldn't clear cookies and website data. Try again."));

@@ -4,9 +4,9 @@ import { isPageBusy } from '../../utils/livePages';
 import { formatRequester } from '../../utils/permissionLabels';
 import { getDocumentOrigin, getOriginSite } from '../../utils/permissions';
 import { noticeShown } from '../notice/noticeSlice';
-import { destroyPage } from '../pages/pageLifecycle';
 import { reloadPage } from '../pages/pageNavigation';
 import { selectDataStoreId, selectIsPageVisible, selectPages } from '../pages/pageSelectors';
+import { runWithPagesDestroyed } from '../pages/runWithPagesDestroyed';
 import type { AppThunk } from '../types';
 import { selectScopeChoices } from './permissionSelectors';
 import { resetSiteChoices, updateSiteChoices } from './permissionThunks';
@@ -59,15 +59,9 @@ export function clearSiteData(scope: BrowsingScope, origin: string): AppThunk<Pr
             return;
         }
         const site = getOriginSite(origin);
-        const pageIds = selectPages(getState())
-            .filter(page => page.dataStoreId === dataStoreId && getOriginSite(getDocumentOrigin(page.url)) === site)
-            .map(({ id }) => id);
-        try {
-            // A running page could write its session back. It leaves Redux last, because that reopens a visible tab.
-            await Promise.all(pageIds.map(pageId => webEngine.destroyPage(pageId)));
-            await webEngine.clearSiteData(dataStoreId, site);
-        } finally {
-            pageIds.forEach(pageId => dispatch(destroyPage(pageId)));
-        }
+        const pages = selectPages(getState()).filter(
+            page => page.dataStoreId === dataStoreId && getOriginSite(getDocumentOrigin(page.url)) === site,
+        );
+        await dispatch(runWithPagesDestroyed(pages, () => webEngine.clearSiteData(dataStoreId, site)));
     };
 }

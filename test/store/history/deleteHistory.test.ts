@@ -133,19 +133,33 @@ describe('cookies and website data', () => {
     ])(
         'follow includesWebsiteData=$includesWebsiteData in that Space only',
         async ({ includesWebsiteData, expectedSizes }) => {
-            const { app, pageIds } = await signInToTwoSpaces();
+            const { app } = await signInToTwoSpaces();
 
             await app.dispatch(clearHistory(FIRST_SPACE_ID, 'hour', includesWebsiteData));
 
-            expect(pageIds.map(pageId => app.engine.getSiteData(pageId).size)).toEqual(expectedSizes);
+            expect([...app.engine.stores.values()].map(({ size }) => size)).toEqual(expectedSizes);
         },
     );
 
-    it("are followed by a reload of that Space's live pages", async () => {
+    it('are cleared while no page of that Space can write its session back', async () => {
         const { app, pageIds } = await signInToTwoSpaces();
+        let runningPageIds;
+        jest.spyOn(app.engine, 'clearStore').mockImplementation(async () => {
+            runningPageIds = [...app.engine.pages.keys()];
+        });
 
         await app.dispatch(clearHistory(FIRST_SPACE_ID, 'hour', true));
 
-        expect(pageIds.map(pageId => app.engine.getPage(pageId).commands)).toEqual([[['reloadPage']], []]);
+        expect(runningPageIds).toEqual([pageIds[1]]);
+    });
+
+    it('are followed by a new page for the visible tab', async () => {
+        const app = await startTestApp();
+        const { pageId } = await openLoadedTab(app, MAIL_URL, 'Mail');
+
+        await app.dispatch(clearHistory(FIRST_SPACE_ID, 'hour', true));
+
+        expect(app.engine.pages.has(pageId)).toBe(false);
+        expect([...app.engine.pages.values()]).toMatchObject([{ requestedUrls: [MAIL_URL] }]);
     });
 });
