@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { DURATION_MS_BY_TIME_RANGE } from '../constants/history';
 import type { HistorySelection } from '../types/history';
 import type { Database } from './database';
+import { markErasurePending } from './eraseDeletedText';
 
 /** Returns each entry that was visited both before and since `startTime` to its state before that time. */
 async function restoreSnapshots(transaction: Database, spaceId: string, startTime: number): Promise<void> {
@@ -42,4 +43,5 @@ export async function deleteHistoryRows(
         await deletion.where('lastVisitAt', '>=', startTime).execute();
     }
     await deleteObsoleteSnapshots(transaction);
+    await markErasurePending(transaction);
 }

@@ -24,4 +24,6 @@ export interface SpaceDeletionRow {
 
 export type RecordTables = { [Name in RecordTableName]: RecordRow<Name> & SyncColumns } & {
     spaceDeletions: SpaceDeletionRow;
+    /** Has exactly one row. `isPending` is 1 from a deletion until the vacuum that erases its text. */
+    erasureState: { isPending: number };
 };

@@ -1,5 +1,5 @@
 import { readArchivedTabs, readArchivedTabWithGroup, type ArchiveFilter } from '../../storage/archive';
-import { eraseDeletedText } from '../../storage/eraseDeletedText';
+import { eraseDeletedText, markErasurePending } from '../../storage/eraseDeletedText';
 import type { ChangeSet } from '../../types/records';
 import { buildRestoreChanges } from '../../utils/archiveRules';
 import { getOrderBeforeAll } from '../../utils/order';
@@ -27,9 +27,10 @@ export function restoreArchivedTab(spaceId: string, tabId: string): AppThunk<Pro
 
 /** An auto-archived tab is still open on the user's other devices, so its deletion is passive and stays local. */
 function commitTombstones(spaceId: string, filter: ArchiveFilter): AppThunk<Promise<ChangeSet | null>> {
-    const buildChanges: ChangeRule = async (_state, _now, transaction) => ({
-        tabs: (await readArchivedTabs(transaction, spaceId, filter)).map(toTabTombstone),
-    });
+    const buildChanges: ChangeRule = async (_state, _now, transaction) => {
+        await markErasurePending(transaction);
+        return { tabs: (await readArchivedTabs(transaction, spaceId, filter)).map(toTabTombstone) };
+    };
     return commitChanges(buildChanges, { origin: filter.isAutoArchived ? 'passive' : 'user' });
 }
 

@@ -1,5 +1,6 @@
 import { documentStartScript } from '../../generated/documentStartScript';
-import { NewerDatabaseError, prepareDatabase, truncateWriteAheadLog } from '../../storage/database';
+import { NewerDatabaseError, prepareDatabase } from '../../storage/database';
+import { finishPendingErasure } from '../../storage/eraseDeletedText';
 import { MIGRATIONS } from '../../storage/migrations';
 import { readLaunchRecords } from '../../storage/records';
 import { readSelection, readSettings } from '../../storage/settings';
@@ -65,7 +66,7 @@ function removeLeftoverData(): AppThunk<Promise<void>> {
         await dispatch(deleteUnreferencedStores()).catch(logFailure);
         await dispatch(finishSpaceDeletions()).catch(logFailure);
         await services.files.deleteTemporaryFiles().catch(logFailure);
-        await truncateWriteAheadLog(database).catch(logFailure);
+        await finishPendingErasure(database).catch(logFailure);
     };
 }
 

@@ -67,4 +67,6 @@ export const RECORD_STATEMENTS: readonly string[] = [
         dataStoreId text not null,
         isConfirmed integer not null
     ) strict`,
+    'create table erasureState (isPending integer not null) strict',
+    'insert into erasureState values (0)',
 ];
