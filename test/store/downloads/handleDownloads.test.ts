@@ -92,3 +92,27 @@ it('discards a private download that ends after the last private tab has closed'
     expect(listSavedFiles()).toEqual([]);
     expect(app.services.files.temporaryFiles.size).toBe(0);
 });
+
+describe('when the last private tab closes during a download in a Space', () => {
+    let partialFilePath: string;
+    let endDownload: () => Promise<void>;
+
+    beforeEach(async () => {
+        endDownload = await startDownload(site);
+        partialFilePath = await app.services.files.writeTemporaryFile('partial', '');
+        const privateSite = await openSite(app, { isPrivate: true });
+        await app.dispatch(discardTab(privateSite.tabId));
+        await waitUntilIdle();
+    });
+
+    it('keeps the temporary files while the download runs', () => {
+        expect(app.services.files.temporaryFiles.has(partialFilePath)).toBe(true);
+    });
+
+    it('deletes the temporary files once the download is saved', async () => {
+        await endDownload();
+
+        expect(listSavedFiles()).toEqual(['report.pdf']);
+        expect(app.services.files.temporaryFiles.size).toBe(0);
+    });
+});
