@@ -8,7 +8,7 @@ import type {
     SitePermission,
 } from '../types/permissions';
 import type { BlockingPolicy } from '../types/webEngine';
-import { getSite, parseUrl } from './url';
+import { getSite, parseOrigin } from './url';
 
 function decideKind(kind: PermissionKind, query: PermissionQuery, choicesByOrigin: ChoicesByOrigin): PermissionValue {
     // A frame inherits the top page's denial, but never its grant.
@@ -54,10 +54,10 @@ export function listStoredChoices(choices: SiteChoices): Pick<SitePermission, 'k
 
 /** Unlike `getHttpOrigin`, this resolves a `blob:` URL to its creator, and `about:blank` to the opaque origin. */
 export function getDocumentOrigin(url: string): string {
-    return parseUrl(url)?.origin ?? OPAQUE_ORIGIN;
+    return parseOrigin(url)?.origin ?? OPAQUE_ORIGIN;
 }
 
 /** Returns the registrable domain of `origin`, or its host if it has none. The opaque origin is its own site. */
 export function getOriginSite(origin: string): string {
-    return getSite(parseUrl(origin)?.hostname ?? OPAQUE_ORIGIN);
+    return getSite(parseOrigin(origin)?.hostname ?? OPAQUE_ORIGIN);
 }

@@ -8,6 +8,12 @@ import {
     serializeURLOrigin,
 } from 'whatwg-url/lib/url-state-machine';
 
+/** Captures the scheme and its slashes. Credentials end at the last `@` before the path. */
+const CREDENTIALS = /^([a-z][a-z\d+.-]*:[/\\]+)[^/\\?#]*@/i;
+const SCHEME_AND_AUTHORITY = /^[^/?#]*\/*[^/?#]*/;
+/** Far above the 253 characters that DNS allows a host. */
+const MAX_ORIGIN_LENGTH = 1000;
+
 export interface ParsedUrl {
     href: string;
     /** Lower case, without the colon. */
@@ -37,6 +43,12 @@ export function parseUrl(text: string): ParsedUrl | null {
     );
 }
 
+/** Parses only the scheme, host and port. A page can give itself a URL of megabytes, which takes seconds to parse. */
+export function parseOrigin(url: string): Pick<ParsedUrl, 'origin' | 'hostname' | 'port'> | null {
+    const prefix = SCHEME_AND_AUTHORITY.exec(stripCredentials(url))?.[0] ?? '';
+    return prefix.length <= MAX_ORIGIN_LENGTH ? parseUrl(prefix) : null;
+}
+
 /** Checks the scheme only, without parsing. */
 export function isHttpUrl(text: string): boolean {
     return /^https?:\/\//i.test(text);
@@ -44,7 +56,7 @@ export function isHttpUrl(text: string): boolean {
 
 /** Returns null unless `url` is a valid http(s) URL. */
 export function getHttpOrigin(url: string): string | null {
-    return isHttpUrl(url) ? (parseUrl(url)?.origin ?? null) : null;
+    return isHttpUrl(url) ? (parseOrigin(url)?.origin ?? null) : null;
 }
 
 /** Returns the registrable domain, private suffixes included, or `hostname` itself if it has none. */
@@ -53,15 +65,14 @@ export function getSite(hostname: string): string {
 }
 
 export function stripCredentials(url: string): string {
-    const record = url.includes('@') ? parseURL(url) : null;
-    return record ? serializeURL({ ...record, username: '', password: '' }) : url;
+    return url.replace(CREDENTIALS, '$1');
 }
 
-/** Returns the host and any port for display, without a leading `www.`, or `url` itself if it has no host. */
+/** Returns the host and any port for display, without a leading `www.`, or the start of `url` if it has no host. */
 export function formatHost(url: string): string {
-    const parsedUrl = parseUrl(url);
+    const parsedUrl = parseOrigin(url);
     if (!parsedUrl?.hostname) {
-        return url;
+        return url.slice(0, MAX_ORIGIN_LENGTH);
     }
     const { hostname, port } = parsedUrl;
     const shortHostname = getSite(hostname) === hostname ? hostname : hostname.replace(/^www\./, '');

@@ -1,4 +1,6 @@
-import { formatHost, getSite, stripCredentials } from '../../src/utils/url';
+import urlParser from 'whatwg-url/lib/url-state-machine';
+import { getDocumentOrigin } from '../../src/utils/permissions';
+import { formatHost, getHttpOrigin, getSite, stripCredentials } from '../../src/utils/url';
 
 it.each([
     ['https://www.example.org/path', 'example.org'],
@@ -20,4 +22,35 @@ it.each([
 
 it('stripCredentials removes the username and password only', () => {
     expect(stripCredentials('https://ada:secret@example.org/@ada')).toBe('https://example.org/@ada');
+});
+
+describe('a very long URL', () => {
+    const padding = 'a'.repeat(100_000);
+
+    afterEach(() => jest.restoreAllMocks());
+
+    describe.each([
+        ['path', `https://example.org/@${padding}`],
+        ['password', `https://bank.example:${padding}@example.org/`],
+        ['host', `https://${padding}.example/`],
+    ])('with its length in the %s', (_part, url) => {
+        it.each([formatHost, getHttpOrigin, getDocumentOrigin, stripCredentials])(
+            'does not reach the parser through %p',
+            readUrl => {
+                const parseURL = jest.spyOn(urlParser, 'parseURL');
+
+                readUrl(url);
+
+                expect(parseURL.mock.calls.some(([text]) => text.includes(padding))).toBe(false);
+            },
+        );
+    });
+
+    it('cannot hide its host behind its credentials', () => {
+        expect(formatHost(`https://bank.example:${padding}@example.org/`)).toBe('example.org');
+    });
+});
+
+it('getHttpOrigin ends the host at a backslash', () => {
+    expect(getHttpOrigin('https://a.example\\@b.example/')).toBe('https://a.example');
 });

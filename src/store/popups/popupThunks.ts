@@ -1,3 +1,4 @@
+import { MAX_URL_LENGTH } from '../../constants/pageLimits';
 import type { Page } from '../../types/pages';
 import { isHttpUrl } from '../../utils/url';
 import { destroyPage, INITIAL_PAGE_FIELDS } from '../pages/pageLifecycle';
@@ -11,9 +12,10 @@ import { selectPendingPopup } from './popupSelectors';
 
 const BLANK_URL = 'about:blank';
 
-/** A tab's URL is always http(s), whereas its page can be on `about:blank` or a `blob:` URL. */
-function selectOpenerUrl(state: RootState, opener: Page): string {
-    return isHttpUrl(opener.url) ? opener.url : (selectTab(state, opener.tabId)?.url ?? opener.url);
+/** A tab stores an http(s) URL of limited length, whereas a page can be on `about:blank`, a `blob:` or a huge URL. */
+function selectPopupTabUrl(state: RootState, popupUrl: string, opener: Page): string {
+    const storableUrl = [popupUrl, opener.url].find(url => isHttpUrl(url) && url.length <= MAX_URL_LENGTH);
+    return storableUrl ?? selectTab(state, opener.tabId)?.url ?? opener.url;
 }
 
 export function refusePopup(popupPageId: string): AppThunk {
@@ -32,9 +34,7 @@ export function acceptPopup(popupPageId: string): AppThunk<Promise<void>> {
             return;
         }
         dispatch(pendingPopupSet({ ...popup, isBlocked: false }));
-        const tabId = await dispatch(
-            addTab(isHttpUrl(popup.url) ? popup.url : selectOpenerUrl(getState(), opener), opener),
-        );
+        const tabId = await dispatch(addTab(selectPopupTabUrl(getState(), popup.url, opener), opener));
         if (!tabId) {
             dispatch(refusePopup(popupPageId));
             return;

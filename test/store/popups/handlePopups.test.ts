@@ -1,10 +1,18 @@
+import { MAX_URL_LENGTH } from '../../../src/constants/pageLimits';
 import { MAX_AUTOMATIC_POPUP_COUNT } from '../../../src/constants/permissions';
 import { selectCurrentPage } from '../../../src/store/pages/pageSelectors';
 import { selectVisibleBlockedPopup } from '../../../src/store/popups/popupSelectors';
 import { acceptPopup } from '../../../src/store/popups/popupThunks';
 import { discardTab } from '../../../src/store/tabs/tabThunks';
 import { addSpace } from '../../fixtures/browsing';
-import { answerVisiblePrompt, DOWNLOAD_REQUEST, openSite, OTHER_ORIGIN, type TestSite } from '../../fixtures/prompts';
+import {
+    answerVisiblePrompt,
+    DOWNLOAD_REQUEST,
+    openSite,
+    OTHER_ORIGIN,
+    SITE_ORIGIN,
+    type TestSite,
+} from '../../fixtures/prompts';
 import { startTestApp, waitUntilIdle, type TestApp } from '../../support/testApp';
 
 let app: TestApp;
@@ -139,4 +147,13 @@ describe('a pop-up that never shows a document', () => {
 
         expect(listTabIds()).toEqual([site.tabId]);
     });
+});
+
+it("gives a pop-up's tab the opener's URL when its own is longer than MAX_URL_LENGTH", async () => {
+    app.engine.requestPopup(site.pageId, `${OTHER_ORIGIN}/${'a'.repeat(MAX_URL_LENGTH)}`);
+    await waitUntilIdle();
+
+    const { tabId } = selectCurrentPage(app.getState())!;
+    expect(tabId).not.toBe(site.tabId);
+    expect(app.getState().records.tabs.get(tabId!)!.url).toBe(`${SITE_ORIGIN}/`);
 });
