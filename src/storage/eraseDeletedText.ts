@@ -13,8 +13,6 @@ export async function markErasurePending(transaction: Database): Promise<void> {
 export function eraseDeletedText(database: Database): Promise<void> {
     // Holding the connection keeps another deletion from running between the vacuum and the reset of `isPending`.
     return database.connection().execute(async connection => {
-        // `vacuum` works through a temporary database, and an Android app has no default directory for one.
-        await sql`pragma temp_store = memory`.execute(connection);
         try {
             await sql`vacuum`.execute(connection);
             await connection.updateTable('erasureState').set({ isPending: 0 }).execute();
