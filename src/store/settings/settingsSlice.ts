@@ -7,8 +7,14 @@ const settingsSlice = createSlice({
     initialState: DEFAULT_SETTINGS,
     reducers: {
         settingsChanged: (state, action: PayloadAction<Partial<Settings>>) => ({ ...state, ...action.payload }),
+        /** Keeps the two values that the app needs even on a full disk. */
+        settingsReverted: ({ isSidebarCollapsed, serverClockOffsetMs }, action: PayloadAction<Settings>) => ({
+            ...action.payload,
+            isSidebarCollapsed,
+            serverClockOffsetMs,
+        }),
     },
 });
 
-export const { settingsChanged } = settingsSlice.actions;
+export const { settingsChanged, settingsReverted } = settingsSlice.actions;
 export const settingsReducer = settingsSlice.reducer;
