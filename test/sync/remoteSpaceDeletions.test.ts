@@ -1,10 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { FIRST_SPACE_ID } from '../../src/constants/recordIds';
+import { addLogin } from '../../src/store/logins/manageThunks';
 import { deleteSpace } from '../../src/store/spaces/spaceDeletion';
 import { selectSpaces } from '../../src/store/spaces/spaceSelectors';
 import { updateSpace } from '../../src/store/spaces/spaceThunks';
 import { eraseDeletedSpace, keepDeletedSpace } from '../../src/sync/remoteSpaceDeletions';
 import { addSpace, openLoadedTab } from '../fixtures/browsing';
+import { ADA, pauseKeystoreWrites, readCredentials } from '../fixtures/logins';
 import {
     findSpace,
     insertFolder,
@@ -16,7 +18,7 @@ import {
     turnOnSync,
     updateTab,
 } from '../fixtures/syncDevices';
-import { restartTestApp } from '../support/testApp';
+import { restartTestApp, waitUntilIdle } from '../support/testApp';
 import { installFakeClock } from './fakeClock';
 import { NO_LOCAL_DATA, readLocalData, SIGNED_IN_DATA, signInToSite } from './localSpaceData';
 
@@ -130,4 +132,17 @@ describe('a deleted Space that has saved logins', () => {
         expect(tablet.getState().sync.unconfirmedDeletions).toEqual([]);
         expect(await readLocalData(tablet, findSpace(tablet, 'Office'))).toEqual(SIGNED_IN_DATA);
     });
+});
+
+it('keeps a login that is being saved when the deletion arrives', async () => {
+    const resumeKeystoreWrites = pauseKeystoreWrites(tablet);
+    const save = tablet.dispatch(addLogin(workSpace.id, ADA));
+    await waitUntilIdle();
+
+    const deletion = deleteWorkOnPhone();
+    await waitUntilIdle();
+    resumeKeystoreWrites();
+    await Promise.all([save, deletion]);
+
+    expect(await readCredentials(tablet, workSpace.id)).toEqual([ADA]);
 });

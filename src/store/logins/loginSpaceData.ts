@@ -1,14 +1,12 @@
 import { countLogins, deleteSpaceLoginRows } from '../../storage/logins';
 import { deleteUnreferencedSecrets } from '../../storage/loginSecrets';
 import type { SpaceDataOwner } from '../spaces/spaceDataOwner';
-import { enqueueLoginWrite } from './loginQueue';
+import { enqueueLoginTask, enqueueLoginWrite } from './loginQueue';
 import { discardCandidates } from './saveCandidates';
 
 export const loginSpaceData: SpaceDataOwner = {
-    countItems:
-        spaceId =>
-        (_dispatch, _getState, { database }) =>
-            countLogins(database, spaceId),
+    // Queued, so that the count includes a login that is being saved.
+    countItems: spaceId => enqueueLoginTask((_dispatch, _getState, { database }) => countLogins(database, spaceId)),
     deleteItems: spaceId =>
         enqueueLoginWrite(async (dispatch, _getState, { database, services }) => {
             dispatch(discardCandidates(candidate => candidate.spaceId === spaceId));
