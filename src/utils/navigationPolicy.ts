@@ -1,3 +1,4 @@
+import { MAX_URL_LENGTH } from '../constants/pageLimits';
 import { isHttpUrl, parseUrl } from './url';
 
 export type NavigationDecision =
@@ -16,7 +17,8 @@ function readIntentFallbackUrl(intentUrl: string): string {
 
 /** The one policy that a URL passes before the app loads it or hands it to another app. */
 export function decideNavigation(url: string): NavigationDecision {
-    const parsedUrl = parseUrl(url);
+    // A page can request URLs for other apps in a loop, and parsing a huge one would stall the app.
+    const parsedUrl = isHttpUrl(url) || url.length <= MAX_URL_LENGTH ? parseUrl(url) : null;
     if (!parsedUrl || REFUSED_SCHEMES.has(parsedUrl.scheme)) {
         return { kind: 'refuse' };
     }

@@ -1,26 +1,34 @@
 import { decideNavigation } from '../../utils/navigationPolicy';
+import { createRateLimiter } from '../../utils/rateLimiter';
 import type { EffectContext } from '../effectContext';
+import { noticeShown } from '../notice/noticeSlice';
 import { loadUrlInPage } from '../pages/pageNavigation';
 import { selectIsPageVisible } from '../pages/pageSelectors';
 import { externalUrlRequested } from './browserSlice';
 
-/** Asks before a visible page opens another app. Without a tap, a document may ask once, so it cannot trap the user. */
-export function handleExternalNavigations({ dispatch, getState, onPageEvent }: EffectContext): void {
-    const promptedPageIds = new Set<string>();
+/** Without a tap, a page may ask once in this time, so that it cannot trap the user. */
+const AUTOMATIC_PROMPT_WINDOW_MS = 30_000;
 
-    onPageEvent('navigationCommitted', ({ navigationType }, page) => {
-        if (navigationType === 'newDocument') {
-            promptedPageIds.delete(page.id);
-        }
-    });
-    onPageEvent('externalNavigation', ({ url, hasUserGesture }, page) => {
+/** Asks before a visible page opens another app, and loads the web fallback of an `intent:` URL. */
+export function handleExternalNavigations({ dispatch, getState, onPageEvent }: EffectContext): void {
+    const acquirePermit = createRateLimiter(1, AUTOMATIC_PROMPT_WINDOW_MS);
+
+    onPageEvent('externalNavigation', ({ pageId, url, hasUserGesture }) => {
         const decision = decideNavigation(url);
-        const canPrompt = selectIsPageVisible(getState(), page.id) && (hasUserGesture || !promptedPageIds.has(page.id));
-        if (decision.kind === 'load') {
-            dispatch(loadUrlInPage(page.id, decision.url));
-        } else if (decision.kind === 'askToOpenApp' && canPrompt) {
-            promptedPageIds.add(page.id);
+        if (decision.kind === 'refuse' || !selectIsPageVisible(getState(), pageId)) {
+            return;
+        }
+        if (!hasUserGesture && !acquirePermit(pageId, Date.now())) {
+            return;
+        }
+        const loadFallback = (): void => dispatch(loadUrlInPage(pageId, decision.url));
+        if (decision.kind === 'askToOpenApp') {
             dispatch(externalUrlRequested(decision.url));
+        } else if (hasUserGesture) {
+            loadFallback();
+        } else {
+            // The event can come from a subframe, which must not navigate the tab without a tap.
+            dispatch(noticeShown({ message: 'Redirect blocked', action: { label: 'Allow', onPress: loadFallback } }));
         }
     });
 }
