@@ -31,6 +31,7 @@ const COLUMN_ENCODINGS: { [Name in RecordTableName]: Record<keyof RecordByTable[
         splitIndex: 'plain',
         order: 'plain',
         zoom: 'plain',
+        filedAt: 'plain',
         lastVisitedAt: 'plain',
         archivedAt: 'plain',
         isAutoArchived: 'boolean',

@@ -6,8 +6,10 @@ import { buildSpaceSnapshot, readDeletedSpaceIds, takeSpaceSnapshot, writeSpaceS
 import type { RootState } from '../store/types';
 import type { ChangeSet, RecordByTable, RecordLists, RecordTableName, Space } from '../types/records';
 import { applyChanges } from '../utils/records';
-import { isRemoteNewer, mergeTab } from '../utils/syncMerge';
+import { combineTabVersions, isRemoteNewer, mergeTab } from '../utils/syncMerge';
 import { createReplacementSpace } from '../utils/syncSpaces';
+
+type RecordMerger<Item> = (remote: Item, local?: Item) => Item;
 
 /** Returns the pulled Space with this device's data store. A deletion is recorded as unconfirmed. */
 async function mergeSpace(transaction: Database, remote: Space, liveLocal: Space | undefined): Promise<Space> {
@@ -37,8 +39,8 @@ export async function mergeRemoteRecords(
 ): Promise<ChangeSet> {
     async function mergeTable<Name extends RecordTableName>(
         tableName: Name,
-        mergeRecord: (remote: RecordByTable[Name], local?: RecordByTable[Name]) => RecordByTable[Name] = remote =>
-            remote,
+        mergeRecord: RecordMerger<RecordByTable[Name]> = remote => remote,
+        combineVersions: RecordMerger<RecordByTable[Name]> = remote => remote,
     ): Promise<RecordByTable[Name][]> {
         // A record that changed during the download is in two pages; the later version is the winner.
         const versions = pages.flatMap((page): RecordByTable[Name][] => page[tableName]);
@@ -47,6 +49,7 @@ export async function mergeRemoteRecords(
         const locals = ids.length > 0 ? await readRecordsById(transaction, tableName, ids) : [];
         const localById = new Map(locals.map(local => [local.id, local]));
         return remotes
+            .map(remote => combineVersions(remote, localById.get(remote.id)))
             .filter(remote => isRemoteNewer(remote, localById.get(remote.id)))
             .map(remote => mergeRecord(remote, localById.get(remote.id)));
     }
@@ -60,11 +63,19 @@ export async function mergeRemoteRecords(
         ? { spaces: [], themes: [] }
         : createReplacementSpace([...(await readDeletedSpaceIds(transaction)), ...spaces.map(({ id }) => id)]);
 
+    const combinedChangeId = createUuid();
+    const tabs = await mergeTable(
+        'tabs',
+        (remote, local) => mergeTab(remote, local, state.settings.serverClockOffsetMs),
+        (remote, local) => combineTabVersions(remote, local, combinedChangeId),
+    );
+    const combinedTabs = tabs.filter(({ changeId }) => changeId === combinedChangeId);
+
     return {
         spaces: [...spaces, ...replacement.spaces],
         themes: [...(await mergeTable('themes')), ...replacement.themes],
-        unsyncedIds: [...replacement.spaces, ...replacement.themes].map(({ id }) => id),
-        tabs: await mergeTable('tabs', (remote, local) => mergeTab(remote, local, state.settings.serverClockOffsetMs)),
+        unsyncedIds: [...replacement.spaces, ...replacement.themes, ...combinedTabs].map(({ id }) => id),
+        tabs,
         folders: await mergeTable('folders', (remote, local = remote) => ({
             ...remote,
             isCollapsed: local.isCollapsed,

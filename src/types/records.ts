@@ -48,6 +48,8 @@ export interface Tab extends SyncedRecord {
     order: number;
     /** Percentage. Null follows the default zoom of the appearance settings. */
     zoom: number | null;
+    /** The `updatedAt` of the last edit that was not a navigation. */
+    filedAt: number;
     lastVisitedAt: number;
     archivedAt: number | null;
     /** True when the inactivity limit archived the tab. That is local to this device. */
@@ -111,7 +113,8 @@ export interface ChangeSet extends Partial<RecordLists> {
 
 /**
  * - `user`: an edit. It is stamped, and so queued for sync.
+ * - `navigation`: a Today tab's new URL. It is stamped, but keeps the tab's `filedAt`.
  * - `passive`: a side effect of browsing, or a device-local field. It keeps the record's stamp.
  * - `sync`: a version received from the server. It keeps its stamp and is not queued.
  */
-export type ChangeOrigin = 'user' | 'passive' | 'sync';
+export type ChangeOrigin = 'user' | 'navigation' | 'passive' | 'sync';

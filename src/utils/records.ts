@@ -1,5 +1,6 @@
+import { v4 as createUuid } from 'uuid';
 import { RECORD_TABLE_NAMES } from '../constants/records';
-import type { ChangeSet, Folder, RecordMaps, Space, SyncedRecord, Tab } from '../types/records';
+import type { ChangeOrigin, ChangeSet, Folder, RecordMaps, Space, SyncedRecord, Tab } from '../types/records';
 
 function isHeldInMemory(record: SyncedRecord | Tab): boolean {
     return !record.deleted && !('state' in record && record.state === 'archived');
@@ -41,6 +42,19 @@ export function stampChanges(changes: ChangeSet, time: number, changeId: string)
     });
     const stampedTables = RECORD_TABLE_NAMES.map(tableName => [tableName, changes[tableName]?.map(stampRecord)]);
     return { ...changes, ...Object.fromEntries(stampedTables) };
+}
+
+/** Stamps the changes of a commit as its `origin` requires. */
+export function stampCommit(changes: ChangeSet, origin: ChangeOrigin, time: number): ChangeSet {
+    if (origin === 'passive' || origin === 'sync') {
+        return changes;
+    }
+    const stampedChanges = stampChanges(changes, time, createUuid());
+    if (origin === 'user') {
+        // The stamped tabs are copies already.
+        stampedChanges.tabs?.forEach(tab => (tab.filedAt = tab.updatedAt));
+    }
+    return stampedChanges;
 }
 
 export function toTabTombstone(tab: Tab): Tab {

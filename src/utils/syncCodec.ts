@@ -32,6 +32,7 @@ const BLANK_FIELDS: { [Name in RecordTableName]: Omit<RecordByTable[Name], keyof
         splitIndex: null,
         order: 0,
         zoom: null,
+        filedAt: 0,
         lastVisitedAt: 0,
         archivedAt: null,
         isAutoArchived: false,
@@ -43,7 +44,7 @@ const BLANK_FIELDS: { [Name in RecordTableName]: Omit<RecordByTable[Name], keyof
 };
 
 /** Leaves out what browsing changed without a stamp: a saved page's current URL, and auto-archive. */
-function toStampedTab(tab: Tab): Tab {
+export function toStampedTab(tab: Tab): Tab {
     return tab.isAutoArchived ? { ...tab, state: 'today', archivedAt: null } : { ...tab, url: tab.savedUrl ?? tab.url };
 }
 

@@ -33,6 +33,7 @@ export const PAYLOAD_SCHEMAS = {
         splitGroupId: recordId.nullable(),
         splitIndex: z.int().nullable(),
         order: z.int(),
+        filedAt: z.int(),
         archivedAt: z.int().min(0).max(Date.UTC(9999, 0)).nullable(),
     }),
     folders: z.object({ spaceId: recordId, parentId: recordId.nullable(), name: z.string(), order: z.int() }),

@@ -29,6 +29,7 @@ export function createTodayTab(spaceId: string, url: string, order: number, now:
         splitIndex: null,
         order,
         zoom: null,
+        filedAt: 0,
         lastVisitedAt: now,
         archivedAt: null,
         isAutoArchived: false,

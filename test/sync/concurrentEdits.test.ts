@@ -6,10 +6,11 @@ import { moveItems } from '../../src/store/sidebar/moveThunks';
 import { archiveItems, closeItems } from '../../src/store/sidebar/removalThunks';
 import { selectSidebarRows } from '../../src/store/sidebar/sidebarSelectors';
 import { selectSpaceContents } from '../../src/store/sidebar/spaceContentsSelectors';
+import { renameTab } from '../../src/store/tabs/editTabThunks';
 import { saveLink, saveTab } from '../../src/store/tabs/savedPageThunks';
 import { groupTabs } from '../../src/utils/splitGroupRules';
 import { openLoadedTab } from '../fixtures/browsing';
-import { insertFolder, insertTab, startSyncedDevices, syncInOrder } from '../fixtures/syncDevices';
+import { insertFolder, insertTab, readTab, startSyncedDevices, syncInOrder } from '../fixtures/syncDevices';
 import { installFakeClock } from './fakeClock';
 
 const SAVED_URL = 'https://example.com/';
@@ -39,6 +40,31 @@ it('keeps a page saved when another device browses in its stale Today tab a day 
 
     expect(readFolderTree().childrenByFolderId.get(folderId)).toMatchObject([{ savedUrl: SAVED_URL }]);
     expect(readFolderTree().todayTabs).toMatchObject([{ url: 'https://example.com/next' }]);
+});
+
+describe.each([
+    ['archived', tabId => archiveItems(spaceId, [tabId]), 'state'],
+    ['moved', tabId => moveItems(spaceId, [tabId], { kind: 'today', afterId: null }), 'order'],
+    ['renamed', tabId => renameTab(tabId, 'Renamed'), 'title'],
+])('a Today tab that one device %s before another browsed in it', (_description, fileTab, field) => {
+    it.each([
+        ['filing', () => syncInOrder(phone, tablet, phone)],
+        ['browsing', () => syncInOrder(tablet, phone, tablet)],
+    ])('keeps both changes when the %s syncs first', async (_firstChange, syncDevices) => {
+        const { tabId, pageId } = await openLoadedTab(tablet, SAVED_URL);
+        await insertTab(tablet, { order: -1 });
+        await syncBothWays();
+        await phone.dispatch(fileTab(tabId));
+        const expectedFields = { [field]: (await readTab(phone, tabId))[field], url: 'https://example.com/next' };
+        jest.setSystemTime(Date.now() + 60_000);
+        tablet.engine.finishLoad(pageId, expectedFields.url, 'Next');
+        await jest.advanceTimersByTimeAsync(1000);
+
+        await syncDevices();
+
+        expect(await readTab(phone, tabId)).toMatchObject(expectedFields);
+        expect(await readTab(tablet, tabId)).toMatchObject(expectedFields);
+    });
 });
 
 it('restores a tab on other devices when its synced deletion is undone', async () => {

@@ -25,9 +25,9 @@ function pickRecordId(device, tableName, choice) {
     return ids[choice % ids.length];
 }
 
-async function updateAnyTab(device, choice, fields) {
+async function updateAnyTab(device, choice, fields, origin = undefined) {
     const tabId = pickRecordId(device, 'tabs', choice);
-    return tabId && updateTab(device, tabId, fields);
+    return tabId && updateTab(device, tabId, fields, origin);
 }
 
 const EDITS = {
@@ -37,7 +37,8 @@ const EDITS = {
     deleteSpace: (device, choice) => device.dispatch(deleteSpace(pickRecordId(device, 'spaces', choice))),
     addFolder: (device, choice) => insertFolder(device, { spaceId: pickRecordId(device, 'spaces', choice) }),
     addTab: (device, choice) => insertTab(device, { spaceId: pickRecordId(device, 'spaces', choice) }),
-    navigateTab: (device, choice) => updateAnyTab(device, choice, { url: `https://example.com/${choice}` }),
+    navigateTab: (device, choice) =>
+        updateAnyTab(device, choice, { url: `https://example.com/${choice}` }, 'navigation'),
     moveTab: (device, choice) => updateAnyTab(device, choice, { spaceId: pickRecordId(device, 'spaces', choice) }),
     deleteTab: (device, choice) => updateAnyTab(device, choice, { deleted: true }),
 };

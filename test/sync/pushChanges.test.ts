@@ -46,6 +46,7 @@ it('sends only the allowed fields of a saved page, with savedUrl as its URL', as
         url: SAVED_PAGE.savedUrl,
         title: '',
         hasCustomTitle: false,
+        filedAt: Date.now(),
         state: 'pinned',
         folderId: null,
         splitGroupId: null,

@@ -1,8 +1,7 @@
-import { v4 as createUuid } from 'uuid';
 import type { Database } from '../../storage/database';
 import { writeChanges, type WriteOptions } from '../../storage/records';
 import type { ChangeOrigin, ChangeSet } from '../../types/records';
-import { stampChanges } from '../../utils/records';
+import { stampCommit } from '../../utils/records';
 import { createSerialQueue } from '../../utils/serialQueue';
 import { reportFailure, SAVE_FAILURE_MESSAGE } from '../notice/reportFailure';
 import { definePerStoreValue } from '../perStoreValue';
@@ -34,7 +33,7 @@ export function commitChanges(rule: ChangeRule, options: CommitOptions = {}): Ap
             const now = Date.now();
             const serverTime = Math.round(now + state.settings.serverClockOffsetMs);
             const result = await rule(state, now, transaction);
-            const changes = origin === 'user' ? stampChanges(result, serverTime, createUuid()) : result;
+            const changes = stampCommit(result, origin, serverTime);
             await writeChanges(transaction, changes, { isSynced: origin === 'sync', onRecordsWritten });
             return changes;
         };

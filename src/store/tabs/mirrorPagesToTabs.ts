@@ -48,7 +48,7 @@ export function mirrorPage(pageId: string, hasNavigated: boolean): AppThunk {
         const mirroredTab = buildMirroredTab(getState(), pageId, hasNavigated);
         if (mirroredTab) {
             // Only a Today tab syncs its current URL; a saved page syncs `savedUrl`.
-            const origin = tab.state === 'today' && mirroredTab.url !== tab.url ? 'user' : 'passive';
+            const origin = tab.state === 'today' && mirroredTab.url !== tab.url ? 'navigation' : 'passive';
             dispatch(
                 commitChanges(state => ({ tabs: [buildMirroredTab(state, pageId, hasNavigated) ?? []].flat() }), {
                     origin,

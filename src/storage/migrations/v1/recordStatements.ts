@@ -35,6 +35,7 @@ export const RECORD_STATEMENTS: readonly string[] = [
         splitIndex integer,
         "order" integer not null,
         zoom integer check (zoom between 50 and 300),
+        filedAt integer not null,
         lastVisitedAt integer not null,
         archivedAt integer,
         isAutoArchived integer not null
