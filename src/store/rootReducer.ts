@@ -14,6 +14,7 @@ import { reduceRecords } from './records/recordsReducer';
 import { selectionReducer } from './selection/selectionSlice';
 import { settingsReducer } from './settings/settingsSlice';
 import { sidebarReducer } from './sidebar/sidebarSlice';
+import { reduceReplacedSpaceIds } from './spaces/replacedSpaceIds';
 import { syncReducers } from './sync';
 
 export const rootReducer = combineReducers({
@@ -23,6 +24,7 @@ export const rootReducer = combineReducers({
     pages: pagesReducer,
     privateTabs: privateTabsReducer,
     records: reduceRecords,
+    replacedSpaceIds: reduceReplacedSpaceIds,
     selection: selectionReducer,
     settings: settingsReducer,
     sidebar: sidebarReducer,

@@ -5,6 +5,7 @@ import { FIRST_SPACE_ID } from '../constants/recordIds';
 import type { Database } from '../storage/database';
 import { readRecordsById } from '../storage/records';
 import { buildSpaceSnapshot, hasSpaceRows, moveLocalRows } from '../storage/syncSpaces';
+import { enqueueLoginTask } from '../store/logins/loginQueue';
 import type { AppThunk } from '../store/types';
 import type { ChangeSet, Space } from '../types/records';
 import type { WebEngine } from '../types/webEngine';
@@ -71,11 +72,12 @@ async function buildReconciliation(
  * with all of its data, so that its cookies never end up under another name.
  */
 export function reconcileFirstLaunchSpace(accountSpace: Space): AppThunk<Promise<void>> {
-    return async (dispatch, _getState, { services: { webEngine } }) => {
+    // A login that is being saved must get its row before the Space's rows move.
+    return enqueueLoginTask(async (dispatch, _getState, { services: { webEngine } }) => {
         await dispatch(
             commitOrThrow('passive', (_state, _now, transaction) =>
                 buildReconciliation(accountSpace, transaction, webEngine),
             ),
         );
-    };
+    });
 }

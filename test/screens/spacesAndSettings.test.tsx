@@ -3,6 +3,7 @@ import { FIRST_SPACE_ID } from '../../src/constants/recordIds';
 import { selectCurrentPage } from '../../src/store/pages/pageSelectors';
 import { selectCurrentSpace, selectSpaces, selectSpaceTheme } from '../../src/store/spaces/spaceSelectors';
 import { addSpace, openLoadedTab } from '../fixtures/browsing';
+import { startDeviceBeforeIdReplacement, syncInOrder } from '../fixtures/syncDevices';
 import { enterText, pressControl, renderApp, runAndSettle } from '../support/renderApp';
 import { startTestApp } from '../support/testApp';
 
@@ -178,5 +179,35 @@ describe('Settings', () => {
         await renderAndPress('Open sidebar', 'Settings', 'About Atoll', 'EasyList and EasyPrivacy');
 
         expect(screen.getByText(/Attribution-ShareAlike/)).toBeOnTheScreen();
+    });
+});
+
+describe("when sync gives a Space's id to another Space", () => {
+    async function openPersonalSettings() {
+        const { device } = await startDeviceBeforeIdReplacement();
+        await addSpace(device, 'School');
+        await renderApp(device);
+        await pressControl(/^Spaces, now in/);
+        await pressControl('Settings for Personal');
+        return device;
+    }
+
+    it('keeps an open screen on its own Space', async () => {
+        const device = await openPersonalSettings();
+
+        await runAndSettle(() => syncInOrder(device));
+        await pressControl('Delete Space');
+
+        expect(screen.getByText('Delete Personal?')).toBeOnTheScreen();
+    });
+
+    it('closes a menu whose choice would apply to the old id', async () => {
+        const device = await openPersonalSettings();
+        await pressControl(/^Content blocking/);
+        const menuItem = screen.getByText('Strict');
+
+        await runAndSettle(() => syncInOrder(device));
+
+        expect(menuItem).not.toBeOnTheScreen();
     });
 });

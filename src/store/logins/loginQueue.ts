@@ -2,6 +2,7 @@ import { deleteUnreferencedSecrets } from '../../storage/loginSecrets';
 import { logError } from '../../utils/log';
 import { createSerialQueue } from '../../utils/serialQueue';
 import { definePerStoreValue } from '../perStoreValue';
+import { assertNoReplacementSince } from '../spaces/replacedSpaceIds';
 import type { AppThunk } from '../types';
 import { loginsChanged } from './loginsSlice';
 
@@ -25,12 +26,17 @@ export function cleanUpSecrets(): AppThunk<Promise<void>> {
 
 /** Every write to logins goes through here. Afterwards, even on failure, the secrets that it released are deleted. */
 export function enqueueLoginWrite<Result>(write: AppThunk<Promise<Result>>): AppThunk<Promise<Result>> {
-    return enqueueLoginTask(async dispatch => {
-        try {
-            return await dispatch(write);
-        } finally {
-            dispatch(loginsChanged());
-            await dispatch(cleanUpSecrets());
-        }
-    });
+    return (dispatch, getState) => {
+        const { replacedSpaceIds } = getState();
+        const runWrite = async (): Promise<Result> => {
+            assertNoReplacementSince(replacedSpaceIds, getState().replacedSpaceIds);
+            try {
+                return await dispatch(write);
+            } finally {
+                dispatch(loginsChanged());
+                await dispatch(cleanUpSecrets());
+            }
+        };
+        return dispatch(enqueueLoginTask(runWrite));
+    };
 }

@@ -5,6 +5,7 @@ import { stampCommit } from '../../utils/records';
 import { createSerialQueue } from '../../utils/serialQueue';
 import { reportFailure, SAVE_FAILURE_MESSAGE } from '../notice/reportFailure';
 import { definePerStoreValue } from '../perStoreValue';
+import { assertNoReplacementSince } from '../spaces/replacedSpaceIds';
 import type { AppThunk, RootState } from '../types';
 import { changesCommitted } from './recordsReducer';
 
@@ -28,8 +29,12 @@ const getCommitQueue = definePerStoreValue(createSerialQueue);
 export function commitChanges(rule: ChangeRule, options: CommitOptions = {}): AppThunk<Promise<ChangeSet | null>> {
     const { origin = 'user', onRecordsWritten } = options;
     return (dispatch, getState, { database }) => {
+        const { replacedSpaceIds } = getState();
         const writeRuleResult = async (transaction: Database): Promise<ChangeSet> => {
             const state = getState();
+            if (origin === 'user') {
+                assertNoReplacementSince(replacedSpaceIds, state.replacedSpaceIds);
+            }
             const now = Date.now();
             const serverTime = Math.round(now + state.settings.serverClockOffsetMs);
             const result = await rule(state, now, transaction);
