@@ -51,11 +51,11 @@ export function SpaceSwitcherSheet({ navigation }: ScreenProps<'SpaceSwitcher'>)
                     onPress={() => navigation.replace('SpaceEditor', {})}
                 />
             </RowGroup>
-            {isHttpUrl(url) && (
+            {isHttpUrl(url) && !scope.isPrivate && (
                 <SpaceChooser
                     title="Open this page in"
                     labelPrefix="Open this page in"
-                    excludedSpaceId={scope.isPrivate ? undefined : scope.spaceId}
+                    excludedSpaceId={scope.spaceId}
                     onChooseSpace={openPageInSpace}
                 />
             )}

@@ -182,6 +182,16 @@ describe('Settings', () => {
     });
 });
 
+it('does not offer to open a private page in a Space', async () => {
+    const app = await startTestApp();
+    await openLoadedTab(app, 'https://private.example/', '', { isPrivate: true });
+    await renderApp(app);
+
+    await pressControl(/^Spaces, now in/);
+
+    expect(screen.queryByRole('button', { name: /^Open this page in/ })).not.toBeOnTheScreen();
+});
+
 describe("when sync gives a Space's id to another Space", () => {
     async function openPersonalSettings() {
         const { device } = await startDeviceBeforeIdReplacement();
