@@ -4,6 +4,7 @@ import { archiveExpiredTabs } from '../store/archive/autoArchiveTabs';
 import { finishSpaceDeletions } from '../store/spaces/spaceDeletion';
 import type { AppThunk } from '../store/types';
 import type { RecordLists } from '../types/records';
+import type { StoredSyncState } from '../types/sync';
 import { decodeWireRecords } from '../utils/syncCodec';
 import { commitOrThrow } from './commitOrThrow';
 import { claimFirstLaunchSpace, reconcileFirstLaunchSpace } from './firstLaunchSpace';
@@ -13,17 +14,21 @@ import type { SyncSession } from './syncSession';
 /** Decodes each page as it arrives, so that validating a large account does not block the UI. */
 async function downloadAllPages(
     session: SyncSession,
-    initialToken: string | null,
-): Promise<{ pages: RecordLists[]; changeToken: string }> {
+    syncState: StoredSyncState,
+): Promise<{ pages: RecordLists[]; changeToken: string; skippedIds: Set<string> }> {
     const pages: RecordLists[] = [];
-    let changeToken = initialToken;
+    let { changeToken } = syncState;
+    const skippedIds = new Set(changeToken === null ? [] : syncState.skippedRecordIds);
     let hasMore: boolean;
     do {
         const response = await session.pull({ changeToken });
-        pages.push(decodeWireRecords(response.records));
+        const page = decodeWireRecords(response.records);
+        const decodedIds = new Set(Object.values(page).flatMap(records => records.map(({ id }) => id)));
+        response.records.forEach(({ id }) => (decodedIds.has(id) ? skippedIds.delete(id) : skippedIds.add(id)));
+        pages.push(page);
         ({ changeToken, hasMore } = response);
     } while (hasMore);
-    return { pages, changeToken };
+    return { pages, changeToken, skippedIds };
 }
 
 /** Applies all pages in one commit: a single page could delete a Space before the next one moves its tabs out. */
@@ -33,7 +38,7 @@ export function pullChanges(session: SyncSession): AppThunk<Promise<void>> {
         if (!syncState.hasPulled) {
             await dispatch(claimFirstLaunchSpace(session));
         }
-        const { pages, changeToken } = await downloadAllPages(session, syncState.changeToken);
+        const { pages, changeToken, skippedIds } = await downloadAllPages(session, syncState);
         if (changeToken === syncState.changeToken) {
             return;
         }
@@ -46,7 +51,8 @@ export function pullChanges(session: SyncSession): AppThunk<Promise<void>> {
         }
         await dispatch(
             commitOrThrow('sync', async (state, _now, transaction) => {
-                await updateSyncState(transaction, { changeToken, hasPulled: 1 });
+                const skippedRecordIds = JSON.stringify([...skippedIds]);
+                await updateSyncState(transaction, { changeToken, hasPulled: 1, skippedRecordIds });
                 return mergeRemoteRecords(state, transaction, pages);
             }),
         );

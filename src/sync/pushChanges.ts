@@ -26,10 +26,14 @@ function pushPage(session: SyncSession, records: WireRecord[]): AppThunk<Promise
             throw new SyncRequestError('refused', `resultCount=${results.length}; expected ${records.length}`);
         }
         const settledRecords = records.filter((_record, index) => results[index].status !== 'rejected');
+        const acceptedIds = new Set(
+            records.flatMap(({ id }, index) => (results[index].status === 'accepted' ? id : [])),
+        );
+        const skippedRecordIds = JSON.stringify(syncState.skippedRecordIds.filter(id => !acceptedIds.has(id)));
         const winners = results.flatMap(result => (result.status === 'superseded' ? result.record : []));
         await dispatch(
             commitOrThrow('sync', async (state, _now, transaction) => {
-                await updateSyncState(transaction, { changeToken });
+                await updateSyncState(transaction, { changeToken, skippedRecordIds });
                 await markVersionsSynced(transaction, settledRecords);
                 return mergeRemoteRecords(state, transaction, [decodeWireRecords(winners)]);
             }),

@@ -1,5 +1,5 @@
 import { resetSyncProgress } from '../storage/syncQueue';
-import { updateSyncState } from '../storage/syncState';
+import { readSyncState, updateSyncState } from '../storage/syncState';
 import { selectIsSyncEnabled } from '../store/sync/syncSelectors';
 import { syncStateChanged, type SyncProblem } from '../store/sync/syncSlice';
 import type { AppThunk } from '../store/types';
@@ -35,9 +35,9 @@ function exchangeChangesOrResync(): AppThunk<Promise<RejectionReason[]>> {
     };
 }
 
-function summarizeRejections(reasons: readonly RejectionReason[]): SyncProblem | null {
+function findProblem(reasons: readonly RejectionReason[], skippedRecordIds: readonly string[]): SyncProblem | null {
     if (reasons.length === 0) {
-        return null;
+        return skippedRecordIds.length > 0 ? 'skippedRecords' : null;
     }
     return reasons.includes('recordLimit') ? 'recordLimit' : 'rejectedRecords';
 }
@@ -69,7 +69,8 @@ export function runSync(): AppThunk<Promise<boolean>> {
                 const rejectionReasons = await dispatch(exchangeChangesOrResync());
                 const lastSyncAt = Date.now();
                 await updateSyncState(database, { lastSyncAt });
-                dispatch(syncStateChanged({ lastSyncAt, problem: summarizeRejections(rejectionReasons) }));
+                const { skippedRecordIds } = await readSyncState(database);
+                dispatch(syncStateChanged({ lastSyncAt, problem: findProblem(rejectionReasons, skippedRecordIds) }));
                 return true;
             } catch (error) {
                 dispatch(reportSyncFailure(error));

@@ -8,6 +8,8 @@ export interface StoredSyncState {
     changeToken: string | null;
     /** False until the first pull from this account has been applied. */
     hasPulled: boolean;
+    /** The records whose version on the server this release cannot read. */
+    skippedRecordIds: string[];
     lastSyncAt: number | null;
 }
 

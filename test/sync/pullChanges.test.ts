@@ -18,8 +18,9 @@ import {
     turnOnSync,
     updateTab,
 } from '../fixtures/syncDevices';
+import { buildWireRecord } from '../fixtures/wireRecords';
 import { captureWarnings } from '../support/expectedWarnings';
-import { interruptAtEveryStep } from '../support/testApp';
+import { interruptAtEveryStep, restartTestApp } from '../support/testApp';
 import { installFakeClock } from './fakeClock';
 
 installFakeClock();
@@ -178,5 +179,40 @@ it('loses nothing when the app is killed at any step of a sync', async () => {
             expect(await readTab(phone, queuedTabId)).toMatchObject({ spaceId: FIRST_SPACE_ID });
             expect(tablet.disk.dataStores.has(dataStoreId)).toBe(false);
         },
+    });
+});
+
+describe('a pulled record that this release cannot read', () => {
+    async function pullUnreadableTab() {
+        const { server, phone } = await startSyncedDevices();
+        const id = await insertTab(phone);
+        await syncInOrder(phone);
+        server.writeRecords([buildWireRecord({ id, updatedAt: Date.now() + 1, payloadVersion: 2 })]);
+        await syncInOrder(phone);
+        return { server, phone, id };
+    }
+
+    it('is still reported after a restart', async () => {
+        const { phone } = await pullUnreadableTab();
+
+        expect((await restartTestApp(phone)).getState().sync.problem).toBe('skippedRecords');
+    });
+
+    it('is no longer reported once another device deletes it', async () => {
+        const { server, phone, id } = await pullUnreadableTab();
+        server.writeRecords([buildWireRecord({ id, deleted: true })]);
+
+        await syncInOrder(phone);
+
+        expect(phone.getState().sync.problem).toBeNull();
+    });
+
+    it('is no longer reported once this device replaces it', async () => {
+        const { phone, id } = await pullUnreadableTab();
+        await updateTab(phone, id, { deleted: true });
+
+        await syncInOrder(phone);
+
+        expect(phone.getState().sync.problem).toBeNull();
     });
 });

@@ -33,6 +33,7 @@ function describeProblem(problem: SyncProblem, providerName: string): string {
         recordLimit: 'Your account has reached its sync limit. New items stay on this device.',
         rejectedRecords:
             "Some items couldn't be synced, such as a page with a very long address. They stay on this device.",
+        skippedRecords: "Some items from your other devices couldn't be read. Check for an update to Atoll.",
         storage: "Couldn't save synced changes. Check that your device has free storage.",
         noCloudAccount: `Sync can't turn on because this device has no ${providerName}. Sign in from your device's settings, then try again.`,
         accountChanged: `This is a different ${providerName} from the one you synced with, so nothing was sent. Turn sync on again to add this device's Spaces to it.`,

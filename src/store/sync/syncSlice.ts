@@ -4,7 +4,13 @@ import type { SyncRequestErrorKind } from '../../utils/syncRequestError';
 
 /** Why the last sync was incomplete, or why sync did not turn on. */
 export type SyncProblem =
-    SyncRequestErrorKind | 'recordLimit' | 'rejectedRecords' | 'storage' | 'noCloudAccount' | 'accountChanged';
+    | SyncRequestErrorKind
+    | 'recordLimit'
+    | 'rejectedRecords'
+    | 'skippedRecords'
+    | 'storage'
+    | 'noCloudAccount'
+    | 'accountChanged';
 
 interface SyncState extends Pick<StoredSyncState, 'isEnabled' | 'lastSyncAt'> {
     isSyncing: boolean;

@@ -5,6 +5,7 @@ export const SYNC_STATEMENTS: readonly string[] = [
         accountKey text,
         changeToken text,
         hasPulled integer not null,
+        skippedRecordIds text not null default '[]',
         lastSyncAt integer
     ) strict`,
     'insert into syncState (isEnabled, hasPulled) values (0, 0)',
