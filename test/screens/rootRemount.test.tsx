@@ -1,15 +1,19 @@
-import { screen } from '@testing-library/react-native';
-import { openLoadedTab } from '../fixtures/browsing';
-import { renderApp } from '../support/renderApp';
+import { render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+import { App } from '../../App';
+import { pressControl, runAndSettle, submitAddress } from '../support/renderApp';
 import { startTestApp } from '../support/testApp';
 
-it('shows the same private page after the root mounts again, as when Android recreates the activity', async () => {
-    const app = await startTestApp();
-    const { pageId } = await openLoadedTab(app, 'https://private.example/', '', { isPrivate: true });
-    await renderApp(app);
+it('keeps a private tab when the root mounts again, as when Android recreates the activity', async () => {
+    const { services, stopApp } = await startTestApp();
+    stopApp();
+    render(<App key="first" services={services} />, { wrapper: View });
+    await pressControl('Spaces, now in Personal');
+    await pressControl('Private Browsing', 'radio');
+    await submitAddress('https://private.example/');
 
-    screen.unmount();
-    await renderApp(app);
+    await runAndSettle(() => screen.rerender(<App key="second" services={services} />));
 
-    expect(screen.getByTestId(`pageSlot-${pageId}`)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Spaces, now in Private Browsing' })).toBeOnTheScreen();
+    expect([...services.webEngine.pages.values()]).toMatchObject([{ isMounted: true, mountCount: 2 }]);
 });
