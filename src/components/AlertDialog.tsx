@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
 import { RADIUS, SPACING } from '../theme/tokens';
 import type { ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
 import { ButtonRow } from './ButtonRow';
+import { FormScrollView } from './FormScrollView';
 import { Scrim } from './Scrim';
 
 interface AlertDialogProps {
@@ -23,16 +24,13 @@ export function AlertDialog({ title, message, actions, onCancel, children }: Ale
             <View
                 role="alertdialog"
                 style={[styles.panel, { backgroundColor: palette.surface, borderColor: palette.border }]}>
-                <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    alwaysBounceVertical={false}
-                    contentContainerStyle={styles.content}>
+                <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
                     <AppText role="heading" variant="heading">
                         {title}
                     </AppText>
                     {message ? <AppText tone="secondaryText">{message}</AppText> : null}
                     {children}
-                </ScrollView>
+                </FormScrollView>
                 <ButtonRow actions={actions} />
             </View>
         </Scrim>

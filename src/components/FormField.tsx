@@ -1,8 +1,9 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
+import { FocusedFieldContext } from './FormScrollView';
 
 export const VERBATIM_INPUT_PROPS = {
     autoCapitalize: 'none',
@@ -14,6 +15,9 @@ export const VERBATIM_INPUT_PROPS = {
 export const ADDRESS_INPUT_PROPS = { ...VERBATIM_INPUT_PROPS, inputMode: 'url' } as const;
 
 export const USERNAME_INPUT_PROPS = { ...VERBATIM_INPUT_PROPS, inputMode: 'email' } as const;
+
+/** For a field whose `onSubmitEditing` focuses the next one. */
+export const NEXT_FIELD_INPUT_PROPS = { enterKeyHint: 'next', submitBehavior: 'submit' } as const;
 
 interface FormFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'style'> {
     label: string;
@@ -29,8 +33,20 @@ export function FormField({ label, error, hint, trailing, ...inputProps }: FormF
     const palette = usePalette();
     const [isFocused, setIsFocused] = useState(false);
     const validBorderColor = isFocused ? palette.accent : palette.border;
+    const fieldRef = useRef<View>(null);
+    const focusedFieldRef = useContext(FocusedFieldContext);
+
+    useEffect(() => {
+        if (isFocused && focusedFieldRef) {
+            focusedFieldRef.current = fieldRef.current;
+            return () => {
+                focusedFieldRef.current = null;
+            };
+        }
+    }, [isFocused, focusedFieldRef]);
+
     return (
-        <View style={styles.field}>
+        <View ref={fieldRef} style={styles.field}>
             <AppText aria-hidden variant="overline" tone="secondaryText" style={styles.note}>
                 {label}
             </AppText>

@@ -13,6 +13,7 @@ export function GroupedList<Item>({ items, renderRow, ...listProps }: GroupedLis
     return (
         <FlatList
             data={items}
+            keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
             renderItem={({ item, index }) => (

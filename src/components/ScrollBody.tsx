@@ -1,14 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../theme/tokens';
+import { FormScrollView } from './FormScrollView';
 
 /** Scrolling content with the page margin, and a gap between its children. */
 export function ScrollBody({ children }: PropsWithChildren): ReactNode {
-    return (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-        </ScrollView>
-    );
+    return <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>;
 }
 
 const styles = StyleSheet.create({

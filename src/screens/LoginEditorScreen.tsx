@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { ADDRESS_INPUT_PROPS, FormField, USERNAME_INPUT_PROPS } from '../components/FormField';
+import { ADDRESS_INPUT_PROPS, FormField, NEXT_FIELD_INPUT_PROPS, USERNAME_INPUT_PROPS } from '../components/FormField';
 import { LockedScreenFrame } from '../components/logins/LockedScreenFrame';
 import { PasswordField } from '../components/logins/PasswordField';
 import { SaveAction } from '../components/SaveAction';
@@ -23,6 +24,8 @@ export function LoginEditorScreen({ navigation, route }: ScreenProps<'LoginEdito
     const { spaceId, login } = route.params;
     const dispatch = useAppDispatch();
     const runAction = useReportedAction();
+    const usernameInputRef = useRef<TextInput>(null);
+    const passwordInputRef = useRef<TextInput>(null);
     const initialValues = { address: login?.origin ?? '', username: login?.username ?? '', password: '' };
     const [values, setValues] = useState<LoginFormValues>(initialValues);
     const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -52,15 +55,27 @@ export function LoginEditorScreen({ navigation, route }: ScreenProps<'LoginEdito
             <ScrollBody>
                 <FormField
                     {...ADDRESS_INPUT_PROPS}
+                    {...NEXT_FIELD_INPUT_PROPS}
                     {...bindField('address')}
                     label="Website"
                     placeholder="example.com"
+                    autoFocus={!login}
+                    onSubmitEditing={() => usernameInputRef.current?.focus()}
                 />
-                <FormField {...USERNAME_INPUT_PROPS} {...bindField('username')} label="Username" />
+                <FormField
+                    {...USERNAME_INPUT_PROPS}
+                    {...NEXT_FIELD_INPUT_PROPS}
+                    {...bindField('username')}
+                    ref={usernameInputRef}
+                    label="Username"
+                    onSubmitEditing={() => passwordInputRef.current?.focus()}
+                />
                 <PasswordField
                     {...bindField('password')}
+                    ref={passwordInputRef}
                     label={login ? 'New password' : 'Password'}
                     hint={login && 'Leave this empty to keep the saved password.'}
+                    enterKeyHint="done"
                 />
             </ScrollBody>
         </LockedScreenFrame>

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { ActionButton } from '../components/ActionButton';
-import { ADDRESS_INPUT_PROPS, FormField } from '../components/FormField';
+import { ADDRESS_INPUT_PROPS, FormField, NEXT_FIELD_INPUT_PROPS } from '../components/FormField';
 import { SaveAction } from '../components/SaveAction';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { ScrollBody } from '../components/ScrollBody';
@@ -58,14 +58,13 @@ export function SearchEngineEditorScreen({ navigation, route }: ScreenProps<'Sea
         <ScreenFrame title={engineId ? 'Edit Engine' : 'New Engine'} trailing={<SaveAction onPress={saveEngine} />}>
             <ScrollBody>
                 <FormField
+                    {...NEXT_FIELD_INPUT_PROPS}
                     label="Name"
-                    placeholder="Wikipedia"
+                    placeholder="Wikipedia, a shop, a map…"
                     value={name}
                     error={wasSubmitted ? errors.name : null}
                     autoCapitalize="words"
                     autoFocus={!engineId}
-                    enterKeyHint="next"
-                    submitBehavior="submit"
                     onChangeText={setName}
                     onSubmitEditing={() => templateInputRef.current?.focus()}
                 />

@@ -7,6 +7,9 @@ import { generatePassword } from '../../utils/generatePassword';
 import { FormField, VERBATIM_INPUT_PROPS } from '../FormField';
 import { IconAction } from '../IconAction';
 
+/** With these types, Android's keyboard learns no words, and iOS's substitutes no typographic quotes or dashes. */
+const REVEALED_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
+
 interface PasswordFieldProps extends ComponentProps<typeof FormField> {
     onChangeText: (password: string) => void;
 }
@@ -23,8 +26,7 @@ export function PasswordField(fieldProps: PasswordFieldProps): ReactNode {
             {...VERBATIM_INPUT_PROPS}
             {...fieldProps}
             secureTextEntry={!isRevealed}
-            // Android keyboards do not learn words typed with this keyboard type.
-            keyboardType={isRevealed && Platform.OS === 'android' ? 'visible-password' : 'default'}
+            keyboardType={isRevealed ? REVEALED_KEYBOARD_TYPE : 'default'}
             trailing={
                 <>
                     <IconAction icon={Sparkles} size={20} label="Generate password" onPress={insertGeneratedPassword} />

@@ -1,0 +1,46 @@
+import { createContext, useRef, type ReactNode, type RefObject } from 'react';
+import { ScrollView, type ScrollViewProps, type View } from 'react-native';
+import { SPACING } from '../theme/tokens';
+
+/** Holds the view of the `FormField` that has the focus. */
+export const FocusedFieldContext = createContext<RefObject<View | null> | null>(null);
+
+type FormScrollViewProps = Pick<ScrollViewProps, 'alwaysBounceVertical' | 'children' | 'contentContainerStyle'>;
+
+/** Keeps the focused `FormField` in view when the keyboard shrinks the viewport or an error extends the field. */
+export function FormScrollView(scrollViewProps: FormScrollViewProps): ReactNode {
+    const scrollViewRef = useRef<ScrollView>(null);
+    const contentRef = useRef<View>(null!);
+    const focusedFieldRef = useRef<View>(null);
+    const viewport = useRef({ offset: 0, height: Infinity });
+
+    const revealFocusedField = (): void =>
+        focusedFieldRef.current?.measureLayout(contentRef.current, (_x, y, _width, height) => {
+            // A field that is taller than the viewport is centered, which shows its input.
+            const bottomMargin = Math.min(SPACING.sm, (viewport.current.height - height) / 2);
+            const offset = y + height + bottomMargin - viewport.current.height;
+            if (offset > viewport.current.offset) {
+                scrollViewRef.current?.scrollTo({ y: offset, animated: false });
+            }
+        });
+
+    return (
+        <FocusedFieldContext value={focusedFieldRef}>
+            <ScrollView
+                {...scrollViewProps}
+                ref={scrollViewRef}
+                innerViewRef={contentRef}
+                keyboardShouldPersistTaps="handled"
+                scrollEventThrottle={16}
+                onScroll={({ nativeEvent }) => {
+                    viewport.current.offset = nativeEvent.contentOffset.y;
+                }}
+                onLayout={({ nativeEvent }) => {
+                    viewport.current.height = nativeEvent.layout.height;
+                    revealFocusedField();
+                }}
+                onContentSizeChange={revealFocusedField}
+            />
+        </FocusedFieldContext>
+    );
+}
