@@ -20,7 +20,7 @@ interface AlertDialogProps {
 export function AlertDialog({ title, message, actions, onCancel, children }: AlertDialogProps): ReactNode {
     const palette = usePalette();
     return (
-        <Scrim onClose={onCancel} closesOnTap={false} contentStyle={styles.scrimContent}>
+        <Scrim title={title} onClose={onCancel} closesOnTap={false} contentStyle={styles.scrimContent}>
             <View
                 role="alertdialog"
                 style={[styles.panel, { backgroundColor: palette.surface, borderColor: palette.border }]}>

@@ -1,5 +1,5 @@
 import { useContext, useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { AccessibilityInfo, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -44,6 +44,11 @@ export function FormField({ label, error, hint, trailing, ...inputProps }: FormF
             };
         }
     }, [isFocused, focusedFieldRef]);
+    useEffect(() => {
+        if (error) {
+            AccessibilityInfo.announceForAccessibility(error);
+        }
+    }, [error]);
 
     return (
         <View ref={fieldRef} style={styles.field}>

@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
@@ -22,9 +24,10 @@ export interface ItemRowProps extends Pick<TapTargetProps, 'screenReaderActions'
     leading?: ReactNode;
     /** A control beside the row, with a touch target of its own. */
     trailing?: ReactNode;
-    /** `link` shows a chevron; `radio` and `checkbox` show `isChecked`. */
-    kind?: 'action' | 'link' | 'radio' | 'checkbox';
+    /** `link` shows a chevron, `disclosure` reports `isExpanded`, and the last three report `isChecked`. */
+    kind?: 'action' | 'link' | 'disclosure' | 'radio' | 'checkbox' | 'switch';
     isChecked?: boolean;
+    isExpanded?: boolean;
     isDestructive?: boolean;
     isDisabled?: boolean;
     onPress?: () => unknown;
@@ -37,7 +40,8 @@ export function ItemRow(props: ItemRowProps): ReactNode {
     const palette = usePalette();
     const tone = props.isDestructive ? 'danger' : 'text';
     const numberOfLines = props.isSingleLine ? 1 : undefined;
-    const isCheckable = kind === 'radio' || kind === 'checkbox';
+    const isCheckable = kind === 'radio' || kind === 'checkbox' || kind === 'switch';
+    const DisclosureIcon = props.isExpanded ? ChevronUp : ChevronDown;
 
     const content = (
         <>
@@ -53,6 +57,7 @@ export function ItemRow(props: ItemRowProps): ReactNode {
                 ) : null}
             </View>
             {kind === 'link' && <ChevronRight size={18} color={palette.secondaryText} />}
+            {kind === 'disclosure' && <DisclosureIcon size={18} color={palette.secondaryText} />}
             {kind === 'radio' && isChecked && <Check size={20} color={palette.accent} />}
             {kind === 'checkbox' && <CheckMark isChecked={isChecked} />}
         </>
@@ -64,9 +69,11 @@ export function ItemRow(props: ItemRowProps): ReactNode {
             {onPress ? (
                 <TapTarget
                     label={props.label ?? title}
-                    accessibilityHint={description}
+                    // A value, because users can turn hints off.
+                    aria-valuetext={description}
                     role={isCheckable ? kind : 'button'}
                     aria-checked={isCheckable ? isChecked : undefined}
+                    aria-expanded={props.isExpanded}
                     screenReaderActions={props.screenReaderActions}
                     disabled={props.isDisabled}
                     onPress={() => onPress()}
@@ -75,7 +82,9 @@ export function ItemRow(props: ItemRowProps): ReactNode {
                     {content}
                 </TapTarget>
             ) : (
-                <View style={contentStyle}>{content}</View>
+                <View accessible style={contentStyle}>
+                    {content}
+                </View>
             )}
             {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
         </View>

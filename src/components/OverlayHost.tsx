@@ -43,6 +43,9 @@ function createDialogs(setOverlay: (overlay: ReactNode) => void): Dialogs {
         showMenu(options) {
             awaitAnswer<void>(onAnswer => <ActionMenu {...options} onClose={onAnswer} />);
         },
+        showDialog(renderDialog) {
+            awaitAnswer<void>(renderDialog);
+        },
     };
 }
 

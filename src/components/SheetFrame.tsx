@@ -36,7 +36,7 @@ export function SheetFrame({
         </>
     );
     return (
-        <Scrim onClose={onClose} closesOnTap contentStyle={styles.scrimContent}>
+        <Scrim title={title} onClose={onClose} closesOnTap contentStyle={styles.scrimContent}>
             <View style={styles.spacer}>{showsNotices && <NoticeBar />}</View>
             <Animated.View
                 entering={FadeInDown.duration(MOTION_DURATION_MS)}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
 import { SPACING } from '../theme/tokens';
 import { ItemRow, type ItemRowProps } from './ItemRow';
@@ -9,28 +9,30 @@ interface SwitchRowProps extends Pick<ItemRowProps, 'title' | 'description' | 'i
     onValueChange: (value: boolean) => void;
 }
 
-/** A row with the system's switch. */
-export function SwitchRow({ value, onValueChange, isDisabled, ...rowProps }: SwitchRowProps): ReactNode {
+/** A row with the system's switch. A tap anywhere on the row toggles it. */
+export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps): ReactNode {
     const palette = usePalette();
     return (
         <ItemRow
             {...rowProps}
+            kind="switch"
+            isChecked={value}
+            onPress={() => onValueChange(!value)}
             trailing={
-                <Switch
-                    aria-label={rowProps.title}
-                    value={value}
-                    disabled={isDisabled}
-                    onValueChange={onValueChange}
-                    hitSlop={SPACING.md}
-                    thumbColor="#FFFFFF"
-                    trackColor={{ false: palette.secondaryText, true: palette.accent }}
-                    style={styles.control}
-                />
+                <View aria-hidden style={styles.control}>
+                    <Switch
+                        value={value}
+                        disabled={rowProps.isDisabled}
+                        onValueChange={onValueChange}
+                        thumbColor="#FFFFFF"
+                        trackColor={{ false: palette.secondaryText, true: palette.accent }}
+                    />
+                </View>
             }
         />
     );
 }
 
 const styles = StyleSheet.create({
-    control: { alignSelf: 'center', marginHorizontal: SPACING.md },
+    control: { marginHorizontal: SPACING.md },
 });

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 
 export interface ConfirmationOptions {
     title: string;
@@ -45,6 +45,8 @@ export interface Dialogs {
     /** Resolves null if the user cancels. */
     askForText(options: TextRequestOptions): Promise<string | null>;
     showMenu(options: MenuOptions): void;
+    /** For an `AlertDialog` with content of its own. */
+    showDialog(renderDialog: (closeDialog: () => void) => ReactNode): void;
 }
 
 export const DialogsContext = createContext<Dialogs | null>(null);

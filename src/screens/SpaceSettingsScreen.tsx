@@ -4,19 +4,16 @@ import Clock from 'lucide-react-native/icons/clock';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Palette from 'lucide-react-native/icons/palette';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { ItemRow } from '../components/ItemRow';
 import { RowGroup } from '../components/RowGroup';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { ScrollBody } from '../components/ScrollBody';
-import { DeleteSpaceDialog } from '../components/spaces/DeleteSpaceDialog';
+import { DeleteSpaceRow } from '../components/spaces/DeleteSpaceRow';
 import { SpaceBrowsingRows } from '../components/spaces/SpaceBrowsingRows';
 import { SpaceIcon } from '../components/spaces/SpaceIcon';
-import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { useAppDispatch } from '../hooks/storeHooks';
 import { useRouteSpace } from '../hooks/useRouteSpace';
-import { reportFailure } from '../store/notice/reportFailure';
-import { countSpaceContents, deleteSpace, type SpaceContentCounts } from '../store/spaces/spaceDeletion';
 import { updateSpace } from '../store/spaces/spaceThunks';
 import type { ScreenProps } from '../types/routes';
 
@@ -33,75 +30,42 @@ export function SpaceSettingsScreen({ navigation, route }: ScreenProps<'SpaceSet
     const { spaceId } = route.params;
     const dispatch = useAppDispatch();
     const space = useRouteSpace(spaceId);
-    const isLastSpace = useAppSelector(state => state.records.spaces.size === 1);
-    const [deletionCounts, setDeletionCounts] = useState<SpaceContentCounts | null>(null);
     if (!space) {
         return null;
     }
 
-    const askToDelete = (): Promise<void> =>
-        dispatch(countSpaceContents(spaceId)).then(setDeletionCounts, error =>
-            dispatch(reportFailure(error, "Couldn't read what this Space holds.")),
-        );
-    const exportLogins = (): void => {
-        setDeletionCounts(null);
-        navigation.navigate('Passwords', { spaceId, startsExport: true });
-    };
-
     return (
-        <>
-            <ScreenFrame title="Space Settings">
-                <ScrollBody>
-                    <RowGroup>
-                        <ItemRow
-                            title={space.name}
-                            label="Edit Space"
-                            description="Edit name and icon"
-                            kind="link"
-                            leading={<SpaceIcon spaceId={spaceId} size={52} />}
-                            onPress={() => navigation.navigate('SpaceEditor', { spaceId })}
-                        />
-                        <ItemRow
-                            title="Theme Studio"
-                            icon={Palette}
-                            kind="link"
-                            onPress={() => navigation.navigate('ThemeStudio', { spaceId })}
-                        />
-                    </RowGroup>
-                    <RowGroup title="Kept in this Space">
-                        {DATA_LINKS.map(({ routeName, ...rowProps }) => (
-                            <ItemRow
-                                key={routeName}
-                                {...rowProps}
-                                kind="link"
-                                onPress={() => navigation.navigate(routeName, { spaceId })}
-                            />
-                        ))}
-                    </RowGroup>
-                    <SpaceBrowsingRows
-                        fields={space}
-                        onChangeFields={fields => dispatch(updateSpace(spaceId, fields))}
+        <ScreenFrame title="Space Settings">
+            <ScrollBody>
+                <RowGroup>
+                    <ItemRow
+                        title={space.name}
+                        label="Edit Space"
+                        description="Edit name and icon"
+                        kind="link"
+                        leading={<SpaceIcon spaceId={spaceId} size={52} />}
+                        onPress={() => navigation.navigate('SpaceEditor', { spaceId })}
                     />
-                    <RowGroup footnote={isLastSpace ? "Your last Space can't be deleted." : undefined}>
+                    <ItemRow
+                        title="Theme Studio"
+                        icon={Palette}
+                        kind="link"
+                        onPress={() => navigation.navigate('ThemeStudio', { spaceId })}
+                    />
+                </RowGroup>
+                <RowGroup title="Kept in this Space">
+                    {DATA_LINKS.map(({ routeName, ...rowProps }) => (
                         <ItemRow
-                            title="Delete Space"
-                            icon={Trash}
-                            isDestructive
-                            isDisabled={isLastSpace}
-                            onPress={askToDelete}
+                            key={routeName}
+                            {...rowProps}
+                            kind="link"
+                            onPress={() => navigation.navigate(routeName, { spaceId })}
                         />
-                    </RowGroup>
-                </ScrollBody>
-            </ScreenFrame>
-            {deletionCounts && (
-                <DeleteSpaceDialog
-                    spaceName={space.name}
-                    counts={deletionCounts}
-                    onExportLogins={exportLogins}
-                    onConfirm={() => dispatch(deleteSpace(spaceId))}
-                    onCancel={() => setDeletionCounts(null)}
-                />
-            )}
-        </>
+                    ))}
+                </RowGroup>
+                <SpaceBrowsingRows fields={space} onChangeFields={fields => dispatch(updateSpace(spaceId, fields))} />
+                <DeleteSpaceRow spaceId={spaceId} spaceName={space.name} />
+            </ScrollBody>
+        </ScreenFrame>
     );
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { deleteSpace } from '../../src/store/spaces/spaceDeletion';
 import { FakeSyncClient } from '../fakes/fakeSyncClient';
 import { addSpace } from '../fixtures/browsing';
@@ -46,7 +46,7 @@ it('keeps the toggle off, and says why, when the device has no cloud account', a
     await renderApp(device);
     await openSyncSettings();
 
-    await runAndSettle(() => fireEvent(screen.getByLabelText('Sync Spaces and tabs'), 'valueChange', true));
+    await pressControl('Sync Spaces and tabs', 'switch');
 
     expect(screen.getByLabelText('Sync Spaces and tabs')).not.toBeChecked();
     expect(screen.getByText(/this device has no Test Account/)).toBeOnTheScreen();

@@ -149,8 +149,17 @@ describe('Theme Studio', () => {
 
 describe('Settings', () => {
     it.each([
-        ['Window border', 'windowBorder', true],
-        ['Borders', 'borders', true],
+        ['Window border', 'windowBorder'],
+        ['Borders', 'borders'],
+    ])('turns on %s with a tap on its row', async (label, key) => {
+        const app = await renderAndPress('Open sidebar', 'Settings', 'Appearance');
+
+        await pressControl(label, 'switch');
+
+        expect(app.getState().settings).toMatchObject({ [key]: true });
+    });
+
+    it.each([
         ['Tab corner radius', 'tabCornerRadius', 20],
         ['Default zoom', 'defaultZoom', 150],
     ])('changes the appearance setting %s', async (label, key, value) => {

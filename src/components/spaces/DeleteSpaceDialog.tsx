@@ -1,4 +1,4 @@
-import Upload from 'lucide-react-native/icons/upload';
+import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SpaceContentCounts } from '../../store/spaces/spaceDeletion';
@@ -39,23 +39,26 @@ export function DeleteSpaceDialog({
     return (
         <AlertDialog
             title={`Delete ${spaceName}?`}
-            message="This can't be undone. It erases:"
+            message="This can't be undone."
             onCancel={onCancel}
             actions={[
                 { label: 'Cancel', onPress: onCancel },
                 { label: 'Delete', variant: 'destructive', onPress: onConfirm },
             ]}>
+            {counts.loginCount > 0 && (
+                <>
+                    <AppText tone="danger">
+                        Passwords never sync, so this Space has the only copy of its logins.
+                    </AppText>
+                    <ActionButton label="Export Passwords" icon={FileUp} variant="secondary" onPress={onExportLogins} />
+                </>
+            )}
             <View>
+                <AppText tone="secondaryText">Deleting it erases:</AppText>
                 {[...countLines, 'Its cookies and website data'].map(line => (
                     <AppText key={line}>{`•  ${line}`}</AppText>
                 ))}
             </View>
-            {counts.loginCount > 0 && (
-                <>
-                    <AppText tone="danger">Passwords never sync, so this is the only copy of these logins.</AppText>
-                    <ActionButton label="Export Passwords" icon={Upload} variant="secondary" onPress={onExportLogins} />
-                </>
-            )}
         </AlertDialog>
     );
 }
