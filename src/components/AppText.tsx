@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
+import { MaxFontScaleContext } from '../context/MaxFontScaleContext';
 import { usePalette } from '../context/PaletteContext';
 import type { TextTone } from '../theme/palette';
 import { TEXT_VARIANTS, type TextVariant } from '../theme/tokens';
@@ -13,8 +14,10 @@ interface AppTextProps extends TextProps {
 /** All of the app's text. A right-to-left title keeps its direction but stays aligned with its neighbors. */
 export function AppText({ variant = 'body', tone = 'text', isCentered, style, ...textProps }: AppTextProps): ReactNode {
     const color = usePalette()[tone];
+    const maxFontScale = useContext(MaxFontScaleContext);
     return (
         <Text
+            maxFontSizeMultiplier={maxFontScale}
             {...textProps}
             style={[TEXT_VARIANTS[variant], { color }, isCentered ? styles.center : styles.left, style]}
         />

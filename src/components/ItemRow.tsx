@@ -17,6 +17,8 @@ export interface ItemRowProps extends Pick<TapTargetProps, 'screenReaderActions'
     description?: string;
     /** Truncates the title and the description to one line each, for text that comes from a page. */
     isSingleLine?: boolean;
+    /** `head` keeps the end of a host, which names its site. */
+    titleEllipsizeMode?: 'head' | 'tail';
     /** The accessibility label; defaults to `title`. */
     label?: string;
     icon?: LucideIcon;
@@ -47,7 +49,11 @@ export function ItemRow(props: ItemRowProps): ReactNode {
         <>
             {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
             <View style={styles.texts}>
-                <AppText variant="label" tone={tone} numberOfLines={numberOfLines}>
+                <AppText
+                    variant="label"
+                    tone={tone}
+                    numberOfLines={numberOfLines}
+                    ellipsizeMode={props.titleEllipsizeMode}>
                     {title}
                 </AppText>
                 {description ? (

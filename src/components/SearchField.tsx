@@ -10,15 +10,17 @@ import { IconAction } from './IconAction';
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
     /** The placeholder and the accessibility label. */
     label: string;
+    /** Pass false inside a list, which has the margin already. */
+    hasPageMargin?: boolean;
     value: string;
     onChangeText: (text: string) => void;
 }
 
-/** The query field above a list. It brings the page margin with it. */
-export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNode {
+/** The query field above a list. */
+export function SearchField({ label, hasPageMargin = true, ...inputProps }: SearchFieldProps): ReactNode {
     const palette = usePalette();
     return (
-        <View style={[styles.box, { backgroundColor: palette.fill }]}>
+        <View style={[styles.box, hasPageMargin && styles.pageMargin, { backgroundColor: palette.fill }]}>
             <Search size={18} color={palette.secondaryText} />
             <TextInput
                 {...VERBATIM_INPUT_PROPS}
@@ -47,10 +49,10 @@ const styles = StyleSheet.create({
     box: {
         flexDirection: 'row',
         alignItems: 'center',
-        marginHorizontal: SPACING.lg,
         marginBottom: SPACING.sm,
         paddingLeft: SPACING.md,
         borderRadius: RADIUS.medium,
     },
+    pageMargin: { marginHorizontal: SPACING.lg },
     input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.sm, fontSize: 16 },
 });

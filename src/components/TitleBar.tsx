@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../theme/tokens';
+import { MaxFontScaleContext } from '../context/MaxFontScaleContext';
+import { MAX_BAR_FONT_SCALE, SPACING, TEXT_VARIANTS } from '../theme/tokens';
 import { AppText } from './AppText';
+
+/** The largest size at which a two-word title fits between Back and Save on a small phone. */
+const MAX_TITLE_FONT_SIZE = 25;
 
 export interface TitleBarProps {
     title: string;
@@ -14,20 +18,26 @@ export interface TitleBarProps {
 /** The header of a screen or sheet. */
 export function TitleBar({ title, subtitle, variant = 'title', leading, trailing }: TitleBarProps): ReactNode {
     return (
-        <View style={styles.bar}>
-            {leading}
-            <View style={[styles.titles, !leading && styles.inset]}>
-                <AppText role="heading" variant={variant} numberOfLines={1}>
-                    {title}
-                </AppText>
-                {subtitle ? (
-                    <AppText variant="caption" tone="secondaryText" numberOfLines={1}>
-                        {subtitle}
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+            <View style={styles.bar}>
+                {leading}
+                <View style={[styles.titles, !leading && styles.inset]}>
+                    <AppText
+                        role="heading"
+                        variant={variant}
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={MAX_TITLE_FONT_SIZE / TEXT_VARIANTS[variant].fontSize}>
+                        {title}
                     </AppText>
-                ) : null}
+                    {subtitle ? (
+                        <AppText variant="caption" tone="secondaryText" numberOfLines={1}>
+                            {subtitle}
+                        </AppText>
+                    ) : null}
+                </View>
+                {trailing}
             </View>
-            {trailing}
-        </View>
+        </MaxFontScaleContext>
     );
 }
 

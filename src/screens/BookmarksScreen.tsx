@@ -1,12 +1,10 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import type { ActionButtonProps } from '../components/ActionButton';
 import { BookmarkActions } from '../components/bookmarks/BookmarkActions';
 import { BookmarkImportReport } from '../components/bookmarks/BookmarkImportReport';
 import { FooterButtons } from '../components/FooterButtons';
+import { ImportRefusal } from '../components/ImportRefusal';
 import { ScreenFrame } from '../components/ScreenFrame';
-import { ScrollBody } from '../components/ScrollBody';
-import { StatusMessage } from '../components/StatusMessage';
 import { TransferProgress } from '../components/TransferProgress';
 import { useBookmarkImport } from '../hooks/useBookmarkImport';
 import { useRouteSpace } from '../hooks/useRouteSpace';
@@ -32,11 +30,7 @@ export function BookmarksScreen({ navigation, route }: ScreenProps<'Bookmarks'>)
             case 'reading':
                 return <TransferProgress label="Reading the file" progress={step.progress} />;
             case 'refused':
-                return (
-                    <ScrollBody>
-                        <StatusMessage icon={TriangleAlert} title="Couldn't import that file" message={step.message} />
-                    </ScrollBody>
-                );
+                return <ImportRefusal message={step.message} onChooseFile={chooseFile} />;
             case 'preview':
                 return (
                     <BookmarkImportReport summary={step.preview.summary} spaceName={space.name} isImported={false} />
@@ -53,7 +47,7 @@ export function BookmarksScreen({ navigation, route }: ScreenProps<'Bookmarks'>)
         if (step.name === 'preview' && step.preview.summary.linkCount > 0) {
             return [cancelAction, { label: 'Import', onPress: () => startImport(step.preview) }];
         }
-        if (step.name === 'preview' || step.name === 'refused') {
+        if (step.name === 'preview') {
             return [cancelAction, { label: 'Choose Another File', onPress: chooseFile }];
         }
         return step.name === 'summary' ? [{ label: 'Done', onPress: navigation.goBack }] : null;

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { ActionButton } from '../components/ActionButton';
 import type { Choice } from '../components/ChoiceRow';
+import { FooterButtons } from '../components/FooterButtons';
 import { ItemRow } from '../components/ItemRow';
 import { RowGroup } from '../components/RowGroup';
 import { ScrollBody } from '../components/ScrollBody';
@@ -58,8 +58,8 @@ export function ClearHistorySheet({ navigation, route }: ScreenProps<'ClearHisto
                         onValueChange={setIncludesWebsiteData}
                     />
                 </RowGroup>
-                <ActionButton label="Clear History" variant="destructive" onPress={submitChoices} />
             </ScrollBody>
+            <FooterButtons actions={[{ label: 'Clear History', variant: 'destructive', onPress: submitChoices }]} />
         </SheetFrame>
     );
 }

@@ -3,8 +3,8 @@ import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { ScrollBody } from '../components/ScrollBody';
-import { StatusMessage, type StatusMessageProps } from '../components/StatusMessage';
+import { StatusBody } from '../components/StatusBody';
+import { type StatusMessageProps } from '../components/StatusMessage';
 import { usePalette } from '../context/PaletteContext';
 import { useSafeAreaPadding } from '../hooks/useSafeAreaPadding';
 import type { LaunchFailure } from '../store/launch/launchSlice';
@@ -42,9 +42,7 @@ export function LaunchScreen({ status, onRetry }: LaunchScreenProps): ReactNode 
     return (
         <View style={[styles.screen, safeAreaPadding, { backgroundColor: palette.background }]}>
             {status !== 'loading' && (
-                <ScrollBody>
-                    <StatusMessage {...FAILURE_MESSAGES[status]} action={{ label: 'Try Again', onPress: onRetry }} />
-                </ScrollBody>
+                <StatusBody {...FAILURE_MESSAGES[status]} action={{ label: 'Try Again', onPress: onRetry }} />
             )}
         </View>
     );

@@ -1,11 +1,11 @@
 import FileDown from 'lucide-react-native/icons/file-down';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { FooterButtons } from '../components/FooterButtons';
+import { ImportRefusal } from '../components/ImportRefusal';
 import { ImportPreviewView } from '../components/logins/ImportPreviewView';
 import { ImportSummaryView } from '../components/logins/ImportSummaryView';
 import { LockedScreenFrame } from '../components/logins/LockedScreenFrame';
-import { StatusMessage } from '../components/StatusMessage';
+import { StatusBody } from '../components/StatusBody';
 import { TransferProgress } from '../components/TransferProgress';
 import { useAppSelector } from '../hooks/storeHooks';
 import { useLoginImport } from '../hooks/useLoginImport';
@@ -23,7 +23,7 @@ export function LoginImportScreen({ navigation, route }: ScreenProps<'LoginImpor
         switch (step.name) {
             case 'start':
                 return (
-                    <StatusMessage
+                    <StatusBody
                         icon={FileDown}
                         title={`Bring passwords into ${spaceName}`}
                         message="Export them as a CSV file from Chrome, Safari, Firefox, 1Password, Bitwarden or another password manager. You choose which logins to import."
@@ -31,14 +31,7 @@ export function LoginImportScreen({ navigation, route }: ScreenProps<'LoginImpor
                     />
                 );
             case 'refused':
-                return (
-                    <StatusMessage
-                        icon={TriangleAlert}
-                        title="Couldn't read that file"
-                        message={step.message}
-                        action={{ label: 'Choose Another File', onPress: chooseFile }}
-                    />
-                );
+                return <ImportRefusal message={step.message} onChooseFile={chooseFile} />;
             case 'preview':
                 return (
                     <ImportPreviewView

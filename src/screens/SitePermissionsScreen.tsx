@@ -1,5 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ActionButton } from '../components/ActionButton';
@@ -29,7 +29,7 @@ const NO_SITES_STATUS: StatusMessageProps = {
 };
 
 const NO_MATCHES_STATUS: StatusMessageProps = {
-    icon: Search,
+    icon: SearchX,
     title: 'No matching sites',
     message: 'Check the spelling, or search for part of the address.',
 };

@@ -10,7 +10,7 @@ import { ItemRow } from '../components/ItemRow';
 import { RowGroup } from '../components/RowGroup';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { ScrollBody } from '../components/ScrollBody';
-import { StatusMessage } from '../components/StatusMessage';
+import { StatusBody } from '../components/StatusBody';
 import { SwitchRow } from '../components/SwitchRow';
 import { SyncStatusRow } from '../components/sync/SyncStatusRow';
 import { useServices } from '../context/ServicesContext';
@@ -34,7 +34,7 @@ export function SyncSettingsScreen(): ReactNode {
     if (!syncClient) {
         return (
             <ScreenFrame title="Sync">
-                <StatusMessage
+                <StatusBody
                     icon={CloudOff}
                     title="Sync isn't available"
                     message="This version of Atoll has no sync server. Everything stays on this device."
@@ -68,6 +68,7 @@ export function SyncSettingsScreen(): ReactNode {
                 ) : (
                     <ActionButton
                         label="Sync Now"
+                        variant="secondary"
                         isDisabled={!isEnabled || isSyncing}
                         onPress={() => dispatch(syncRequested())}
                     />

@@ -107,6 +107,7 @@ export function ThemeStudioScreen({ navigation, route }: ScreenProps<'ThemeStudi
 }
 
 const styles = StyleSheet.create({
-    preview: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+    // In landscape and above the keyboard, the preview is cropped so that the controls keep most of the height.
+    preview: { maxHeight: '34%', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
     swatch: { width: 32, height: 32, borderWidth: 1, borderRadius: RADIUS.pill },
 });

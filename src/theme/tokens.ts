@@ -9,7 +9,7 @@ export const MAX_CONTENT_WIDTH = 620;
 
 export const MOTION_DURATION_MS = 200;
 
-/** Text in the browser's bars scales up to this factor, so that the page keeps most of the screen. */
+/** Text in headers, footers and the browser's bars scales up to this factor, so that content keeps most of the screen. */
 export const MAX_BAR_FONT_SCALE = 1.4;
 
 export const TEXT_VARIANTS = {

@@ -20,13 +20,20 @@ const STATUS_NOTES: Record<ImportStatus, string> = {
 };
 
 interface ImportEntryListProps {
+    /** Scrolls with the rows. */
+    header: ReactNode;
     entries: ImportEntry[];
     selectedEntries: ReadonlySet<ImportEntry>;
     onSelectionChange: (selectedEntries: ReadonlySet<ImportEntry>) => void;
 }
 
 /** The logins of a CSV file, to search and choose from. Select All never selects a replacement. */
-export function ImportEntryList({ entries, selectedEntries, onSelectionChange }: ImportEntryListProps): ReactNode {
+export function ImportEntryList({
+    header,
+    entries,
+    selectedEntries,
+    onSelectionChange,
+}: ImportEntryListProps): ReactNode {
     const [searchQuery, setSearchQuery] = useState('');
     const searchEntries = useMemo(() => createImportEntrySearch(entries), [entries]);
     const shownEntries = useMemo(() => searchEntries(searchQuery), [searchEntries, searchQuery]);
@@ -60,13 +67,19 @@ export function ImportEntryList({ entries, selectedEntries, onSelectionChange }:
     );
 
     return (
-        <>
-            <SearchField label="Search this file" value={searchQuery} onChangeText={setSearchQuery} />
-            <GroupedList
-                items={shownEntries}
-                renderRow={renderEntry}
-                ListHeaderComponent={
-                    <View style={styles.header}>
+        <GroupedList
+            items={shownEntries}
+            renderRow={renderEntry}
+            ListHeaderComponent={
+                <>
+                    {header}
+                    <SearchField
+                        label="Search this file"
+                        hasPageMargin={false}
+                        value={searchQuery}
+                        onChangeText={setSearchQuery}
+                    />
+                    <View style={styles.summary}>
                         <AppText variant="caption" tone="secondaryText" style={styles.counts}>
                             {formatCount(shownEntries.length, 'login')}
                             {conflictCount > 0 && `, ${conflictCount} with a different password`}
@@ -77,13 +90,13 @@ export function ImportEntryList({ entries, selectedEntries, onSelectionChange }:
                             onPress={toggleShownEntries}
                         />
                     </View>
-                }
-            />
-        </>
+                </>
+            }
+        />
     );
 }
 
 const styles = StyleSheet.create({
-    header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.xs },
+    summary: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.xs },
     counts: { flex: 1 },
 });

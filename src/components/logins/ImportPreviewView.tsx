@@ -1,14 +1,14 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ImportPreview } from '../../store/logins/importThunks';
-import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { describeOmissions } from '../../utils/loginLabels';
 import { AppText } from '../AppText';
 import { SegmentedControl } from '../SegmentedControl';
 import { ImportEntryList } from './ImportEntryList';
 import { SkippedRowList } from './SkippedRowList';
 
-interface ImportPreviewViewProps extends Omit<ComponentProps<typeof ImportEntryList>, 'entries'> {
+interface ImportPreviewViewProps extends Omit<ComponentProps<typeof ImportEntryList>, 'entries' | 'header'> {
     preview: ImportPreview;
 }
 
@@ -21,32 +21,26 @@ export function ImportPreviewView({ preview, ...selectionProps }: ImportPreviewV
         { value: 'logins', label: `Logins (${entries.length})` },
         { value: 'skipped', label: `Skipped (${skippedRows.length})` },
     ];
-    return (
-        <>
-            <View style={styles.header}>
-                {omissions !== '' && (
-                    <AppText variant="caption" tone="secondaryText" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-                        {omissions}
-                    </AppText>
-                )}
-                {skippedRows.length > 0 && (
-                    <SegmentedControl
-                        label="Rows to show"
-                        segments={sections}
-                        value={section}
-                        onValueChange={setSection}
-                    />
-                )}
-            </View>
-            {section === 'logins' ? (
-                <ImportEntryList entries={entries} {...selectionProps} />
-            ) : (
-                <SkippedRowList rows={skippedRows} />
+    const header = (
+        <View style={styles.header}>
+            {omissions !== '' && (
+                <AppText variant="caption" tone="secondaryText" style={styles.omissions}>
+                    {omissions}
+                </AppText>
             )}
-        </>
+            {skippedRows.length > 0 && (
+                <SegmentedControl label="Rows to show" segments={sections} value={section} onValueChange={setSection} />
+            )}
+        </View>
+    );
+    return section === 'logins' ? (
+        <ImportEntryList header={header} entries={entries} {...selectionProps} />
+    ) : (
+        <SkippedRowList header={header} rows={skippedRows} />
     );
 }
 
 const styles = StyleSheet.create({
-    header: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+    header: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+    omissions: { paddingHorizontal: SPACING.xs },
 });

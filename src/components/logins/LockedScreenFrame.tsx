@@ -6,7 +6,7 @@ import { selectLockStatus, selectLoginSpaceName } from '../../store/logins/login
 import type { LockStatus } from '../../store/logins/loginsSlice';
 import { unlockPasswords } from '../../store/logins/passwordLock';
 import { ScreenFrame } from '../ScreenFrame';
-import { StatusMessage } from '../StatusMessage';
+import { StatusBody } from '../StatusBody';
 
 const PASSCODE_SETTING =
     Platform.OS === 'android' ? 'a screen lock in Settings › Security' : 'one in Settings › Face ID & Passcode';
@@ -45,7 +45,7 @@ export function LockedScreenFrame({ spaceId, ...frameProps }: LockedScreenFrameP
     };
     return (
         <ScreenFrame title="Passwords" subtitle={spaceName}>
-            <StatusMessage icon={Lock} {...describeLock(status)} action={action} />
+            <StatusBody icon={Lock} {...describeLock(status)} action={action} />
         </ScreenFrame>
     );
 }

@@ -1,5 +1,5 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { LoginListState } from '../../hooks/useLoginList';
@@ -10,6 +10,7 @@ import { GroupedList } from '../GroupedList';
 import { ItemRow } from '../ItemRow';
 import { SearchField } from '../SearchField';
 import { SiteIcon } from '../SiteIcon';
+import { StatusBody } from '../StatusBody';
 import { StatusMessage } from '../StatusMessage';
 import { LoginReadFailure } from './LoginReadFailure';
 
@@ -26,6 +27,7 @@ export function LoginList({ spaceId, list }: LoginListProps): ReactNode {
     const renderLogin = ({ id, origin, username, isDraft }: SavedLogin): ReactNode => (
         <ItemRow
             isSingleLine
+            titleEllipsizeMode="head"
             title={formatOrigin(origin)}
             description={`${isDraft ? 'Generated · ' : ''}${formatUsername(username)}`}
             label={describeAccount({ origin, username })}
@@ -44,7 +46,7 @@ export function LoginList({ spaceId, list }: LoginListProps): ReactNode {
     }
     if (list.isSpaceEmpty) {
         return (
-            <StatusMessage
+            <StatusBody
                 icon={KeyRound}
                 title="No passwords in this Space"
                 message="Sign in to a site and Atoll offers to save the password, or bring yours from another app."
@@ -65,7 +67,7 @@ export function LoginList({ spaceId, list }: LoginListProps): ReactNode {
                 onEndReached={list.loadNextPage}
                 ListEmptyComponent={
                     <StatusMessage
-                        icon={Search}
+                        icon={SearchX}
                         title="No matching logins"
                         message="Each Space has its own passwords. Try another word or another Space."
                     />

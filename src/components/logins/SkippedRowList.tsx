@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { SkippedRow, SkipReason } from '../../utils/loginCsv';
 import { GroupedList } from '../GroupedList';
 import { ItemRow } from '../ItemRow';
@@ -15,6 +15,8 @@ const REASON_TEXTS: Record<SkipReason, string> = {
 const MAX_TITLE_LENGTH = 80;
 
 interface SkippedRowListProps {
+    /** Scrolls with the rows. */
+    header: ReactElement;
     rows: SkippedRow[];
 }
 
@@ -24,6 +26,6 @@ function renderSkippedRow({ rowNumber, title, reason }: SkippedRow): ReactNode {
 }
 
 /** The rows of a CSV file that give no login, each with its number and reason. */
-export function SkippedRowList({ rows }: SkippedRowListProps): ReactNode {
-    return <GroupedList items={rows} renderRow={renderSkippedRow} />;
+export function SkippedRowList({ header, rows }: SkippedRowListProps): ReactNode {
+    return <GroupedList items={rows} renderRow={renderSkippedRow} ListHeaderComponent={header} />;
 }

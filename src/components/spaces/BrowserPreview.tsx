@@ -79,6 +79,7 @@ export function BrowserPreview({ space, theme, ref }: BrowserPreviewProps): Reac
 const styles = StyleSheet.create({
     window: {
         flexDirection: 'row',
+        flexShrink: 1,
         height: 170,
         borderWidth: StyleSheet.hairlineWidth,
         borderRadius: RADIUS.large,
@@ -86,7 +87,7 @@ const styles = StyleSheet.create({
     },
     sidebar: { flex: 5, gap: SPACING.xs, padding: SPACING.md },
     header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.xs },
-    name: { flex: 1, fontSize: 15, fontWeight: '700' },
+    name: { flex: 1, fontSize: 15, fontWeight: '700', textAlign: 'left' },
     tab: {
         height: 28,
         justifyContent: 'center',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { TapTarget } from '../TapTarget';
 
@@ -17,9 +17,10 @@ interface ChoiceGridProps {
     showsLabels?: boolean;
 }
 
-/** A choice of one among round pictures, five to a row. */
+/** A choice of one among round pictures, five to a row, or three under large labels. */
 export function ChoiceGrid({ choices, showsLabels }: ChoiceGridProps): ReactNode {
     const palette = usePalette();
+    const hasLargeLabels = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE && showsLabels;
     return (
         <View role="radiogroup" style={styles.grid}>
             {choices.map(({ label, picture, isSelected, onPress }) => (
@@ -29,7 +30,7 @@ export function ChoiceGrid({ choices, showsLabels }: ChoiceGridProps): ReactNode
                     role="radio"
                     aria-checked={isSelected}
                     onPress={onPress}
-                    style={styles.choice}>
+                    style={[styles.choice, hasLargeLabels && styles.wideChoice]}>
                     <View style={[styles.ring, isSelected && { borderColor: palette.accent }]}>{picture}</View>
                     {showsLabels && (
                         <AppText
@@ -49,5 +50,6 @@ export function ChoiceGrid({ choices, showsLabels }: ChoiceGridProps): ReactNode
 const styles = StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
     choice: { width: '19.9%', alignItems: 'center' },
+    wideChoice: { width: '33.3%' },
     ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.pill },
 });
