@@ -8,14 +8,22 @@ export interface Choice<Value> {
     description?: string;
 }
 
-interface ChoiceRowProps<Value> extends Pick<ItemRowProps, 'title' | 'icon' | 'leading'> {
+export interface ChoiceRowProps<Value> extends Pick<ItemRowProps, 'title' | 'icon' | 'leading'> {
     choices: readonly Choice<Value>[];
     value: Value;
+    /** A second line under the current choice. */
+    note?: string;
     onValueChange: (value: Value) => unknown;
 }
 
 /** A row that shows the current choice, or the first one if `value` matches none, and opens a menu of the others. */
-export function ChoiceRow<Value>({ choices, value, onValueChange, ...rowProps }: ChoiceRowProps<Value>): ReactNode {
+export function ChoiceRow<Value>({
+    choices,
+    value,
+    note,
+    onValueChange,
+    ...rowProps
+}: ChoiceRowProps<Value>): ReactNode {
     const dialogs = useDialogs();
     const selectedChoice = choices.find(choice => choice.value === value) ?? choices[0];
 
@@ -30,5 +38,6 @@ export function ChoiceRow<Value>({ choices, value, onValueChange, ...rowProps }:
             })),
         });
 
-    return <ItemRow {...rowProps} description={selectedChoice.label} kind="link" onPress={showChoices} />;
+    const description = note ? `${selectedChoice.label}\n${note}` : selectedChoice.label;
+    return <ItemRow {...rowProps} description={description} kind="link" onPress={showChoices} />;
 }

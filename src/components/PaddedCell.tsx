@@ -8,5 +8,5 @@ export function PaddedCell({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    cell: { gap: SPACING.md, padding: SPACING.md },
+    cell: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
-import { RADIUS, SPACING } from '../theme/tokens';
+import { RADIUS } from '../theme/tokens';
 import { AppText } from './AppText';
 import { TapTarget } from './TapTarget';
 
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     segment: {
         flexGrow: 1,
         justifyContent: 'center',
-        paddingHorizontal: SPACING.xs,
+        paddingHorizontal: 2,
         borderWidth: 3,
         borderRadius: RADIUS.medium,
     },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
-import { GroupCell } from '../components/GroupCell';
+import { GroupedList } from '../components/GroupedList';
 import { GroupHeading } from '../components/GroupHeading';
 import { ItemRow } from '../components/ItemRow';
 import { ScreenFrame } from '../components/ScreenFrame';
@@ -31,20 +31,17 @@ function AboutHeader(): ReactNode {
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactNode {
     return (
         <ScreenFrame title="About Atoll" subtitle={`Version ${APP_VERSION}`}>
-            <FlatList
-                data={LICENSE_NOTICES}
+            <GroupedList
+                items={LICENSE_NOTICES}
                 keyExtractor={notice => notice.name}
                 ListHeaderComponent={AboutHeader}
-                contentContainerStyle={styles.list}
-                renderItem={({ item: { name, license }, index }) => (
-                    <GroupCell isFirst={index === 0} isLast={index === LICENSE_NOTICES.length - 1}>
-                        <ItemRow
-                            title={name}
-                            description={license}
-                            kind="link"
-                            onPress={() => navigation.navigate('LicenseNotice', { name })}
-                        />
-                    </GroupCell>
+                renderRow={({ name, license }) => (
+                    <ItemRow
+                        title={name}
+                        description={license}
+                        kind="link"
+                        onPress={() => navigation.navigate('LicenseNotice', { name })}
+                    />
                 )}
             />
         </ScreenFrame>
@@ -52,6 +49,5 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    list: { padding: SPACING.lg, paddingTop: SPACING.xs },
     summary: { gap: SPACING.md, padding: SPACING.xs, paddingBottom: SPACING.lg },
 });

@@ -6,6 +6,7 @@ import { ItemRow } from '../components/ItemRow';
 import { RowGroup } from '../components/RowGroup';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { ScrollBody } from '../components/ScrollBody';
+import { SpaceEngineRow } from '../components/spaces/SpaceEngineRow';
 import { SpaceIcon } from '../components/spaces/SpaceIcon';
 import { BUILT_IN_SEARCH_ENGINES } from '../constants/searchEngines';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
@@ -45,11 +46,10 @@ export function SearchEnginesScreen({ navigation }: ScreenProps<'SearchEngines'>
                 </RowGroup>
                 <RowGroup title="Spaces" footnote="A Space's own engine is also used by private tabs opened from it.">
                     {spaces.map(space => (
-                        <ChoiceRow
+                        <SpaceEngineRow
                             key={space.id}
                             title={space.name}
                             leading={<SpaceIcon spaceId={space.id} size={32} />}
-                            choices={[{ value: null, label: 'Use the default' }, ...engineChoices]}
                             value={space.searchEngineId}
                             onValueChange={searchEngineId => dispatch(updateSpace(space.id, { searchEngineId }))}
                         />

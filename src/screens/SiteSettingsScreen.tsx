@@ -72,13 +72,14 @@ export function SiteSettingsScreen({ route }: ScreenProps<'SiteSettings'>): Reac
                 </RowGroup>
                 <RowGroup>
                     <ItemRow
-                        title="Reset permissions"
+                        title="Reset Permissions"
                         icon={RotateCcw}
                         isDisabled={!choices}
                         onPress={() => dispatch(resetSiteSettings(scope, origin))}
                     />
                     <ItemRow
-                        title="Clear this site's data"
+                        title="Clear This Site's Data"
+                        label="Clear this site's data"
                         icon={Trash}
                         isDestructive
                         onPress={() => runAction(confirmAndClearData, "Couldn't clear this site's data. Try again.")}

@@ -2,18 +2,16 @@ import Share from 'lucide-react-native/icons/share';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../components/ActionButton';
-import { ItemRow } from '../components/ItemRow';
 import { PaddedCell } from '../components/PaddedCell';
 import { RowGroup } from '../components/RowGroup';
 import { SaveAction } from '../components/SaveAction';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { ScrollBody } from '../components/ScrollBody';
 import { BrowserPreview } from '../components/spaces/BrowserPreview';
-import { ColorEditor } from '../components/spaces/ColorEditor';
+import { ColorRow } from '../components/spaces/ColorRow';
 import { ThemeTemplateGrid } from '../components/spaces/ThemeTemplateGrid';
 import type { ThemeColors } from '../constants/themeTemplates';
 import { AccentProvider } from '../context/AccentProvider';
-import { usePalette } from '../context/PaletteContext';
 import { useServices } from '../context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
@@ -21,7 +19,7 @@ import { useRouteSpace } from '../hooks/useRouteSpace';
 import { reportFailure } from '../store/notice/reportFailure';
 import { selectSpaceTheme } from '../store/spaces/spaceSelectors';
 import { updateSpace } from '../store/spaces/spaceThunks';
-import { RADIUS, SPACING } from '../theme/tokens';
+import { SPACING } from '../theme/tokens';
 import type { ScreenProps } from '../types/routes';
 import { haveSameColors, listThemeColors, replaceThemeColor } from '../utils/themes';
 
@@ -32,7 +30,6 @@ const COLOR_LABELS = ['Emblem background', 'Emblem shape', 'Emblem detail', 'Sid
 export function ThemeStudioScreen({ navigation, route }: ScreenProps<'ThemeStudio'>): ReactNode {
     const { spaceId } = route.params;
     const dispatch = useAppDispatch();
-    const palette = usePalette();
     const { sharing } = useServices();
     const space = useRouteSpace(spaceId);
     const storedTheme = useAppSelector(state => selectSpaceTheme(state, spaceId));
@@ -74,29 +71,14 @@ export function ThemeStudioScreen({ navigation, route }: ScreenProps<'ThemeStudi
                     </RowGroup>
                     <RowGroup title="Colors">
                         {listThemeColors(theme).map((color, index) => (
-                            <View key={COLOR_LABELS[index]}>
-                                <ItemRow
-                                    title={COLOR_LABELS[index]}
-                                    description={color}
-                                    leading={
-                                        <View
-                                            style={[
-                                                styles.swatch,
-                                                { backgroundColor: color, borderColor: palette.border },
-                                            ]}
-                                        />
-                                    }
-                                    onPress={() => setOpenColorIndex(index === openColorIndex ? null : index)}
-                                />
-                                {index === openColorIndex && (
-                                    <ColorEditor
-                                        initialColor={color}
-                                        onChangeColor={nextColor =>
-                                            setEditedTheme(replaceThemeColor(theme, index, nextColor))
-                                        }
-                                    />
-                                )}
-                            </View>
+                            <ColorRow
+                                key={COLOR_LABELS[index]}
+                                title={COLOR_LABELS[index]}
+                                color={color}
+                                isExpanded={index === openColorIndex}
+                                onPress={() => setOpenColorIndex(index === openColorIndex ? null : index)}
+                                onChangeColor={nextColor => setEditedTheme(replaceThemeColor(theme, index, nextColor))}
+                            />
                         ))}
                     </RowGroup>
                     <ActionButton label="Share Preview" icon={Share} variant="secondary" onPress={sharePreview} />
@@ -109,5 +91,4 @@ export function ThemeStudioScreen({ navigation, route }: ScreenProps<'ThemeStudi
 const styles = StyleSheet.create({
     // In landscape and above the keyboard, the preview is cropped so that the controls keep most of the height.
     preview: { maxHeight: '34%', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-    swatch: { width: 32, height: 32, borderWidth: 1, borderRadius: RADIUS.pill },
 });

@@ -6,10 +6,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Mic from 'lucide-react-native/icons/mic';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { SPACING } from '../../theme/tokens';
 import type { PermissionKind, PermissionValue } from '../../types/permissions';
-import { AppText } from '../AppText';
 import { ChoiceRow, type Choice } from '../ChoiceRow';
 
 const STANDARD_CHOICES: Choice<PermissionValue>[] = [
@@ -59,25 +56,5 @@ interface PermissionRowProps {
 
 /** One of a site's six settings. */
 export function PermissionRow({ kind, value, onValueChange }: PermissionRowProps): ReactNode {
-    const { note, ...rowProps } = CONTENT_BY_KIND[kind];
-    return (
-        <>
-            <ChoiceRow {...rowProps} value={value} onValueChange={onValueChange} />
-            {note && (
-                <AppText variant="caption" tone="secondaryText" style={styles.note}>
-                    {note}
-                </AppText>
-            )}
-        </>
-    );
+    return <ChoiceRow {...CONTENT_BY_KIND[kind]} value={value} onValueChange={onValueChange} />;
 }
-
-const styles = StyleSheet.create({
-    // Aligned with the row's text, which follows a 32-point icon.
-    note: {
-        marginTop: -SPACING.sm,
-        paddingLeft: SPACING.lg + 32 + SPACING.md,
-        paddingRight: SPACING.lg,
-        paddingBottom: SPACING.md,
-    },
-});

@@ -1,11 +1,10 @@
 import Search from 'lucide-react-native/icons/search';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { selectSearchEngines } from '../../store/searchEngines/searchEngineSelectors';
 import type { BlockingLevel, Space } from '../../types/records';
 import { ChoiceRow, type Choice } from '../ChoiceRow';
 import { RowGroup } from '../RowGroup';
+import { SpaceEngineRow } from './SpaceEngineRow';
 
 const BLOCKING_CHOICES: Choice<BlockingLevel>[] = [
     { value: 'off', label: 'Off', description: 'Blocks nothing.' },
@@ -22,13 +21,11 @@ interface SpaceBrowsingRowsProps {
 
 /** A Space's search engine override and content blocking level. */
 export function SpaceBrowsingRows({ fields, onChangeFields }: SpaceBrowsingRowsProps): ReactNode {
-    const engineChoices = useAppSelector(selectSearchEngines).map(({ id, name }) => ({ value: id, label: name }));
     return (
         <RowGroup title="Browsing">
-            <ChoiceRow
+            <SpaceEngineRow
                 title="Search engine"
                 icon={Search}
-                choices={[{ value: null, label: 'Use the default' }, ...engineChoices]}
                 value={fields.searchEngineId}
                 onValueChange={searchEngineId => onChangeFields({ searchEngineId })}
             />
