@@ -24,7 +24,7 @@ export function AlertDialog({ title, message, actions, onCancel, children }: Ale
             <View
                 role="alertdialog"
                 style={[styles.panel, { backgroundColor: palette.surface, borderColor: palette.border }]}>
-                <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+                <FormScrollView alwaysBounceVertical={false} contentStyle={styles.content}>
                     <AppText role="heading" variant="heading">
                         {title}
                     </AppText>

@@ -1,20 +1,25 @@
 import { createContext, useRef, type ReactNode, type RefObject } from 'react';
-import { ScrollView, type ScrollViewProps, type View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { SPACING } from '../theme/tokens';
 
 /** Holds the view of the `FormField` that has the focus. */
 export const FocusedFieldContext = createContext<RefObject<View | null> | null>(null);
 
-type FormScrollViewProps = Pick<ScrollViewProps, 'alwaysBounceVertical' | 'children' | 'contentContainerStyle'>;
+interface FormScrollViewProps extends Pick<ScrollViewProps, 'alwaysBounceVertical' | 'children'> {
+    contentStyle: ViewStyle;
+}
 
 /** Keeps the focused `FormField` in view when the keyboard shrinks the viewport or an error extends the field. */
-export function FormScrollView(scrollViewProps: FormScrollViewProps): ReactNode {
+export function FormScrollView({ children, contentStyle, alwaysBounceVertical }: FormScrollViewProps): ReactNode {
     const scrollViewRef = useRef<ScrollView>(null);
-    const contentRef = useRef<View>(null!);
+    const contentRef = useRef<View>(null);
     const focusedFieldRef = useRef<View>(null);
     const viewport = useRef({ offset: 0, height: Infinity });
 
-    const revealFocusedField = (): void =>
+    const revealFocusedField = (): void => {
+        if (!contentRef.current) {
+            return;
+        }
         focusedFieldRef.current?.measureLayout(contentRef.current, (_x, y, _width, height) => {
             // A field that is taller than the viewport is centered, which shows its input.
             const bottomMargin = Math.min(SPACING.sm, (viewport.current.height - height) / 2);
@@ -23,13 +28,14 @@ export function FormScrollView(scrollViewProps: FormScrollViewProps): ReactNode 
                 scrollViewRef.current?.scrollTo({ y: offset, animated: false });
             }
         });
+    };
 
     return (
         <FocusedFieldContext value={focusedFieldRef}>
             <ScrollView
-                {...scrollViewProps}
                 ref={scrollViewRef}
-                innerViewRef={contentRef}
+                alwaysBounceVertical={alwaysBounceVertical}
+                contentContainerStyle={styles.container}
                 keyboardShouldPersistTaps="handled"
                 scrollEventThrottle={16}
                 onScroll={({ nativeEvent }) => {
@@ -39,8 +45,15 @@ export function FormScrollView(scrollViewProps: FormScrollViewProps): ReactNode 
                     viewport.current.height = nativeEvent.layout.height;
                     revealFocusedField();
                 }}
-                onContentSizeChange={revealFocusedField}
-            />
+                onContentSizeChange={revealFocusedField}>
+                <View ref={contentRef} style={contentStyle}>
+                    {children}
+                </View>
+            </ScrollView>
         </FocusedFieldContext>
     );
 }
+
+const styles = StyleSheet.create({
+    container: { flexGrow: 1 },
+});

@@ -75,8 +75,8 @@ export function ItemRow(props: ItemRowProps): ReactNode {
             {onPress ? (
                 <TapTarget
                     label={props.label ?? title}
-                    // A value, because users can turn hints off.
-                    aria-valuetext={description}
+                    // Users can turn hints off, so a hint serves only a switch, whose value iOS reserves.
+                    {...(kind === 'switch' ? { accessibilityHint: description } : { 'aria-valuetext': description })}
                     role={isCheckable ? kind : 'button'}
                     aria-checked={isCheckable ? isChecked : undefined}
                     aria-expanded={props.isExpanded}

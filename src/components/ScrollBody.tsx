@@ -5,7 +5,7 @@ import { FormScrollView } from './FormScrollView';
 
 /** Scrolling content with the page margin, and a gap between its children. */
 export function ScrollBody({ children }: PropsWithChildren): ReactNode {
-    return <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>;
+    return <FormScrollView contentStyle={styles.content}>{children}</FormScrollView>;
 }
 
 const styles = StyleSheet.create({

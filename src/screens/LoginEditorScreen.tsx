@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { ADDRESS_INPUT_PROPS, FormField, NEXT_FIELD_INPUT_PROPS, USERNAME_INPUT_PROPS } from '../components/FormField';

@@ -23,12 +23,12 @@ export function formatDeviceKinds(kinds: readonly DevicePermissionKind[]): strin
     return kinds.map(kind => NOUN_BY_KIND[kind]).join(' and ');
 }
 
-/** For example, "Allowed: camera, microphone" and "Blocked: pop-ups" on two lines. */
+/** For example, "Allowed: camera, microphone" and "Denied: pop-ups" on two lines. */
 export function summarizeChoices(choices: SiteChoices): string {
     const storedChoices = listStoredChoices(choices);
     const formatLine = (heading: string, lineValue: 'allow' | 'deny'): string[] => {
         const nouns = storedChoices.filter(({ value }) => value === lineValue).map(({ kind }) => NOUN_BY_KIND[kind]);
         return nouns.length === 0 ? [] : [`${heading}: ${nouns.join(', ')}`];
     };
-    return [...formatLine('Allowed', 'allow'), ...formatLine('Blocked', 'deny')].join('\n');
+    return [...formatLine('Allowed', 'allow'), ...formatLine('Denied', 'deny')].join('\n');
 }
