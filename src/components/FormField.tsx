@@ -32,7 +32,8 @@ interface FormFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'st
 export function FormField({ label, error, hint, trailing, ...inputProps }: FormFieldProps): ReactNode {
     const palette = usePalette();
     const [isFocused, setIsFocused] = useState(false);
-    const validBorderColor = isFocused ? palette.accent : palette.border;
+    // Not the accent, which in a red Space would look like an error.
+    const validBorderColor = isFocused ? palette.text : palette.border;
     const fieldRef = useRef<View>(null);
     const focusedFieldRef = useContext(FocusedFieldContext);
 

@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { FormField } from '../components/FormField';
 import { PaddedCell } from '../components/PaddedCell';
 import { RowGroup } from '../components/RowGroup';
@@ -26,9 +27,9 @@ export function SpaceEditorScreen({ navigation, route }: ScreenProps<'SpaceEdito
     const [initialDraft] = useState(() => selectSpaceDraft(getState(), spaceId));
     const [edits, setEdits] = useState<Partial<SpaceDraft>>({});
     const [wasSubmitted, setWasSubmitted] = useState(false);
-    const markSaved = useDiscardGuard(Object.keys(edits).length > 0);
-
     const draft = { ...initialDraft, ...edits };
+    const markSaved = useDiscardGuard(!shallowEqual(draft, initialDraft));
+
     const iconValue = resolveIconValue(draft);
     const nameError = validateSpaceName(draft.name);
     const addEdits = (fields: Partial<SpaceDraft>): void => setEdits(previous => ({ ...previous, ...fields }));

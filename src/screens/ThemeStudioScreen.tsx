@@ -89,6 +89,6 @@ export function ThemeStudioScreen({ navigation, route }: ScreenProps<'ThemeStudi
 }
 
 const styles = StyleSheet.create({
-    // In landscape and above the keyboard, the preview is cropped so that the controls keep most of the height.
+    // In landscape and above the keyboard, the preview shrinks so that the controls keep most of the height.
     preview: { maxHeight: '34%', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

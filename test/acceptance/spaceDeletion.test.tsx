@@ -17,8 +17,8 @@ describe('deleting a Space', () => {
     it('counts what will go before it asks', async () => {
         await askToDeleteWork();
 
-        expect(screen.getByText(/1 tab$/)).toBeOnTheScreen();
-        expect(screen.getByText(/1 saved login$/)).toBeOnTheScreen();
+        expect(screen.getByText(/ 1 tab,/)).toBeOnTheScreen();
+        expect(screen.getByText(/ 1 saved login,/)).toBeOnTheScreen();
     });
 
     it('says that its logins are the only copy, and offers to export them', async () => {

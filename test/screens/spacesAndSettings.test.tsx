@@ -23,6 +23,15 @@ describe('the Space Editor', () => {
         return app;
     }
 
+    it('closes without a question once an edit is reverted', async () => {
+        await startSpace('Work');
+        await enterText('Space name', '');
+
+        await pressControl('Back');
+
+        expect(screen.queryByLabelText('Space name', { includeHiddenElements: true })).toBeNull();
+    });
+
     it.each([
         ['   ', 'Give this Space a name.'],
         ['x'.repeat(41), 'Use 40 characters or fewer.'],

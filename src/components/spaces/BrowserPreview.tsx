@@ -89,7 +89,9 @@ const styles = StyleSheet.create({
     header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.xs },
     name: { flex: 1, fontSize: 15, fontWeight: '700', textAlign: 'left' },
     tab: {
+        flexShrink: 1,
         height: 28,
+        overflow: 'hidden',
         justifyContent: 'center',
         paddingHorizontal: SPACING.sm,
         borderWidth: 1,

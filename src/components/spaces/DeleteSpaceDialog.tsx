@@ -1,6 +1,5 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { SpaceContentCounts } from '../../store/spaces/spaceDeletion';
 import { formatCount } from '../../utils/formatCount';
 import { ActionButton } from '../ActionButton';
@@ -33,13 +32,14 @@ export function DeleteSpaceDialog({
     onConfirm,
     onCancel,
 }: DeleteSpaceDialogProps): ReactNode {
-    const countLines = CONTENT_NOUNS.filter(([key]) => counts[key] > 0).map(([key, noun]) =>
+    const countPhrases = CONTENT_NOUNS.filter(([key]) => counts[key] > 0).map(([key, noun]) =>
         formatCount(counts[key], noun),
     );
+    const contents = [...countPhrases, 'cookies and website data'].join(', ');
     return (
         <AlertDialog
             title={`Delete ${spaceName}?`}
-            message="This can't be undone."
+            message={`This erases its ${contents}. It can't be undone.`}
             onCancel={onCancel}
             actions={[
                 { label: 'Cancel', onPress: onCancel },
@@ -47,18 +47,10 @@ export function DeleteSpaceDialog({
             ]}>
             {counts.loginCount > 0 && (
                 <>
-                    <AppText tone="danger">
-                        Passwords never sync, so this Space has the only copy of its logins.
-                    </AppText>
+                    <AppText tone="danger">Passwords never sync, so this is the only copy of these logins.</AppText>
                     <ActionButton label="Export Passwords" icon={FileUp} variant="secondary" onPress={onExportLogins} />
                 </>
             )}
-            <View>
-                <AppText tone="secondaryText">Deleting it erases:</AppText>
-                {[...countLines, 'Its cookies and website data'].map(line => (
-                    <AppText key={line}>{`•  ${line}`}</AppText>
-                ))}
-            </View>
         </AlertDialog>
     );
 }
