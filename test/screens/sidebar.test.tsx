@@ -98,10 +98,13 @@ describe('the sidebar', () => {
     });
 
     it('scrolls the Space strip to a Space that becomes current', async () => {
-        const app = await renderSidebar(OUTLINE, startedApp => addSpace(startedApp, 'Work'));
-        const clubId = await runAndSettle(() => addSpace(app, 'Club'));
+        await renderSidebar(OUTLINE, async app => {
+            await addSpace(app, 'Work');
+            await addSpace(app, 'Club');
+            await addSpace(app, 'School');
+        });
 
-        await runAndSettle(() => app.dispatch(spaceShown(clubId)));
+        await pressControl('Switch to Club');
 
         expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ x: MIN_TOUCH_SIZE, animated: true });
     });
