@@ -4,7 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
-import { noticeDismissed } from '../store/notice/noticeSlice';
+import { noticeDismissed, type Notice } from '../store/notice/noticeSlice';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
@@ -12,6 +12,19 @@ import { IconAction } from './IconAction';
 
 const MESSAGE_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 10_000;
+
+const expiryByNotice = new WeakMap<Notice, number>();
+
+/** Announces `notice` and starts its duration, once, however many screens show it. Returns when it expires. */
+function startNotice(notice: Notice): number {
+    let expiresAt = expiryByNotice.get(notice);
+    if (expiresAt === undefined) {
+        expiresAt = Date.now() + (notice.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
+        expiryByNotice.set(notice, expiresAt);
+        AccessibilityInfo.announceForAccessibility(notice.message);
+    }
+    return expiresAt;
+}
 
 /** Shows the current notice at the bottom of its parent, on the focused screen only. */
 export function NoticeBar(): ReactNode {
@@ -22,11 +35,7 @@ export function NoticeBar(): ReactNode {
 
     useEffect(() => {
         if (notice) {
-            AccessibilityInfo.announceForAccessibility(notice.message);
-            const timer = setTimeout(
-                () => dispatch(noticeDismissed()),
-                notice.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
-            );
+            const timer = setTimeout(() => dispatch(noticeDismissed()), startNotice(notice) - Date.now());
             return () => clearTimeout(timer);
         }
     }, [dispatch, notice]);
