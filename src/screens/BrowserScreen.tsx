@@ -17,10 +17,12 @@ import { useAddressEditor, type AddressEditor } from '../hooks/useAddressEditor'
 import { useBrowserMotion } from '../hooks/useBrowserMotion';
 import { usePageBackHandler } from '../hooks/usePageBackHandler';
 import { usePageKeyboardDismissal } from '../hooks/usePageKeyboardDismissal';
+import { useUnconfirmedDeletion } from '../hooks/useUnconfirmedDeletion';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { sidebarClosed } from '../store/browser/browserSlice';
 import { columnVisibilityChanged } from '../store/layout/layoutSlice';
 import { selectIsPeekOpen } from '../store/pages/pageSelectors';
+import { selectVisiblePrompt } from '../store/prompts/promptSelectors';
 import { selectCurrentScope } from '../store/spaces/spaceSelectors';
 import { selectCurrentTabId } from '../store/tabs/tabSelectors';
 import type { WindowLayout } from '../types/layout';
@@ -58,6 +60,10 @@ export function BrowserScreen(): ReactNode {
     const motion = useBrowserMotion();
     const isPeekOpen = useAppSelector(selectIsPeekOpen);
     const isLinkMenuOpen = useAppSelector(state => state.layout.linkMenu !== null);
+    const hasPagePrompt = useAppSelector(
+        state => selectVisiblePrompt(state) !== undefined || state.browser.pendingExternalUrl !== null,
+    );
+    const { deletion, postponeDeletion } = useUnconfirmedDeletion();
     const { sidebar, sidebarMode, isSidebarShown } = layout;
     const isDrawerOpen = isSidebarShown && sidebarMode === 'drawer';
     usePageBackHandler();
@@ -70,22 +76,25 @@ export function BrowserScreen(): ReactNode {
     );
     return (
         <View style={[styles.fill, { backgroundColor: palette.chrome }]}>
-            <View
-                collapsable={false}
-                aria-hidden={isDrawerOpen || isLinkMenuOpen}
-                style={[styles.fill, isPeekOpen && { backgroundColor: palette.scrim }]}>
-                {isSidebarShown && !isDrawerOpen && (
-                    <PaneView pane={sidebar} style={styles.sidebar}>
-                        <Sidebar controls={sidebarControls} />
-                    </PaneView>
-                )}
-                <BrowserContent layout={layout} editor={editor} motion={motion} showsNotices={!isDrawerOpen} />
+            {/* Android has no modal views for accessibility, so whatever an overlay covers is hidden explicitly. */}
+            <View collapsable={false} aria-hidden={hasPagePrompt || deletion !== undefined} style={styles.fill}>
+                <View
+                    collapsable={false}
+                    aria-hidden={isDrawerOpen || isLinkMenuOpen}
+                    style={[styles.fill, isPeekOpen && { backgroundColor: palette.scrim }]}>
+                    {isSidebarShown && !isDrawerOpen && (
+                        <PaneView pane={sidebar} style={styles.sidebar}>
+                            <Sidebar controls={sidebarControls} />
+                        </PaneView>
+                    )}
+                    <BrowserContent layout={layout} editor={editor} motion={motion} showsNotices={!isDrawerOpen} />
+                </View>
+                {isDrawerOpen && <SidebarDrawer pane={sidebar} dragDistance={motion.drawerDragDistance} />}
+                <LinkMenu />
             </View>
-            {isDrawerOpen && <SidebarDrawer pane={sidebar} dragDistance={motion.drawerDragDistance} />}
-            <LinkMenu />
             <PagePrompts />
             <ExternalAppPrompt />
-            <DeletedSpacePrompt />
+            {deletion && <DeletedSpacePrompt deletion={deletion} onPostpone={postponeDeletion} />}
             <SharedLinkPrompt />
         </View>
     );

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
+import { noticeShown } from '../../src/store/notice/noticeSlice';
 import { selectCurrentTabId } from '../../src/store/tabs/tabSelectors';
 import type { EngineEvent } from '../../src/types/engineEvents';
 import { openLoadedTab } from '../fixtures/browsing';
@@ -86,6 +87,20 @@ describe("a page's keyboard", () => {
     });
 });
 
+describe('a notice', () => {
+    it('keeps its expiry time when the sidebar takes it over', async () => {
+        const { app } = await renderPage();
+        const action = { label: 'Undo', onPress: jest.fn() };
+        await runAndSettle(() => app.dispatch(noticeShown({ message: 'Moved to Pinned', action })));
+        const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 10_000);
+
+        await pressControl('Open sidebar');
+        clock.mockRestore();
+
+        await waitFor(() => expect(app.getState().notice).toBeNull(), { timeout: 2000 });
+    });
+});
+
 describe('an edge swipe', () => {
     it.each([
         ['leftEdgeSwipe', 150, 'goBack'],
@@ -163,6 +178,16 @@ describe('a link to another app', () => {
         await pressControl(answer);
 
         expect(openUrl.mock.calls).toEqual(expectedCalls);
+    });
+
+    it('hides the browser from screen readers while it asks', async () => {
+        const { emitEvent } = await renderPage();
+        expect(screen.getByRole('button', { name: 'Menu' })).toBeOnTheScreen();
+
+        await emitEvent({ type: 'externalNavigation', url: 'tel:1', hasUserGesture: true });
+
+        const hiddenViews = screen.UNSAFE_queryAllByProps({ 'aria-hidden': true });
+        expect(hiddenViews.flatMap(view => view.findAllByProps({ label: 'Menu' }))).not.toHaveLength(0);
     });
 
     it('cannot ask a second time without a tap', async () => {

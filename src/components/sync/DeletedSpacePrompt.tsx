@@ -1,21 +1,20 @@
-import { useState, type ReactNode } from 'react';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import type { ReactNode } from 'react';
+import { useAppDispatch } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { eraseDeletedSpace, keepDeletedSpace } from '../../sync/remoteSpaceDeletions';
+import type { UnconfirmedSpaceDeletion } from '../../types/sync';
 import { formatCount } from '../../utils/formatCount';
 import { AlertDialog } from '../AlertDialog';
 
+interface DeletedSpacePromptProps {
+    deletion: UnconfirmedSpaceDeletion;
+    onPostpone: (spaceId: string) => void;
+}
+
 /** Asks what to do with the logins of a Space that another device deleted. Back postpones it to the next launch. */
-export function DeletedSpacePrompt(): ReactNode {
+export function DeletedSpacePrompt({ deletion, onPostpone }: DeletedSpacePromptProps): ReactNode {
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
-    const [postponedSpaceIds, setPostponedSpaceIds] = useState<string[]>([]);
-    const deletion = useAppSelector(state =>
-        state.sync.unconfirmedDeletions.find(({ spaceId }) => !postponedSpaceIds.includes(spaceId)),
-    );
-    if (!deletion) {
-        return null;
-    }
     const { spaceId, name, loginCount } = deletion;
     return (
         <AlertDialog
@@ -34,7 +33,7 @@ export function DeletedSpacePrompt(): ReactNode {
                 },
                 { label: 'Keep as New Space', onPress: () => dispatch(keepDeletedSpace(spaceId)) },
             ]}
-            onCancel={() => setPostponedSpaceIds([...postponedSpaceIds, spaceId])}
+            onCancel={() => onPostpone(spaceId)}
         />
     );
 }
