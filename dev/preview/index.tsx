@@ -2,12 +2,14 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { deviceControls, initializeDevice } from './deviceControls';
+import { enableMouseGestures } from './mouseGestures';
 import { reportMovedViews } from './movedViews';
 import { previewServices } from './previewServices';
 import { enableTouchDrag } from './touchDrag';
 
 Object.assign(globalThis, { atollPreview: { ...deviceControls, services: previewServices } });
 initializeDevice();
+enableMouseGestures();
 enableTouchDrag();
 reportMovedViews();
 
