@@ -16,7 +16,7 @@ export interface EffectContext extends ThunkDependencies {
     getState(): RootState;
     /** `handler` runs synchronously after the reducers, before React renders. */
     onAction<Payload>(actionCreator: ActionMatcher<Payload>, handler: (payload: Payload) => unknown): void;
-    /** Compares by identity, and does not call `handler` for the initial value. */
+    /** Compares by identity, so `selector` must be stable for one state. Does not call `handler` for the initial value. */
     onStateChange<Value>(selector: (state: RootState) => Value, handler: (value: Value, previous: Value) => void): void;
     /** `page` is the page that sent the event, as it was before the event. Take the Space from it and nowhere else. */
     onPageEvent<Type extends EngineEventType>(
@@ -68,11 +68,21 @@ export function startEffects(
         },
         onStateChange(selector, handler) {
             let value = selector(store.getState());
+            let isHandling = false;
+            // A handler often causes the next change, once per page. Nested calls would overflow the stack.
             const handleStoreUpdate = (): void => {
-                const previous = value;
-                value = selector(store.getState());
-                if (value !== previous) {
-                    handler(value, previous);
+                while (!isHandling) {
+                    const previous = value;
+                    value = selector(store.getState());
+                    if (value === previous) {
+                        return;
+                    }
+                    isHandling = true;
+                    try {
+                        handler(value, previous);
+                    } finally {
+                        isHandling = false;
+                    }
                 }
             };
             cleanups.push(store.subscribe(handleStoreUpdate));
