@@ -67,6 +67,20 @@ describe.each([
     });
 });
 
+it('syncs a URL that a page sets while the write of its title is queued', async () => {
+    const { tabId, pageId } = await openLoadedTab(tablet, SAVED_URL);
+    await jest.advanceTimersByTimeAsync(1000);
+    await syncBothWays();
+    tablet.engine.emitEvent({ type: 'pageStateChanged', pageId, title: 'Next' });
+    tablet.engine.finishLoad(pageId, SAVED_URL, 'Next', 'sameDocument');
+    tablet.engine.finishLoad(pageId, 'https://example.com/next', 'Next', 'sameDocument');
+    await jest.advanceTimersByTimeAsync(1000);
+
+    await syncBothWays();
+
+    expect((await readTab(phone, tabId)).url).toBe('https://example.com/next');
+});
+
 it('restores a tab on other devices when its synced deletion is undone', async () => {
     await tablet.dispatch(closeItems(spaceId, [await insertTab(tablet)]));
     await syncBothWays();

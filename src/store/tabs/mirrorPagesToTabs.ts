@@ -47,10 +47,12 @@ export function mirrorPage(pageId: string, hasNavigated: boolean): AppThunk {
         }
         const mirroredTab = buildMirroredTab(getState(), pageId, hasNavigated);
         if (mirroredTab) {
+            // A commit that was queued for a title must not write a later URL without a stamp.
+            const hasNewUrl = mirroredTab.url !== tab.url;
             // Only a Today tab syncs its current URL; a saved page syncs `savedUrl`.
-            const origin = tab.state === 'today' && mirroredTab.url !== tab.url ? 'navigation' : 'passive';
+            const origin = tab.state === 'today' && hasNewUrl ? 'navigation' : 'passive';
             dispatch(
-                commitChanges(state => ({ tabs: [buildMirroredTab(state, pageId, hasNavigated) ?? []].flat() }), {
+                commitChanges(state => ({ tabs: [buildMirroredTab(state, pageId, hasNewUrl) ?? []].flat() }), {
                     origin,
                 }),
             );
