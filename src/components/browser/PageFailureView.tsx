@@ -8,8 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import type { PageFailure } from '../../types/pages';
 import { formatHost } from '../../utils/url';
-import { ScrollBody } from '../ScrollBody';
-import { StatusMessage, type StatusMessageProps } from '../StatusMessage';
+import { StatusBody } from '../StatusBody';
+import type { StatusMessageProps } from '../StatusMessage';
 
 interface PageFailureViewProps {
     failure: PageFailure;
@@ -54,9 +54,7 @@ export function PageFailureView({ failure, onRetry }: PageFailureViewProps): Rea
     const palette = usePalette();
     return (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: palette.background }]}>
-            <ScrollBody>
-                <StatusMessage {...describeFailure(failure)} action={{ label: 'Retry', onPress: onRetry }} />
-            </ScrollBody>
+            <StatusBody {...describeFailure(failure)} action={{ label: 'Retry', onPress: onRetry }} />
         </View>
     );
 }

@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import { selectPage } from '../../store/pages/pageSelectors';
@@ -38,10 +38,6 @@ export function PromptFrame({
     const page = useAppSelector(state => selectPage(state, prompt.pageId));
     const scopeName = useAppSelector(state => page && selectScopeName(state, page));
     const isRepeated = useAppSelector(state => selectIsPromptRepeated(state, prompt));
-
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(title);
-    }, [title]);
 
     // Among the buttons, which stay on screen however long the page's message is.
     const suppressActions: ActionButtonProps[] =
