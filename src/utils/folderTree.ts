@@ -1,5 +1,7 @@
 import type { Folder, Tab } from '../types/records';
-import { sortByOrder } from './order';
+import { groupByKey } from './collections';
+import { mergeByOrder } from './order';
+import { buildTabLists, type TabLists } from './tabLists';
 
 export type TreeItem = Tab | Folder;
 
@@ -33,27 +35,28 @@ export function isInCycle(folder: Folder, foldersById: ReadonlyMap<string | null
  * Arranges the folders and unarchived tabs of one Space. Sync can deliver a child without its parent, or merge two
  * moves into a cycle: such a folder is placed at the root and such a page in Pinned, and no record changes.
  */
-export function buildFolderTree(folders: readonly Folder[], tabs: readonly Tab[]): FolderTree {
+export function assembleFolderTree(folders: readonly Folder[], { tabsByListKey }: TabLists): FolderTree {
     const foldersById = new Map<string | null, Folder>(folders.map(folder => [folder.id, folder]));
-    const childrenByFolderId = new Map<string | null, TreeItem[]>(folders.map(({ id }) => [id, []]));
-    const parentByFolderId = new Map<string, Folder | null>();
-    const pinnedTabs: Tab[] = [];
-    const rootFolders: Folder[] = [];
-    const todayTabs: Tab[] = [];
+    const findParent = (folder: Folder): Folder | null =>
+        isInCycle(folder, foldersById) ? null : (foldersById.get(folder.parentId) ?? null);
+    const parentByFolderId = new Map(folders.map(folder => [folder.id, findParent(folder)]));
+    const foldersByParentId = groupByKey(folders, ({ id }) => parentByFolderId.get(id)?.id);
+    const listChildren = (folderId: string): TreeItem[] =>
+        mergeByOrder<TreeItem>(tabsByListKey.get(folderId) ?? [], foldersByParentId.get(folderId) ?? []);
+    const orphanedTabs = [...tabsByListKey].flatMap(([listKey, tabs]) =>
+        listKey === 'today' || listKey === 'pinned' || foldersById.has(listKey) ? [] : tabs,
+    );
+    return {
+        pinnedTabs: mergeByOrder(tabsByListKey.get('pinned') ?? [], orphanedTabs),
+        rootFolders: mergeByOrder([], foldersByParentId.get(undefined) ?? []),
+        todayTabs: tabsByListKey.get('today') ?? [],
+        childrenByFolderId: new Map(folders.map(({ id }) => [id, listChildren(id)])),
+        parentByFolderId,
+    };
+}
 
-    for (const folder of folders) {
-        const parentId = isInCycle(folder, foldersById) ? null : folder.parentId;
-        const siblings = childrenByFolderId.get(parentId) ?? rootFolders;
-        siblings.push(folder);
-        parentByFolderId.set(folder.id, foldersById.get(parentId) ?? null);
-    }
-    tabs.forEach(tab => {
-        const siblings = tab.state === 'today' ? todayTabs : (childrenByFolderId.get(tab.folderId) ?? pinnedTabs);
-        siblings.push(tab);
-    });
-    // `tabs` is usually oldest first, and Today is newest first.
-    [pinnedTabs, rootFolders, todayTabs.reverse(), ...childrenByFolderId.values()].forEach(sortByOrder);
-    return { pinnedTabs, rootFolders, todayTabs, childrenByFolderId, parentByFolderId };
+export function buildFolderTree(folders: readonly Folder[], tabs: readonly Tab[]): FolderTree {
+    return assembleFolderTree(folders, buildTabLists(tabs));
 }
 
 export function getChildren(tree: FolderTree, folderId: string): TreeItem[] {

@@ -9,14 +9,9 @@ export function compareByOrder(first: OrderedItem, second: OrderedItem): number 
     return first.order - second.order || (first.id < second.id ? -1 : 1);
 }
 
-/** Sorts in place. Most lists are stored in order, and checking that costs a fraction of a sort. */
-export function sortByOrder(items: OrderedItem[]): void {
-    for (let index = 1; index < items.length; index++) {
-        if (items[index - 1].order >= items[index].order) {
-            items.sort(compareByOrder);
-            return;
-        }
-    }
+/** Returns `sortedItems` itself if there is nothing to add. */
+export function mergeByOrder<Item extends OrderedItem>(sortedItems: Item[], addedItems: readonly Item[]): Item[] {
+    return addedItems.length === 0 ? sortedItems : sortedItems.concat(addedItems).sort(compareByOrder);
 }
 
 export function getOrderBeforeAll(items: readonly OrderedItem[]): number {

@@ -1,5 +1,5 @@
 import { PINNED_COLUMN_COUNT } from '../constants/sidebar';
-import type { Folder, Tab } from '../types/records';
+import type { Folder } from '../types/records';
 import type {
     Container,
     FolderRowModel,
@@ -13,18 +13,6 @@ import { getChildren, type FolderTree } from './folderTree';
 import { hasOwnRow, type SpaceContents } from './spaceContents';
 
 const NEW_TAB_ROW: SidebarRowModel = { kind: 'newTab', id: 'newTab' };
-
-/** True if two versions of a tab give the same sidebar rows. */
-export function hasSamePlacement(first: Tab, second: Tab): boolean {
-    return (
-        first.id === second.id &&
-        first.state === second.state &&
-        first.folderId === second.folderId &&
-        first.order === second.order &&
-        first.splitGroupId === second.splitGroupId &&
-        first.splitIndex === second.splitIndex
-    );
-}
 
 function createHeading(container: Container): SidebarRowModel {
     return { kind: 'heading', id: `heading/${container.kind}`, container };

@@ -1,8 +1,14 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { ChangeOrigin, ChangeSet, RecordLists, RecordMaps } from '../../types/records';
 import { applyChanges } from '../../utils/records';
+import { buildTabListsBySpaceId, updateTabLists, type TabListsBySpaceId } from '../../utils/tabLists';
 
-const EMPTY_RECORDS: RecordMaps = {
+interface RecordsState extends RecordMaps {
+    /** An index of `tabs`, so that the sidebar is not rebuilt from every tab after each commit. */
+    tabListsBySpaceId: TabListsBySpaceId;
+}
+
+const EMPTY_RECORDS: RecordsState = {
     spaces: new Map(),
     themes: new Map(),
     tabs: new Map(),
@@ -10,6 +16,7 @@ const EMPTY_RECORDS: RecordMaps = {
     splitGroups: new Map(),
     searchEngines: new Map(),
     searchDefaults: new Map(),
+    tabListsBySpaceId: new Map(),
 };
 
 export const recordsLoaded = createAction<RecordLists>('records/loaded');
@@ -17,9 +24,16 @@ export const recordsLoaded = createAction<RecordLists>('records/loaded');
 export const changesCommitted = createAction<{ changes: ChangeSet; origin: ChangeOrigin }>('records/committed');
 
 /** A plain reducer over Maps: Immer would proxy and freeze each of many thousand tabs. */
-export function reduceRecords(records: RecordMaps = EMPTY_RECORDS, action: UnknownAction): RecordMaps {
+export function reduceRecords(state: RecordsState = EMPTY_RECORDS, action: UnknownAction): RecordsState {
     if (recordsLoaded.match(action)) {
-        return applyChanges(EMPTY_RECORDS, action.payload);
+        const tabListsBySpaceId = buildTabListsBySpaceId(action.payload.tabs);
+        return { ...applyChanges(EMPTY_RECORDS, action.payload), tabListsBySpaceId };
     }
-    return changesCommitted.match(action) ? applyChanges(records, action.payload.changes) : records;
+    if (!changesCommitted.match(action)) {
+        return state;
+    }
+    const { changes } = action.payload;
+    const records = applyChanges(state, changes);
+    const tabListsBySpaceId = updateTabLists(state.tabListsBySpaceId, state.tabs, records.tabs, changes.tabs ?? []);
+    return { ...records, tabListsBySpaceId };
 }

@@ -1,43 +1,36 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import type { Folder, RecordMaps, Tab } from '../../types/records';
-import { buildFolderTree } from '../../utils/folderTree';
-import { hasSamePlacement } from '../../utils/sidebarRows';
+import { createSelector } from '@reduxjs/toolkit';
+import type { Folder, RecordMaps } from '../../types/records';
+import { assembleFolderTree } from '../../utils/folderTree';
 import type { SpaceContents } from '../../utils/spaceContents';
 import { resolveSplitGroups } from '../../utils/splitGroups';
+import { buildTabLists, EMPTY_TAB_LISTS, type TabLists } from '../../utils/tabLists';
 import { selectSpaceFolders } from '../folders/folderSelectors';
 import { selectCurrentSpaceId } from '../spaces/spaceSelectors';
 import { selectSpaceTabs } from '../tabs/tabSelectors';
 import type { RootState } from '../types';
 
-const CACHED_OUTLINE_COUNT = 8;
-
 function selectSplitGroupsById(state: RootState): RecordMaps['splitGroups'] {
     return state.records.splitGroups;
 }
 
-function buildSpaceContents(folders: Folder[], tabs: Tab[], splitGroups: RecordMaps['splitGroups']): SpaceContents {
-    return { ...buildFolderTree(folders, tabs), membersByGroupId: resolveSplitGroups(tabs, splitGroups) };
+function selectIndexedTabLists(state: RootState, spaceId: string): TabLists {
+    return state.records.tabListsBySpaceId.get(spaceId) ?? EMPTY_TAB_LISTS;
+}
+
+function buildSpaceContents(folders: Folder[], lists: TabLists, splitGroups: RecordMaps['splitGroups']): SpaceContents {
+    return {
+        ...assembleFolderTree(folders, lists),
+        membersByGroupId: resolveSplitGroups(lists.groupedTabs, splitGroups),
+    };
 }
 
 export const selectSpaceContents = createSelector(
-    [selectSpaceFolders, selectSpaceTabs, selectSplitGroupsById],
+    [selectSpaceFolders, createSelector([selectSpaceTabs], buildTabLists), selectSplitGroupsById],
     buildSpaceContents,
 );
 
-/** Returns an earlier list in place of `tabs` if no tab has been added, removed or moved since. */
-const reuseEquivalentTabs = lruMemoize((tabs: Tab[]) => tabs, {
-    maxSize: CACHED_OUTLINE_COUNT,
-    equalityCheck: (first: Tab[], second: Tab[]) =>
-        first.length === second.length &&
-        first.every((tab, index) => tab === second[index] || hasSamePlacement(tab, second[index])),
-});
-
 const selectSpaceOutline = createSelector(
-    [
-        selectSpaceFolders,
-        createSelector([selectSpaceTabs], reuseEquivalentTabs, { devModeChecks: { identityFunctionCheck: 'never' } }),
-        selectSplitGroupsById,
-    ],
+    [selectSpaceFolders, selectIndexedTabLists, selectSplitGroupsById],
     buildSpaceContents,
 );
 

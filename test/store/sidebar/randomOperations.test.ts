@@ -8,10 +8,11 @@ import { archiveItems, closeItems, selectAffectedItems } from '../../../src/stor
 import { dropRow } from '../../../src/store/sidebar/reorderThunks';
 import { selectSidebarRows } from '../../../src/store/sidebar/sidebarSelectors';
 import { multiSelectStarted } from '../../../src/store/sidebar/sidebarSlice';
+import { selectCurrentOutline } from '../../../src/store/sidebar/spaceContentsSelectors';
 import { selectSpaces } from '../../../src/store/spaces/spaceSelectors';
 import { filterTabs, isFolder, isInCycle, listTreeItems } from '../../../src/utils/folderTree';
 import { addSpace } from '../../fixtures/browsing';
-import { pressUndo, readOutline, startAppWithOutline } from '../../fixtures/sidebar';
+import { pressUndo, readOutline, startAppWithOutline, toOutline } from '../../fixtures/sidebar';
 import { restartTestApp, type TestApp } from '../../support/testApp';
 import { runTestCleanups } from '../../support/testCleanups';
 
@@ -111,6 +112,8 @@ async function checkOperations(operations: Operation[]) {
         const { folders } = app.getState().records;
         expect([...folders.values()].filter(folder => isInCycle(folder, folders))).toEqual([]);
         expect(await readStoredTitles(app)).toEqual([...expectedTitles].sort());
+        // The sidebar reads an incrementally updated index, and `readOutline` reads the records.
+        expect(toOutline(selectCurrentOutline(app.getState()))).toEqual(readOutline(app));
     }
 }
 
