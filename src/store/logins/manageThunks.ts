@@ -1,4 +1,5 @@
-import { type Database, truncateWriteAheadLog } from '../../storage/database';
+import type { Database } from '../../storage/database';
+import { eraseDeletedText, markErasurePending } from '../../storage/eraseDeletedText';
 import {
     deleteLoginRows,
     readLoginsByAccount,
@@ -9,6 +10,7 @@ import {
 import { prepareNewLogin, preparePasswordUpdate, readPassword, writePasswords } from '../../storage/loginSecrets';
 import type { LoginCredentials, SavedLogin } from '../../types/logins';
 import type { SecretStore } from '../../types/persistence';
+import { logError } from '../../utils/log';
 import { getAccountKey } from '../../utils/loginMatching';
 import { RefusalError } from '../../utils/refusalError';
 import { requireSpace } from '../spaces/spaceThunks';
@@ -102,8 +104,11 @@ export function restorePreviousPassword(spaceId: string, loginId: string): AppTh
 export function deleteLogins(spaceId: string, loginIds: readonly string[]): AppThunk<Promise<void>> {
     return enqueueLoginWrite(async (_dispatch, getState, { database }) => {
         requireUnlocked(getState(), spaceId);
-        await deleteLoginRows(database, spaceId, loginIds);
-        await truncateWriteAheadLog(database);
+        await database.transaction().execute(async transaction => {
+            await deleteLoginRows(transaction, spaceId, loginIds);
+            await markErasurePending(transaction);
+        });
+        await eraseDeletedText(database).catch(error => logError('Erasure failed; the next launch retries it', error));
     });
 }
 
