@@ -25,6 +25,8 @@ const sharedConfig = {
 module.exports = {
     // The first test of a file pays for transforming the modules that it loads lazily.
     testTimeout: 120_000,
+    // Each test file loads React Native afresh, so a worker's heap grows until the worker is replaced.
+    workerIdleMemoryLimit: '1500MB',
     projects: [
         {
             ...sharedConfig,

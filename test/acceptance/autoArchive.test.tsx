@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { backdateVisits } from '../fixtures/archive';
 import { openLoadedTab } from '../fixtures/browsing';
+import { installFakeClock } from '../support/fakeClock';
 import { pressControl, renderApp } from '../support/renderApp';
 import { startTestApp } from '../support/testApp';
-import { installFakeClock } from '../sync/fakeClock';
 
 // A virtualized list renders again from a timer, which a real clock can fire outside `act`.
 installFakeClock();

@@ -7,9 +7,9 @@ import { createLink, readSavedNodes } from '../fixtures/bookmarks';
 import { addSpace } from '../fixtures/browsing';
 import { readOutline, startAppWithOutline } from '../fixtures/sidebar';
 import { captureWarnings } from '../support/expectedWarnings';
+import { installFakeClock } from '../support/fakeClock';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 import { startTestApp, type TestApp } from '../support/testApp';
-import { installFakeClock } from '../sync/fakeClock';
 
 // A virtualized list renders again from a timer, which a real clock can fire outside `act`.
 installFakeClock();

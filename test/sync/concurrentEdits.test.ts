@@ -11,7 +11,7 @@ import { saveLink, saveTab } from '../../src/store/tabs/savedPageThunks';
 import { groupTabs } from '../../src/utils/splitGroupRules';
 import { openLoadedTab } from '../fixtures/browsing';
 import { insertFolder, insertTab, readTab, startSyncedDevices, syncInOrder } from '../fixtures/syncDevices';
-import { installFakeClock } from './fakeClock';
+import { installFakeClock } from '../support/fakeClock';
 
 const SAVED_URL = 'https://example.com/';
 const spaceId = FIRST_SPACE_ID;

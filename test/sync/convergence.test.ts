@@ -11,8 +11,8 @@ import { FakeSyncClient } from '../fakes/fakeSyncClient';
 import { addSpace } from '../fixtures/browsing';
 import { insertFolder, insertTab, startDevice, syncInOrder, turnOnSync, updateTab } from '../fixtures/syncDevices';
 import { NOON_UTC } from '../fixtures/wireRecords';
+import { installFakeClock } from '../support/fakeClock';
 import { runTestCleanups } from '../support/testCleanups';
-import { installFakeClock } from './fakeClock';
 
 const SEED = 20270107;
 const RUN_COUNT = 30;

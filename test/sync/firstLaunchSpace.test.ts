@@ -16,8 +16,8 @@ import {
     turnOnSync,
 } from '../fixtures/syncDevices';
 import { captureWarnings } from '../support/expectedWarnings';
+import { installFakeClock } from '../support/fakeClock';
 import { interruptAtEveryStep, type TestApp } from '../support/testApp';
-import { installFakeClock } from './fakeClock';
 import { NO_LOCAL_DATA, readLocalData, SIGNED_IN_DATA, signInToSite } from './localSpaceData';
 
 let phone: TestApp;

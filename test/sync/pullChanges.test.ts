@@ -20,8 +20,8 @@ import {
 } from '../fixtures/syncDevices';
 import { buildWireRecord } from '../fixtures/wireRecords';
 import { captureWarnings } from '../support/expectedWarnings';
+import { installFakeClock } from '../support/fakeClock';
 import { interruptAtEveryStep, restartTestApp } from '../support/testApp';
-import { installFakeClock } from './fakeClock';
 
 installFakeClock();
 

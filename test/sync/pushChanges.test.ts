@@ -13,8 +13,8 @@ import {
     turnOnSync,
     updateTab,
 } from '../fixtures/syncDevices';
+import { installFakeClock } from '../support/fakeClock';
 import { restartTestApp } from '../support/testApp';
-import { installFakeClock } from './fakeClock';
 
 const SAVED_PAGE = { state: 'pinned', savedUrl: 'https://example.com/' };
 

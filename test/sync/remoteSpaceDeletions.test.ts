@@ -18,8 +18,8 @@ import {
     turnOnSync,
     updateTab,
 } from '../fixtures/syncDevices';
+import { installFakeClock } from '../support/fakeClock';
 import { restartTestApp, waitUntilIdle } from '../support/testApp';
-import { installFakeClock } from './fakeClock';
 import { NO_LOCAL_DATA, readLocalData, SIGNED_IN_DATA, signInToSite } from './localSpaceData';
 
 let server, phone, tablet, workSpace;

@@ -6,8 +6,8 @@ import { addTab } from '../../src/store/tabs/tabThunks';
 import { buildCredentials, pauseKeystoreWrites, previewEntries, readLoginRows } from '../fixtures/logins';
 import { findSpace, startDeviceBeforeIdReplacement, syncInOrder } from '../fixtures/syncDevices';
 import { captureWarnings } from '../support/expectedWarnings';
+import { installFakeClock } from '../support/fakeClock';
 import { waitUntilIdle, type TestApp } from '../support/testApp';
-import { installFakeClock } from './fakeClock';
 
 let device: TestApp;
 let tabId: string;

@@ -3,8 +3,8 @@ import { syncRequested } from '../../src/store/sync/syncSlice';
 import { disableSync } from '../../src/sync/syncAccount';
 import { FakeSyncClient } from '../fakes/fakeSyncClient';
 import { insertTab, startDevice, turnOnSync, updateTab } from '../fixtures/syncDevices';
+import { installFakeClock } from '../support/fakeClock';
 import { restartTestApp, waitUntilIdle } from '../support/testApp';
-import { installFakeClock } from './fakeClock';
 
 const TRIGGERS = [
     ['launch', device => restartTestApp(device)],

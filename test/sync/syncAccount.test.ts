@@ -2,8 +2,8 @@ import { selectSyncStatus } from '../../src/store/sync/syncSelectors';
 import { disableSync } from '../../src/sync/syncAccount';
 import { buildIdToken, FakeSyncClient } from '../fakes/fakeSyncClient';
 import { insertTab, startDevice, startSyncedDevices, syncInOrder, turnOnSync } from '../fixtures/syncDevices';
+import { installFakeClock } from '../support/fakeClock';
 import { readStoredText, restartTestApp } from '../support/testApp';
-import { installFakeClock } from './fakeClock';
 
 installFakeClock();
 

@@ -3,8 +3,8 @@ import { detectPageLanguage, showOriginal, translatePage } from '../../../src/st
 import { discardTab } from '../../../src/store/tabs/tabThunks';
 import { openLoadedTab } from '../../fixtures/browsing';
 import { attachScriptedDocument, FRENCH_TEXT, SPANISH_TEXT } from '../../fixtures/scriptedDocument';
+import { installFakeClock } from '../../support/fakeClock';
 import { startTestApp, waitUntilIdle } from '../../support/testApp';
-import { installFakeClock } from '../../sync/fakeClock';
 
 installFakeClock();
 
