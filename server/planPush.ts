@@ -3,7 +3,7 @@ import type { PushResult, WireRecord } from '../src/types/syncClient';
 import { compareVersions } from '../src/utils/syncComparator';
 import { getRecordKey } from '../src/utils/syncProtocol';
 
-export const MAX_STAMP_LEAD_MS = 60_000;
+const MAX_STAMP_LEAD_MS = 60_000;
 
 interface PushContext {
     /** The stored versions of the pushed records. */

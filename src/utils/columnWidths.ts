@@ -1,7 +1,7 @@
 import type { Span } from '../types/layout';
 
 /** A fraction of the page area, like every width in this module. */
-export const MIN_COLUMN_WIDTH = 0.2;
+const MIN_COLUMN_WIDTH = 0.2;
 
 const ROUNDING_TOLERANCE = 0.001;
 

@@ -27,7 +27,7 @@ export function isSameUsername(first: string, second: string): boolean {
 }
 
 /** True within one registrable domain, unless that would take an https login to an http page. */
-export function canOfferLogin(loginOrigin: string, pageOrigin: string): boolean {
+function canOfferLogin(loginOrigin: string, pageOrigin: string): boolean {
     const isDowngrade = loginOrigin.startsWith('https:') && !pageOrigin.startsWith('https:');
     return !isDowngrade && getOriginSite(loginOrigin) === getOriginSite(pageOrigin);
 }

@@ -6,7 +6,7 @@ import { DEFAULT_SEARCH_ENGINE } from '../constants/searchEngines';
 import { THEME_TEMPLATES, type ThemeColors } from '../constants/themeTemplates';
 import type { ChangeSet, RecordLists, Space, Theme } from '../types/records';
 
-export const MAX_SPACE_NAME_LENGTH = 40;
+const MAX_SPACE_NAME_LENGTH = 40;
 
 /** The fields of a Space that the user edits. */
 export interface SpaceDraft extends Pick<

@@ -1,11 +1,11 @@
 import { validate as isUuid } from 'uuid';
-import { RECORD_TABLE_NAMES } from '../constants/records';
+import { EMPTY_TAB_FIELDS, RECORD_TABLE_NAMES } from '../constants/records';
 import type { RecordByTable, RecordLists, RecordTableName, SyncedRecord, Tab } from '../types/records';
 import type { WireRecord } from '../types/syncClient';
 import { parseUntrustedJson } from './json';
 import { PAYLOAD_SCHEMAS } from './syncPayloads';
 
-export const PAYLOAD_VERSION = 1;
+const PAYLOAD_VERSION = 1;
 
 /** The fields of a pulled tombstone, which has no payload, and the defaults of the fields that no payload carries. */
 const BLANK_FIELDS: { [Name in RecordTableName]: Omit<RecordByTable[Name], keyof SyncedRecord> } = {
@@ -20,23 +20,7 @@ const BLANK_FIELDS: { [Name in RecordTableName]: Omit<RecordByTable[Name], keyof
         order: 0,
     },
     themes: { templateName: '', emblemColors: [], sidebarColor: '' },
-    tabs: {
-        spaceId: '',
-        url: '',
-        title: '',
-        hasCustomTitle: false,
-        savedUrl: null,
-        state: 'today',
-        folderId: null,
-        splitGroupId: null,
-        splitIndex: null,
-        order: 0,
-        zoom: null,
-        filedAt: 0,
-        lastVisitedAt: 0,
-        archivedAt: null,
-        isAutoArchived: false,
-    },
+    tabs: EMPTY_TAB_FIELDS,
     folders: { spaceId: '', parentId: null, name: '', order: 0, isCollapsed: true },
     splitGroups: { spaceId: '', columnWidths: [], activeIndex: 0 },
     searchEngines: { name: '', template: '', builtIn: false },

@@ -3,13 +3,13 @@ import { z } from 'zod';
 import type { PullResponse, PushResponse, WireRecord } from '../types/syncClient';
 
 export const MAX_PAGE_RECORD_COUNT = 500;
-export const MAX_PAGE_BYTES = 1_000_000;
+const MAX_PAGE_BYTES = 1_000_000;
 export const MAX_PAYLOAD_LENGTH = 65_536;
 
 // A PostgreSQL text column cannot hold these. JSON.stringify escapes both, so only a faulty client sends them.
 const NUL_OR_LONE_SURROGATE = /[\0\uD800-\uDFFF]/u;
 
-export const recordIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/);
+const recordIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/);
 
 export const wireRecordSchema: z.ZodType<WireRecord> = z.object({
     type: z.string().regex(/^[A-Za-z]{1,32}$/),

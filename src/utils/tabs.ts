@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import { MAX_TITLE_LENGTH } from '../constants/pageLimits';
-import { UNSTAMPED_FIELDS } from '../constants/records';
+import { EMPTY_TAB_FIELDS, UNSTAMPED_FIELDS } from '../constants/records';
 import type { BrowserTab, PrivateTab } from '../types/pages';
 import type { Tab } from '../types/records';
 import { formatHost, parseUrl, stripCredentials } from './url';
@@ -17,22 +17,12 @@ export function formatPageTitle({ title, url }: { title: string; url: string }):
 export function createTodayTab(spaceId: string, url: string, order: number, now: number): Tab {
     return {
         ...UNSTAMPED_FIELDS,
+        ...EMPTY_TAB_FIELDS,
         id: createUuid(),
         spaceId,
         url: stripCredentials(url),
-        title: '',
-        hasCustomTitle: false,
-        savedUrl: null,
-        state: 'today',
-        folderId: null,
-        splitGroupId: null,
-        splitIndex: null,
         order,
-        zoom: null,
-        filedAt: 0,
         lastVisitedAt: now,
-        archivedAt: null,
-        isAutoArchived: false,
     };
 }
 

@@ -41,7 +41,7 @@ export function countSpaceContents(spaceId: string): AppThunk<Promise<SpaceConte
 }
 
 /** Returns tombstones for a Space and for every synced record that belongs to it. */
-export async function buildSpaceTombstones(state: RootState, transaction: Database, space: Space): Promise<ChangeSet> {
+async function buildSpaceTombstones(state: RootState, transaction: Database, space: Space): Promise<ChangeSet> {
     const theme = state.records.themes.get(space.themeId);
     const splitGroups = await readSpaceRecords(transaction, 'splitGroups', space.id);
     return {
