@@ -35,5 +35,5 @@ export function reduceRecords(state: RecordsState = EMPTY_RECORDS, action: Unkno
     const { changes } = action.payload;
     const records = applyChanges(state, changes);
     const tabListsBySpaceId = updateTabLists(state.tabListsBySpaceId, state.tabs, records.tabs, changes.tabs ?? []);
-    return { ...records, tabListsBySpaceId };
+    return records === state ? state : { ...records, tabListsBySpaceId };
 }
