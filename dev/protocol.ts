@@ -1,5 +1,6 @@
 // The messages between the preview (in the developer's browser), the Node host, and the pages that the host runs.
 import type { EngineEvent } from '../src/types/engineEvents';
+import type { Size } from '../src/types/layout';
 import type { DevicePermissionKind } from '../src/types/pageRequests';
 import type { KeyValueStore, SecretStore, SqlConnection } from '../src/types/persistence';
 import type { WebEngine } from '../src/types/webEngine';
@@ -7,11 +8,6 @@ import type { WebEngine } from '../src/types/webEngine';
 export const SOCKET_PATH = '/host';
 export const TOKEN_META_NAME = 'atoll-host-token';
 export const BINDING_NAME = 'atollHostBinding';
-
-export interface Size {
-    width: number;
-    height: number;
-}
 
 export interface Point {
     x: number;

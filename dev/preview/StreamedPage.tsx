@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
+import type { Size } from '../../src/types/layout';
 import type { Unsubscribe } from '../../src/types/subscription';
 import type { PageViewProps } from '../../src/types/webEngine';
-import type { Size } from '../protocol';
 import { forwardInput } from './forwardInput';
 import { bindCommand, hostMessages } from './hostConnection';
 

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
-import { VERBATIM_INPUT_PROPS } from './FormField';
 import { IconAction } from './IconAction';
+import { VERBATIM_INPUT_PROPS } from './inputProps';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
     /** The placeholder and the accessibility label. */

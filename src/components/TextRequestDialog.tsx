@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import type { TextRequestOptions } from '../context/DialogsContext';
 import { AlertDialog } from './AlertDialog';
-import { ADDRESS_INPUT_PROPS, FormField, USERNAME_INPUT_PROPS } from './FormField';
+import { FormField } from './FormField';
+import { ADDRESS_INPUT_PROPS, USERNAME_INPUT_PROPS } from './inputProps';
 
 interface TextRequestDialogProps extends TextRequestOptions {
     onAnswer: (text: string | null) => void;

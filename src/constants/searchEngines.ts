@@ -1,4 +1,5 @@
-import type { SearchEngine } from '../types/records';
+import type { SearchDefaults, SearchEngine } from '../types/records';
+import { SEARCH_DEFAULTS_ID } from './recordIds';
 import { UNSTAMPED_FIELDS } from './records';
 
 function defineEngine(id: string, name: string, template: string): SearchEngine {
@@ -16,3 +17,10 @@ export const BUILT_IN_SEARCH_ENGINES: readonly SearchEngine[] = [
 ];
 
 export const DEFAULT_SEARCH_ENGINE = BUILT_IN_SEARCH_ENGINES[0];
+
+export const INITIAL_SEARCH_DEFAULTS: SearchDefaults = {
+    ...UNSTAMPED_FIELDS,
+    id: SEARCH_DEFAULTS_ID,
+    globalId: DEFAULT_SEARCH_ENGINE.id,
+    privateId: DEFAULT_SEARCH_ENGINE.id,
+};

@@ -6,7 +6,6 @@ import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Ungroup from 'lucide-react-native/icons/ungroup';
-import { MAX_URL_LENGTH } from '../constants/pageLimits';
 import { useDialogs, type MenuItem, type MenuOptions } from '../context/DialogsContext';
 import { renameFolder, setFolderCollapsed } from '../store/folders/folderThunks';
 import { deleteTab } from '../store/sidebar/removalThunks';
@@ -16,11 +15,11 @@ import { dissolveSplitView } from '../store/splitGroups/splitGroupThunks';
 import { changeTabUrl, renameTab } from '../store/tabs/editTabThunks';
 import { pinTab, unpinTab } from '../store/tabs/savedPageThunks';
 import type { Folder, Tab } from '../types/records';
-import { classifyAddressInput } from '../utils/addressInput';
+import { parseWebAddress } from '../utils/addressInput';
 import { isFolder, type TreeItem } from '../utils/folderTree';
 import { formatPageTitle, isPinnedTab } from '../utils/tabs';
 import { toReadableUrl } from '../utils/textSearch';
-import { stripCredentials } from '../utils/url';
+import { isStorableUrl, stripCredentials } from '../utils/url';
 import { useAppDispatch, useAppStore } from './storeHooks';
 import { useAppNavigation } from './useAppNavigation';
 import { useArchivePrompt } from './useArchivePrompt';
@@ -31,9 +30,9 @@ const RENAME_ITEM = { label: 'Rename', icon: Pencil };
 const DELETE_ITEM = { label: 'Delete', icon: Trash2, isDestructive: true };
 
 /** Returns null unless `text` is an http(s) address that can be stored. */
-function parseWebAddress(text: string): string | null {
-    const input = classifyAddressInput(text);
-    return input.kind === 'url' && input.url.length <= MAX_URL_LENGTH ? stripCredentials(input.url) : null;
+function parseStorableAddress(text: string): string | null {
+    const url = parseWebAddress(text);
+    return url && isStorableUrl(url) ? stripCredentials(url) : null;
 }
 
 function useFolderMenu(spaceId: string): (folder: Folder) => MenuOptions {
@@ -85,9 +84,9 @@ function useTabMenu(spaceId: string): (tab: Tab) => MenuOptions {
             initialText: tab.savedUrl ?? tab.url,
             isAddress: true,
             validateText: typedText =>
-                parseWebAddress(typedText) ? null : 'Enter a web address, such as example.com.',
+                parseStorableAddress(typedText) ? null : 'Enter a web address, such as example.com.',
         });
-        const url = text && parseWebAddress(text);
+        const url = text && parseStorableAddress(text);
         if (url) {
             await dispatch(changeTabUrl(tab.id, url));
         }

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { importLogins, type ImportPreview, type ImportSummary, previewLoginImport } from '../store/logins/importThunks';
+import { describeFailure } from '../store/notice/reportFailure';
 import type { ImportEntry } from '../types/logins';
-import { logError } from '../utils/log';
-import { RefusalError } from '../utils/refusalError';
 import { useAppDispatch } from './storeHooks';
 import { useImportGuard } from './useImportGuard';
+
+const READ_FAILURE_MESSAGE = "Check that it's a CSV file in UTF-8 and that it has finished downloading.";
 
 type ImportStep =
     | { name: 'start' }
@@ -19,14 +20,6 @@ interface LoginImport {
     setSelectedEntries(selectedEntries: ReadonlySet<ImportEntry>): void;
     chooseFile(): Promise<void>;
     startImport(preview: ImportPreview): Promise<void>;
-}
-
-function describeReadFailure(error: unknown): string {
-    if (error instanceof RefusalError) {
-        return error.message;
-    }
-    logError('Failed to read a login CSV file', error);
-    return "Check that it's a CSV file in UTF-8 and that it has finished downloading.";
 }
 
 /** The steps of an import. The file's passwords stay in this state, and are gone when the screen closes. */
@@ -48,7 +41,7 @@ export function useLoginImport(spaceId: string): LoginImport {
                     setStep({ name: 'preview', preview });
                 }
             } catch (error) {
-                setStep({ name: 'refused', message: describeReadFailure(error) });
+                setStep({ name: 'refused', message: describeFailure(error, READ_FAILURE_MESSAGE) });
             }
         },
         async startImport(preview) {

@@ -1,7 +1,7 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { listLogins } from '../store/logins/loginQueries';
 import type { SavedLogin } from '../types/logins';
-import { toggleSetMember } from '../utils/toggleSetMember';
+import { toggleSetMember } from '../utils/collections';
 import { useAppDispatch, useAppSelector } from './storeHooks';
 import { type PagedQuery, type PageRange, usePagedQuery } from './usePagedQuery';
 import { useReportedAction } from './useReportedAction';
@@ -34,11 +34,8 @@ export function useLoginList(spaceId: string): LoginListState {
             (range: PageRange<SavedLogin>) => dispatch(listLogins(spaceId, searchQuery, range)),
             [dispatch, spaceId, searchQuery],
         ),
+        revision,
     );
-    const { reloadItems } = query;
-    useEffect(() => {
-        reloadItems();
-    }, [reloadItems, revision]);
 
     return {
         ...query,

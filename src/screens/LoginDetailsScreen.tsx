@@ -7,7 +7,7 @@ import { useLoginQuery } from '../hooks/useLoginQuery';
 import { findLogin } from '../store/logins/loginQueries';
 import type { SavedLogin } from '../types/logins';
 import type { ScreenProps } from '../types/routes';
-import { getOriginSite } from '../utils/loginMatching';
+import { extractSite } from '../utils/urlHost';
 
 /** One login, to reveal, copy, restore, move or delete. */
 export function LoginDetailsScreen({ navigation, route }: ScreenProps<'LoginDetails'>): ReactNode {
@@ -19,7 +19,7 @@ export function LoginDetailsScreen({ navigation, route }: ScreenProps<'LoginDeta
     return (
         <LockedScreenFrame
             spaceId={spaceId}
-            title={login ? getOriginSite(login.origin) : 'Login'}
+            title={login ? extractSite(login.origin) : 'Login'}
             trailing={login && <ActionButton label="Edit" variant="plain" onPress={() => openEditor(login)} />}>
             {login && <LoginDetails login={login} onEdit={() => openEditor(login)} onRemoved={navigation.goBack} />}
             {hasFailed && <LoginReadFailure />}

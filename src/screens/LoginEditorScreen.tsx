@@ -1,7 +1,8 @@
 import { type ReactNode, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { ADDRESS_INPUT_PROPS, FormField, NEXT_FIELD_INPUT_PROPS, USERNAME_INPUT_PROPS } from '../components/FormField';
+import { FormField } from '../components/FormField';
+import { ADDRESS_INPUT_PROPS, NEXT_FIELD_INPUT_PROPS, USERNAME_INPUT_PROPS } from '../components/inputProps';
 import { LockedScreenFrame } from '../components/logins/LockedScreenFrame';
 import { PasswordField } from '../components/logins/PasswordField';
 import { SaveAction } from '../components/SaveAction';

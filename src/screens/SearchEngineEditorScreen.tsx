@@ -1,7 +1,8 @@
 import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { ActionButton } from '../components/ActionButton';
-import { ADDRESS_INPUT_PROPS, FormField, NEXT_FIELD_INPUT_PROPS } from '../components/FormField';
+import { FormField } from '../components/FormField';
+import { ADDRESS_INPUT_PROPS, NEXT_FIELD_INPUT_PROPS } from '../components/inputProps';
 import { SaveAction } from '../components/SaveAction';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { ScrollBody } from '../components/ScrollBody';

@@ -17,7 +17,7 @@ import { changeSiteSetting, clearSiteData, resetSiteSettings } from '../store/pe
 import { selectCurrentSpaceId, selectScopeName } from '../store/spaces/spaceSelectors';
 import type { ScreenProps } from '../types/routes';
 import { formatRequester } from '../utils/permissionLabels';
-import { getOriginSite } from '../utils/permissions';
+import { extractSite } from '../utils/urlHost';
 
 /** The six settings and the website data of one origin, in one Space or in Private Browsing. */
 export function SiteSettingsScreen({ route }: ScreenProps<'SiteSettings'>): ReactNode {
@@ -34,7 +34,7 @@ export function SiteSettingsScreen({ route }: ScreenProps<'SiteSettings'>): Reac
     }
 
     const confirmAndClearData = async (): Promise<string | void> => {
-        const site = getOriginSite(origin);
+        const site = extractSite(origin);
         const isConfirmed = await dialogs.askConfirmation({
             title: `Clear data for ${site}?`,
             message: `This signs you out of ${site} and its subdomains in ${scopeName} only, and reloads their tabs.`,

@@ -1,7 +1,6 @@
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { GroupCell } from '../components/GroupCell';
+import { GroupedList } from '../components/GroupedList';
 import { ItemRow } from '../components/ItemRow';
 import { SheetFrame } from '../components/SheetFrame';
 import { SiteIcon } from '../components/SiteIcon';
@@ -12,7 +11,6 @@ import { selectOpenTabIds } from '../store/tabs/openTabSelectors';
 import { selectTab, selectVisibleTabIds } from '../store/tabs/tabSelectors';
 import { showTab } from '../store/tabs/tabThunks';
 import type { RootState } from '../store/types';
-import { SPACING } from '../theme/tokens';
 import type { ScreenProps } from '../types/routes';
 import { formatPageTitle } from '../utils/tabs';
 import { formatHost } from '../utils/url';
@@ -36,7 +34,7 @@ function CandidateRow({ tabId, onPress }: CandidateRowProps): ReactNode {
                 description={formatHost(tab.url)}
                 label={`Add ${formatPageTitle(tab)}`}
                 isSingleLine
-                leading={<SiteIcon spaceId={tab.spaceId} isPrivate={false} url={tab.url} />}
+                leading={<SiteIcon spaceId={tab.spaceId} url={tab.url} />}
                 onPress={onPress}
             />
         )
@@ -58,10 +56,9 @@ export function SplitViewChooserSheet({ navigation }: ScreenProps<'SplitViewChoo
 
     return (
         <SheetFrame title="Add to Split View" subtitle="Choose an open tab" onClose={navigation.goBack}>
-            <FlatList
-                data={tabIds}
+            <GroupedList
+                items={tabIds}
                 keyExtractor={tabId => tabId}
-                contentContainerStyle={styles.list}
                 ListEmptyComponent={
                     <StatusMessage
                         icon={Columns2}
@@ -69,16 +66,8 @@ export function SplitViewChooserSheet({ navigation }: ScreenProps<'SplitViewChoo
                         message="Open another page in this Space, then add it here."
                     />
                 }
-                renderItem={({ item: tabId, index }) => (
-                    <GroupCell isFirst={index === 0} isLast={index === tabIds.length - 1}>
-                        <CandidateRow tabId={tabId} onPress={() => addTab(tabId)} />
-                    </GroupCell>
-                )}
+                renderRow={tabId => <CandidateRow tabId={tabId} onPress={() => addTab(tabId)} />}
             />
         </SheetFrame>
     );
 }
-
-const styles = StyleSheet.create({
-    list: { padding: SPACING.lg, paddingTop: SPACING.xs },
-});

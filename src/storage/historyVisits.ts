@@ -8,13 +8,6 @@ import type { Database } from './database';
 
 const LONGEST_TIME_RANGE_MS = Math.max(...Object.values(DURATION_MS_BY_TIME_RANGE));
 
-/** Undefined for the private store and for the store of a deleted Space. */
-export async function readSpaceIdOfStore(database: Database, dataStoreId: string): Promise<string | undefined> {
-    const query = database.selectFrom('spaces').select('id');
-    const space = await query.where('dataStoreId', '=', dataStoreId).where('deleted', '=', 0).executeTakeFirst();
-    return space?.id;
-}
-
 /** Of the snapshots before the longest time range, a deletion can only ever restore the newest. */
 async function pruneSnapshots(transaction: Database, entryId: number, now: number): Promise<void> {
     await sql`

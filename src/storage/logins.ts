@@ -1,9 +1,11 @@
-import { CompiledQuery, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { CompiledQuery, type SelectQueryBuilder, sql } from 'kysely';
 import type { LoginAccount, SavedLogin } from '../types/logins';
-import { getAccountKey, getOriginSite } from '../utils/loginMatching';
+import { getAccountKey } from '../utils/loginMatching';
 import { buildLoginSearchText, splitLoginSearchWords } from '../utils/loginSearch';
+import { extractSite } from '../utils/urlHost';
 import type { Database, DatabaseSchema } from './database';
 import type { LoginRow } from './schema/loginTables';
+import { buildValueList } from './valueList';
 
 export interface RowRange {
     offset: number;
@@ -30,14 +32,9 @@ function encodeLogin(login: SavedLogin): LoginRow {
     return {
         ...login,
         isDraft: Number(login.isDraft),
-        site: getOriginSite(login.origin),
+        site: extractSite(login.origin),
         searchText: buildLoginSearchText(login),
     };
-}
-
-/** Binds `values` as one parameter, so that their number is not limited. */
-function buildValueList(values: readonly string[]): RawBuilder<string> {
-    return sql`(select value from json_each(${JSON.stringify(values)}))`;
 }
 
 /** Every read starts here, so that none can leave out the Space. Each word of `searchQuery` must match. */
@@ -74,7 +71,7 @@ export function readLoginsById(database: Database, spaceId: string, ids: readonl
 
 /** Reads the logins that share a registrable domain with one of `origins`. */
 export function readSiteLogins(database: Database, spaceId: string, origins: readonly string[]): Promise<SavedLogin[]> {
-    const sites = buildValueList(origins.map(getOriginSite));
+    const sites = buildValueList(origins.map(extractSite));
     return executeLoginQuery(buildLoginQuery(database, spaceId).where('site', 'in', sites));
 }
 

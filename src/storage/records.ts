@@ -4,6 +4,7 @@ import type { ChangeSet, RecordByTable, RecordLists, RecordTableName, SyncedReco
 import { splitIntoChunks } from '../utils/collections';
 import type { Database } from './database';
 import { decodeRows, encodeRecords, getRecordColumns } from './recordRows';
+import { buildValueList } from './valueList';
 
 /** Keeps a statement well under SQLite's limit of 32,766 parameters. */
 const MAX_ROWS_PER_STATEMENT = 500;
@@ -34,7 +35,7 @@ export function readRecordsById<Name extends RecordTableName>(
     tableName: Name,
     ids: readonly string[],
 ): Promise<RecordByTable[Name][]> {
-    return readRecordsWhere(database, tableName, sql`id in (select value from json_each(${JSON.stringify(ids)}))`);
+    return readRecordsWhere(database, tableName, sql`id in ${buildValueList(ids)}`);
 }
 
 /** Includes archived tabs. */
@@ -114,4 +115,11 @@ export async function writeChanges(transaction: Database, changes: ChangeSet, op
             options.onRecordsWritten?.(records.length);
         }
     }
+}
+
+/** Undefined for the private store and for the store of a deleted Space. */
+export async function readSpaceIdOfStore(database: Database, dataStoreId: string): Promise<string | undefined> {
+    const query = database.selectFrom('spaces').select('id');
+    const space = await query.where('dataStoreId', '=', dataStoreId).where('deleted', '=', 0).executeTakeFirst();
+    return space?.id;
 }

@@ -14,6 +14,11 @@ export function readSpaceDeletions(database: Database): Promise<SpaceDeletionRow
     return database.selectFrom('spaceDeletions').selectAll().execute();
 }
 
+/** Reads the deletions from other devices that the user can still reverse. */
+export function readUnconfirmedDeletions(database: Database): Promise<SpaceDeletionRow[]> {
+    return database.selectFrom('spaceDeletions').selectAll().where('isConfirmed', '=', 0).execute();
+}
+
 export async function removeSpaceDeletion(database: Database, spaceId: string): Promise<void> {
     await database.deleteFrom('spaceDeletions').where('spaceId', '=', spaceId).execute();
 }

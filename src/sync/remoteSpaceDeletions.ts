@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { readSpaceDeletions, removeSpaceDeletion, writeSpaceDeletion } from '../storage/spaceDeletions';
+import { readUnconfirmedDeletions, removeSpaceDeletion, writeSpaceDeletion } from '../storage/spaceDeletions';
 import { moveLocalRows, readOrphanedRecords, takeSpaceSnapshot } from '../storage/syncSpaces';
 import { loginSpaceData } from '../store/logins/loginSpaceData';
 import { commitChanges } from '../store/records/commitChanges';
@@ -8,8 +8,8 @@ import { syncRequested, syncStateChanged } from '../store/sync/syncSlice';
 import type { AppThunk } from '../store/types';
 import type { UnconfirmedSpaceDeletion } from '../types/sync';
 import { logError } from '../utils/log';
-import { toFolderTombstone, toTabTombstone } from '../utils/records';
 import { reassignContentIds, reassignSpaceId } from '../utils/syncSpaces';
+import { toFolderTombstone, toSplitGroupTombstone, toTabTombstone } from '../utils/tombstones';
 import { commitOrThrow } from './commitOrThrow';
 
 /** Deletes what the device that deleted a Space did not know of, such as a tab that another one opened offline. */
@@ -20,7 +20,7 @@ export function deleteOrphanedRecords(): AppThunk<Promise<unknown>> {
             // Clearing isAutoArchived makes the deletion one that is pushed.
             tabs: tabs.map(tab => ({ ...toTabTombstone(tab), isAutoArchived: false })),
             folders: folders.map(toFolderTombstone),
-            splitGroups: splitGroups.map(group => ({ ...group, deleted: true })),
+            splitGroups: splitGroups.map(toSplitGroupTombstone),
         };
     });
 }
@@ -40,8 +40,7 @@ export function reviewSpaceDeletions(): AppThunk<Promise<void>> {
     return async (dispatch, _getState, { database }) => {
         try {
             const unconfirmedDeletions: UnconfirmedSpaceDeletion[] = [];
-            const deletions = await readSpaceDeletions(database);
-            for (const { spaceId, name } of deletions.filter(({ isConfirmed }) => !isConfirmed)) {
+            for (const { spaceId, name } of await readUnconfirmedDeletions(database)) {
                 const loginCount = await dispatch(loginSpaceData.countItems(spaceId));
                 if (loginCount > 0) {
                     unconfirmedDeletions.push({ spaceId, name, loginCount });

@@ -16,5 +16,4 @@ declare module 'whatwg-url/lib/url-state-machine' {
     export function serializeURL(url: UrlRecord): string;
     export function serializeURLOrigin(url: UrlRecord): string;
     export function serializeHost(host: Host): string;
-    export function serializePath(url: UrlRecord): string;
 }

@@ -59,3 +59,9 @@ export function classifyAddressInput(text: string): AddressInput {
     }
     return classifySchemelessInput(trimmedText);
 }
+
+/** Returns the http(s) URL that typed text names, or null for any other input. */
+export function parseWebAddress(text: string): string | null {
+    const input = classifyAddressInput(text);
+    return input.kind === 'url' ? input.url : null;
+}

@@ -4,6 +4,7 @@ import { INDENT_WIDTH, MAX_INDENT_DEPTH } from '../constants/sidebar';
 import type { Folder } from '../types/records';
 import { getChildren, getFolderPath, isFolder, type FolderTree } from './folderTree';
 import { matchesAllWords, normalizeSearchText, splitSearchWords } from './textSearch';
+import { validateName } from './validateName';
 
 const MAX_FOLDER_NAME_LENGTH = 100;
 
@@ -15,11 +16,7 @@ export interface FolderChoice {
 
 /** Returns the user-facing error for `name`, or null if it is valid. */
 export function validateFolderName(name: string): string | null {
-    const characterCount = [...name.trim()].length;
-    if (characterCount === 0) {
-        return 'Enter a name.';
-    }
-    return characterCount > MAX_FOLDER_NAME_LENGTH ? `Use ${MAX_FOLDER_NAME_LENGTH} characters or fewer.` : null;
+    return validateName(name, MAX_FOLDER_NAME_LENGTH);
 }
 
 export function createRootFolder(spaceId: string, name: string): Folder {

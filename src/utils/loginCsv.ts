@@ -2,9 +2,9 @@ import Papa from 'papaparse';
 import { MAX_LOGIN_CSV_BYTE_COUNT, MAX_PASSWORD_LENGTH, MAX_USERNAME_LENGTH } from '../constants/loginLimits';
 import type { LoginCredentials } from '../types/logins';
 import { type LoginCsvRow, readLoginCsvRows } from './loginCsvTable';
-import { getOriginHost } from './loginMatching';
 import { parseLoginOrigin } from './loginOrigin';
 import { RefusalError } from './refusalError';
+import { extractHost } from './urlHost';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
 export type SkipReason = 'malformed' | 'notLogin' | 'noWebAddress' | 'noPassword' | 'tooLong' | 'invalidEncoding';
@@ -96,7 +96,7 @@ export async function parseLoginCsv(text: string): Promise<ParsedLoginCsv> {
 /** Writes Chrome's columns. Cells get no prefix against spreadsheet formulas, because importers would keep it. */
 export function formatLoginCsv(logins: LoginCredentials[]): string {
     const rows = logins.map(({ origin, username, password }) => [
-        getOriginHost(origin),
+        extractHost(origin),
         `${origin}/`,
         username,
         password,

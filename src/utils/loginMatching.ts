@@ -1,19 +1,10 @@
 import type { LoginAccount, SavedLogin } from '../types/logins';
-import { getSite } from './url';
+import { extractSite } from './urlHost';
 
 /** The account that the user has already named on this page, by typing it or by choosing a login. */
 export interface AccountHint {
     username: string;
     loginId?: string;
-}
-
-/** Returns the host and any port. `origin` is already normalized, so this needs no URL parser. */
-export function getOriginHost(origin: string): string {
-    return origin.slice(origin.indexOf('//') + 2);
-}
-
-export function getOriginSite(origin: string): string {
-    return getSite(getOriginHost(origin).replace(/:\d+$/, ''));
 }
 
 /** A Space holds at most one login, apart from drafts, for each key. */
@@ -29,7 +20,7 @@ export function isSameUsername(first: string, second: string): boolean {
 /** True within one registrable domain, unless that would take an https login to an http page. */
 function canOfferLogin(loginOrigin: string, pageOrigin: string): boolean {
     const isDowngrade = loginOrigin.startsWith('https:') && !pageOrigin.startsWith('https:');
-    return !isDowngrade && getOriginSite(loginOrigin) === getOriginSite(pageOrigin);
+    return !isDowngrade && extractSite(loginOrigin) === extractSite(pageOrigin);
 }
 
 /** Returns the logins to offer to `pageOrigin`: the hinted account, then the exact origin, then the last used. */

@@ -5,10 +5,10 @@ import type { Container, ContainerPosition } from '../types/sidebar';
 import { groupByKey } from './collections';
 import { filterTabs, isFolder, isInCycle, listWithDescendants, type FolderTree, type TreeItem } from './folderTree';
 import { insertAtIndex } from './order';
-import { toTabTombstone } from './records';
 import { RefusalError } from './refusalError';
 import { findCompleteGroups, type SpaceContents } from './spaceContents';
 import { toUngroupedTab } from './tabs';
+import { toTabTombstone } from './tombstones';
 import { isHttpUrl } from './url';
 
 function requireSavableUrl(url: string): string {

@@ -8,7 +8,7 @@ import type {
     SitePermission,
 } from '../types/permissions';
 import type { BlockingPolicy } from '../types/webEngine';
-import { getSite, parseOrigin } from './url';
+import { parseOrigin } from './url';
 
 function decideKind(kind: PermissionKind, query: PermissionQuery, choicesByOrigin: ChoicesByOrigin): PermissionValue {
     // A frame inherits the top page's denial, but never its grant.
@@ -55,9 +55,4 @@ export function listStoredChoices(choices: SiteChoices): Pick<SitePermission, 'k
 /** Unlike `getHttpOrigin`, this resolves a `blob:` URL to its creator, and `about:blank` to the opaque origin. */
 export function getDocumentOrigin(url: string): string {
     return parseOrigin(url)?.origin ?? OPAQUE_ORIGIN;
-}
-
-/** Returns the registrable domain of `origin`, or its host if it has none. The opaque origin is its own site. */
-export function getOriginSite(origin: string): string {
-    return getSite(parseOrigin(origin)?.hostname ?? OPAQUE_ORIGIN);
 }

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import { RECORD_TABLE_NAMES } from '../constants/records';
-import type { ChangeOrigin, ChangeSet, Folder, RecordMaps, Space, SyncedRecord, Tab } from '../types/records';
+import type { ChangeOrigin, ChangeSet, RecordMaps, SyncedRecord, Tab } from '../types/records';
 
 function isHeldInMemory(record: SyncedRecord | Tab): boolean {
     return !record.deleted && !('state' in record && record.state === 'archived');
@@ -55,16 +55,4 @@ export function stampCommit(changes: ChangeSet, origin: ChangeOrigin, time: numb
         stampedChanges.tabs?.forEach(tab => (tab.filedAt = tab.updatedAt));
     }
     return stampedChanges;
-}
-
-export function toTabTombstone(tab: Tab): Tab {
-    return { ...tab, deleted: true, url: '', title: '', savedUrl: null };
-}
-
-export function toFolderTombstone(folder: Folder): Folder {
-    return { ...folder, deleted: true, name: '' };
-}
-
-export function toSpaceTombstone(space: Space): Space {
-    return { ...space, deleted: true, name: '', iconValue: '', dataStoreId: '' };
 }

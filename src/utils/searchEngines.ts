@@ -2,6 +2,7 @@ import { DEFAULT_SEARCH_ENGINE } from '../constants/searchEngines';
 import type { SearchDefaults, SearchEngine } from '../types/records';
 import { normalizeSearchText } from './textSearch';
 import { parseUrl, stripCredentials } from './url';
+import { validateName } from './validateName';
 
 const MAX_NAME_LENGTH = 40;
 const MAX_TEMPLATE_LENGTH = 2000;
@@ -32,15 +33,9 @@ export function buildSearchUrl(template: string, query: string): string {
     return template.split('%s').join(encodeURIComponent(wellFormedQuery));
 }
 
-function validateName(name: string, otherEngines: readonly SearchEngine[]): string | null {
-    if (name === '') {
-        return 'Enter a name.';
-    }
-    if (Array.from(name).length > MAX_NAME_LENGTH) {
-        return `Use ${MAX_NAME_LENGTH} characters or fewer.`;
-    }
+function validateEngineName(name: string, otherEngines: readonly SearchEngine[]): string | null {
     const isDuplicate = otherEngines.some(engine => normalizeSearchText(engine.name) === normalizeSearchText(name));
-    return isDuplicate ? 'Another search engine has this name.' : null;
+    return validateName(name, MAX_NAME_LENGTH) ?? (isDuplicate ? 'Another search engine has this name.' : null);
 }
 
 function validateTemplate(template: string): string | null {
@@ -75,5 +70,5 @@ export function validateSearchEngine(
 ): SearchEngineErrors {
     const { name, template } = trimSearchEngineDraft(draft);
     const otherEngines = engines.filter(({ id }) => id !== engineId);
-    return { name: validateName(name, otherEngines), template: validateTemplate(template) };
+    return { name: validateEngineName(name, otherEngines), template: validateTemplate(template) };
 }

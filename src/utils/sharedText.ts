@@ -1,21 +1,16 @@
 import { MAX_URL_LENGTH } from '../constants/pageLimits';
-import { classifyAddressInput } from './addressInput';
+import { parseWebAddress } from './addressInput';
 
 /** Ends at a quotation mark, full-width punctuation or an unmatched bracket, and excludes trailing punctuation. */
 const EMBEDDED_LINK =
     /(?:https?:\/\/|(?<![\w@./-])www\.)(?:[^<>"“”«»()[\]…、。，！？（）「」【】]|\([^()]*\)|\[[^[\]]*\])+(?<![.,;:!?'’*])/i;
-
-function parseWebAddress(text: string | undefined): string | null {
-    const input = text ? classifyAddressInput(text) : null;
-    return input?.kind === 'url' ? input.url : null;
-}
 
 /** Returns the first http(s) URL in `text`, or null. Text that is one address keeps its trailing punctuation. */
 export function findSharedUrl(text: string): string | null {
     const words = text.split(/\s+/).filter(word => word !== '' && word.length <= MAX_URL_LENGTH);
     const wholeText = words.length === 1 ? words : [];
     for (const candidate of [...wholeText, ...words.map(word => EMBEDDED_LINK.exec(word)?.[0])]) {
-        const url = parseWebAddress(candidate);
+        const url = candidate && parseWebAddress(candidate);
         if (url) {
             return url;
         }

@@ -1,10 +1,11 @@
 import { v4 as createUuid } from 'uuid';
 import { EMBLEMS } from '../constants/emblems';
-import { FIRST_SPACE_ID, FIRST_THEME_ID, SEARCH_DEFAULTS_ID } from '../constants/recordIds';
+import { FIRST_SPACE_ID, FIRST_THEME_ID } from '../constants/recordIds';
 import { UNSTAMPED_FIELDS } from '../constants/records';
-import { DEFAULT_SEARCH_ENGINE } from '../constants/searchEngines';
+import { INITIAL_SEARCH_DEFAULTS } from '../constants/searchEngines';
 import { THEME_TEMPLATES, type ThemeColors } from '../constants/themeTemplates';
 import type { ChangeSet, RecordLists, Space, Theme } from '../types/records';
+import { validateName } from './validateName';
 
 const MAX_SPACE_NAME_LENGTH = 40;
 
@@ -18,11 +19,7 @@ export interface SpaceDraft extends Pick<
 
 /** Returns the user-facing error for `name`, or null if it is valid. */
 export function validateSpaceName(name: string): string | null {
-    const characterCount = [...name.trim()].length;
-    if (characterCount === 0) {
-        return 'Give this Space a name.';
-    }
-    return characterCount > MAX_SPACE_NAME_LENGTH ? `Use ${MAX_SPACE_NAME_LENGTH} characters or fewer.` : null;
+    return validateName(name, MAX_SPACE_NAME_LENGTH, 'Give this Space a name.');
 }
 
 /** Returns an unnamed draft with a color and an emblem that no existing Space uses, while any are left. */
@@ -53,13 +50,13 @@ export function createSpaceRecords(
     };
 }
 
+/** Builds the Space that a device has when it has no other. */
+export function createPersonalSpace(id: string, themeId: string): Pick<RecordLists, 'spaces' | 'themes'> {
+    return createSpaceRecords({ ...createSpaceDraft([], []), name: 'Personal' }, { id, themeId, order: 0 });
+}
+
 export function createFirstLaunchRecords(): ChangeSet {
-    const draft = { ...createSpaceDraft([], []), name: 'Personal' };
-    const engineId = DEFAULT_SEARCH_ENGINE.id;
-    return {
-        ...createSpaceRecords(draft, { id: FIRST_SPACE_ID, themeId: FIRST_THEME_ID, order: 0 }),
-        searchDefaults: [{ ...UNSTAMPED_FIELDS, id: SEARCH_DEFAULTS_ID, globalId: engineId, privateId: engineId }],
-    };
+    return { ...createPersonalSpace(FIRST_SPACE_ID, FIRST_THEME_ID), searchDefaults: [INITIAL_SEARCH_DEFAULTS] };
 }
 
 /** Returns the first two characters of `text` in upper case. */

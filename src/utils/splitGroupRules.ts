@@ -5,6 +5,7 @@ import { createEqualWidths } from './columnWidths';
 import { RefusalError } from './refusalError';
 import { findGroupMembers, findTabsByGroupId, MAX_SPLIT_TAB_COUNT, MIN_SPLIT_TAB_COUNT } from './splitGroups';
 import { toUngroupedTab } from './tabs';
+import { toSplitGroupTombstone } from './tombstones';
 
 type GroupChanges = Required<Pick<ChangeSet, 'tabs' | 'splitGroups'>>;
 
@@ -22,7 +23,7 @@ function createSplitGroup(spaceId: string): SplitGroup {
 export function setGroupMembers(records: RecordMaps, group: SplitGroup, members: readonly Tab[]): GroupChanges {
     const previousTabs = findTabsByGroupId(records.tabs, group.id);
     if (members.length < MIN_SPLIT_TAB_COUNT) {
-        return { tabs: previousTabs.map(toUngroupedTab), splitGroups: [{ ...group, deleted: true }] };
+        return { tabs: previousTabs.map(toUngroupedTab), splitGroups: [toSplitGroupTombstone(group)] };
     }
     const removedTabs = previousTabs.filter(tab => !members.includes(tab)).map(toUngroupedTab);
     const groupedTabs = members.map((tab, splitIndex) => ({ ...tab, splitGroupId: group.id, splitIndex }));
@@ -54,6 +55,6 @@ export function groupTabs(records: RecordMaps, tabIds: readonly string[]): Group
 
     const [group = createSplitGroup(tabs[0].spaceId), ...mergedGroups] = previousGroups;
     const changes = setGroupMembers(records, group, [...members]);
-    const tombstones = mergedGroups.map(mergedGroup => ({ ...mergedGroup, deleted: true }));
+    const tombstones = mergedGroups.map(toSplitGroupTombstone);
     return { ...changes, splitGroups: [...changes.splitGroups, ...tombstones] };
 }

@@ -2,7 +2,7 @@ import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
 import { FIRST_SPACE_ID } from '../constants/recordIds';
 import type { ChangeSet, RecordLists, Space } from '../types/records';
 import { stampChanges } from './records';
-import { createSpaceDraft, createSpaceRecords } from './spaces';
+import { createPersonalSpace } from './spaces';
 
 /** A Space and its live synced records. */
 export interface SpaceSnapshot extends Pick<RecordLists, 'themes' | 'tabs' | 'folders' | 'splitGroups'> {
@@ -54,6 +54,5 @@ export function createReplacementSpace(deletedSpaceIds: readonly string[]): Pick
     do {
         id = deriveUuid('space', id);
     } while (deletedSpaceIds.includes(id));
-    const draft = { ...createSpaceDraft([], []), name: 'Personal' };
-    return createSpaceRecords(draft, { id, themeId: deriveUuid('theme', id), order: 0 });
+    return createPersonalSpace(id, deriveUuid('theme', id));
 }

@@ -1,12 +1,7 @@
 // The only module that parses URLs. The root import of whatwg-url crashes under Metro, so this imports its parser.
 import { getDomain } from 'tldts';
-import {
-    parseURL,
-    serializeHost,
-    serializePath,
-    serializeURL,
-    serializeURLOrigin,
-} from 'whatwg-url/lib/url-state-machine';
+import { parseURL, serializeHost, serializeURL, serializeURLOrigin } from 'whatwg-url/lib/url-state-machine';
+import { MAX_URL_LENGTH } from '../constants/pageLimits';
 
 /** Captures the scheme and its slashes. Credentials end at the last `@` before the path. */
 const CREDENTIALS = /^([a-z][a-z\d+.-]*:[/\\]+)[^/\\?#]*@/i;
@@ -23,11 +18,9 @@ export interface ParsedUrl {
     /** Null for the scheme's default port. */
     port: number | null;
     origin: string;
-    path: string;
-    fragment: string | null;
 }
 
-/** Returns null for an invalid URL. One call costs about 0.35 ms on Hermes, so keep it out of long loops. */
+/** Returns null for an invalid URL. The parser is slow without a JIT, so keep it out of long loops. */
 export function parseUrl(text: string): ParsedUrl | null {
     const record = parseURL(text);
     return (
@@ -37,8 +30,6 @@ export function parseUrl(text: string): ParsedUrl | null {
             hostname: record.host === null ? '' : serializeHost(record.host),
             port: record.port,
             origin: serializeURLOrigin(record),
-            path: serializePath(record),
-            fragment: record.fragment,
         }
     );
 }
@@ -52,6 +43,11 @@ export function parseOrigin(url: string): Pick<ParsedUrl, 'origin' | 'hostname' 
 /** Checks the scheme only, without parsing. */
 export function isHttpUrl(text: string): boolean {
     return /^https?:\/\//i.test(text);
+}
+
+/** True if a tab or a history entry can hold `url`. */
+export function isStorableUrl(url: string): boolean {
+    return isHttpUrl(url) && url.length <= MAX_URL_LENGTH;
 }
 
 /** Returns null unless `url` is a valid http(s) URL. */

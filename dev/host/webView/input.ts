@@ -1,3 +1,4 @@
+import { createSerialQueue } from '../../../src/utils/serialQueue';
 import type { PageInput } from '../../protocol';
 import type { PageSession } from './pageSession';
 
@@ -31,9 +32,8 @@ async function dispatchInput({ page, cdp }: PageSession, input: PageInput): Prom
 
 /** Returns a function that dispatches inputs one at a time. Sent concurrently, a key overtakes the tap before it. */
 export function createInputQueue(session: PageSession): (input: PageInput) => Promise<void> {
-    let previousInput: Promise<unknown> = Promise.resolve();
+    const enqueueTask = createSerialQueue();
     return async input => {
-        previousInput = Promise.allSettled([previousInput]).then(() => dispatchInput(session, input));
-        await previousInput;
+        await enqueueTask(() => dispatchInput(session, input));
     };
 }

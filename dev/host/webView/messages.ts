@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { OPAQUE_ORIGIN } from '../../../src/constants/permissions';
 import { MAX_SCRIPT_MESSAGE_LENGTH } from '../../../src/constants/scriptMessageLimits';
 import type { DevicePermissionKind } from '../../../src/types/pageRequests';
 import { logError } from '../../../src/utils/log';
@@ -78,7 +79,7 @@ export function routeMessages(
     cdp.on('Runtime.executionContextCreated', ({ context }) => {
         senderByContextId.set(context.id, {
             uniqueContextId: context.uniqueId,
-            origin: getHttpOrigin(context.origin) ?? 'null',
+            origin: getHttpOrigin(context.origin) ?? OPAQUE_ORIGIN,
             isMainFrame: context.auxData?.frameId === mainFrameId,
         });
     });

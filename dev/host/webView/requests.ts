@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { OPAQUE_ORIGIN } from '../../../src/constants/permissions';
 import type { PageRequest, RequestAnswer } from '../../../src/types/pageRequests';
 import { getHttpOrigin } from '../../../src/utils/url';
 import { ignoreTeardownError, type PageSession } from './pageSession';
@@ -39,7 +40,7 @@ export function observeRequests({ page, cdp, mainFrameId, emitEvent }: PageSessi
     page.on('dialog', dialog => dialog.type() === 'beforeunload' && dialog.accept().catch(ignoreTeardownError));
     cdp.on('Page.javascriptDialogOpening', ({ type: dialogKind, url, message, defaultPrompt: defaultText = '' }) => {
         if (dialogKind !== 'beforeunload') {
-            const origin = getHttpOrigin(url) ?? 'null';
+            const origin = getHttpOrigin(url) ?? OPAQUE_ORIGIN;
             openRequest({ kind: 'dialog', origin, dialogKind, message, defaultText }, ({ isAccepted, text }) =>
                 cdp.send('Page.handleJavaScriptDialog', { accept: isAccepted, promptText: text }),
             );

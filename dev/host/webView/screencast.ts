@@ -1,4 +1,4 @@
-import type { Size } from '../../protocol';
+import type { Size } from '../../../src/types/layout';
 import { ignoreTeardownError, type PageSession } from './pageSession';
 
 export interface Screencast {

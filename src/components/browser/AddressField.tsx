@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { selectCurrentUrl } from '../../store/pages/pageSelectors';
 import { showAdjacentTab } from '../../store/tabs/tabThunks';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
-import { VERBATIM_INPUT_PROPS } from '../FormField';
+import { VERBATIM_INPUT_PROPS } from '../inputProps';
 import { AddressSummary } from './AddressSummary';
 
 const ACCESSIBILITY_ACTIONS = [

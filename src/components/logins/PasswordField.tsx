@@ -4,8 +4,9 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
 import { generatePassword } from '../../utils/generatePassword';
-import { FormField, VERBATIM_INPUT_PROPS } from '../FormField';
+import { FormField } from '../FormField';
 import { IconAction } from '../IconAction';
+import { VERBATIM_INPUT_PROPS } from '../inputProps';
 
 /** With these types, Android's keyboard learns no words, and iOS's substitutes no typographic quotes or dashes. */
 const REVEALED_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';

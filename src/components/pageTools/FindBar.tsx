@@ -9,8 +9,8 @@ import type { FindResult } from '../../store/pageTools/toolBarSlice';
 import { closeToolBar, findText } from '../../store/pageTools/toolBarThunks';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { VERBATIM_INPUT_PROPS } from '../FormField';
 import { IconAction } from '../IconAction';
+import { VERBATIM_INPUT_PROPS } from '../inputProps';
 import { ToolBarRow } from './ToolBarRow';
 
 interface FindBarProps {

@@ -5,7 +5,8 @@ import type { DialogRequest } from '../../types/pageRequests';
 import type { Prompt } from '../../types/prompts';
 import { formatRequester } from '../../utils/permissionLabels';
 import { AppText } from '../AppText';
-import { FormField, VERBATIM_INPUT_PROPS } from '../FormField';
+import { FormField } from '../FormField';
+import { VERBATIM_INPUT_PROPS } from '../inputProps';
 import { PromptFrame } from './PromptFrame';
 
 /** After any longer message, focusing the field could scroll the title, which names the origin, out of view. */

@@ -6,7 +6,8 @@ import type { HttpAuthRequest } from '../../types/pageRequests';
 import type { Prompt } from '../../types/prompts';
 import { formatRequester } from '../../utils/permissionLabels';
 import { AppText } from '../AppText';
-import { FormField, USERNAME_INPUT_PROPS, VERBATIM_INPUT_PROPS } from '../FormField';
+import { FormField } from '../FormField';
+import { NEXT_FIELD_INPUT_PROPS, USERNAME_INPUT_PROPS, VERBATIM_INPUT_PROPS } from '../inputProps';
 import { PromptFrame } from './PromptFrame';
 
 interface HttpAuthPromptProps {
@@ -44,11 +45,11 @@ export function HttpAuthPrompt({ prompt }: HttpAuthPromptProps): ReactNode {
             )}
             <FormField
                 {...USERNAME_INPUT_PROPS}
+                {...NEXT_FIELD_INPUT_PROPS}
                 label="Username"
                 value={username}
                 autoFocus
-                enterKeyHint="next"
-                submitBehavior="submit"
+
                 onChangeText={setUsername}
                 onSubmitEditing={() => passwordInputRef.current?.focus()}
             />

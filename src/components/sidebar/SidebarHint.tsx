@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectCurrentOutline } from '../../store/sidebar/spaceContentsSelectors';
+import { selectIsPrivateShown } from '../../store/spaces/spaceSelectors';
 import type { RootState } from '../../store/types';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 
 function selectHint(state: RootState): string | null {
-    if (state.privateTabs.isShown) {
+    if (selectIsPrivateShown(state)) {
         return 'Private tabs leave no history. Their cookies and website data are erased when the last one closes.';
     }
     const { pinnedTabs, rootFolders, todayTabs } = selectCurrentOutline(state);

@@ -1,7 +1,8 @@
 import { colord, type HslColor } from 'colord';
 import { useState, type ReactNode } from 'react';
 import { parseHexColor } from '../../utils/themes';
-import { FormField, VERBATIM_INPUT_PROPS } from '../FormField';
+import { FormField } from '../FormField';
+import { VERBATIM_INPUT_PROPS } from '../inputProps';
 import { PaddedCell } from '../PaddedCell';
 import { SliderRow } from '../SliderRow';
 

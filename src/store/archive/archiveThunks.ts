@@ -3,7 +3,7 @@ import { eraseDeletedText, markErasurePending } from '../../storage/eraseDeleted
 import type { ChangeSet } from '../../types/records';
 import { buildRestoreChanges } from '../../utils/archiveRules';
 import { getOrderBeforeAll } from '../../utils/order';
-import { toTabTombstone } from '../../utils/records';
+import { toTabTombstone } from '../../utils/tombstones';
 import { reportFailure } from '../notice/reportFailure';
 import { commitChanges, type ChangeRule } from '../records/commitChanges';
 import { requireSpace } from '../spaces/spaceThunks';

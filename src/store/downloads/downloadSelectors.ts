@@ -1,12 +1,8 @@
 import type { Download } from '../../types/prompts';
 import { createListSelector } from '../createListSelector';
-import { selectDataStoreId } from '../pages/pageSelectors';
-import { selectCurrentScope, selectSpaces } from '../spaces/spaceSelectors';
+import { selectCurrentDataStoreId } from '../pages/pageSelectors';
+import { selectSpaces } from '../spaces/spaceSelectors';
 import type { RootState } from '../types';
-
-function selectCurrentDataStoreId(state: RootState): string | undefined {
-    return selectDataStoreId(state, selectCurrentScope(state));
-}
 
 /** The running downloads of the Space on screen, or of Private Browsing. */
 export const selectVisibleDownloads = createListSelector(

@@ -1,5 +1,5 @@
 import type { Database } from '../../storage/database';
-import { readSpaceIdOfStore } from '../../storage/historyVisits';
+import { readSpaceIdOfStore } from '../../storage/records';
 import { logError } from '../../utils/log';
 import { createSerialQueue } from '../../utils/serialQueue';
 import { definePerStoreValue } from '../perStoreValue';

@@ -6,7 +6,7 @@ import type { HistoryEntry, HistorySelection, HistoryTimeRange } from '../../typ
 import { splitSearchWords } from '../../utils/textSearch';
 import { noticeShown } from '../notice/noticeSlice';
 import { reportFailure } from '../notice/reportFailure';
-import { selectPages } from '../pages/pageSelectors';
+import { selectStorePages } from '../pages/pageSelectors';
 import { runWithPagesDestroyed } from '../pages/runWithPagesDestroyed';
 import { requireSpace } from '../spaces/spaceThunks';
 import type { AppThunk } from '../types';
@@ -60,7 +60,7 @@ function clearWebsiteData(spaceId: string): AppThunk<Promise<boolean>> {
     return async (dispatch, getState, { services }) => {
         try {
             const { dataStoreId } = requireSpace(getState(), spaceId);
-            const pages = selectPages(getState()).filter(page => page.dataStoreId === dataStoreId);
+            const pages = selectStorePages(getState(), dataStoreId);
             await dispatch(runWithPagesDestroyed(pages, () => services.webEngine.clearStore(dataStoreId)));
             return true;
         } catch (error) {

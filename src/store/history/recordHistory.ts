@@ -1,9 +1,8 @@
-import { MAX_URL_LENGTH } from '../../constants/pageLimits';
 import type { EngineEventOf } from '../../types/engineEvents';
 import type { Visit } from '../../types/history';
 import type { Page } from '../../types/pages';
-import { getSite, isHttpUrl, stripCredentials } from '../../utils/url';
-import { extractHost } from '../../utils/urlHost';
+import { isStorableUrl, stripCredentials } from '../../utils/url';
+import { extractSite } from '../../utils/urlHost';
 import type { EffectContext } from '../effectContext';
 import { selectPage } from '../pages/pageSelectors';
 import { pageRemoved } from '../pages/pagesSlice';
@@ -19,15 +18,14 @@ const SCRIPT_CHANGE_DELAY_MS = 500;
 const MAX_WRITES_PER_VISIT = 10;
 
 function createVisit(url: string, title: string): Visit {
-    const hostname = extractHost(url).replace(/:\d+$/, '');
-    return { url, title, site: getSite(hostname), visitedAt: Date.now() };
+    return { url, title, site: extractSite(url), visitedAt: Date.now() };
 }
 
 function trackNavigation(event: EngineEventOf<'navigationCommitted'>, page: Page): AppThunk {
     return dispatch => {
         const trackedVisits = dispatch(getTrackedVisits());
         const isSameDocument = event.navigationType === 'sameDocument';
-        const url = isHttpUrl(event.url) && event.url.length <= MAX_URL_LENGTH ? stripCredentials(event.url) : null;
+        const url = isStorableUrl(event.url) ? stripCredentials(event.url) : null;
         if (url === trackedVisits.get(page.id)?.visit.url || (isSameDocument && event.url === page.url)) {
             // A reload, or a `replaceState` that keeps the URL, continues the same visit.
             return;

@@ -4,7 +4,7 @@ import { finishPendingErasure } from '../../storage/eraseDeletedText';
 import { MIGRATIONS } from '../../storage/migrations';
 import { readLaunchRecords } from '../../storage/records';
 import { readSelection, readSettings } from '../../storage/settings';
-import { readSpaceDeletions } from '../../storage/spaceDeletions';
+import { readUnconfirmedDeletions } from '../../storage/spaceDeletions';
 import { logError } from '../../utils/log';
 import { createFirstLaunchRecords } from '../../utils/spaces';
 import { loadSitePermissions } from '../permissions/loadSitePermissions';
@@ -49,7 +49,7 @@ function initializeEngine(): AppThunk<Promise<boolean>> {
 /** Must run before any page exists: Android cannot delete a store that this process has loaded. */
 function deleteUnreferencedStores(): AppThunk<Promise<void>> {
     return async (_dispatch, getState, { database, services: { webEngine } }) => {
-        const unconfirmedDeletions = (await readSpaceDeletions(database)).filter(({ isConfirmed }) => !isConfirmed);
+        const unconfirmedDeletions = await readUnconfirmedDeletions(database);
         const referencedIds = [...selectSpaces(getState()), ...unconfirmedDeletions].map(owner => owner.dataStoreId);
         for (const dataStoreId of await webEngine.listStores()) {
             if (!referencedIds.includes(dataStoreId)) {

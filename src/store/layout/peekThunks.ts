@@ -1,8 +1,7 @@
-import { MAX_URL_LENGTH } from '../../constants/pageLimits';
 import type { BrowsingScope } from '../../types/pages';
 import { isPageBusy } from '../../utils/livePages';
 import { createSerialQueue } from '../../utils/serialQueue';
-import { isHttpUrl } from '../../utils/url';
+import { isStorableUrl } from '../../utils/url';
 import { noticeShown } from '../notice/noticeSlice';
 import { destroyPage, openPage } from '../pages/pageLifecycle';
 import { selectPages, selectPageUrl, selectPeekPage } from '../pages/pageSelectors';
@@ -42,7 +41,7 @@ function attachTab(pageId: string): AppThunk<Promise<string | null>> {
             if (page?.id !== pageId) {
                 return null;
             }
-            if (!isHttpUrl(url) || url.length > MAX_URL_LENGTH) {
+            if (!isStorableUrl(url)) {
                 dispatch(noticeShown({ message: 'This page has no address that a tab could reopen.' }));
                 return null;
             }

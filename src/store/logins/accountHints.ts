@@ -1,5 +1,6 @@
 import { SIGN_IN_TIMEOUT_MS } from '../../constants/loginLimits';
-import { type AccountHint, getOriginSite } from '../../utils/loginMatching';
+import { type AccountHint } from '../../utils/loginMatching';
+import { extractSite } from '../../utils/urlHost';
 import { definePerStoreValue } from '../perStoreValue';
 import type { AppThunk } from '../types';
 
@@ -14,7 +15,7 @@ const getHintsByPageId = definePerStoreValue(() => new Map<string, StoredHint>()
 export function getAccountHint(pageId: string, origin: string): AppThunk<AccountHint | null> {
     return dispatch => {
         const hint = dispatch(getHintsByPageId()).get(pageId);
-        return hint?.site === getOriginSite(origin) && Date.now() < hint.expiresAt ? hint : null;
+        return hint?.site === extractSite(origin) && Date.now() < hint.expiresAt ? hint : null;
     };
 }
 
@@ -26,7 +27,7 @@ export function setAccountHint(pageId: string, origin: string, { username, login
         dispatch(getHintsByPageId()).set(pageId, {
             username,
             loginId: loginId ?? previousLoginId,
-            site: getOriginSite(origin),
+            site: extractSite(origin),
             expiresAt: Date.now() + SIGN_IN_TIMEOUT_MS,
         });
     };

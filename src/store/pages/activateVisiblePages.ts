@@ -1,13 +1,12 @@
 import type { Page } from '../../types/pages';
 import type { EffectContext } from '../effectContext';
-import { selectCurrentScope } from '../spaces/spaceSelectors';
 import type { RootState } from '../types';
 import { applyPageSetting } from './applyPageSetting';
-import { selectDataStoreId, selectIsPageVisible } from './pageSelectors';
+import { selectCurrentDataStoreId, selectIsPageVisible } from './pageSelectors';
 
 function selectPageActivity(state: RootState, page: Page): { isActive: boolean; isMediaSuspended: boolean } {
     const isActive = selectIsPageVisible(state, page.id);
-    const isInCurrentScope = page.dataStoreId === selectDataStoreId(state, selectCurrentScope(state));
+    const isInCurrentScope = page.dataStoreId === selectCurrentDataStoreId(state);
     return { isActive, isMediaSuspended: !isActive && !isInCurrentScope };
 }
 

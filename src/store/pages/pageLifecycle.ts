@@ -3,7 +3,7 @@ import type { Page } from '../../types/pages';
 import { logError } from '../../utils/log';
 import { definePerStoreValue } from '../perStoreValue';
 import type { AppThunk } from '../types';
-import { selectDataStoreId, selectPage, selectPages } from './pageSelectors';
+import { selectDataStoreId, selectPage, selectStorePages } from './pageSelectors';
 import { pageAdded, pageCreated, pageRemoved, pageUpdated } from './pagesSlice';
 
 type PageIdentity = Pick<Page, 'tabId' | 'spaceId' | 'isPrivate' | 'url'> & Partial<Pick<Page, 'isRestoring'>>;
@@ -69,7 +69,7 @@ export function destroyPage(pageId: string): AppThunk {
 /** Erases a data store once its pages are gone. A store that the platform still holds is deleted at the next launch. */
 export function wipeDataStore(dataStoreId: string): AppThunk<Promise<void>> {
     return async (dispatch, getState, { services }) => {
-        const pages = selectPages(getState()).filter(page => page.dataStoreId === dataStoreId);
+        const pages = selectStorePages(getState(), dataStoreId);
         pages.forEach(page => dispatch(destroyPage(page.id)));
         await Promise.all(dispatch(getPendingDestructions()));
         await services.webEngine.clearStore(dataStoreId);

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { BrowsingScope, Page } from '../../types/pages';
 import { isPageBusy } from '../../utils/livePages';
 import { createListSelector } from '../createListSelector';
-import { selectSpace } from '../spaces/spaceSelectors';
+import { selectCurrentScope, selectSpace } from '../spaces/spaceSelectors';
 import { selectCurrentTabId, selectOnScreenTabIds } from '../tabs/tabSelectors';
 import type { RootState } from '../types';
 
@@ -73,4 +73,12 @@ export const selectBusyTabIds = createListSelector([selectLivePages], (pages): s
 /** Undefined if the Space is deleted, or if there is no private tab. */
 export function selectDataStoreId(state: RootState, { spaceId, isPrivate }: BrowsingScope): string | undefined {
     return isPrivate ? (state.privateTabs.dataStoreId ?? undefined) : selectSpace(state, spaceId)?.dataStoreId;
+}
+
+export function selectCurrentDataStoreId(state: RootState): string | undefined {
+    return selectDataStoreId(state, selectCurrentScope(state));
+}
+
+export function selectStorePages(state: RootState, dataStoreId: string | undefined): Page[] {
+    return selectPages(state).filter(page => page.dataStoreId === dataStoreId);
 }

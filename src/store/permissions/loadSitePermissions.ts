@@ -1,5 +1,5 @@
 import { readSpaceChoices } from '../../storage/permissions';
-import { readSpaceDeletions } from '../../storage/spaceDeletions';
+import { readUnconfirmedDeletions } from '../../storage/spaceDeletions';
 import { selectSpaces } from '../spaces/spaceSelectors';
 import type { AppThunk } from '../types';
 import { choicesChanged } from './permissionsReducer';
@@ -9,7 +9,7 @@ export function loadSitePermissions(): AppThunk<Promise<void>> {
     return async (dispatch, getState, { database }) => {
         const liveSpaces = selectSpaces(getState()).map(({ id, dataStoreId }) => ({ spaceId: id, dataStoreId }));
         // The user can still choose to keep a Space that another device deleted.
-        const restorableSpaces = (await readSpaceDeletions(database)).filter(({ isConfirmed }) => !isConfirmed);
+        const restorableSpaces = await readUnconfirmedDeletions(database);
         for (const { spaceId, dataStoreId } of [...liveSpaces, ...restorableSpaces]) {
             dispatch(choicesChanged({ dataStoreId, choicesByOrigin: await readSpaceChoices(database, spaceId) }));
         }

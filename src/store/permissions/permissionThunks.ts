@@ -1,6 +1,6 @@
 import type { Database } from '../../storage/database';
-import { readSpaceIdOfStore } from '../../storage/historyVisits';
 import { deleteSpaceChoices, writeSiteChoices } from '../../storage/permissions';
+import { readSpaceIdOfStore } from '../../storage/records';
 import type { BrowsingScope } from '../../types/pages';
 import type { ChoicesByOrigin, SiteChoices } from '../../types/permissions';
 import { listStoredChoices } from '../../utils/permissions';

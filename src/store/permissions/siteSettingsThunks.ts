@@ -2,10 +2,11 @@ import type { BrowsingScope } from '../../types/pages';
 import type { PermissionKind, PermissionValue } from '../../types/permissions';
 import { isPageBusy } from '../../utils/livePages';
 import { formatRequester } from '../../utils/permissionLabels';
-import { getDocumentOrigin, getOriginSite } from '../../utils/permissions';
+import { getDocumentOrigin } from '../../utils/permissions';
+import { extractSite } from '../../utils/urlHost';
 import { noticeShown } from '../notice/noticeSlice';
 import { reloadPage } from '../pages/pageNavigation';
-import { selectDataStoreId, selectIsPageVisible, selectPages } from '../pages/pageSelectors';
+import { selectDataStoreId, selectIsPageVisible, selectStorePages } from '../pages/pageSelectors';
 import { runWithPagesDestroyed } from '../pages/runWithPagesDestroyed';
 import type { AppThunk } from '../types';
 import { selectScopeChoices } from './permissionSelectors';
@@ -15,7 +16,7 @@ import { resetSiteChoices, updateSiteChoices } from './permissionThunks';
 function reloadIdlePages(scope: BrowsingScope, origin: string): AppThunk {
     return (dispatch, getState) => {
         const state = getState();
-        const pages = selectPages(state).filter(page => page.dataStoreId === selectDataStoreId(state, scope));
+        const pages = selectStorePages(state, selectDataStoreId(state, scope));
         pages
             .filter(page => selectIsPageVisible(state, page.id) && !isPageBusy(page, pages))
             .filter(page => getDocumentOrigin(page.url) === origin)
@@ -58,9 +59,9 @@ export function clearSiteData(scope: BrowsingScope, origin: string): AppThunk<Pr
         if (!dataStoreId) {
             return;
         }
-        const site = getOriginSite(origin);
-        const pages = selectPages(getState()).filter(
-            page => page.dataStoreId === dataStoreId && getOriginSite(getDocumentOrigin(page.url)) === site,
+        const site = extractSite(origin);
+        const pages = selectStorePages(getState(), dataStoreId).filter(
+            page => extractSite(getDocumentOrigin(page.url)) === site,
         );
         await dispatch(runWithPagesDestroyed(pages, () => webEngine.clearSiteData(dataStoreId, site)));
     };

@@ -1,6 +1,5 @@
-import { MAX_URL_LENGTH } from '../../constants/pageLimits';
 import type { Page } from '../../types/pages';
-import { isHttpUrl } from '../../utils/url';
+import { isStorableUrl } from '../../utils/url';
 import { destroyPage, INITIAL_PAGE_FIELDS } from '../pages/pageLifecycle';
 import { selectIsPageVisible, selectPage } from '../pages/pageSelectors';
 import { pageAdded, pageCreated } from '../pages/pagesSlice';
@@ -14,7 +13,7 @@ const BLANK_URL = 'about:blank';
 
 /** A tab stores an http(s) URL of limited length, whereas a page can be on `about:blank`, a `blob:` or a huge URL. */
 function selectPopupTabUrl(state: RootState, popupUrl: string, opener: Page): string {
-    const storableUrl = [popupUrl, opener.url].find(url => isHttpUrl(url) && url.length <= MAX_URL_LENGTH);
+    const storableUrl = [popupUrl, opener.url].find(isStorableUrl);
     return storableUrl ?? selectTab(state, opener.tabId)?.url ?? opener.url;
 }
 

@@ -1,5 +1,6 @@
 import type { Prompt } from '../../types/prompts';
-import { getDocumentOrigin, getOriginSite } from '../../utils/permissions';
+import { getDocumentOrigin } from '../../utils/permissions';
+import { extractSite } from '../../utils/urlHost';
 import type { EffectContext } from '../effectContext';
 import type { RootState } from '../types';
 import { selectPromptDecision, selectVisiblePrompt } from './promptSelectors';
@@ -29,7 +30,7 @@ export function queuePrompts({ dispatch, getState, onPageEvent, onStateChange }:
     onPageEvent('requestOpened', ({ pageId, requestId, request }, page) => {
         const topOrigin = getDocumentOrigin(page.url);
         // A server asks for credentials before its document commits, while the page is still on the previous site.
-        const site = getOriginSite(request.kind === 'httpAuth' ? request.origin : topOrigin);
+        const site = extractSite(request.kind === 'httpAuth' ? request.origin : topOrigin);
         dispatch(promptQueued({ pageId, requestId, request, topOrigin, site, isAwaitingSystem: false }));
     });
     onPageEvent('requestCancelled', ({ requestId }) => {

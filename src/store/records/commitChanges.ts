@@ -55,3 +55,8 @@ export function commitChanges(rule: ChangeRule, options: CommitOptions = {}): Ap
         });
     };
 }
+
+/** `commitChanges` for a caller that needs to know only whether the commit succeeded. */
+export function attemptCommit(rule: ChangeRule, options?: CommitOptions): AppThunk<Promise<boolean>> {
+    return async dispatch => (await dispatch(commitChanges(rule, options))) !== null;
+}

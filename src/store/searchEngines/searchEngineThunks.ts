@@ -1,25 +1,13 @@
 import { v4 as createUuid } from 'uuid';
 import { SEARCH_DEFAULTS_ID } from '../../constants/recordIds';
 import { UNSTAMPED_FIELDS } from '../../constants/records';
-import { DEFAULT_SEARCH_ENGINE } from '../../constants/searchEngines';
-import type { SearchDefaults, SearchEngine } from '../../types/records';
+import { INITIAL_SEARCH_DEFAULTS } from '../../constants/searchEngines';
+import type { SearchEngine } from '../../types/records';
 import { RefusalError } from '../../utils/refusalError';
 import { trimSearchEngineDraft, validateSearchEngine, type SearchEngineDraft } from '../../utils/searchEngines';
-import { commitChanges, type ChangeRule } from '../records/commitChanges';
+import { attemptCommit } from '../records/commitChanges';
 import type { AppThunk, RootState } from '../types';
 import { selectSearchEngines } from './searchEngineSelectors';
-
-const INITIAL_DEFAULTS: SearchDefaults = {
-    ...UNSTAMPED_FIELDS,
-    id: SEARCH_DEFAULTS_ID,
-    globalId: DEFAULT_SEARCH_ENGINE.id,
-    privateId: DEFAULT_SEARCH_ENGINE.id,
-};
-
-/** Resolves whether the commit succeeded. */
-function attemptCommit(rule: ChangeRule): AppThunk<Promise<boolean>> {
-    return async dispatch => (await dispatch(commitChanges(rule))) !== null;
-}
 
 function requireCustomEngine(state: RootState, engineId: string): SearchEngine {
     const engine = state.records.searchEngines.get(engineId);
@@ -51,7 +39,7 @@ export function deleteSearchEngine(engineId: string): AppThunk<Promise<boolean>>
 
 export function setDefaultSearchEngine(field: 'globalId' | 'privateId', engineId: string): AppThunk<Promise<boolean>> {
     return attemptCommit(state => {
-        const defaults = state.records.searchDefaults.get(SEARCH_DEFAULTS_ID) ?? INITIAL_DEFAULTS;
+        const defaults = state.records.searchDefaults.get(SEARCH_DEFAULTS_ID) ?? INITIAL_SEARCH_DEFAULTS;
         return { searchDefaults: [{ ...defaults, [field]: engineId }] };
     });
 }

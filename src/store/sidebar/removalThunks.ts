@@ -1,9 +1,9 @@
 import type { ChangeSet, Tab } from '../../types/records';
 import { filterTabs, isFolder, type TreeItem } from '../../utils/folderTree';
 import { formatCount } from '../../utils/formatCount';
-import { toFolderTombstone, toTabTombstone } from '../../utils/records';
 import { findCompleteGroups, getRowTabs, resolveItemsWithDescendants } from '../../utils/spaceContents';
 import { isSavedTab, toArchivedTab } from '../../utils/tabs';
+import { toFolderTombstone, toSplitGroupTombstone, toTabTombstone } from '../../utils/tombstones';
 import { noticeShown } from '../notice/noticeSlice';
 import { selectTabIdsWithPage } from '../pages/pageSelectors';
 import { closeSavedPages, reopenSavedPages } from '../tabs/savedPageLifecycle';
@@ -26,7 +26,7 @@ function buildRemoval(state: RootState, spaceId: string, items: TreeItem[], remo
     return {
         tabs: tabs.map(removeTab),
         folders: items.filter(isFolder).map(toFolderTombstone),
-        splitGroups: splitGroups.map(group => ({ ...group, deleted: true })),
+        splitGroups: splitGroups.map(toSplitGroupTombstone),
     };
 }
 

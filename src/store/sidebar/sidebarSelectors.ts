@@ -6,7 +6,7 @@ import { buildPrivateRows, buildSidebarRows } from '../../utils/sidebarRows';
 import { getRowTabs } from '../../utils/spaceContents';
 import { isPrivateTab } from '../../utils/tabs';
 import { createListSelector } from '../createListSelector';
-import { selectCurrentSpaceId } from '../spaces/spaceSelectors';
+import { selectCurrentSpaceId, selectIsPrivateShown } from '../spaces/spaceSelectors';
 import { selectPrivateTabIds } from '../tabs/openTabSelectors';
 import { selectTab } from '../tabs/tabSelectors';
 import type { RootState } from '../types';
@@ -21,7 +21,7 @@ const selectSpaceRows = createSelector([selectCurrentOutline, selectIsMultiSelec
 const selectPrivateRows = createSelector([selectPrivateTabIds], buildPrivateRows);
 
 export function selectSidebarRows(state: RootState): SidebarRowModel[] {
-    return state.privateTabs.isShown ? selectPrivateRows(state) : selectSpaceRows(state);
+    return selectIsPrivateShown(state) ? selectPrivateRows(state) : selectSpaceRows(state);
 }
 
 /** The tabs that the row of `tabId` shows: one, or those of a Split View group. Empty once the tab is gone. */

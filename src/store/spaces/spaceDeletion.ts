@@ -3,8 +3,8 @@ import { eraseDeletedText } from '../../storage/eraseDeletedText';
 import { readSpaceRecords } from '../../storage/records';
 import { readSpaceDeletions, removeSpaceDeletion, writeSpaceDeletion } from '../../storage/spaceDeletions';
 import type { ChangeSet, Space } from '../../types/records';
-import { toFolderTombstone, toSpaceTombstone, toTabTombstone } from '../../utils/records';
 import { RefusalError } from '../../utils/refusalError';
+import { toFolderTombstone, toSpaceTombstone, toSplitGroupTombstone, toTabTombstone } from '../../utils/tombstones';
 import { historySpaceData } from '../history/historySpaceData';
 import { loginSpaceData } from '../logins/loginSpaceData';
 import { reportFailure } from '../notice/reportFailure';
@@ -49,7 +49,7 @@ async function buildSpaceTombstones(state: RootState, transaction: Database, spa
         themes: theme ? [{ ...theme, deleted: true }] : [],
         tabs: (await readSpaceRecords(transaction, 'tabs', space.id)).map(toTabTombstone),
         folders: (await readSpaceRecords(transaction, 'folders', space.id)).map(toFolderTombstone),
-        splitGroups: splitGroups.map(group => ({ ...group, deleted: true })),
+        splitGroups: splitGroups.map(toSplitGroupTombstone),
     };
 }
 

@@ -5,7 +5,7 @@ import { getOrderAfterAll, insertAtIndex } from '../../utils/order';
 import { RefusalError } from '../../utils/refusalError';
 import { createSpaceRecords, type SpaceDraft } from '../../utils/spaces';
 import { sidebarClosed } from '../browser/browserSlice';
-import { commitChanges } from '../records/commitChanges';
+import { attemptCommit, commitChanges } from '../records/commitChanges';
 import { spaceShown } from '../selection/selectionSlice';
 import type { AppThunk, RootState } from '../types';
 import { selectSpace, selectSpaces } from './spaceSelectors';
@@ -40,19 +40,14 @@ export function createSpace(draft: SpaceDraft): AppThunk<Promise<string | null>>
 /** Writes the Space only if `edits` has one of its fields, and its theme only if `edits` has `theme`. */
 export function updateSpace(spaceId: string, edits: Partial<SpaceDraft>): AppThunk<Promise<boolean>> {
     const { theme, ...spaceFields } = edits;
-    return async dispatch => {
-        const changes = await dispatch(
-            commitChanges(state => {
-                const space = requireSpace(state, spaceId);
-                const storedTheme = state.records.themes.get(space.themeId) ?? UNSTAMPED_FIELDS;
-                return {
-                    spaces: Object.keys(spaceFields).length > 0 ? [{ ...space, ...spaceFields }] : [],
-                    themes: theme ? [{ ...storedTheme, ...theme, id: space.themeId }] : [],
-                };
-            }),
-        );
-        return changes !== null;
-    };
+    return attemptCommit(state => {
+        const space = requireSpace(state, spaceId);
+        const storedTheme = state.records.themes.get(space.themeId) ?? UNSTAMPED_FIELDS;
+        return {
+            spaces: Object.keys(spaceFields).length > 0 ? [{ ...space, ...spaceFields }] : [],
+            themes: theme ? [{ ...storedTheme, ...theme, id: space.themeId }] : [],
+        };
+    });
 }
 
 export function moveSpace(spaceId: string, index: number): AppThunk<Promise<unknown>> {

@@ -1,7 +1,7 @@
 import { groupTabs, setGroupMembers } from '../../utils/splitGroupRules';
 import { findGroupMembers } from '../../utils/splitGroups';
 import { sidebarClosed } from '../browser/browserSlice';
-import { commitChanges } from '../records/commitChanges';
+import { attemptCommit, commitChanges } from '../records/commitChanges';
 import { selectCurrentTabId, selectVisibleTabIds } from '../tabs/tabSelectors';
 import { showTab } from '../tabs/tabThunks';
 import type { AppThunk } from '../types';
@@ -50,15 +50,10 @@ export function dissolveSplitView(groupId: string): AppThunk<Promise<unknown>> {
 
 /** Stores a group's column widths. Resolves false after a failure, which it has shown. */
 export function resizeColumns(groupId: string, columnWidths: number[]): AppThunk<Promise<boolean>> {
-    return async dispatch => {
-        const changes = await dispatch(
-            commitChanges(({ records }) => {
-                const group = records.splitGroups.get(groupId);
-                return group ? { splitGroups: [{ ...group, columnWidths }] } : {};
-            }),
-        );
-        return changes !== null;
-    };
+    return attemptCommit(({ records }) => {
+        const group = records.splitGroups.get(groupId);
+        return group ? { splitGroups: [{ ...group, columnWidths }] } : {};
+    });
 }
 
 /** Gives the address bar to the page at `index` of the group on screen, if there is one. */

@@ -1,9 +1,8 @@
-import { MAX_URL_LENGTH } from '../../constants/pageLimits';
 import type { Page } from '../../types/pages';
 import type { Tab } from '../../types/records';
 import { createKeyedThrottle } from '../../utils/keyedThrottle';
 import { hasFixedTitle, isPrivateTab } from '../../utils/tabs';
-import { isHttpUrl, stripCredentials } from '../../utils/url';
+import { isStorableUrl, stripCredentials } from '../../utils/url';
 import type { EffectContext } from '../effectContext';
 import { selectPage } from '../pages/pageSelectors';
 import { privateTabUpdated } from '../privateTabs/privateTabsSlice';
@@ -14,7 +13,7 @@ import { selectTab } from './tabSelectors';
 const WRITE_INTERVAL_MS = 500;
 
 function isRestorable(page: Page | undefined): page is Page {
-    return page !== undefined && isHttpUrl(page.url) && page.url.length <= MAX_URL_LENGTH;
+    return page !== undefined && isStorableUrl(page.url);
 }
 
 /** Returns the page's stored tab with the page's URL and title, or undefined if nothing would change. */

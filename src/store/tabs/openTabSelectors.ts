@@ -3,6 +3,7 @@ import { listTabsInRowOrder } from '../../utils/spaceContents';
 import { createListSelector } from '../createListSelector';
 import { selectTabIdsWithPage } from '../pages/pageSelectors';
 import { selectCurrentOutline } from '../sidebar/spaceContentsSelectors';
+import { selectIsPrivateShown } from '../spaces/spaceSelectors';
 import type { RootState } from '../types';
 
 export const selectPrivateTabIds = createListSelector(
@@ -22,5 +23,5 @@ const selectOpenSpaceTabIds = createSelector(
 
 /** What the tab count and the address bar swipe cover, in sidebar order: open saved pages and Today's tabs. */
 export function selectOpenTabIds(state: RootState): string[] {
-    return state.privateTabs.isShown ? selectPrivateTabIds(state) : selectOpenSpaceTabIds(state);
+    return selectIsPrivateShown(state) ? selectPrivateTabIds(state) : selectOpenSpaceTabIds(state);
 }

@@ -4,7 +4,7 @@ import type { Tab } from '../../types/records';
 import { findGroupMembers } from '../../utils/splitGroups';
 import { isPrivateTab } from '../../utils/tabs';
 import { createListSelector } from '../createListSelector';
-import { selectCurrentSpaceId } from '../spaces/spaceSelectors';
+import { selectCurrentSpaceId, selectIsPrivateShown } from '../spaces/spaceSelectors';
 import type { RootState } from '../types';
 
 /** Finds an unarchived or private tab. */
@@ -20,7 +20,7 @@ export const selectSpaceTabs = createSelector(
 
 /** The tab that owns the address bar, or undefined on the new-tab page. */
 export function selectCurrentTab(state: RootState): BrowserTab | undefined {
-    if (state.privateTabs.isShown) {
+    if (selectIsPrivateShown(state)) {
         return selectTab(state, state.privateTabs.selectedTabId);
     }
     const spaceId = selectCurrentSpaceId(state);

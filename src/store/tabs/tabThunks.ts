@@ -1,8 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 import type { BrowsingScope, PrivateTab } from '../../types/pages';
 import { getOrderBeforeAll } from '../../utils/order';
-import { toTabTombstone } from '../../utils/records';
 import { createTodayTab, isPrivateTab } from '../../utils/tabs';
+import { toTabTombstone } from '../../utils/tombstones';
 import { openPage } from '../pages/pageLifecycle';
 import { selectTabPage } from '../pages/pageSelectors';
 import { privateTabAdded, privateTabsClosed, privateTabShown } from '../privateTabs/privateTabsSlice';
