@@ -7,7 +7,7 @@ import { DomUtils, parseDocument } from 'htmlparser2';
 const ANDROID_DRAWABLE_DIRECTORY = 'android/app/src/main/res/drawable';
 const IOS_ASSET_CATALOG = 'ios/Atoll/Images.xcassets';
 
-/** Layers use the 108-unit canvas of an adaptive icon. An iOS image is a centred crop of it. */
+/** Layers use the 108-unit canvas of an adaptive icon. An iOS image is a centered crop of it. */
 const APP_ICON_VIEW_BOX = '14 14 80 80';
 const LAUNCH_LOGO_VIEW_BOX = '18 18 72 72';
 const APP_ICON_PIXEL_SIZE = 1024;

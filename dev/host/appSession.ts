@@ -63,9 +63,9 @@ export function startAppSession(
         await Promise.all([previousSessionClosed, dataStores.closeStores()]);
     }
 
-    const close = (): Promise<void> => (closePromise ??= releaseResources());
+    const closeSession = (): Promise<void> => (closePromise ??= releaseResources());
     socket.on('message', data => handleCall(String(data)).catch(error => logError('Malformed host call', error)));
     socket.on('error', error => logError('Preview socket failed', error));
-    socket.on('close', close);
-    return { close };
+    socket.on('close', closeSession);
+    return { close: closeSession };
 }

@@ -13,9 +13,9 @@ interface LoginActions {
 }
 
 function describeMove({ movedCount, conflictCount }: MoveResult, spaceName: string): string {
-    const moved = `Moved ${formatCount(movedCount, 'login')} to ${spaceName}.`;
-    const stayed = `${formatCount(conflictCount, 'login')} stayed here: ${spaceName} has the same account with another password.`;
-    return [movedCount > 0 && moved, conflictCount > 0 && stayed].filter(Boolean).join(' ');
+    const movedText = `Moved ${formatCount(movedCount, 'login')} to ${spaceName}.`;
+    const conflictText = `${formatCount(conflictCount, 'login')} stayed here: ${spaceName} has the same account with another password.`;
+    return [movedCount > 0 && movedText, conflictCount > 0 && conflictText].filter(Boolean).join(' ');
 }
 
 /** Moves or deletes `loginIds`. `onRemoved` runs once any of them has left the Space. */
@@ -24,7 +24,7 @@ export function useLoginActions(spaceId: string, loginIds: readonly string[], on
     const dialogs = useDialogs();
     const runAction = useReportedAction();
     const otherSpaces = useAppSelector(selectSpaces).filter(space => space.id !== spaceId);
-    const loginCount = formatCount(loginIds.length, 'login');
+    const loginCountText = formatCount(loginIds.length, 'login');
 
     const moveToSpace = (targetSpaceId: string, spaceName: string): Promise<void> =>
         runAction(async () => {
@@ -39,12 +39,12 @@ export function useLoginActions(spaceId: string, loginIds: readonly string[], on
         canMove: otherSpaces.length > 0,
         askToMove: () =>
             dialogs.showMenu({
-                title: `Move ${loginCount} to`,
+                title: `Move ${loginCountText} to`,
                 items: otherSpaces.map(({ id, name }) => ({ label: name, onPress: () => moveToSpace(id, name) })),
             }),
         async askToDelete() {
             const isConfirmed = await dialogs.askConfirmation({
-                title: `Delete ${loginCount}?`,
+                title: `Delete ${loginCountText}?`,
                 message: "Atoll keeps no other copy, so this can't be undone.",
                 confirmLabel: 'Delete',
                 isDestructive: true,
@@ -53,7 +53,7 @@ export function useLoginActions(spaceId: string, loginIds: readonly string[], on
                 await runAction(async () => {
                     await dispatch(deleteLogins(spaceId, loginIds));
                     onRemoved();
-                    return `Deleted ${loginCount}`;
+                    return `Deleted ${loginCountText}`;
                 });
             }
         },

@@ -1,8 +1,7 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { usePalette } from '../context/PaletteContext';
-import { detectArticle, setReaderColors } from '../store/pageTools/readerThunks';
+import { setReaderColors } from '../store/pageTools/readerThunks';
 import { createPalette } from '../theme/palette';
-import type { Page } from '../types/pages';
 import type { ReaderColors } from '../types/pageTools';
 import { useAppDispatch } from './storeHooks';
 
@@ -23,14 +22,4 @@ export function useReaderAppearance(pageId: string | undefined): void {
             dispatch(setReaderColors(pageId, colors));
         }
     }, [dispatch, pageId, colors]);
-}
-
-/** Checks the page on mount, and again when it navigates or finishes loading. */
-export function useIsArticle({ id: pageId, url, isLoading, failure }: Page): boolean {
-    const dispatch = useAppDispatch();
-    const [articleUrl, setArticleUrl] = useState<string | null>(null);
-    useEffect(() => {
-        dispatch(detectArticle(pageId)).then(isArticle => setArticleUrl(isArticle ? url : null));
-    }, [dispatch, pageId, url, isLoading]);
-    return articleUrl === url && failure === null;
 }

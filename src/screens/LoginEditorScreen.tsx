@@ -30,7 +30,7 @@ export function LoginEditorScreen({ navigation, route }: ScreenProps<'LoginEdito
     const initialValues = { address: login?.origin ?? '', username: login?.username ?? '', password: '' };
     const [values, setValues] = useState<LoginFormValues>(initialValues);
     const [wasSubmitted, setWasSubmitted] = useState(false);
-    const allowLeaving = useDiscardGuard(!shallowEqual(values, initialValues));
+    const markSaved = useDiscardGuard(!shallowEqual(values, initialValues));
     const { credentials, errors } = validateLoginForm(values, login === undefined);
 
     const bindField = (name: keyof LoginFormValues): FieldBinding => ({
@@ -43,7 +43,7 @@ export function LoginEditorScreen({ navigation, route }: ScreenProps<'LoginEdito
             setWasSubmitted(true);
             if (credentials) {
                 await dispatch(login ? editLogin(spaceId, login.id, credentials) : addLogin(spaceId, credentials));
-                allowLeaving();
+                markSaved();
                 navigation.goBack();
             }
         });

@@ -39,14 +39,14 @@ export function PasswordsScreen({ navigation, route }: ScreenProps<'Passwords'>)
     }, [isUnlocked, startsExport]);
 
     const showMenu = (): void => {
-        const itemsNeedingLogins = [
+        const nonEmptySpaceItems = [
             { label: 'Select Logins', icon: CircleCheck, onPress: list.startSelection },
             { label: 'Export Passwords', icon: FileUp, onPress: startExport },
         ];
         dialogs.showMenu({
             title: 'Passwords',
             items: [
-                ...(list.isSpaceEmpty ? [] : itemsNeedingLogins),
+                ...(list.isSpaceEmpty ? [] : nonEmptySpaceItems),
                 {
                     label: 'Import Passwords',
                     icon: FileDown,

@@ -63,7 +63,7 @@ export function eraseDeletedSpace(spaceId: string): AppThunk<Promise<void>> {
     };
 }
 
-/** Restores the Space with its tabs, folders and local data. Every record gets a new id, since the old ones are deleted. */
+/** Restores the Space with its tabs, folders and local data. Records get new ids, since the old ones are deleted. */
 export function keepDeletedSpace(spaceId: string): AppThunk<Promise<void>> {
     return async dispatch => {
         const newSpaceId = createUuid();

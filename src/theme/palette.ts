@@ -6,7 +6,7 @@ export interface Palette {
     background: string;
     /** Groups, dialogs, fields and a selected row. */
     surface: string;
-    /** Secondary buttons, tracks and pressed rows. */
+    /** Secondary buttons, tracks and icon badges. */
     fill: string;
     border: string;
     scrim: string;

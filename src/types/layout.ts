@@ -22,7 +22,7 @@ export interface LayoutInput {
     fold: Fold | null;
     hasSplitView: boolean;
     isSidebarOpen: boolean;
-    /** Takes the place of `isSidebarOpen` for a docked sidebar. */
+    /** Replaces `isSidebarOpen` for a docked sidebar. */
     isSidebarCollapsed: boolean;
 }
 

@@ -17,19 +17,19 @@ const EXTERNAL_SCHEME =
 const IP_LITERAL = /^(\d{1,3}(\.\d{1,3}){3}|\[.+\])$/;
 const DOMAIN_NAME = /^[a-z\d-]+(\.[a-z\d-]+)*$/;
 
-function toSearch(query: string, alternativeUrl: string | null = null): AddressInput {
+function toSearchInput(query: string, alternativeUrl: string | null = null): AddressInput {
     return { kind: 'search', query, alternativeUrl };
 }
 
 function toUrlInput(parsedUrl: ParsedUrl | null, text: string): AddressInput {
-    return parsedUrl ? { kind: 'url', url: parsedUrl.href } : toSearch(text);
+    return parsedUrl ? { kind: 'url', url: parsedUrl.href } : toSearchInput(text);
 }
 
 function classifySchemelessInput(text: string): AddressInput {
     const [authority] = text.split(/[/?#]/, 1);
     const httpUrl = /[\s@\\]/.test(authority) || authority === '' ? null : parseUrl(`http://${text}`);
     if (!httpUrl) {
-        return toSearch(text);
+        return toSearchInput(text);
     }
     const typedHost = authority.replace(/:\d+$/, '');
     const hasPort = typedHost !== authority;
@@ -37,12 +37,12 @@ function classifySchemelessInput(text: string): AddressInput {
     const isIpLiteral = IP_LITERAL.test(hostname);
     // The parser also reads numbers such as `1.2` and `912345678` as IPv4 addresses.
     if (isIpLiteral ? !IP_LITERAL.test(typedHost) : !DOMAIN_NAME.test(hostname)) {
-        return toSearch(text);
+        return toSearchInput(text);
     }
     const isLocal = isIpLiteral || LOCAL_SUFFIX.test(hostname);
     const isPublic = !isLocal && hostname.includes('.') && parseHostname(hostname).isIcann === true;
     if (!isLocal && !isPublic && !hasPort) {
-        return toSearch(text, hostname.includes('.') ? httpUrl.href : null);
+        return toSearchInput(text, hostname.includes('.') ? httpUrl.href : null);
     }
     const usesHttps = isPublic ? !authority.endsWith(':80') : httpUrl.port === 443;
     return toUrlInput(usesHttps ? parseUrl(`https://${text}`) : httpUrl, text);

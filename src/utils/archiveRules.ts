@@ -47,7 +47,7 @@ export function buildRestoreChanges(
         archivedAt: null,
         isAutoArchived: false,
     }));
-    // Auto-archive keeps a group's record, since other devices still show the group. Archiving by hand deletes it.
+    // Auto-archive keeps a group's record, since other devices still show the group. Manual archiving deletes it.
     const hasGroupRecord = tabs.some(tab => records.splitGroups.get(tab.splitGroupId ?? '')?.spaceId === tab.spaceId);
     if (hasGroupRecord) {
         return { tabs: todayTabs };

@@ -1,6 +1,7 @@
 import { Parser } from 'htmlparser2';
 import { MAX_BOOKMARK_FILE_MEGABYTES } from '../constants/bookmarks';
 import type { BookmarkNode, ParsedBookmarks } from '../types/bookmarks';
+import type { ProgressListener } from '../types/progress';
 import { BookmarkTreeBuilder } from './bookmarkTreeBuilder';
 import { RefusalError } from './refusalError';
 import { yieldToEventLoop } from './yieldToEventLoop';
@@ -44,12 +45,9 @@ export function assertBookmarkFileSize(byteCount: number): void {
 
 /**
  * Reads the Netscape bookmark format that browsers export. Rejects with a `RefusalError` if the file as a whole cannot
- * be used. `onProgress` receives a fraction from 0 to 1.
+ * be used.
  */
-export async function parseBookmarkHtml(
-    text: string,
-    onProgress?: (progress: number) => void,
-): Promise<ParsedBookmarks> {
+export async function parseBookmarkHtml(text: string, onProgress?: ProgressListener): Promise<ParsedBookmarks> {
     assertBookmarkFileSize(text.length);
     const builder = new BookmarkTreeBuilder();
     const parser = new Parser(builder);

@@ -2,7 +2,7 @@ import type { Page } from '../types/pages';
 
 export const MAX_HIDDEN_LIVE_PAGE_COUNT = 6;
 
-/** True if unloading `page` would lose something. Such a page is exempt from eviction and auto-archive. */
+/** True if unloading `page` would lose input, media or a pop-up. It is exempt from eviction and auto-archive. */
 export function isPageBusy(page: Page, allPages: readonly Page[]): boolean {
     const isOpener = allPages.some(({ openerPageId }) => openerPageId === page.id);
     return isOpener || page.isCapturing || page.isPlayingAudio || page.hasEditedFields;

@@ -101,7 +101,7 @@ function convertKeePassEscapes(text: string): string {
 }
 
 function createRow(cells: string[], rowNumber: number, hasQuoteError: boolean, layout: CsvLayout): LoginCsvRow {
-    // An unclosed quote swallows the rows after it, so skipping only this row would lose them without a report.
+    // An unclosed quote consumes the rows after it, so skipping only this row would lose them without a report.
     if (hasQuoteError && cells.some(cell => cell.trimEnd().includes(layout.newline))) {
         throw new RefusalError(`Row ${rowNumber} has a quotation mark that is never closed. Fix it and try again.`);
     }

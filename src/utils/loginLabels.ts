@@ -11,7 +11,7 @@ export function describeAccount({ origin, username }: LoginAccount): string {
     return `${formatUsername(username)} on ${formatOrigin(origin)}`;
 }
 
-/** Says what an import leaves behind, or returns an empty string. */
+/** Describes the notes and one-time-code secrets that an import omits, or returns an empty string. */
 export function describeOmissions({ noteCount, oneTimeCodeCount }: Omit<ParsedLoginCsv, 'logins'>): string {
     const omissions = [
         noteCount > 0 && formatCount(noteCount, 'note'),

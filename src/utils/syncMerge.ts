@@ -12,8 +12,8 @@ export function isRemoteNewer(remote: SyncedRecord, local: SyncedRecord | Tab | 
 }
 
 /**
- * Browsing never undoes filing. If the newer version is a navigation that missed an edit in the older one, returns
- * that edit with the newer URL, stamped above both with `changeId`. Otherwise returns `remote`.
+ * If the newer version is a navigation that missed an edit in the older one, returns that edit with the newer URL,
+ * stamped above both with `changeId`. Otherwise returns `remote`.
  */
 export function combineTabVersions(remote: Tab, local: Tab | undefined, changeId: string): Tab {
     if (!local || local.deleted || remote.deleted) {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { validateSearchEngine } from './searchEngines';
 import { validateSpaceName } from './spaces';
+import { MAX_SPLIT_TAB_COUNT, MIN_SPLIT_TAB_COUNT } from './splitGroups';
 import { isHttpUrl } from './url';
 
 const recordId = z.uuid();
@@ -37,7 +38,10 @@ export const PAYLOAD_SCHEMAS = {
         archivedAt: z.int().min(0).max(Date.UTC(9999, 0)).nullable(),
     }),
     folders: z.object({ spaceId: recordId, parentId: recordId.nullable(), name: z.string(), order: z.int() }),
-    splitGroups: z.object({ spaceId: recordId, columnWidths: z.array(z.number().gt(0).lt(1)).min(2).max(4) }),
+    splitGroups: z.object({
+        spaceId: recordId,
+        columnWidths: z.array(z.number().gt(0).lt(1)).min(MIN_SPLIT_TAB_COUNT).max(MAX_SPLIT_TAB_COUNT),
+    }),
     searchEngines: z
         .object({ name: z.string(), template: z.string() })
         .refine(engine => validateSearchEngine(engine, []).template === null),

@@ -48,7 +48,7 @@ export function reassignContentIds(snapshot: SpaceSnapshot, namespace: string): 
     };
 }
 
-/** Builds the Space that replaces the last one. Its id is the first undeleted one of a sequence that all devices share. */
+/** Builds the Space that replaces the last one. Its id is the first undeleted one of a sequence common to all devices. */
 export function createReplacementSpace(deletedSpaceIds: readonly string[]): Pick<RecordLists, 'spaces' | 'themes'> {
     let id = FIRST_SPACE_ID;
     do {

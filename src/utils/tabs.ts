@@ -59,7 +59,7 @@ export function hasFixedTitle(tab: Tab): boolean {
     return tab.hasCustomTitle || (tab.state === 'pinned' && tab.title !== '');
 }
 
-/** An empty `title` hands the title back to the page. */
+/** An empty `title` clears `hasCustomTitle`, so that the page sets it again. */
 export function toRenamedTab(tab: Tab, title: string): Tab {
     const trimmedTitle = title.trim().slice(0, MAX_TITLE_LENGTH);
     return { ...tab, title: trimmedTitle, hasCustomTitle: trimmedTitle !== '' };

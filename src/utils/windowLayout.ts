@@ -11,7 +11,7 @@ const MIN_DRAWER_MARGIN = 44;
 /** Five buttons and a legible address. */
 const MIN_ONE_ROW_BAR_WIDTH = 440;
 
-/** A window can overlap a fold by a sliver. A side that is smaller than this stays empty. */
+/** A window can overlap a fold by a few dp. A side that is smaller than this stays empty. */
 const MIN_SIDE_LENGTH = 240;
 
 /** Returns the distance from each edge of `frame` to the same edge of the window. */

@@ -18,7 +18,7 @@ export function createFakeDisk(): FakeDisk {
     return { databasePath, keyValues: new Map(), secrets: new Map(), dataStores: new Map() };
 }
 
-/** Counts storage operations, and fails every one after a chosen number, as if the process had died there. */
+/** Counts storage operations, and fails every one after a chosen number, as if the process were killed there. */
 export function createFaultInjector() {
     let remainingStepCount = Infinity;
     return {

@@ -25,7 +25,7 @@ export interface FakePage {
     blockingPolicy?: BlockingPolicy;
 }
 
-/** An engine that loads nothing. It records the app's commands, and a test plays the part of the pages. */
+/** An engine that loads nothing. It records the app's commands, and a test emits the pages' events. */
 export function createFakeWebEngine(stores: FakeDataStores, beginStep: () => void) {
     const events = createEmitter<EngineEvent>();
     const pages = new Map<string, FakePage>();

@@ -153,7 +153,7 @@ describe('an error page', () => {
         expect(page.mountCount).toBe(2);
     });
 
-    it('takes the place of the web view when the store cannot be bound', async () => {
+    it('replaces the web view when the store cannot be bound', async () => {
         const app = await startTestApp();
         jest.spyOn(app.engine, 'createPage').mockRejectedValue(new Error('No profile'));
         const renderPageView = jest.spyOn(app.engine, 'PageView');

@@ -188,7 +188,7 @@ describe('Translate', () => {
         expect(document.texts).toEqual([`[en] ${FRENCH_TEXT}`]);
     });
 
-    it('says so on a device without a translation service', async () => {
+    it('is reported as unavailable on a device without a translation service', async () => {
         const { app } = await renderWithPage();
         app.services.translator.listLanguages = async () => [];
 

@@ -48,7 +48,7 @@ describe('the permission prompt', () => {
         expect(screen.getByRole('checkbox', { name: 'Remember for this site' })).not.toBeChecked();
     });
 
-    it('ignores a tap that lands as it appears', async () => {
+    it('ignores a tap within TAP_GUARD_DURATION_MS of appearing', async () => {
         const request: PermissionRequest = { kind: 'permission', origin: SITE_ORIGIN, permissionKinds: ['camera'] };
         act(() => app.engine.emitEvent({ type: 'requestOpened', pageId: site.pageId, requestId: 'early', request }));
 
@@ -100,7 +100,7 @@ describe('other prompts', () => {
         expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
     });
 
-    it('offers a way out of repeated dialogs', async () => {
+    it('offers to suppress repeated dialogs', async () => {
         await runAndSettle(() => site.openRequest(ALERT_REQUEST));
         await pressPromptButton('OK');
         await runAndSettle(() => site.openRequest(ALERT_REQUEST));

@@ -77,7 +77,7 @@ describe('the sidebar', () => {
         expect(screen.queryByLabelText('Close Roadmap')).toBeNull();
     });
 
-    it('offers the way back on a saved page that has navigated away', async () => {
+    it('offers to load the savedUrl of a saved page that has navigated away', async () => {
         const app = await renderSidebar(OUTLINE, startedApp => browseInTab(startedApp, 'Roadmap', getUrl('other')));
 
         await pressControl('Roadmap has left its saved page');

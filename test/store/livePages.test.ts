@@ -36,7 +36,7 @@ describe('eviction', () => {
     });
 
     it.each([{ type: 'fieldEdited' }, { type: 'audioChanged', isPlaying: true }])(
-        'spares a page that reported %j',
+        'does not evict a page that reported %j',
         async message => {
             const { app, pageId } = await startWithPage();
             app.engine.postScriptMessage(pageId, ORIGIN, message);
@@ -56,7 +56,7 @@ describe('eviction', () => {
         expect(app.getState().pages.livePageIds).toEqual([visibleTab.pageId]);
     });
 
-    it("spares a pop-up's opener after a memory warning", async () => {
+    it("does not evict a pop-up's opener after a memory warning", async () => {
         const { app, pageId } = await startWithPage();
         app.engine.requestPopup(pageId, 'https://id.example/');
         await waitUntilIdle();

@@ -23,7 +23,7 @@ describe('deleteSpace', () => {
         expect(readStoredText(app).includes(personal.marker)).toBe(true);
     });
 
-    it('erases all of the Space or none of it, and nothing else, wherever the app dies', async () => {
+    it('erases all of the Space or none of it, and nothing else, when interrupted at any step', async () => {
         captureWarnings();
         await interruptAtEveryStep({
             arrange: fillTwoSpaces,

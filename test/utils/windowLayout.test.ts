@@ -119,7 +119,7 @@ it.each([
         },
     },
     {
-        name: 'a window that overlaps the hinge by a sliver',
+        name: 'a window that overlaps the hinge by a few dp',
         input: createInput(640, 720, { fold: DUAL_DISPLAY }),
         expected: { sidebarMode: 'drawer', content: createPane(0, 24, 540, 696), overlay: createPane(0, 24, 540, 696) },
     },

@@ -16,7 +16,7 @@ interface PageFailureViewProps {
     onRetry: () => void;
 }
 
-function describeFailure({ reason, url }: PageFailure): StatusMessageProps {
+function describePageFailure({ reason, url }: PageFailure): StatusMessageProps {
     const host = formatHost(url);
     const messages: Record<PageFailure['reason'], StatusMessageProps> = {
         offline: { icon: WifiOff, title: "You're offline", message: `Connect to the internet to open ${host}.` },
@@ -54,7 +54,7 @@ export function PageFailureView({ failure, onRetry }: PageFailureViewProps): Rea
     const palette = usePalette();
     return (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: palette.background }]}>
-            <StatusBody {...describeFailure(failure)} action={{ label: 'Retry', onPress: onRetry }} />
+            <StatusBody {...describePageFailure(failure)} action={{ label: 'Retry', onPress: onRetry }} />
         </View>
     );
 }

@@ -36,7 +36,7 @@ export function SavePageForm({ sheetTitle, page, initialFolderId }: SavePageForm
     const navigation = useAppNavigation();
     const [title, setTitle] = useState(page.title);
     const [chosenFolderId, setChosenFolderId] = useState(initialFolderId);
-    const allowClosing = useDiscardGuard(title !== page.title);
+    const markSaved = useDiscardGuard(title !== page.title);
     // The last used folder may have been deleted, or moved to another Space.
     const folderId = useAppSelector(({ records }) =>
         chosenFolderId !== null && records.folders.get(chosenFolderId)?.spaceId === spaceId ? chosenFolderId : null,
@@ -46,7 +46,7 @@ export function SavePageForm({ sheetTitle, page, initialFolderId }: SavePageForm
     const savePage = async (): Promise<void> => {
         const request = { spaceId, folderId, title };
         if (await dispatch(page.id ? saveTab(page.id, request) : saveLink(page.url, request))) {
-            allowClosing();
+            markSaved();
             navigation.goBack();
         }
     };

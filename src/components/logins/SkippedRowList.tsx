@@ -3,7 +3,7 @@ import type { SkippedRow, SkipReason } from '../../utils/loginCsv';
 import { GroupedList } from '../GroupedList';
 import { ItemRow } from '../ItemRow';
 
-const REASON_TEXTS: Record<SkipReason, string> = {
+const TEXT_BY_REASON: Record<SkipReason, string> = {
     malformed: 'Has a stray comma or quotation mark',
     notLogin: 'Not a login, such as a note or a card',
     noWebAddress: 'No web address',
@@ -12,7 +12,7 @@ const REASON_TEXTS: Record<SkipReason, string> = {
     invalidEncoding: 'Has unreadable characters. Save the file as UTF-8.',
 };
 
-const MAX_TITLE_LENGTH = 80;
+const MAX_SHOWN_TITLE_LENGTH = 80;
 
 interface SkippedRowListProps {
     /** Scrolls with the rows. */
@@ -21,8 +21,8 @@ interface SkippedRowListProps {
 }
 
 function renderSkippedRow({ rowNumber, title, reason }: SkippedRow): ReactNode {
-    const name = title ? `: ${title.slice(0, MAX_TITLE_LENGTH)}` : '';
-    return <ItemRow title={`Row ${rowNumber}${name}`} description={REASON_TEXTS[reason]} />;
+    const name = title ? `: ${title.slice(0, MAX_SHOWN_TITLE_LENGTH)}` : '';
+    return <ItemRow title={`Row ${rowNumber}${name}`} description={TEXT_BY_REASON[reason]} />;
 }
 
 /** The rows of a CSV file that give no login, each with its number and reason. */

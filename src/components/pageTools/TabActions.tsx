@@ -20,7 +20,7 @@ import { ItemRow } from '../ItemRow';
 import { RowGroup } from '../RowGroup';
 import { ActionGrid, type GridAction } from './ActionGrid';
 
-/** The page menu's ways to save, group and close the current tab. A private tab can only be closed. */
+/** The page menu's actions that save, group and close the current tab. A private tab can only be closed. */
 export function TabActions(): ReactNode {
     const navigation = useAppNavigation();
     const closeAndDispatch = useSheetDispatch();
@@ -39,7 +39,9 @@ export function TabActions(): ReactNode {
         );
     }
 
-    const finishAction = isSavedTab(tab) ? closeAction : { ...closeAction, title: 'Archive Tab', icon: Archive };
+    const closeOrArchiveAction = isSavedTab(tab)
+        ? closeAction
+        : { ...closeAction, title: 'Archive Tab', icon: Archive };
     const ungroupAction: GridAction = {
         title: 'Remove from Split View',
         icon: SquareMinus,
@@ -51,7 +53,7 @@ export function TabActions(): ReactNode {
             ? { title: 'Unpin', icon: PinOff, onPress: () => closeAndDispatch(unpinTab(tabId)) }
             : { title: 'Pin', icon: Pin, onPress: () => closeAndDispatch(pinTab(tabId)) },
         { title: 'Add to Split View', icon: Columns2, onPress: () => navigation.replace('SplitViewChooser') },
-        isGrouped ? ungroupAction : finishAction,
+        isGrouped ? ungroupAction : closeOrArchiveAction,
     ];
     const savedUrlActions = listSavedUrlActions(closeAndDispatch, tab);
     return (

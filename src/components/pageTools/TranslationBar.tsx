@@ -10,13 +10,13 @@ import { TRANSLATION_STATUS_TITLES } from '../../utils/translationStatus';
 import { IconAction } from '../IconAction';
 import { ProgressMeter } from '../ProgressMeter';
 import { PromptBar } from '../prompts/PromptBar';
-import { BarButton } from './ToolBarRow';
+import { BarButton } from './BarButton';
 
 interface TranslationBarProps {
     run: TranslationRun;
 }
 
-/** The state of a page's translation, and the way back to its original text. */
+/** The state of a page's translation, and the button that restores its original text. */
 export function TranslationBar({ run: { pageId, pair, status, progress } }: TranslationBarProps): ReactNode {
     const dispatch = useAppDispatch();
     const palette = usePalette();

@@ -10,7 +10,8 @@ import { selectTab } from '../../store/tabs/tabSelectors';
 import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { IconAction } from '../IconAction';
-import { BarButton, ToolBarRow } from './ToolBarRow';
+import { BarButton } from './BarButton';
+import { ToolBarRow } from './ToolBarRow';
 
 interface ZoomBarProps {
     tabId: string;

@@ -38,7 +38,7 @@ function PageTile({ spaceId, entry }: PageTileProps): ReactNode {
     );
 }
 
-/** The way into New Tab Search, and the current Space's most used pages, on the new-tab page. */
+/** The button that opens New Tab Search, and the current Space's most used pages, on the new-tab page. */
 export function MostUsedPages(): ReactNode {
     const navigation = useAppNavigation();
     const palette = usePalette();

@@ -17,7 +17,7 @@ interface SearchRowsProps {
     onSearch: () => void;
 }
 
-/** The ways to open typed text. The first row does what the keyboard's Go key does. */
+/** The rows that open typed text as an address or a search. The first row does what the keyboard's Go key does. */
 export function SearchRows({ scope, text, onOpenUrl, onSearch }: SearchRowsProps): ReactNode {
     const engineName = useAppSelector(state => selectSearchEngine(state, scope).name);
     const input = useMemo(() => classifyAddressInput(text), [text]);

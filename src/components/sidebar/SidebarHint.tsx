@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { selectIsMultiSelecting } from '../../store/sidebar/sidebarSelectors';
 import { selectCurrentOutline } from '../../store/sidebar/spaceContentsSelectors';
 import { selectIsPrivateShown } from '../../store/spaces/spaceSelectors';
 import type { RootState } from '../../store/types';
@@ -12,7 +13,7 @@ function selectHint(state: RootState): string | null {
         return 'Private tabs leave no history. Their cookies and website data are erased when the last one closes.';
     }
     const { pinnedTabs, rootFolders, todayTabs } = selectCurrentOutline(state);
-    if (state.sidebar.isMultiSelecting || pinnedTabs.length + rootFolders.length > 0) {
+    if (selectIsMultiSelecting(state) || pinnedTabs.length + rootFolders.length > 0) {
         return null;
     }
     return todayTabs.length === 0

@@ -41,11 +41,11 @@ export function SpaceStrip(): ReactNode {
     const { canClose, closeSidebar } = useSidebar();
     const spaces = useAppSelector(selectSpaces);
     const { spaceId, isPrivate } = useAppSelector(selectCurrentScope);
-    const scrollerRef = useRef<ScrollView>(null);
+    const scrollViewRef = useRef<ScrollView>(null);
     const previousIndex = Math.max(spaces.findIndex(({ id }) => id === spaceId) - 1, 0);
     const revealCurrentSpace = useCallback(
         (animated: boolean) => {
-            scrollerRef.current?.scrollTo({ x: previousIndex * MIN_TOUCH_SIZE, animated });
+            scrollViewRef.current?.scrollTo({ x: previousIndex * MIN_TOUCH_SIZE, animated });
         },
         [previousIndex],
     );
@@ -54,7 +54,7 @@ export function SpaceStrip(): ReactNode {
         <View style={styles.strip}>
             <View style={styles.spaces}>
                 <ScrollView
-                    ref={scrollerRef}
+                    ref={scrollViewRef}
                     onContentSizeChange={() => revealCurrentSpace(false)}
                     onLayout={() => revealCurrentSpace(false)}
                     horizontal

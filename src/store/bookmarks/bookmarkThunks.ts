@@ -1,4 +1,5 @@
 import type { BookmarkImportSummary, ParsedBookmarks } from '../../types/bookmarks';
+import type { ProgressListener } from '../../types/progress';
 import { toBookmarkNodes } from '../../utils/bookmarkExport';
 import { assertBookmarkFileSize, formatBookmarkHtml, parseBookmarkHtml } from '../../utils/bookmarkHtml';
 import { buildImportRecords, planBookmarkImport } from '../../utils/bookmarkImport';
@@ -8,16 +9,13 @@ import { commitChanges, type ChangeRule } from '../records/commitChanges';
 import { requireSpace } from '../spaces/spaceThunks';
 import type { AppThunk } from '../types';
 
-/** Receives a fraction from 0 to 1. */
-type ProgressListener = (progress: number) => void;
-
 export interface BookmarkImportPreview {
     fileName: string;
     bookmarks: ParsedBookmarks;
     summary: BookmarkImportSummary;
 }
 
-/** Lets the user pick a file, and stores nothing. Resolves null if the user cancels, and rejects for an unusable file. */
+/** Lets the user pick a file, and stores nothing. Resolves null if the user cancels; rejects for an unusable file. */
 export function previewBookmarkImport(
     spaceId: string,
     onProgress?: ProgressListener,

@@ -1,6 +1,7 @@
 import { readLogins } from '../../storage/logins';
 import { readPassword } from '../../storage/loginSecrets';
 import type { LoginCredentials } from '../../types/logins';
+import type { ProgressListener } from '../../types/progress';
 import { formatLoginCsv } from '../../utils/loginCsv';
 import { RefusalError } from '../../utils/refusalError';
 import { saveTextFile } from '../browser/saveTextFile';
@@ -13,11 +14,8 @@ export interface ExportSummary {
     unreadableCount: number;
 }
 
-/** Resolves null if the user cancels the save sheet. `onProgress` receives a fraction from 0 to 1. */
-export function exportLogins(
-    spaceId: string,
-    onProgress?: (progress: number) => void,
-): AppThunk<Promise<ExportSummary | null>> {
+/** Resolves null if the user cancels the save sheet. */
+export function exportLogins(spaceId: string, onProgress?: ProgressListener): AppThunk<Promise<ExportSummary | null>> {
     return async (dispatch, getState, { database, services }) => {
         requireUnlocked(getState(), spaceId);
         const logins = await readLogins(database, spaceId);

@@ -7,6 +7,7 @@ import {
     writePasswords,
 } from '../../storage/loginSecrets';
 import type { ImportEntry, ImportStatus, LoginCredentials } from '../../types/logins';
+import type { ProgressListener } from '../../types/progress';
 import { splitIntoChunks } from '../../utils/collections';
 import { logError } from '../../utils/log';
 import { assertLoginCsvSize, type ParsedLoginCsv, parseLoginCsv } from '../../utils/loginCsv';
@@ -96,11 +97,11 @@ function importChunk(spaceId: string, entries: ImportEntry[]): AppThunk<Promise<
     });
 }
 
-/** Stores the chosen `entries`, and stops at the first failure. `onProgress` receives a fraction from 0 to 1. */
+/** Stores the chosen `entries`, and stops at the first failure. */
 export function importLogins(
     spaceId: string,
     entries: ImportEntry[],
-    onProgress?: (progress: number) => void,
+    onProgress?: ProgressListener,
 ): AppThunk<Promise<ImportSummary>> {
     return async dispatch => {
         const summary = { addedCount: 0, replacedCount: 0 };

@@ -1,5 +1,5 @@
 import type { Effect, EffectContext } from '../effectContext';
-import { forgetReplacedSpaces } from './forgetReplacedSpaces';
+import { clearReplacedSpaceState } from './clearReplacedSpaceState';
 import { handleLoginMessages } from './handleLoginMessages';
 import { cleanUpSecrets, enqueueLoginTask } from './loginQueue';
 import { loginsReducer } from './loginsSlice';
@@ -16,5 +16,5 @@ export const loginEffects: Effect[] = [
     recoverInterruptedWrites,
     handleLoginMessages,
     lockPasswordsInBackground,
-    forgetReplacedSpaces,
+    clearReplacedSpaceState,
 ];

@@ -26,7 +26,7 @@ export function isCandidateCurrent(candidate: SaveCandidate): AppThunk<boolean> 
     return dispatch => dispatch(getCandidate(candidate.pageId)) === candidate;
 }
 
-/** Forgets the candidates that satisfy `predicate`, and removes their offers. */
+/** Discards the candidates that satisfy `predicate`, and removes their offers. */
 export function discardCandidates(predicate: (candidate: SaveCandidate) => boolean): AppThunk {
     return dispatch => {
         const candidates = dispatch(getCandidatesByPageId());

@@ -10,7 +10,7 @@ function stripFragment(url: string): string {
 
 /** Ends Reader and translation when their page navigates. A change of fragment alone keeps both. */
 export function endDocumentTools({ dispatch, getState, onPageEvent }: EffectContext): void {
-    function forgetDocument(pageId: string): void {
+    function clearToolState(pageId: string): void {
         if (selectIsReaderOpen(getState(), pageId)) {
             dispatch(readerClosed(pageId));
         }
@@ -26,12 +26,12 @@ export function endDocumentTools({ dispatch, getState, onPageEvent }: EffectCont
 
     onPageEvent('navigationCommitted', ({ url, navigationType }, page) => {
         if (navigationType !== 'sameDocument') {
-            forgetDocument(page.id);
+            clearToolState(page.id);
         } else if (stripFragment(url) !== stripFragment(page.url)) {
             restoreDocument(page.id);
         }
     });
     // On iOS the previous document stays loaded behind the error page.
     onPageEvent('loadFailed', (_event, page) => restoreDocument(page.id));
-    onPageEvent('rendererCrashed', (_event, page) => forgetDocument(page.id));
+    onPageEvent('rendererCrashed', (_event, page) => clearToolState(page.id));
 }

@@ -1,7 +1,7 @@
 import { downloadsReducer } from '../downloads/downloadsSlice';
 import { handleDownloads } from '../downloads/handleDownloads';
 import type { Effect } from '../effectContext';
-import { closeExternalLinkPopups } from '../popups/handlePopups';
+import { closeExternalLinkPopups } from '../popups/closeExternalLinkPopups';
 import { pendingPopupsReducer } from '../popups/pendingPopupsSlice';
 import { grantPermissions } from '../prompts/grantPermissions';
 import { promptsReducer } from '../prompts/promptsSlice';

@@ -12,7 +12,7 @@ import type { AppThunk } from '../types';
 import { selectScopeChoices } from './permissionSelectors';
 import { resetSiteChoices, updateSiteChoices } from './permissionThunks';
 
-/** Reloads the visible pages of `origin` in `scope`, except those that would lose something. */
+/** Reloads the visible pages of `origin` in `scope`, except the busy ones. */
 function reloadIdlePages(scope: BrowsingScope, origin: string): AppThunk {
     return (dispatch, getState) => {
         const state = getState();

@@ -1,7 +1,6 @@
 import { AUTOMATIC_POPUP_WINDOW_MS, MAX_AUTOMATIC_POPUP_COUNT } from '../../constants/permissions';
 import type { PermissionValue } from '../../types/permissions';
 import type { PendingPopup } from '../../types/prompts';
-import { decideNavigation } from '../../utils/navigationPolicy';
 import { getDocumentOrigin } from '../../utils/permissions';
 import { createRateLimiter } from '../../utils/rateLimiter';
 import type { EffectContext } from '../effectContext';
@@ -10,7 +9,7 @@ import { selectPageDecision } from '../permissions/permissionSelectors';
 import type { RootState } from '../types';
 import { pendingPopupSet } from './pendingPopupsSlice';
 import { selectPendingPopup } from './popupSelectors';
-import { acceptPopup, closeBlankPopup, closePopup, refusePopup } from './popupThunks';
+import { acceptPopup, closePopup, refusePopup } from './popupThunks';
 
 function selectPopupDecision(state: RootState, popup: PendingPopup, hasUserGesture: boolean): PermissionValue {
     const origin = popup.openerOrigin;
@@ -82,16 +81,5 @@ export function handlePopups(context: EffectContext): void {
                 dispatch(refusePopup(pageId));
             }
         }),
-    );
-}
-
-/**
- * Closes a pop-up that was opened only for a link to another app. It must start after `handleExternalNavigations`,
- * which asks only on behalf of a visible page.
- */
-export function closeExternalLinkPopups({ dispatch, onPageEvent }: EffectContext): void {
-    onPageEvent(
-        'externalNavigation',
-        ({ pageId, url }) => decideNavigation(url).kind !== 'load' && dispatch(closeBlankPopup(pageId)),
     );
 }

@@ -18,8 +18,11 @@ function setSpaceTab(state: Selection, { spaceId, tabId }: SpaceTab): void {
     }
 }
 
-/** Follows replaced ids, and forgets the tab of a deleted Space. */
-function followChanges(state: Selection, { spaces = [], replacedSpaceIds = {}, replacedTabIds = {} }: ChangeSet): void {
+/** Maps replaced ids to their new ones, and removes the entry of a deleted Space. */
+function applyRecordChanges(
+    state: Selection,
+    { spaces = [], replacedSpaceIds = {}, replacedTabIds = {} }: ChangeSet,
+): void {
     state.spaceId = state.spaceId && (replacedSpaceIds[state.spaceId] ?? state.spaceId);
     for (const [spaceId, tabId] of Object.entries(state.tabIdBySpaceId)) {
         state.tabIdBySpaceId[replacedSpaceIds[spaceId] ?? spaceId] = replacedTabIds[tabId] ?? tabId;
@@ -47,7 +50,7 @@ const selectionSlice = createSlice({
         spaceTabSelected: (state, action: PayloadAction<SpaceTab>) => setSpaceTab(state, action.payload),
     },
     extraReducers: builder =>
-        builder.addCase(changesCommitted, (state, action) => followChanges(state, action.payload.changes)),
+        builder.addCase(changesCommitted, (state, action) => applyRecordChanges(state, action.payload.changes)),
 });
 
 export const { selectionLoaded, spaceShown, tabShown, spaceTabSelected } = selectionSlice.actions;

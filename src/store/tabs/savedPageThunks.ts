@@ -33,7 +33,7 @@ function selectSavedMessage(state: RootState, folderId: string | null): string {
     return `Saved to ${selectTargetName(state, toContainer(folderId))}`;
 }
 
-function rememberFolder({ spaceId, folderId }: SaveRequest): AppThunk {
+function storeLastFolderId({ spaceId, folderId }: SaveRequest): AppThunk {
     return (dispatch, getState) => {
         if (folderId !== null) {
             const lastFolderIdBySpaceId = { ...getState().settings.lastFolderIdBySpaceId, [spaceId]: folderId };
@@ -56,7 +56,7 @@ export function saveTab(tabId: string, request: SaveRequest): AppThunk<Promise<b
         return moveWithinSpace(state.records, contents, items, toContainer(folderId), now);
     };
     return (dispatch, getState) => {
-        dispatch(rememberFolder(request));
+        dispatch(storeLastFolderId(request));
         return dispatch(commitWithUndo(spaceId, selectSavedMessage(getState(), folderId), buildChanges));
     };
 }
@@ -70,7 +70,7 @@ export function saveLink(url: string, request: SaveRequest): AppThunk<Promise<bo
         return moveWithinSpace(state.records, contents, [tab], toContainer(folderId), now);
     };
     return async (dispatch, getState) => {
-        dispatch(rememberFolder(request));
+        dispatch(storeLastFolderId(request));
         const changes = await dispatch(commitChanges(buildChanges));
         if (changes) {
             dispatch(noticeShown({ message: selectSavedMessage(getState(), folderId) }));

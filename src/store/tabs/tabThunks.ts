@@ -74,7 +74,7 @@ export function openUrlInNewTab(url: string, { spaceId, isPrivate }: BrowsingSco
     };
 }
 
-/** Deletes a Today or private tab without archiving it. Leaves a saved page alone. */
+/** Deletes a Today or private tab without archiving it. Does nothing for a saved page. */
 export function discardTab(tabId: string): AppThunk<Promise<void>> {
     return async (dispatch, getState) => {
         if (!getState().records.tabs.has(tabId)) {

@@ -30,7 +30,7 @@ async function createLoginScriptPage(page) {
     };
 }
 
-/** Provides `loginScript`, which plays the app's side of the login content script. */
+/** Provides `loginScript`, which simulates the app's side of the login content script. */
 export const test = base.extend({
     loginScript: async ({ page }, provideFixture) => provideFixture(await createLoginScriptPage(page)),
 });

@@ -7,7 +7,7 @@ declare const atollPreview: { services: Services };
 
 const POLL_OPTIONS = { intervals: [100], timeout: 30_000 };
 
-/** Returns a content script that scrolls to the link, button or labelled field named `name`, and yields its centre. */
+/** Returns a content script that scrolls to the link, button or labelled field named `name`, and yields its center. */
 function createLocateScript(name: string) {
     return `{
         const candidates = [...document.querySelectorAll('a, button, label')];

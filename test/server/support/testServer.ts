@@ -32,7 +32,7 @@ export async function startTestServer(environment: Record<string, string> = {}) 
         return { url: instance.url, client: createHttpSyncClient(instance.url) };
     }
 
-    async function close() {
+    async function closeServer() {
         await Promise.all([...instances.map(instance => instance.close()), issuer.close(), database.end()]);
         await dropDatabase(databaseName);
     }
@@ -45,6 +45,6 @@ export async function startTestServer(environment: Record<string, string> = {}) 
         startInstance,
         /** Issues a token for a new account. */
         createAccountToken: () => issuer.issueToken(randomUUID()),
-        close,
+        close: closeServer,
     };
 }

@@ -121,7 +121,7 @@ describe('with sync on', () => {
     });
 });
 
-it('keeps a tab in exactly one of Today and the archive, wherever the app dies during a restore', async () => {
+it('keeps a tab in exactly one of Today and the archive when a restore is interrupted at any step', async () => {
     captureWarnings();
     await interruptAtEveryStep({
         arrange: app => insertTab(app, { title: 'News', state: 'archived', archivedAt: 1 }),

@@ -126,7 +126,7 @@ describe('importBookmarks', () => {
         expect(app.getState().records.tabs.size).toBe(0);
     });
 
-    it('stores all of a file or none of it, wherever the app dies', async () => {
+    it('stores all of a file or none of it when interrupted at any step', async () => {
         captureWarnings();
         // More links than one statement writes.
         const nodes = [{ name: 'Reading', children: createLinks(501) }];

@@ -49,7 +49,7 @@ describe('Reader', () => {
         expect(document.isReaderOpen).toBe(false);
     });
 
-    it('says so when no article can be extracted', async () => {
+    it('shows a notice when no article can be extracted', async () => {
         const { app, pageId, showReader } = await startWithArticle({ isArticle: false });
 
         await showReader();

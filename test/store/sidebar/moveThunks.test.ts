@@ -155,7 +155,7 @@ describe('a move to another Space', () => {
         expect([readOutline(app, spaceId), readOutline(app, workId)]).toEqual([OUTLINE, {}]);
     });
 
-    it('moves everything or nothing when the process dies at any step', async () => {
+    it('moves everything or nothing when interrupted at any step', async () => {
         captureWarnings();
         await interruptAtEveryStep({
             async arrange(app) {

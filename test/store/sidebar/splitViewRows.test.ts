@@ -48,7 +48,7 @@ describe('a Split View group', () => {
         expect(readGroups(app, workId)).toEqual([['left', 'right']]);
     });
 
-    it('is left alone by Archive All when it holds a saved page', async () => {
+    it('is skipped by Archive All when it holds a saved page', async () => {
         const { app, spaceId } = await startAppWithOutline({ pinned: ['p'], today: ['a', 'b'], grouped: ['p', 'b'] });
 
         await app.dispatch(archiveTodayTabs(spaceId));

@@ -63,7 +63,7 @@ function AlreadySavedSheet({ tab, onMove }: { tab: Tab; onMove: () => void }): R
 }
 
 /** Saves a tab or a link. For a page that is already saved, it says where, and offers Move or Remove. */
-export function SaveToFolderScreen({ navigation, route }: ScreenProps<'SaveToFolder'>): ReactNode {
+export function SaveToFolderSheet({ navigation, route }: ScreenProps<'SaveToFolder'>): ReactNode {
     const store = useAppStore();
     // Read once: saving changes the tab's id and state while the sheet is still closing.
     const [{ page, savedTab, lastFolderId }] = useState(() => selectSaveSubject(store.getState(), route.params));

@@ -16,7 +16,7 @@ import type { MoveTarget } from '../types/sidebar';
 import { formatCount } from '../utils/formatCount';
 
 /** Moves the checked items to Pinned, Today, a folder or another Space. */
-export function MoveItemsScreen({ navigation, route }: ScreenProps<'MoveItems'>): ReactNode {
+export function MoveItemsSheet({ navigation, route }: ScreenProps<'MoveItems'>): ReactNode {
     const { spaceId, itemIds } = route.params;
     const dispatch = useAppDispatch();
     const space = useRouteSpace(spaceId);

@@ -4,7 +4,7 @@ import { fillRequestEnded, lockChanged } from './loginsSlice';
 import { discardCandidates } from './saveCandidates';
 
 /** Sync can give a Space a new id and its old id to another Space, so nothing pending may keep the old id. */
-export function forgetReplacedSpaces({ dispatch, getState, onAction }: EffectContext): void {
+export function clearReplacedSpaceState({ dispatch, getState, onAction }: EffectContext): void {
     onAction(changesCommitted, ({ changes }) => {
         for (const spaceId of Object.keys(changes.replacedSpaceIds ?? {})) {
             const { fillRequest, lock } = getState().logins;

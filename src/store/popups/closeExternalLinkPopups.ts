@@ -1,0 +1,14 @@
+import { decideNavigation } from '../../utils/navigationPolicy';
+import type { EffectContext } from '../effectContext';
+import { closeBlankPopup } from './popupThunks';
+
+/**
+ * Closes a pop-up that was opened only for a link to another app. It must start after `handleExternalNavigations`,
+ * which asks only on behalf of a visible page.
+ */
+export function closeExternalLinkPopups({ dispatch, onPageEvent }: EffectContext): void {
+    onPageEvent(
+        'externalNavigation',
+        ({ pageId, url }) => decideNavigation(url).kind !== 'load' && dispatch(closeBlankPopup(pageId)),
+    );
+}
