@@ -1,16 +1,16 @@
+import { sql } from 'kysely';
 import type { ChoicesByOrigin, SiteChoices } from '../types/permissions';
 import { listStoredChoices } from '../utils/permissions';
 import type { Database } from './database';
 
 export async function readSpaceChoices(database: Database, spaceId: string): Promise<ChoicesByOrigin> {
-    const query = database.selectFrom('sitePermissions').select(['origin', 'kind', 'value']);
-    const choicesByOrigin = new Map<string, SiteChoices>();
-    for (const { origin, kind, value } of await query.where('spaceId', '=', spaceId).execute()) {
-        const choices = choicesByOrigin.get(origin) ?? {};
-        choices[kind] = value;
-        choicesByOrigin.set(origin, choices);
-    }
-    return choicesByOrigin;
+    const rows = await database
+        .selectFrom('sitePermissions')
+        .select(['origin', sql<string>`json_group_object(kind, value)`.as('choices')])
+        .where('spaceId', '=', spaceId)
+        .groupBy('origin')
+        .execute();
+    return new Map<string, SiteChoices>(rows.map(({ origin, choices }) => [origin, JSON.parse(choices)]));
 }
 
 /** Replaces every choice of `origin`. */
