@@ -1,8 +1,9 @@
 import { CompiledQuery, sql, type RawBuilder } from 'kysely';
 import { RECORD_TABLE_NAMES } from '../constants/records';
-import type { ChangeSet, RecordByTable, RecordLists, RecordTableName, SyncedRecord, Tab } from '../types/records';
+import type { ChangeSet, RecordByTable, RecordLists, RecordTableName, SyncedRecord } from '../types/records';
 import { splitIntoChunks } from '../utils/collections';
 import type { Database } from './database';
+import { readUnarchivedTabs } from './launchTabs';
 import { decodeRows, encodeRecords, getRecordColumns } from './recordRows';
 import { buildValueList } from './valueList';
 
@@ -45,27 +46,6 @@ export function readSpaceRecords<Name extends 'tabs' | 'folders' | 'splitGroups'
     spaceId: string,
 ): Promise<RecordByTable[Name][]> {
     return readRecordsWhere(database, tableName, sql`deleted = 0 and spaceId = ${spaceId}`);
-}
-
-/** Reading costs time per value, so this reads the columns that a whole section shares once, not once per tab. */
-async function readUnarchivedTabs(database: Database): Promise<Tab[]> {
-    const liveTabs = database.selectFrom('tabs').where('deleted', '=', 0);
-    const sections = await liveTabs
-        .where('state', 'in', ['today', 'pinned'])
-        .select(['state', 'spaceId'])
-        .distinct()
-        .execute();
-    let rows: object[] = [];
-    for (const section of sections) {
-        const sharedValues = { ...section, deleted: 0, archivedAt: null, isAutoArchived: 0 };
-        const columns = getRecordColumns('tabs').filter(column => !(column in sharedValues));
-        const sectionRows = await liveTabs
-            .where(builder => builder.and(section))
-            .select(columns)
-            .execute();
-        rows = rows.concat(sectionRows.map(row => Object.assign(row, sharedValues)));
-    }
-    return decodeRows('tabs', rows);
 }
 
 /** Reads the records that the app holds in memory: all but tombstones and archived tabs. */

@@ -1,8 +1,10 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { FIRST_SPACE_ID } from '../../src/constants/recordIds';
+import { commitChanges } from '../../src/store/records/commitChanges';
 import { settingsChanged } from '../../src/store/settings/settingsSlice';
 import { selectCurrentSpace, selectSpaces } from '../../src/store/spaces/spaceSelectors';
 import { selectCurrentTab } from '../../src/store/tabs/tabSelectors';
+import { createTodayTab } from '../../src/utils/tabs';
 import { addSpace, openLoadedTab } from '../fixtures/browsing';
 import { captureWarnings } from '../support/expectedWarnings';
 import { restartTestApp, startTestApp } from '../support/testApp';
@@ -24,6 +26,27 @@ describe('launch', () => {
 
         expect(selectCurrentSpace(state).name).toBe('Work');
         expect(selectCurrentTab(state)).toMatchObject({ url: 'https://mail.example/', title: 'Inbox' });
+    });
+
+    it('restores every field of a tab', async () => {
+        const app = await startTestApp();
+        const tab = {
+            ...createTodayTab(FIRST_SPACE_ID, 'https://mail.example/inbox', -(2 ** 52), 1_800_000_000_001),
+            updatedAt: 1_800_000_000_002,
+            filedAt: 1_800_000_000_003,
+            changeId: 'change',
+            zoom: 125,
+            title: 'Tab\t"quoted" \\ 🌴 שלום',
+            hasCustomTitle: true,
+            savedUrl: 'https://mail.example/',
+            state: 'pinned',
+            folderId: 'folder',
+            splitGroupId: 'group',
+            splitIndex: 2,
+        };
+        await app.dispatch(commitChanges(() => ({ tabs: [tab] }), { origin: 'passive' }));
+
+        expect((await restartTestApp(app)).getState().records.tabs.get(tab.id)).toEqual(tab);
     });
 
     it('restores the settings', async () => {
