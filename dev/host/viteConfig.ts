@@ -44,15 +44,6 @@ const workletsPlugin: Plugin = {
     },
 };
 
-/** Libraries expect `require('./image.png')` to return an image source, as in Metro. Vite returns a module. */
-const imageRequirePlugin: Plugin = {
-    name: 'image-require',
-    transform: {
-        filter: { code: '.png' },
-        handler: source => ({ code: source.replace(/require\(['"][^'"]+\.png['"]\)/g, '$&.default'), map: null }),
-    },
-};
-
 function createTokenPlugin(token: string): Plugin {
     return {
         name: 'host-token',
@@ -74,7 +65,7 @@ export async function createViteConfig(httpServer: Server, token: string): Promi
             holdUntilCrawlEnd: false,
             rolldownOptions: {
                 moduleTypes: { '.js': 'jsx' },
-                plugins: [workletsPlugin, imageRequirePlugin],
+                plugins: [workletsPlugin],
                 resolve: { extensions: EXTENSIONS },
             },
         },
