@@ -70,7 +70,7 @@ export function encodeRecords(tableName: RecordTableName, records: readonly Sync
     );
 }
 
-/** Converts rows to records in place, because copying every row would double the time of a launch. */
+/** Converts `rows` to records in place. `launchTabs.ts` decodes the tabs that are read at launch. */
 export function decodeRows<Name extends RecordTableName>(tableName: Name, rows: object[]): RecordByTable[Name][] {
     for (const [column, encoding] of Object.entries(COLUMN_ENCODINGS[tableName])) {
         if (encoding !== 'plain') {
