@@ -70,15 +70,15 @@ test('extracts an article that needs a second parsing pass under Trusted Types',
 });
 
 test('removes scripts, event handlers, frames and forms', async ({ app, page }) => {
-    const extraHtml = `<p onclick="run()">Final <a href=" JavaScript:run()">enlace</a><img src="/a.png" onerror="run()"></p>
-        <script>function run() {}</script><iframe src="/?//www.youtube.com"></iframe><form><input></form>`;
+    const extraHtml = `<p onclick="runScript()">Final <a href=" JavaScript:runScript()">enlace</a><img src="/a.png" onerror="runScript()"></p>
+        <script>function runScript() {}</script><iframe src="/?//www.youtube.com"></iframe><form><input></form>`;
     await app.loadHtml(createArticleHtml({ extraHtml }));
 
     await app.openReader();
 
     const html = await page.locator('atoll-reader').evaluate(host => host.shadowRoot.innerHTML);
     expect(html).toContain('enlace');
-    expect(html).not.toMatch(/run\(\)|<iframe|<form|<input/);
+    expect(html).not.toMatch(/runScript\(\)|<iframe|<form|<input/);
 });
 
 test("loads a lazy image with the page's cookies", async ({ app, page }) => {
