@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { deriveBlockedHosts } from './blocklists/deriveBlockedHosts';
+import { deriveSiteExceptions } from './blocklists/deriveSiteExceptions';
 
 const OUTPUT_FILE_NAMES = ['ads.txt', 'trackers.txt'];
 const VERSION_LENGTH = 12;
@@ -40,7 +41,12 @@ hostLists.forEach((hosts, index) => {
     console.log(`${OUTPUT_FILE_NAMES[index]}: ${hosts.length} hosts`);
 });
 
-// iOS caches its compiled rule lists under this version, so it has to change whenever a host does.
+const exceptions = deriveSiteExceptions(listTexts, hostLists.flat());
+writeLines('exceptions.txt', exceptions);
+console.log(`exceptions.txt: ${exceptions.length} pairs`);
+
+// iOS caches its compiled rule lists under this version, so it has to change whenever one of their inputs does.
+const versionInputs = [hostLists, exceptions, readList(path.join(outputDirectory, 'webkitRules.json'))];
 writeLines('version.txt', [
-    createHash('sha256').update(JSON.stringify(hostLists)).digest('hex').slice(0, VERSION_LENGTH),
+    createHash('sha256').update(JSON.stringify(versionInputs)).digest('hex').slice(0, VERSION_LENGTH),
 ]);

@@ -7,14 +7,14 @@ const NEUTRAL_OPTIONS = ['third-party', 'important'];
 /** An exception that is limited to these types allows nothing that a page needs in order to work. */
 const NONESSENTIAL_TYPES = ['popup', 'document', 'elemhide', 'generichide', 'image', 'ping'];
 
-interface HostRule {
+export interface HostRule {
     host: string;
     isException: boolean;
     isWholeHost: boolean;
     options: string[];
 }
 
-function parseHostRules(listText: string): HostRule[] {
+export function parseHostRules(listText: string): HostRule[] {
     return listText.split('\n').flatMap(line => {
         const match = HOST_RULE.exec(line.trim().toLowerCase());
         if (!match) {
@@ -45,7 +45,7 @@ function isEssentialException({ isException, options }: HostRule): boolean {
 }
 
 /** For `a.b.example`, returns `b.example` and `example`. */
-function listParentDomains(host: string): string[] {
+export function listParentDomains(host: string): string[] {
     const labels = host.split('.');
     return labels.slice(1).map((_, index) => labels.slice(index + 1).join('.'));
 }
@@ -58,8 +58,7 @@ export function hasParentIn(domains: Set<string>, host: string): boolean {
  * Returns the sorted hosts that `listText` blocks entirely, on every site. An entry covers its subdomains.
  *
  * A host list cannot express exceptions, so a host is left out if an exception in `exceptionListTexts` names it, or
- * allows all of a parent domain or subdomain. Exceptions for particular sites do not count: nearly every large ad
- * network has one.
+ * allows all of a parent domain or subdomain. `deriveSiteExceptions` handles the exceptions for particular sites.
  */
 export function deriveBlockedHosts(listText: string, exceptionListTexts: string[]): string[] {
     const exceptions = exceptionListTexts

@@ -4,7 +4,7 @@ import { hasParentIn } from '../../scripts/blocklists/deriveBlockedHosts';
 
 const MAX_WEBKIT_RULE_COUNT = 150_000;
 
-function readHosts(fileName) {
+function readLines(fileName) {
     return readFileSync(path.join(__dirname, '../../assets/blocklists', fileName), 'utf8')
         .trimEnd()
         .split('\n');
@@ -14,8 +14,8 @@ function isBlocked(blockedHosts, host) {
     return blockedHosts.has(host) || hasParentIn(blockedHosts, host);
 }
 
-const standardHosts = new Set(readHosts('ads.txt'));
-const strictHosts = new Set([...standardHosts, ...readHosts('trackers.txt')]);
+const standardHosts = new Set(readLines('ads.txt'));
+const strictHosts = new Set([...standardHosts, ...readLines('trackers.txt')]);
 
 describe('the shipped host lists', () => {
     it.each([
@@ -73,10 +73,22 @@ describe('the shipped host lists', () => {
 
 describe.each(['ads.txt', 'trackers.txt'])('%s', fileName => {
     it('has one lower-case host on each line', () => {
-        expect(readHosts(fileName).filter(line => !/^[a-z\d_-]+(\.[a-z\d_-]+)+$/.test(line))).toEqual([]);
+        expect(readLines(fileName).filter(line => !/^[a-z\d_-]+(\.[a-z\d_-]+)+$/.test(line))).toEqual([]);
     });
 
     it('fits in one WebKit content rule list', () => {
-        expect(readHosts(fileName).length).toBeLessThan(MAX_WEBKIT_RULE_COUNT);
+        expect(readLines(fileName).length).toBeLessThan(MAX_WEBKIT_RULE_COUNT);
+    });
+});
+
+describe('exceptions.txt', () => {
+    it('has one lower-case site and host on each line', () => {
+        expect(readLines('exceptions.txt').filter(line => !/^[a-z\d._-]+ [a-z\d._-]+$/.test(line))).toEqual([]);
+    });
+
+    it.each(['bbc.com', 'reuters.com'])('allows %s a host that the standard level blocks', site => {
+        const pairs = readLines('exceptions.txt').map(line => line.split(' '));
+
+        expect(pairs.some(([pairSite, host]) => pairSite === site && isBlocked(standardHosts, host))).toBe(true);
     });
 });
