@@ -1,6 +1,6 @@
 import path from 'node:path';
+import * as v from 'valibot';
 import type { WebSocket } from 'ws';
-import { z } from 'zod';
 import { logError } from '../../src/utils/log';
 import type { HostCommands, HostMessage } from '../protocol';
 import type { DevSettings } from '../settings';
@@ -13,7 +13,7 @@ export interface AppSession {
     close(): Promise<void>;
 }
 
-const callSchema = z.object({ callId: z.number(), name: z.string(), parameters: z.array(z.unknown()) });
+const callSchema = v.object({ callId: v.number(), name: v.string(), parameters: v.array(v.unknown()) });
 
 /**
  * Serves one run of the app. Closing the socket is like killing the app: its pages, private store and open
@@ -41,7 +41,7 @@ export function startAppSession(
     let closePromise: Promise<void> | undefined;
 
     async function handleCall(text: string): Promise<void> {
-        const { callId, name, parameters } = callSchema.parse(JSON.parse(text));
+        const { callId, name, parameters } = v.parse(callSchema, JSON.parse(text));
         await previousSessionClosed;
         if (closePromise) {
             return;

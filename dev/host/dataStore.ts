@@ -3,6 +3,8 @@ import path from 'node:path';
 import type { BrowserContext } from '@playwright/test';
 import { getHttpOrigin, getSite } from '../../src/utils/url';
 import { launchContext } from './launchContext';
+import { persistSessionCookies } from './sessionCookies';
+import { ignoreTeardownError } from './webView/pageSession';
 
 export interface DataStore {
     context: BrowserContext;
@@ -36,6 +38,7 @@ export async function openDataStore(
 ): Promise<DataStore> {
     const context = await launchContext(chromiumPath, profileDirectory);
     const origins = recordOrigins(context, profileDirectory);
+    const saveSessionCookies = profileDirectory ? await persistSessionCookies(context, profileDirectory) : null;
     await context.addInitScript(initScript);
 
     return {
@@ -47,6 +50,7 @@ export async function openDataStore(
                     await context.clearCookies({ domain });
                 }
             }
+            await saveSessionCookies?.();
             const blankPage = await context.newPage();
             const cdp = await context.newCDPSession(blankPage);
             for (const origin of origins) {
@@ -58,6 +62,7 @@ export async function openDataStore(
             await blankPage.close();
         },
         async close() {
+            await saveSessionCookies?.().catch(ignoreTeardownError);
             await context.close();
             await context.browser()?.close();
         },

@@ -1,6 +1,6 @@
-import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { readJsonFile, writeJsonFile } from './jsonFile';
 
-/** A small string map in a JSON file, which each write replaces atomically. */
+/** A small string map in a JSON file. */
 export class KeyValueFile {
     constructor(private readonly filePath: string) {}
 
@@ -19,12 +19,10 @@ export class KeyValueFile {
     }
 
     private readEntries(): Map<string, string> {
-        return new Map(existsSync(this.filePath) ? JSON.parse(readFileSync(this.filePath, 'utf8')) : []);
+        return new Map(readJsonFile<[string, string][]>(this.filePath));
     }
 
     private writeEntries(entries: Map<string, string>): void {
-        const temporaryPath = `${this.filePath}.tmp`;
-        writeFileSync(temporaryPath, JSON.stringify([...entries]), { mode: 0o600 });
-        renameSync(temporaryPath, this.filePath);
+        writeJsonFile(this.filePath, [...entries]);
     }
 }

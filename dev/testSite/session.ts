@@ -1,12 +1,10 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { TEST_LOGINS, type TestLogin } from './testLogins';
 
-const SESSION_DURATION_SECONDS = 30 * 24 * 60 * 60;
-
-/** The cookie holds the username, so a session outlives the server. Its expiry makes Chromium keep it on disk. */
+/** The cookie has no expiry, as on most real sites. It holds the username, so a session outlives the server. */
 export function setSession(reply: FastifyReply, login: TestLogin | undefined): FastifyReply {
-    const maxAge = login ? SESSION_DURATION_SECONDS : 0;
-    return reply.header('Set-Cookie', `session=${login?.username ?? ''}; Max-Age=${maxAge}; Path=/; HttpOnly`);
+    const cookie = login ? `session=${login.username}` : 'session=; Max-Age=0';
+    return reply.header('Set-Cookie', `${cookie}; Path=/; HttpOnly`);
 }
 
 export function findSessionLogin(request: FastifyRequest): TestLogin | undefined {

@@ -4,7 +4,7 @@ import { test } from './support/previewTest';
 
 const [aliceLogin, bobLogin] = TEST_LOGINS;
 
-test('a new user keeps two accounts on one site, each in its own Space, across a restart', async ({ app }) => {
+test('a new user keeps two accounts on one site, each in its own Space, across a kill', async ({ app }) => {
     await test.step('sign in to Personal', async () => {
         await app.openTestSite();
         await app.webPage.submitLogin(aliceLogin);
@@ -24,8 +24,8 @@ test('a new user keeps two accounts on one site, each in its own Space, across a
         await app.webPage.expectText('Signed in as bob');
     });
 
-    await test.step('a restart returns to that Space, still signed in', async () => {
-        await app.restartApp();
+    await test.step('the next launch returns to that Space, still signed in', async () => {
+        await app.restartApp('SIGKILL');
         await expect(app.getControl('Spaces, now in Work')).toBeVisible();
         await app.webPage.expectText('Signed in as bob');
     });

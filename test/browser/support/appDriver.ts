@@ -26,8 +26,8 @@ export class AppDriver {
     }
 
     /** Restarts the preview's process. Its port changes, so the viewing browser keeps no state of the app. */
-    async restartApp() {
-        await this.preview.stop();
+    async restartApp(signal?: NodeJS.Signals) {
+        await this.preview.stop(signal);
         await this.preview.start();
         await this.launchApp();
     }

@@ -50,8 +50,8 @@ export class PreviewProcess {
         });
     }
 
-    async stop() {
-        if (this.child?.kill('SIGTERM')) {
+    async stop(signal: NodeJS.Signals = 'SIGTERM') {
+        if (this.child?.kill(signal)) {
             await once(this.child, 'close');
         }
     }
