@@ -22,7 +22,7 @@ const NATIVE_PACKAGES = [
 const ROOT_IMPORTS = [
     { name: 'lucide-react-native', message: 'Import lucide-react-native/icons/<name>.', allowTypeImports: true },
     { name: 'date-fns', message: 'Import date-fns/<function>.' },
-    { name: 'whatwg-url', message: 'Use src/utils/url.ts.' },
+    { name: 'whatwg-url', message: 'Use src/utils/url/url.ts.' },
 ];
 
 const toSourcePaths = directories => directories.map(directory => `./src/${directory}`);
@@ -72,7 +72,7 @@ module.exports = {
             rules: {
                 'no-restricted-globals': [
                     'error',
-                    { name: 'URL', message: "React Native's URL misparses hosts; use src/utils/url.ts." },
+                    { name: 'URL', message: "React Native's URL misparses hosts; use src/utils/url/url.ts." },
                 ],
                 '@typescript-eslint/no-restricted-imports': ['error', { paths: [...ROOT_IMPORTS, ...NATIVE_PACKAGES] }],
             },

@@ -1,7 +1,7 @@
 import type { ZodSafeParseResult } from 'zod';
 import type { PushResult, WireRecord } from '../src/types/syncClient';
-import { compareVersions } from '../src/utils/syncComparator';
-import { getRecordKey } from '../src/utils/syncProtocol';
+import { compareVersions } from '../src/utils/sync/syncComparator';
+import { getRecordKey } from '../src/utils/sync/syncProtocol';
 
 const MAX_STAMP_LEAD_MS = 60_000;
 

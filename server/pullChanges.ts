@@ -1,5 +1,5 @@
 import type { PullRequest, PullResponse } from '../src/types/syncClient';
-import { MAX_PAGE_RECORD_COUNT, takePage } from '../src/utils/syncProtocol';
+import { MAX_PAGE_RECORD_COUNT, takePage } from '../src/utils/sync/syncProtocol';
 import { formatChangeToken, verifyChangeToken } from './changeToken';
 import { type Database, WIRE_RECORD_COLUMNS } from './database';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { z } from 'zod';
 import type { PushResponse, WireRecord } from '../src/types/syncClient';
-import { type pushRequestSchema, wireRecordSchema } from '../src/utils/syncProtocol';
+import { type pushRequestSchema, wireRecordSchema } from '../src/utils/sync/syncProtocol';
 import { formatChangeToken, verifyChangeToken } from './changeToken';
 import { type Database, WIRE_RECORD_COLUMNS } from './database';
 import { planPush, type PushPlan } from './planPush';

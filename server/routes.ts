@@ -2,7 +2,7 @@ import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { pullRequestSchema, pushRequestSchema } from '../src/utils/syncProtocol';
+import { pullRequestSchema, pushRequestSchema } from '../src/utils/sync/syncProtocol';
 import type { Database } from './database';
 import { authenticateDevice } from './deviceRegistrations';
 import { HttpError } from './httpError';

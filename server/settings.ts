@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isSecureUrl } from '../src/utils/syncTransport';
+import { isSecureUrl } from '../src/utils/sync/syncTransport';
 
 const requiredString = z.string({ error: 'is not set' }).min(1, 'is not set');
 const positiveInteger = z.coerce.number<string>().int().positive();

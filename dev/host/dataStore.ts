@@ -1,7 +1,7 @@
 import { appendFileSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { BrowserContext } from '@playwright/test';
-import { getHttpOrigin, getSite } from '../../src/utils/url';
+import { getHttpOrigin, getSite } from '../../src/utils/url/url';
 import { launchContext } from './launchContext';
 import { persistSessionCookies } from './sessionCookies';
 import { ignoreTeardownError } from './webView/pageSession';

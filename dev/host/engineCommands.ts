@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { build } from 'esbuild';
-import { isHttpUrl } from '../../src/utils/url';
+import { isHttpUrl } from '../../src/utils/url/url';
 import type { EngineCommands, HostMessage } from '../protocol';
 import type { DataStores } from './dataStores';
 import { HostedPage, type PageRegistry } from './hostedPage';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { Size } from '../../src/types/layout';
-import { isHttpUrl } from '../../src/utils/url';
+import { isHttpUrl } from '../../src/utils/url/url';
 import type { HostMessage, PageSettings } from '../protocol';
 import type { DataStore } from './dataStore';
 import { attachWebView, type WebView } from './webView/attachWebView';

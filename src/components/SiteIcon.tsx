@@ -5,7 +5,7 @@ import { loadFavicon, selectFavicon } from '../store/history/faviconCache';
 import { FAVICON_BACKGROUND, getMonogramColors } from '../theme/siteIconColors';
 import type { BrowsingScope } from '../types/pages';
 import { createSiteMonogram } from '../utils/favicons';
-import { extractHost } from '../utils/urlHost';
+import { extractHost } from '../utils/url/urlHost';
 
 interface SiteIconProps extends Partial<Pick<BrowsingScope, 'isPrivate'>> {
     spaceId: string;

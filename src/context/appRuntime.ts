@@ -1,10 +1,10 @@
 import { createDatabase } from '../storage/database';
-import { createAppStore } from '../store/createAppStore';
-import { startEffects } from '../store/effectContext';
-import { launchStatusChanged } from '../store/launch/launchSlice';
-import { prepareLaunch } from '../store/launch/prepareLaunch';
-import { storeEffects } from '../store/storeEffects';
-import type { AppStore, ThunkDependencies } from '../store/types';
+import { createAppStore } from '../store/app/createAppStore';
+import { prepareLaunch } from '../store/app/prepareLaunch';
+import { storeEffects } from '../store/app/storeEffects';
+import { startEffects } from '../store/core/effectContext';
+import type { AppStore, ThunkDependencies } from '../store/core/types';
+import { launchStatusChanged } from '../store/ui/launchSlice';
 import { syncEffects } from '../sync/syncEffects';
 import type { Services } from '../types/services';
 import type { Unsubscribe } from '../types/subscription';

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { AppThunk } from '../store/types';
+import type { AppThunk } from '../store/core/types';
 import { logError } from '../utils/log';
 import { useAppDispatch, useAppSelector } from './storeHooks';
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { protectedScreenMounted, protectedScreenUnmounted } from '../store/browser/browserSlice';
+import { protectedScreenMounted, protectedScreenUnmounted } from '../store/ui/browserSlice';
 import { useAppDispatch } from './storeHooks';
 
 /** Keeps the app's content out of the app switcher while the calling screen is mounted. */

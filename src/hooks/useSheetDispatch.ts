@@ -1,4 +1,4 @@
-import type { AppThunk } from '../store/types';
+import type { AppThunk } from '../store/core/types';
 import { useAppDispatch } from './storeHooks';
 import { useAppNavigation } from './useAppNavigation';
 

@@ -12,19 +12,19 @@ import { PagePrompts } from '../components/prompts/PagePrompts';
 import { Sidebar } from '../components/sidebar/Sidebar';
 import { DeletedSpacePrompt } from '../components/sync/DeletedSpacePrompt';
 import { usePalette } from '../context/PaletteContext';
+import { useAddressEditor, type AddressEditor } from '../hooks/browser/useAddressEditor';
+import { useBrowserMotion } from '../hooks/browser/useBrowserMotion';
+import { usePageBackHandler } from '../hooks/browser/usePageBackHandler';
+import { usePageKeyboardDismissal } from '../hooks/browser/usePageKeyboardDismissal';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
-import { useAddressEditor, type AddressEditor } from '../hooks/useAddressEditor';
-import { useBrowserMotion } from '../hooks/useBrowserMotion';
-import { usePageBackHandler } from '../hooks/usePageBackHandler';
-import { usePageKeyboardDismissal } from '../hooks/usePageKeyboardDismissal';
 import { useUnconfirmedDeletion } from '../hooks/useUnconfirmedDeletion';
 import { useWindowLayout } from '../hooks/useWindowLayout';
-import { sidebarClosed } from '../store/browser/browserSlice';
-import { columnVisibilityChanged } from '../store/layout/layoutSlice';
 import { selectIsPeekOpen } from '../store/pages/pageSelectors';
 import { selectVisiblePrompt } from '../store/prompts/promptSelectors';
 import { selectCurrentScope } from '../store/spaces/spaceSelectors';
 import { selectCurrentTabId } from '../store/tabs/tabSelectors';
+import { sidebarClosed } from '../store/ui/browserSlice';
+import { columnVisibilityChanged } from '../store/ui/layoutSlice';
 import type { WindowLayout } from '../types/layout';
 
 /** Tells the store whether columns fit, and keeps a docked sidebar from turning into an open drawer. */

@@ -7,7 +7,7 @@ import { StatusBody } from '../components/StatusBody';
 import { type StatusMessageProps } from '../components/StatusMessage';
 import { usePalette } from '../context/PaletteContext';
 import { useSafeAreaPadding } from '../hooks/useSafeAreaPadding';
-import type { LaunchFailure } from '../store/launch/launchSlice';
+import type { LaunchFailure } from '../store/ui/launchSlice';
 
 const ENGINE_NAME = Platform.OS === 'ios' ? 'iOS' : 'Android System WebView';
 

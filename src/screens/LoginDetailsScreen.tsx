@@ -7,7 +7,7 @@ import { useLoginQuery } from '../hooks/useLoginQuery';
 import { findLogin } from '../store/logins/loginQueries';
 import type { SavedLogin } from '../types/logins';
 import type { ScreenProps } from '../types/routes';
-import { extractSite } from '../utils/urlHost';
+import { extractSite } from '../utils/url/urlHost';
 
 /** One login, to reveal, copy, restore, move or delete. */
 export function LoginDetailsScreen({ navigation, route }: ScreenProps<'LoginDetails'>): ReactNode {

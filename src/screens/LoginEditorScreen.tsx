@@ -12,7 +12,7 @@ import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useReportedAction } from '../hooks/useReportedAction';
 import { addLogin, editLogin } from '../store/logins/manageThunks';
 import type { ScreenProps } from '../types/routes';
-import { type LoginFormValues, validateLoginForm } from '../utils/loginForm';
+import { type LoginFormValues, validateLoginForm } from '../utils/logins/loginForm';
 
 interface FieldBinding {
     value: string;

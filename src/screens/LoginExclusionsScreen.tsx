@@ -14,7 +14,7 @@ import { useReportedAction } from '../hooks/useReportedAction';
 import { listExcludedOrigins } from '../store/logins/loginQueries';
 import { removeExclusion } from '../store/logins/saveThunks';
 import type { ScreenProps } from '../types/routes';
-import { formatOrigin } from '../utils/formatOrigin';
+import { formatOrigin } from '../utils/url/formatOrigin';
 
 /** The sites on which a Space never offers to save a password. */
 export function LoginExclusionsScreen({ route }: ScreenProps<'LoginExclusions'>): ReactNode {

@@ -5,9 +5,9 @@ import { SearchResults } from '../components/search/SearchResults';
 import { SearchField } from '../components/SearchField';
 import { SpaceIcon } from '../components/spaces/SpaceIcon';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
-import { sidebarClosed } from '../store/browser/browserSlice';
-import { submitAddressInput } from '../store/browser/openAddress';
+import { submitAddressInput } from '../store/browsing/openAddress';
 import { selectCurrentScope, selectScopeName } from '../store/spaces/spaceSelectors';
+import { sidebarClosed } from '../store/ui/browserSlice';
 import { SPACING } from '../theme/tokens';
 import type { ScreenProps } from '../types/routes';
 

@@ -14,11 +14,11 @@ import { ScrollBody } from '../components/ScrollBody';
 import { SheetFrame } from '../components/SheetFrame';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { selectCurrentPage } from '../store/pages/pageSelectors';
-import { privateBrowsingShown } from '../store/privateTabs/privateTabsSlice';
+import { privateBrowsingShown } from '../store/selection/privateTabsSlice';
 import { selectCurrentScope, selectScopeName } from '../store/spaces/spaceSelectors';
 import type { ScreenProps } from '../types/routes';
-import { formatPageTitle } from '../utils/tabs';
-import { formatHost } from '../utils/url';
+import { formatPageTitle } from '../utils/records/tabs';
+import { formatHost } from '../utils/url/url';
 
 /** The toolbar's menu: the current page's tools, if there is a page, and shortcuts to the rest of the app. */
 export function PageMenuSheet({ navigation }: ScreenProps<'PageMenu'>): ReactNode {

@@ -13,10 +13,10 @@ import { LoginList } from '../components/logins/LoginList';
 import { LoginSelectionBar } from '../components/logins/LoginSelectionBar';
 import { TransferProgress } from '../components/TransferProgress';
 import { useDialogs } from '../context/DialogsContext';
+import { useLoginExport } from '../hooks/logins/useLoginExport';
+import { useLoginList } from '../hooks/logins/useLoginList';
+import { usePasswordLock } from '../hooks/logins/usePasswordLock';
 import { useBackHandler } from '../hooks/useBackHandler';
-import { useLoginExport } from '../hooks/useLoginExport';
-import { useLoginList } from '../hooks/useLoginList';
-import { usePasswordLock } from '../hooks/usePasswordLock';
 import type { ScreenProps } from '../types/routes';
 
 /** One Space's logins, behind device authentication. */

@@ -11,12 +11,12 @@ import { TabIcon } from '../components/sidebar/TabIcon';
 import { StatusMessage } from '../components/StatusMessage';
 import { useAppDispatch, useAppSelector, useAppStore } from '../hooks/storeHooks';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import { selectSavedLocationName, selectSavedTab } from '../store/folders/folderSelectors';
-import { removeSavedPage } from '../store/tabs/savedPageThunks';
-import type { RootState } from '../store/types';
+import type { RootState } from '../store/core/types';
+import { removeSavedPage } from '../store/sidebar/savedPageThunks';
+import { selectSavedLocationName, selectSavedTab } from '../store/tabs/folderSelectors';
 import type { Tab } from '../types/records';
 import type { RouteParams, ScreenProps } from '../types/routes';
-import { formatPageTitle } from '../utils/tabs';
+import { formatPageTitle } from '../utils/records/tabs';
 
 interface SaveSubject {
     /** Undefined for a tab that is closed or private. */

@@ -13,7 +13,7 @@ import { ScrollBody } from '../components/ScrollBody';
 import { SpaceIcon } from '../components/spaces/SpaceIcon';
 import { useServices } from '../context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
-import { requestDefaultBrowserRole } from '../store/browser/defaultBrowser';
+import { requestDefaultBrowserRole } from '../store/links/defaultBrowser';
 import { settingsChanged } from '../store/settings/settingsSlice';
 import { selectSpaces } from '../store/spaces/spaceSelectors';
 import type { ScreenProps } from '../types/routes';

@@ -9,14 +9,14 @@ import { SheetFrame } from '../components/SheetFrame';
 import { SpaceChooser } from '../components/spaces/SpaceChooser';
 import { AccentProvider } from '../context/AccentProvider';
 import { useAppDispatch, useAppSelector, useAppStore } from '../hooks/storeHooks';
-import { sidebarClosed } from '../store/browser/browserSlice';
-import { sharedLinkRemoved } from '../store/shareIn/sharedLinksSlice';
+import { openUrlInNewTab } from '../store/browsing/tabThunks';
+import { sharedLinkRemoved } from '../store/links/sharedLinksSlice';
 import { selectCurrentSpace, selectSpace, selectSpaceTheme } from '../store/spaces/spaceSelectors';
-import { openUrlInNewTab } from '../store/tabs/tabThunks';
+import { sidebarClosed } from '../store/ui/browserSlice';
 import { SPACING } from '../theme/tokens';
 import type { ScreenProps } from '../types/routes';
 import { formatCount } from '../utils/formatCount';
-import { formatHost, stripCredentials } from '../utils/url';
+import { formatHost, stripCredentials } from '../utils/url/url';
 
 function LinkSummary({ url }: { url: string }): ReactNode {
     return (

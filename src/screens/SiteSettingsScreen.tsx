@@ -17,7 +17,7 @@ import { changeSiteSetting, clearSiteData, resetSiteSettings } from '../store/pe
 import { selectCurrentSpaceId, selectScopeName } from '../store/spaces/spaceSelectors';
 import type { ScreenProps } from '../types/routes';
 import { formatRequester } from '../utils/permissionLabels';
-import { extractSite } from '../utils/urlHost';
+import { extractSite } from '../utils/url/urlHost';
 
 /** The six settings and the website data of one origin, in one Space or in Private Browsing. */
 export function SiteSettingsScreen({ route }: ScreenProps<'SiteSettings'>): ReactNode {

@@ -17,7 +17,7 @@ import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { selectSpaceDraft } from '../store/spaces/spaceSelectors';
 import { createSpace, updateSpace } from '../store/spaces/spaceThunks';
 import type { ScreenProps } from '../types/routes';
-import { resolveIconValue, validateSpaceName, type SpaceDraft } from '../utils/spaces';
+import { resolveIconValue, validateSpaceName, type SpaceDraft } from '../utils/records/spaces';
 
 /** Creates a Space or edits one. */
 export function SpaceEditorScreen({ navigation, route }: ScreenProps<'SpaceEditor'>): ReactNode {

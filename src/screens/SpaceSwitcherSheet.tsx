@@ -10,14 +10,14 @@ import { SpaceChooser } from '../components/spaces/SpaceChooser';
 import { SpaceIcon } from '../components/spaces/SpaceIcon';
 import { SpaceSwitcherRow } from '../components/spaces/SpaceSwitcherRow';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { openUrlInNewTab } from '../store/browsing/tabThunks';
 import { selectCurrentUrl } from '../store/pages/pageSelectors';
-import { privateBrowsingShown } from '../store/privateTabs/privateTabsSlice';
+import { privateBrowsingShown } from '../store/selection/privateTabsSlice';
 import { selectCurrentScope, selectSpaces } from '../store/spaces/spaceSelectors';
 import { moveSpace } from '../store/spaces/spaceThunks';
-import { openUrlInNewTab } from '../store/tabs/tabThunks';
 import { SPACING } from '../theme/tokens';
 import type { ScreenProps } from '../types/routes';
-import { isHttpUrl, stripCredentials } from '../utils/url';
+import { isHttpUrl, stripCredentials } from '../utils/url/url';
 
 /** Lists the Spaces for switching and reordering, and opens the current page in another one. */
 export function SpaceSwitcherSheet({ navigation }: ScreenProps<'SpaceSwitcher'>): ReactNode {

@@ -6,14 +6,14 @@ import { SheetFrame } from '../components/SheetFrame';
 import { SiteIcon } from '../components/SiteIcon';
 import { StatusMessage } from '../components/StatusMessage';
 import { useAppSelector, useAppStore } from '../hooks/storeHooks';
+import { selectOpenTabIds } from '../store/browsing/openTabSelectors';
+import { showTab } from '../store/browsing/tabThunks';
+import type { RootState } from '../store/core/types';
 import { groupIntoSplitView } from '../store/splitGroups/splitGroupThunks';
-import { selectOpenTabIds } from '../store/tabs/openTabSelectors';
 import { selectTab, selectVisibleTabIds } from '../store/tabs/tabSelectors';
-import { showTab } from '../store/tabs/tabThunks';
-import type { RootState } from '../store/types';
 import type { ScreenProps } from '../types/routes';
-import { formatPageTitle } from '../utils/tabs';
-import { formatHost } from '../utils/url';
+import { formatPageTitle } from '../utils/records/tabs';
+import { formatHost } from '../utils/url/url';
 
 interface CandidateRowProps {
     tabId: string;

@@ -15,7 +15,7 @@ import { SwitchRow } from '../components/SwitchRow';
 import { SyncStatusRow } from '../components/sync/SyncStatusRow';
 import { useServices } from '../context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
-import { syncRequested } from '../store/sync/syncSlice';
+import { syncRequested } from '../store/syncStatus/syncSlice';
 import { disableSync, enableSync } from '../sync/syncAccount';
 
 /** The sync toggle, the status, and what sync does and does not send. */

@@ -21,7 +21,7 @@ import { selectSpaceTheme } from '../store/spaces/spaceSelectors';
 import { updateSpace } from '../store/spaces/spaceThunks';
 import { SPACING } from '../theme/tokens';
 import type { ScreenProps } from '../types/routes';
-import { haveSameColors, listThemeColors, replaceThemeColor } from '../utils/themes';
+import { haveSameColors, listThemeColors, replaceThemeColor } from '../utils/records/themes';
 
 /** In the order of `listThemeColors`. */
 const COLOR_LABELS = ['Emblem background', 'Emblem shape', 'Emblem detail', 'Sidebar'];

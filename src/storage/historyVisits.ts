@@ -3,7 +3,7 @@ import { DURATION_MS_BY_TIME_RANGE } from '../constants/history';
 import type { Visit } from '../types/history';
 import { addVisitToFrecency } from '../utils/frecency';
 import { buildPageSearchText } from '../utils/textSearch';
-import { extractHost } from '../utils/urlHost';
+import { extractHost } from '../utils/url/urlHost';
 import type { Database } from './database';
 
 const LONGEST_TIME_RANGE_MS = Math.max(...Object.values(DURATION_MS_BY_TIME_RANGE));

@@ -1,8 +1,8 @@
 import { CompiledQuery, type SelectQueryBuilder, sql } from 'kysely';
 import type { LoginAccount, SavedLogin } from '../types/logins';
-import { getAccountKey } from '../utils/loginMatching';
-import { buildLoginSearchText, splitLoginSearchWords } from '../utils/loginSearch';
-import { extractSite } from '../utils/urlHost';
+import { getAccountKey } from '../utils/logins/loginMatching';
+import { buildLoginSearchText, splitLoginSearchWords } from '../utils/logins/loginSearch';
+import { extractSite } from '../utils/url/urlHost';
 import type { Database, DatabaseSchema } from './database';
 import type { LoginRow } from './schema/loginTables';
 import { buildValueList } from './valueList';

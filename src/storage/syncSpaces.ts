@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { RECORD_TABLE_NAMES } from '../constants/records';
 import type { Space } from '../types/records';
-import type { SpaceSnapshot } from '../utils/syncSpaces';
+import type { SpaceSnapshot } from '../utils/sync/syncSpaces';
 import type { Database } from './database';
 import { readRecordsById, readRecordsWhere, readSpaceRecords } from './records';
 

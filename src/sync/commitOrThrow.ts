@@ -1,5 +1,5 @@
+import type { AppThunk } from '../store/core/types';
 import { commitChanges, type ChangeRule } from '../store/records/commitChanges';
-import type { AppThunk } from '../store/types';
 import type { ChangeOrigin, ChangeSet } from '../types/records';
 
 /** `commitChanges` for a step that the rest of a sync depends on. */

@@ -5,13 +5,13 @@ import { FIRST_SPACE_ID } from '../constants/recordIds';
 import type { Database } from '../storage/database';
 import { readRecordsById } from '../storage/records';
 import { buildSpaceSnapshot, hasSpaceRows, moveLocalRows } from '../storage/syncSpaces';
+import type { AppThunk } from '../store/core/types';
 import { enqueueLoginTask } from '../store/logins/loginQueue';
-import type { AppThunk } from '../store/types';
 import type { ChangeSet, Space } from '../types/records';
 import type { WebEngine } from '../types/webEngine';
-import { createFirstLaunchRecords } from '../utils/spaces';
-import { encodeWireRecords } from '../utils/syncCodec';
-import { reassignSpaceId, type SpaceSnapshot } from '../utils/syncSpaces';
+import { createFirstLaunchRecords } from '../utils/records/spaces';
+import { encodeWireRecords } from '../utils/sync/syncCodec';
+import { reassignSpaceId, type SpaceSnapshot } from '../utils/sync/syncSpaces';
 import { commitOrThrow } from './commitOrThrow';
 import type { SyncSession } from './syncSession';
 

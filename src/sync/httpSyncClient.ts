@@ -1,9 +1,9 @@
 import type { ZodType } from 'zod';
 import type { SyncClient } from '../types/syncClient';
-import { pullResponseSchema, pushResponseSchema } from '../utils/syncProtocol';
-import { SyncRequestError, type SyncRequestErrorKind } from '../utils/syncRequestError';
-import { isSecureUrl } from '../utils/syncTransport';
-import { getHttpOrigin } from '../utils/url';
+import { pullResponseSchema, pushResponseSchema } from '../utils/sync/syncProtocol';
+import { SyncRequestError, type SyncRequestErrorKind } from '../utils/sync/syncRequestError';
+import { isSecureUrl } from '../utils/sync/syncTransport';
+import { getHttpOrigin } from '../utils/url/url';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 

@@ -3,11 +3,11 @@ import type { Database } from '../storage/database';
 import { readRecordsById } from '../storage/records';
 import { removeSpaceDeletion, writeSpaceDeletion } from '../storage/spaceDeletions';
 import { buildSpaceSnapshot, readDeletedSpaceIds, takeSpaceSnapshot, writeSpaceSnapshot } from '../storage/syncSpaces';
-import type { RootState } from '../store/types';
+import type { RootState } from '../store/core/types';
 import type { ChangeSet, RecordByTable, RecordLists, RecordTableName, Space } from '../types/records';
-import { applyChanges } from '../utils/records';
-import { combineTabVersions, isRemoteNewer, mergeTab } from '../utils/syncMerge';
-import { createReplacementSpace } from '../utils/syncSpaces';
+import { applyChanges } from '../utils/records/records';
+import { combineTabVersions, isRemoteNewer, mergeTab } from '../utils/sync/syncMerge';
+import { createReplacementSpace } from '../utils/sync/syncSpaces';
 
 type RecordMerger<Item> = (remote: Item, local?: Item) => Item;
 

@@ -1,11 +1,11 @@
 import { FIRST_SPACE_ID } from '../constants/recordIds';
 import { readSyncState, updateSyncState } from '../storage/syncState';
+import { finishSpaceDeletions } from '../store/app/spaceDeletion';
 import { archiveExpiredTabs } from '../store/archive/autoArchiveTabs';
-import { finishSpaceDeletions } from '../store/spaces/spaceDeletion';
-import type { AppThunk } from '../store/types';
+import type { AppThunk } from '../store/core/types';
 import type { RecordLists } from '../types/records';
 import type { StoredSyncState } from '../types/sync';
-import { decodeWireRecords } from '../utils/syncCodec';
+import { decodeWireRecords } from '../utils/sync/syncCodec';
 import { commitOrThrow } from './commitOrThrow';
 import { claimFirstLaunchSpace, reconcileFirstLaunchSpace } from './firstLaunchSpace';
 import { mergeRemoteRecords } from './mergeRemoteRecords';

@@ -1,15 +1,15 @@
 import { v4 as createUuid } from 'uuid';
 import { readUnconfirmedDeletions, removeSpaceDeletion, writeSpaceDeletion } from '../storage/spaceDeletions';
 import { moveLocalRows, readOrphanedRecords, takeSpaceSnapshot } from '../storage/syncSpaces';
+import { finishSpaceDeletions } from '../store/app/spaceDeletion';
+import type { AppThunk } from '../store/core/types';
 import { loginSpaceData } from '../store/logins/loginSpaceData';
 import { commitChanges } from '../store/records/commitChanges';
-import { finishSpaceDeletions } from '../store/spaces/spaceDeletion';
-import { syncRequested, syncStateChanged } from '../store/sync/syncSlice';
-import type { AppThunk } from '../store/types';
+import { syncRequested, syncStateChanged } from '../store/syncStatus/syncSlice';
 import type { UnconfirmedSpaceDeletion } from '../types/sync';
 import { logError } from '../utils/log';
-import { reassignContentIds, reassignSpaceId } from '../utils/syncSpaces';
-import { toFolderTombstone, toSplitGroupTombstone, toTabTombstone } from '../utils/tombstones';
+import { toFolderTombstone, toSplitGroupTombstone, toTabTombstone } from '../utils/records/tombstones';
+import { reassignContentIds, reassignSpaceId } from '../utils/sync/syncSpaces';
 import { commitOrThrow } from './commitOrThrow';
 
 /** Deletes what the device that deleted a Space did not know of, such as a tab that another one opened offline. */

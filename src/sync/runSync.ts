@@ -1,11 +1,11 @@
 import { resetSyncProgress } from '../storage/syncQueue';
 import { readSyncState, updateSyncState } from '../storage/syncState';
-import { selectIsSyncEnabled } from '../store/sync/syncSelectors';
-import { syncStateChanged, type SyncProblem } from '../store/sync/syncSlice';
-import type { AppThunk } from '../store/types';
+import type { AppThunk } from '../store/core/types';
+import { selectIsSyncEnabled } from '../store/syncStatus/syncSelectors';
+import { syncStateChanged, type SyncProblem } from '../store/syncStatus/syncSlice';
 import type { RejectionReason } from '../types/syncClient';
 import { logError } from '../utils/log';
-import { SyncRequestError } from '../utils/syncRequestError';
+import { SyncRequestError } from '../utils/sync/syncRequestError';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
 import { deleteOrphanedRecords, reviewSpaceDeletions } from './remoteSpaceDeletions';

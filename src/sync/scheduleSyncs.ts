@@ -1,8 +1,8 @@
 import { RECORD_TABLE_NAMES } from '../constants/records';
-import type { EffectContext } from '../store/effectContext';
+import type { EffectContext } from '../store/core/effectContext';
 import { changesCommitted } from '../store/records/recordsReducer';
-import { selectIsSyncEnabled } from '../store/sync/syncSelectors';
-import { syncRequested } from '../store/sync/syncSlice';
+import { selectIsSyncEnabled } from '../store/syncStatus/syncSelectors';
+import { syncRequested } from '../store/syncStatus/syncSlice';
 import { runSync } from './runSync';
 
 const EDIT_DEBOUNCE_MS = 2000;

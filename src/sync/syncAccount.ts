@@ -1,9 +1,9 @@
 import { resetSyncProgress } from '../storage/syncQueue';
 import { readSyncState, updateSyncState } from '../storage/syncState';
+import type { AppThunk } from '../store/core/types';
 import { reportFailure, SAVE_FAILURE_MESSAGE } from '../store/notice/reportFailure';
-import { syncRequested, syncStateChanged, type SyncProblem } from '../store/sync/syncSlice';
-import type { AppThunk } from '../store/types';
-import { readAccountKey } from '../utils/syncIdToken';
+import { syncRequested, syncStateChanged, type SyncProblem } from '../store/syncStatus/syncSlice';
+import { readAccountKey } from '../utils/sync/syncIdToken';
 import { getSessionQueue, ID_TOKEN_SECRET_REF } from './syncSession';
 
 interface Credential {

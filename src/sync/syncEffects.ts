@@ -1,4 +1,4 @@
-import type { Effect, EffectContext } from '../store/effectContext';
+import type { Effect, EffectContext } from '../store/core/effectContext';
 import { reportFailure } from '../store/notice/reportFailure';
 import { reviewSpaceDeletions } from './remoteSpaceDeletions';
 import { scheduleSyncs } from './scheduleSyncs';

@@ -1,10 +1,10 @@
-import { definePerStoreValue } from '../store/perStoreValue';
+import { definePerStoreValue } from '../store/core/perStoreValue';
+import type { AppThunk } from '../store/core/types';
 import { settingsChanged } from '../store/settings/settingsSlice';
-import { selectIsSyncEnabled } from '../store/sync/syncSelectors';
-import type { AppThunk } from '../store/types';
+import { selectIsSyncEnabled } from '../store/syncStatus/syncSelectors';
 import type { PullRequest, PullResponse, PushRequest, PushResponse } from '../types/syncClient';
 import { createSerialQueue } from '../utils/serialQueue';
-import { SyncRequestError } from '../utils/syncRequestError';
+import { SyncRequestError } from '../utils/sync/syncRequestError';
 
 export const ID_TOKEN_SECRET_REF = 'sync-id-token';
 

@@ -1,4 +1,4 @@
-import type { EffectContext } from '../store/effectContext';
+import type { EffectContext } from '../store/core/effectContext';
 import { destroyPage } from '../store/pages/pageLifecycle';
 import { selectIsPageVisible, selectPages } from '../store/pages/pageSelectors';
 import { changesCommitted } from '../store/records/recordsReducer';

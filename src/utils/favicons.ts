@@ -1,7 +1,7 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { FAVICON_SIZE } from '../constants/favicons';
-import { getSite } from './url';
-import { toUnicodeHost } from './urlHost';
+import { getSite } from './url/url';
+import { toUnicodeHost } from './url/urlHost';
 
 /** Holds a PNG of `FAVICON_SIZE` whose pixels do not compress at all. */
 const MAX_DATA_URI_LENGTH = 24_000;

@@ -1,8 +1,8 @@
 import { OPAQUE_ORIGIN } from '../constants/permissions';
 import type { DevicePermissionKind } from '../types/pageRequests';
 import type { PermissionKind, SiteChoices } from '../types/permissions';
-import { formatOrigin } from './formatOrigin';
 import { listStoredChoices } from './permissions';
+import { formatOrigin } from './url/formatOrigin';
 
 const NOUN_BY_KIND: Record<PermissionKind, string> = {
     camera: 'camera',

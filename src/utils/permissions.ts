@@ -8,7 +8,7 @@ import type {
     SitePermission,
 } from '../types/permissions';
 import type { BlockingPolicy } from '../types/webEngine';
-import { parseOrigin } from './url';
+import { parseOrigin } from './url/url';
 
 function decideKind(kind: PermissionKind, query: PermissionQuery, choicesByOrigin: ChoicesByOrigin): PermissionValue {
     // A frame inherits the top page's denial, but never its grant.

@@ -1,7 +1,7 @@
 import { DEFAULT_SEARCH_ENGINE } from '../constants/searchEngines';
 import type { SearchDefaults, SearchEngine } from '../types/records';
 import { normalizeSearchText } from './textSearch';
-import { parseUrl, stripCredentials } from './url';
+import { parseUrl, stripCredentials } from './url/url';
 import { validateName } from './validateName';
 
 const MAX_NAME_LENGTH = 40;

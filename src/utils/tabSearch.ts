@@ -1,5 +1,5 @@
 import type { BrowserTab } from '../types/pages';
-import { isPrivateTab } from './tabs';
+import { isPrivateTab } from './records/tabs';
 import { buildPageSearchText } from './textSearch';
 
 export interface SearchableTab {

@@ -1,4 +1,4 @@
-import { extractHost, toUnicodeHost } from './urlHost';
+import { extractHost, toUnicodeHost } from './url/urlHost';
 
 /** The rest of a longer query is ignored. The limit keeps a pasted document within SQLite's expression limits. */
 const MAX_QUERY_LENGTH = 512;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { FIRST_SPACE_ID } from '../../src/constants/recordIds';
+import { discardTab } from '../../src/store/browsing/tabThunks';
 import { spaceShown } from '../../src/store/selection/selectionSlice';
-import { discardTab } from '../../src/store/tabs/tabThunks';
 import { openLoadedTab } from '../fixtures/browsing';
 import { createFaviconUri, sendFavicon } from '../fixtures/history';
 import { openHistoryScreen } from '../support/historyScreens';

@@ -1,5 +1,5 @@
-import { privateBrowsingShown } from '../../src/store/privateTabs/privateTabsSlice';
 import { deleteSearchEngine, saveSearchEngine } from '../../src/store/searchEngines/searchEngineThunks';
+import { privateBrowsingShown } from '../../src/store/selection/privateTabsSlice';
 import { addSpace } from '../fixtures/browsing';
 import { getRequestedUrl, openSearchEnginesScreen } from '../support/historyScreens';
 import { pressControl, renderApp, runAndSettle, submitAddress } from '../support/renderApp';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { launchStatusChanged } from '../../src/store/launch/launchSlice';
 import { selectCurrentPage } from '../../src/store/pages/pageSelectors';
 import { spaceShown } from '../../src/store/selection/selectionSlice';
 import { selectCurrentSpaceId, selectSpace } from '../../src/store/spaces/spaceSelectors';
 import { selectSpaceTabs } from '../../src/store/tabs/tabSelectors';
+import { launchStatusChanged } from '../../src/store/ui/launchSlice';
 import { addSpace, openLoadedTab } from '../fixtures/browsing';
 import { captureWarnings } from '../support/expectedWarnings';
 import { enterText, pressControl, renderApp, runAndSettle } from '../support/renderApp';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { deleteSpace } from '../../src/store/spaces/spaceDeletion';
+import { deleteSpace } from '../../src/store/app/spaceDeletion';
 import { FakeSyncClient } from '../fakes/fakeSyncClient';
 import { addSpace } from '../fixtures/browsing';
 import { listSpaceNames, startDevice, startSyncedDevices, syncInOrder } from '../fixtures/syncDevices';

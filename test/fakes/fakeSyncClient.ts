@@ -7,8 +7,8 @@ import type {
     SyncClient,
     WireRecord,
 } from '../../src/types/syncClient';
-import { getRecordKey, takePage, wireRecordSchema } from '../../src/utils/syncProtocol';
-import { SyncRequestError, type SyncRequestErrorKind } from '../../src/utils/syncRequestError';
+import { getRecordKey, takePage, wireRecordSchema } from '../../src/utils/sync/syncProtocol';
+import { SyncRequestError, type SyncRequestErrorKind } from '../../src/utils/sync/syncRequestError';
 
 interface Account {
     /** In order of `changeNumber`. */

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { FIRST_SPACE_ID } from '../../src/constants/recordIds';
 import { selectVisibleTabIds } from '../../src/store/tabs/tabSelectors';
-import { formatBookmarkHtml } from '../../src/utils/bookmarkHtml';
+import { formatBookmarkHtml } from '../../src/utils/bookmarks/bookmarkHtml';
 import { expireTabs } from '../fixtures/archive';
 import { createLink, readSavedNodes } from '../fixtures/bookmarks';
 import { addSpace } from '../fixtures/browsing';

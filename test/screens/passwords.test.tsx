@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { spaceShown } from '../../src/store/selection/selectionSlice';
-import { formatLoginCsv } from '../../src/utils/loginCsv';
+import { formatLoginCsv } from '../../src/utils/logins/loginCsv';
 import { addSpace } from '../fixtures/browsing';
 import { ADA, BOB, buildCredentials, readCredentials, startOnLoginPage } from '../fixtures/logins';
 import { captureWarnings } from '../support/expectedWarnings';

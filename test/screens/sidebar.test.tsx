@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import { sidebarOpened } from '../../src/store/browser/browserSlice';
 import { spaceShown } from '../../src/store/selection/selectionSlice';
 import { settingsChanged } from '../../src/store/settings/settingsSlice';
 import { selectCurrentTabId } from '../../src/store/tabs/tabSelectors';
+import { sidebarOpened } from '../../src/store/ui/browserSlice';
 import { MIN_TOUCH_SIZE } from '../../src/theme/tokens';
 import { addSpace, openLoadedTab } from '../fixtures/browsing';
 import { browseInTab, findTab, getUrl, readOutline, startAppWithOutline, type Outline } from '../fixtures/sidebar';

@@ -1,12 +1,12 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import fc from 'fast-check';
 import { readLaunchRecords } from '../../src/storage/records';
+import { deleteSpace } from '../../src/store/app/spaceDeletion';
 import { settingsChanged } from '../../src/store/settings/settingsSlice';
-import { deleteSpace } from '../../src/store/spaces/spaceDeletion';
 import { updateSpace } from '../../src/store/spaces/spaceThunks';
-import { selectSyncStatus } from '../../src/store/sync/syncSelectors';
-import { encodeWireRecords } from '../../src/utils/syncCodec';
-import { SyncRequestError } from '../../src/utils/syncRequestError';
+import { selectSyncStatus } from '../../src/store/syncStatus/syncSelectors';
+import { encodeWireRecords } from '../../src/utils/sync/syncCodec';
+import { SyncRequestError } from '../../src/utils/sync/syncRequestError';
 import { FakeSyncClient } from '../fakes/fakeSyncClient';
 import { addSpace } from '../fixtures/browsing';
 import { insertFolder, insertTab, startDevice, syncInOrder, turnOnSync, updateTab } from '../fixtures/syncDevices';

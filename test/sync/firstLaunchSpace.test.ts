@@ -1,6 +1,6 @@
 import { FIRST_SPACE_ID } from '../../src/constants/recordIds';
 import { THEME_TEMPLATES } from '../../src/constants/themeTemplates';
-import { deleteSpace } from '../../src/store/spaces/spaceDeletion';
+import { deleteSpace } from '../../src/store/app/spaceDeletion';
 import { selectSpaceTheme } from '../../src/store/spaces/spaceSelectors';
 import { updateSpace } from '../../src/store/spaces/spaceThunks';
 import { selectCurrentTabId } from '../../src/store/tabs/tabSelectors';

@@ -1,6 +1,6 @@
+import { countSpaceContents } from '../../src/store/app/spaceDeletion';
 import { addLogin } from '../../src/store/logins/manageThunks';
 import { updateSiteChoices } from '../../src/store/permissions/permissionThunks';
-import { countSpaceContents } from '../../src/store/spaces/spaceDeletion';
 import { openLoadedTab } from '../fixtures/browsing';
 import { ADA } from '../fixtures/logins';
 import { findSpace } from '../fixtures/syncDevices';

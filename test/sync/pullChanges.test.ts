@@ -1,8 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { FIRST_SPACE_ID } from '../../src/constants/recordIds';
+import { deleteSpace } from '../../src/store/app/spaceDeletion';
+import { showTab } from '../../src/store/browsing/tabThunks';
 import { selectTabPage } from '../../src/store/pages/pageSelectors';
-import { deleteSpace } from '../../src/store/spaces/spaceDeletion';
-import { showTab } from '../../src/store/tabs/tabThunks';
 import { runSync } from '../../src/sync/runSync';
 import { FakeSyncClient } from '../fakes/fakeSyncClient';
 import { addSpace, openLoadedTab } from '../fixtures/browsing';

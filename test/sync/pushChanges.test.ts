@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { FIRST_SPACE_ID } from '../../src/constants/recordIds';
-import { SyncRequestError } from '../../src/utils/syncRequestError';
+import { SyncRequestError } from '../../src/utils/sync/syncRequestError';
 import { FakeSyncClient } from '../fakes/fakeSyncClient';
 import { openLoadedTab } from '../fixtures/browsing';
 import {

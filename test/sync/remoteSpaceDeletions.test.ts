@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { FIRST_SPACE_ID } from '../../src/constants/recordIds';
+import { deleteSpace } from '../../src/store/app/spaceDeletion';
 import { addLogin } from '../../src/store/logins/manageThunks';
-import { deleteSpace } from '../../src/store/spaces/spaceDeletion';
 import { selectSpaces } from '../../src/store/spaces/spaceSelectors';
 import { updateSpace } from '../../src/store/spaces/spaceThunks';
 import { eraseDeletedSpace, keepDeletedSpace } from '../../src/sync/remoteSpaceDeletions';

@@ -1,8 +1,8 @@
 import { FIRST_SPACE_ID } from '../../src/constants/recordIds';
+import { addTab } from '../../src/store/browsing/tabThunks';
 import { importLogins } from '../../src/store/logins/importThunks';
 import { archiveItems } from '../../src/store/sidebar/removalThunks';
 import { selectSpaceTabs } from '../../src/store/tabs/tabSelectors';
-import { addTab } from '../../src/store/tabs/tabThunks';
 import { buildCredentials, pauseKeystoreWrites, previewEntries, readLoginRows } from '../fixtures/logins';
 import { findSpace, startDeviceBeforeIdReplacement, syncInOrder } from '../fixtures/syncDevices';
 import { captureWarnings } from '../support/expectedWarnings';

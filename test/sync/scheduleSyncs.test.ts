@@ -1,5 +1,5 @@
-import { selectSyncStatus } from '../../src/store/sync/syncSelectors';
-import { syncRequested } from '../../src/store/sync/syncSlice';
+import { selectSyncStatus } from '../../src/store/syncStatus/syncSelectors';
+import { syncRequested } from '../../src/store/syncStatus/syncSlice';
 import { disableSync } from '../../src/sync/syncAccount';
 import { FakeSyncClient } from '../fakes/fakeSyncClient';
 import { insertTab, startDevice, turnOnSync, updateTab } from '../fixtures/syncDevices';

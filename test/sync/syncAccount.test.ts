@@ -1,4 +1,4 @@
-import { selectSyncStatus } from '../../src/store/sync/syncSelectors';
+import { selectSyncStatus } from '../../src/store/syncStatus/syncSelectors';
 import { disableSync } from '../../src/sync/syncAccount';
 import { buildIdToken, FakeSyncClient } from '../fakes/fakeSyncClient';
 import { insertTab, startDevice, startSyncedDevices, syncInOrder, turnOnSync } from '../fixtures/syncDevices';

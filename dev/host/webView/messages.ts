@@ -3,7 +3,7 @@ import { OPAQUE_ORIGIN } from '../../../src/constants/permissions';
 import { MAX_SCRIPT_MESSAGE_LENGTH } from '../../../src/constants/scriptMessageLimits';
 import type { DevicePermissionKind } from '../../../src/types/pageRequests';
 import { logError } from '../../../src/utils/log';
-import { getHttpOrigin } from '../../../src/utils/url';
+import { getHttpOrigin } from '../../../src/utils/url/url';
 import type { PageMessage } from '../../protocol';
 import type { PageSession } from './pageSession';
 import type { PageState } from './pageState';

@@ -1,5 +1,5 @@
 import type { LoadFailureReason, NavigationType } from '../../../src/types/engineEvents';
-import { isHttpUrl } from '../../../src/utils/url';
+import { isHttpUrl } from '../../../src/utils/url/url';
 import type { PageSession } from './pageSession';
 
 export interface Navigation {

@@ -1,4 +1,4 @@
-import { isHttpUrl } from '../../../src/utils/url';
+import { isHttpUrl } from '../../../src/utils/url/url';
 import type { DocumentState } from '../../protocol';
 import { ignoreTeardownError, type PageSession } from './pageSession';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { OPAQUE_ORIGIN } from '../../../src/constants/permissions';
 import type { PageRequest, RequestAnswer } from '../../../src/types/pageRequests';
-import { getHttpOrigin } from '../../../src/utils/url';
+import { getHttpOrigin } from '../../../src/utils/url/url';
 import { ignoreTeardownError, type PageSession } from './pageSession';
 
 type AnswerHandler = (answer: RequestAnswer) => Promise<unknown>;

@@ -6,14 +6,14 @@ import { useDialogs } from '../../context/DialogsContext';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { deleteArchivedTab, restoreArchivedTab } from '../../store/archive/archiveThunks';
-import { sidebarClosed } from '../../store/browser/browserSlice';
-import { copyUrl } from '../../store/browser/shareUrl';
+import { copyUrl } from '../../store/browsing/shareUrl';
+import { showTab } from '../../store/browsing/tabThunks';
 import { noticeShown } from '../../store/notice/noticeSlice';
-import { showTab } from '../../store/tabs/tabThunks';
+import { sidebarClosed } from '../../store/ui/browserSlice';
 import type { ArchiveEntry } from '../../types/archive';
 import { formatCount } from '../../utils/formatCount';
-import { formatPageTitle } from '../../utils/tabs';
-import { formatHost } from '../../utils/url';
+import { formatPageTitle } from '../../utils/records/tabs';
+import { formatHost } from '../../utils/url/url';
 import { PageRowWithMenu } from '../search/PageRowWithMenu';
 
 interface ArchiveRowProps {

@@ -8,7 +8,7 @@ import { exportBookmarks } from '../../store/bookmarks/bookmarkThunks';
 import { selectSpaceTabs } from '../../store/tabs/tabSelectors';
 import type { Space } from '../../types/records';
 import { formatCount } from '../../utils/formatCount';
-import { isSavedTab } from '../../utils/tabs';
+import { isSavedTab } from '../../utils/records/tabs';
 import { ItemRow } from '../ItemRow';
 import { RowGroup } from '../RowGroup';
 import { ScrollBody } from '../ScrollBody';

@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/tokens';
-import { formatHost } from '../../utils/url';
+import { formatHost } from '../../utils/url/url';
 import { AppText } from '../AppText';
 
 interface AddressSummaryProps {

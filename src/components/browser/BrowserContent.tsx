@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
+import type { AddressEditor } from '../../hooks/browser/useAddressEditor';
+import type { BrowserMotion } from '../../hooks/browser/useBrowserMotion';
+import { useFocusedSideStyle } from '../../hooks/browser/useFocusedSideStyle';
 import { useAppSelector } from '../../hooks/storeHooks';
-import type { AddressEditor } from '../../hooks/useAddressEditor';
-import type { BrowserMotion } from '../../hooks/useBrowserMotion';
-import { useFocusedSideStyle } from '../../hooks/useFocusedSideStyle';
 import { selectIsPeekOpen } from '../../store/pages/pageSelectors';
 import { MAX_CONTENT_WIDTH } from '../../theme/tokens';
 import type { WindowLayout } from '../../types/layout';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import type { AddressEditor } from '../../hooks/browser/useAddressEditor';
+import type { BrowserMotion } from '../../hooks/browser/useBrowserMotion';
 import { useAppSelector } from '../../hooks/storeHooks';
-import type { AddressEditor } from '../../hooks/useAddressEditor';
-import type { BrowserMotion } from '../../hooks/useBrowserMotion';
 import { selectCurrentPage } from '../../store/pages/pageSelectors';
 import { selectVisibleTabIds } from '../../store/tabs/tabSelectors';
 import { SPACING } from '../../theme/tokens';

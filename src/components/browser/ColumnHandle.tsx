@@ -4,12 +4,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { usePalette } from '../../context/PaletteContext';
+import type { PageArrangement } from '../../hooks/browser/usePageFrameStyle';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import type { PageArrangement } from '../../hooks/usePageFrameStyle';
 import { selectCurrentSplitGroup } from '../../store/splitGroups/splitGroupSelectors';
 import { resizeColumns } from '../../store/splitGroups/splitGroupThunks';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../theme/tokens';
-import { getColumnSpan, moveColumnDivider } from '../../utils/columnWidths';
+import { getColumnSpan, moveColumnDivider } from '../../utils/records/columnWidths';
 import { createAdjustableProps } from './adjustableProps';
 
 /** The fraction of the page area that one screen reader adjustment moves the divider by. */

@@ -7,7 +7,7 @@ import { selectPage, selectPageUrl } from '../../store/pages/pageSelectors';
 import { selectActiveIndex } from '../../store/splitGroups/splitGroupSelectors';
 import { focusSplitPage, removeFromSplitView } from '../../store/splitGroups/splitGroupThunks';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/tokens';
-import { formatHost } from '../../utils/url';
+import { formatHost } from '../../utils/url/url';
 import { AppText } from '../AppText';
 import { IconAction } from '../IconAction';
 import { TapTarget } from '../TapTarget';

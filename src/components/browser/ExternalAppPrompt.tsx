@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { externalUrlAnswered } from '../../store/browser/browserSlice';
-import { openInExternalApp } from '../../store/browser/openAddress';
+import { openInExternalApp } from '../../store/browsing/openAddress';
+import { externalUrlAnswered } from '../../store/ui/browserSlice';
 import { AlertDialog } from '../AlertDialog';
 import { AppText } from '../AppText';
 

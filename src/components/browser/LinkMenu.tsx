@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { useLinkMenuItems } from '../../hooks/browser/useLinkMenuItems';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useLinkMenuItems } from '../../hooks/useLinkMenuItems';
-import { linkMenuClosed, type PressedLink } from '../../store/layout/layoutSlice';
-import { openUrlInNewTab } from '../../store/tabs/tabThunks';
-import { formatHost, stripCredentials } from '../../utils/url';
+import { openUrlInNewTab } from '../../store/browsing/tabThunks';
+import { linkMenuClosed, type PressedLink } from '../../store/ui/layoutSlice';
+import { formatHost, stripCredentials } from '../../utils/url/url';
 import { ActionMenu } from '../ActionMenu';
 import { ScrollBody } from '../ScrollBody';
 import { SheetFrame } from '../SheetFrame';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/storeHooks';
+import type { RootState } from '../../store/core/types';
 import { selectPage } from '../../store/pages/pageSelectors';
-import type { RootState } from '../../store/types';
 import { ProgressMeter } from '../ProgressMeter';
 
 interface LoadProgressProps {

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import type { PageFailure } from '../../types/pages';
-import { formatHost } from '../../utils/url';
+import { formatHost } from '../../utils/url/url';
 import { StatusBody } from '../StatusBody';
 import type { StatusMessageProps } from '../StatusMessage';
 

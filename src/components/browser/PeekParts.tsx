@@ -4,7 +4,7 @@ import { useDialogs } from '../../context/DialogsContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useBackHandler } from '../../hooks/useBackHandler';
-import { closePeek, keepPeekAsTab } from '../../store/layout/peekThunks';
+import { closePeek, keepPeekAsTab } from '../../store/browsing/peekThunks';
 import { selectPage, selectPageUrl, selectPeekPage } from '../../store/pages/pageSelectors';
 import { SPACING } from '../../theme/tokens';
 import { ButtonRow } from '../ButtonRow';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSidebar } from '../../hooks/sidebar/useSidebar';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { useSidebar } from '../../hooks/useSidebar';
 import { selectCurrentScope } from '../../store/spaces/spaceSelectors';
 import { SpaceIcon } from '../spaces/SpaceIcon';
 import { TapTarget } from '../TapTarget';

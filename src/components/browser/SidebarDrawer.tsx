@@ -13,9 +13,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useSidebar } from '../../hooks/sidebar/useSidebar';
+import { useSidebarPalette } from '../../hooks/sidebar/useSidebarPalette';
 import { useBackHandler } from '../../hooks/useBackHandler';
-import { useSidebar } from '../../hooks/useSidebar';
-import { useSidebarPalette } from '../../hooks/useSidebarPalette';
 import { MOTION_DURATION_MS } from '../../theme/tokens';
 import type { Pane } from '../../types/layout';
 import { getSwipeDirection, SWIPE_ACTIVATION_DISTANCE } from '../../utils/swipe';

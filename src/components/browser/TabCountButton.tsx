@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
+import { useSidebar } from '../../hooks/sidebar/useSidebar';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { useSidebar } from '../../hooks/useSidebar';
-import { selectOpenTabIds } from '../../store/tabs/openTabSelectors';
+import { selectOpenTabIds } from '../../store/browsing/openTabSelectors';
 import { RADIUS } from '../../theme/tokens';
 import { formatCount } from '../../utils/formatCount';
 import { AppText } from '../AppText';

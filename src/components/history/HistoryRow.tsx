@@ -6,13 +6,13 @@ import { memo, type ReactNode } from 'react';
 import { useDialogs } from '../../context/DialogsContext';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { sidebarClosed } from '../../store/browser/browserSlice';
-import { copyUrl } from '../../store/browser/shareUrl';
+import { copyUrl } from '../../store/browsing/shareUrl';
+import { openUrlInNewTab } from '../../store/browsing/tabThunks';
 import { deleteHistory } from '../../store/history/historyThunks';
-import { openUrlInNewTab } from '../../store/tabs/tabThunks';
+import { sidebarClosed } from '../../store/ui/browserSlice';
 import type { HistoryEntry } from '../../types/history';
 import { formatCount } from '../../utils/formatCount';
-import { formatPageTitle } from '../../utils/tabs';
+import { formatPageTitle } from '../../utils/records/tabs';
 import { PageRowWithMenu } from '../search/PageRowWithMenu';
 
 interface HistoryRowProps {

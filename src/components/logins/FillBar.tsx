@@ -10,9 +10,9 @@ import { fillGeneratedPassword, fillLogin, listOfferedLogins } from '../../store
 import { selectLoginSpaceName } from '../../store/logins/loginSelectors';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/tokens';
 import type { FillRequest, SavedLogin } from '../../types/logins';
-import { formatOrigin } from '../../utils/formatOrigin';
-import { MIN_GENERATED_PASSWORD_LENGTH } from '../../utils/generatePassword';
-import { formatUsername } from '../../utils/loginLabels';
+import { MIN_GENERATED_PASSWORD_LENGTH } from '../../utils/logins/generatePassword';
+import { formatUsername } from '../../utils/logins/loginLabels';
+import { formatOrigin } from '../../utils/url/formatOrigin';
 import { AppText } from '../AppText';
 import { PageBar } from '../browser/PageBar';
 import { IconAction } from '../IconAction';

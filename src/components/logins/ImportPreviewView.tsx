@@ -2,7 +2,7 @@ import { type ComponentProps, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ImportPreview } from '../../store/logins/importThunks';
 import { SPACING } from '../../theme/tokens';
-import { describeOmissions } from '../../utils/loginLabels';
+import { describeOmissions } from '../../utils/logins/loginLabels';
 import { AppText } from '../AppText';
 import { SegmentedControl } from '../SegmentedControl';
 import { ImportEntryList } from './ImportEntryList';

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import type { ImportPreview, ImportSummary } from '../../store/logins/importThunks';
 import { formatCount } from '../../utils/formatCount';
-import { describeOmissions } from '../../utils/loginLabels';
+import { describeOmissions } from '../../utils/logins/loginLabels';
 import { ItemRow } from '../ItemRow';
 import { RowGroup } from '../RowGroup';
 import { ScrollBody } from '../ScrollBody';

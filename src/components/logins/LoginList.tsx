@@ -1,11 +1,11 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
+import type { LoginListState } from '../../hooks/logins/useLoginList';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { LoginListState } from '../../hooks/useLoginList';
 import type { SavedLogin } from '../../types/logins';
-import { formatOrigin } from '../../utils/formatOrigin';
-import { describeAccount, formatUsername } from '../../utils/loginLabels';
+import { describeAccount, formatUsername } from '../../utils/logins/loginLabels';
+import { formatOrigin } from '../../utils/url/formatOrigin';
 import { GroupedList } from '../GroupedList';
 import { ItemRow } from '../ItemRow';
 import { SearchField } from '../SearchField';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useLoginActions } from '../../hooks/useLoginActions';
+import { useLoginActions } from '../../hooks/logins/useLoginActions';
 import { FooterButtons } from '../FooterButtons';
 
 interface LoginSelectionBarProps {

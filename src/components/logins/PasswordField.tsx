@@ -3,7 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
-import { generatePassword } from '../../utils/generatePassword';
+import { generatePassword } from '../../utils/logins/generatePassword';
 import { FormField } from '../FormField';
 import { IconAction } from '../IconAction';
 import { VERBATIM_INPUT_PROPS } from '../inputProps';

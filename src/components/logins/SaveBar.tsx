@@ -15,9 +15,9 @@ import {
 import { noticeShown } from '../../store/notice/noticeSlice';
 import { MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
 import type { SaveOffer } from '../../types/logins';
-import { formatOrigin } from '../../utils/formatOrigin';
-import { validateUsername } from '../../utils/loginForm';
-import { formatUsername } from '../../utils/loginLabels';
+import { validateUsername } from '../../utils/logins/loginForm';
+import { formatUsername } from '../../utils/logins/loginLabels';
+import { formatOrigin } from '../../utils/url/formatOrigin';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { PageBar } from '../browser/PageBar';

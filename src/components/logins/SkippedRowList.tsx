@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { SkippedRow, SkipReason } from '../../utils/loginCsv';
+import type { SkippedRow, SkipReason } from '../../utils/logins/loginCsv';
 import { GroupedList } from '../GroupedList';
 import { ItemRow } from '../ItemRow';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { useReaderAppearance } from '../../hooks/browser/useReader';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { useReaderAppearance } from '../../hooks/useReader';
 import { selectCurrentPage } from '../../store/pages/pageSelectors';
 import { selectIsReaderOpen } from '../../store/pageTools/readerThunks';
 import { selectCurrentTabId } from '../../store/tabs/tabSelectors';

@@ -7,18 +7,18 @@ import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
+import { useIsArticle } from '../../hooks/browser/useIsArticle';
+import { useReaderColors } from '../../hooks/browser/useReader';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsArticle } from '../../hooks/useIsArticle';
-import { useReaderColors } from '../../hooks/useReader';
 import { useSheetDispatch } from '../../hooks/useSheetDispatch';
-import { copyUrl, shareCurrentPage } from '../../store/browser/shareUrl';
+import { copyUrl, shareCurrentPage } from '../../store/browsing/shareUrl';
+import type { AppThunk } from '../../store/core/types';
 import { exportPdf } from '../../store/pageTools/exportPdf';
 import { closeReader, openReader, selectIsReaderOpen } from '../../store/pageTools/readerThunks';
 import { openToolBar } from '../../store/pageTools/toolBarThunks';
-import type { AppThunk } from '../../store/types';
 import type { Page } from '../../types/pages';
-import { getHttpOrigin } from '../../utils/url';
+import { getHttpOrigin } from '../../utils/url/url';
 import { ActionGrid, type GridAction } from './ActionGrid';
 
 interface PageToolGridProps {

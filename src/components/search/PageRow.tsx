@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import type { BrowsingScope } from '../../types/pages';
-import { formatPageTitle } from '../../utils/tabs';
+import { formatPageTitle } from '../../utils/records/tabs';
 import { toReadableUrl } from '../../utils/textSearch';
 import { ItemRow, type ItemRowProps } from '../ItemRow';
 import { SiteIcon } from '../SiteIcon';

@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
-import { formatPageTitle } from '../../utils/tabs';
+import { formatPageTitle } from '../../utils/records/tabs';
 import { IconAction } from '../IconAction';
 import { PageRow, type PageRowProps } from './PageRow';
 

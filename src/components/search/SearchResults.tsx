@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { openUrl, searchWeb, type OpenTarget } from '../../store/browser/openAddress';
+import { openUrl, searchWeb, type OpenTarget } from '../../store/browsing/openAddress';
+import { showTab } from '../../store/browsing/tabThunks';
+import type { AppThunk } from '../../store/core/types';
 import { selectCurrentScope } from '../../store/spaces/spaceSelectors';
-import { showTab } from '../../store/tabs/tabThunks';
-import type { AppThunk } from '../../store/types';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
 import { SearchRows } from './SearchRows';
 import { SuggestionSections } from './SuggestionSections';

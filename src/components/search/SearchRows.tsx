@@ -5,7 +5,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectSearchEngine } from '../../store/searchEngines/searchEngineSelectors';
 import type { BrowsingScope } from '../../types/pages';
-import { classifyAddressInput } from '../../utils/addressInput';
+import { classifyAddressInput } from '../../utils/url/addressInput';
 import { ItemRow } from '../ItemRow';
 import { RowGroup } from '../RowGroup';
 

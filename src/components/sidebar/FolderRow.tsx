@@ -6,7 +6,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { setFolderCollapsed } from '../../store/folders/folderThunks';
+import { setFolderCollapsed } from '../../store/sidebar/folderThunks';
 import { selectIsMultiSelecting } from '../../store/sidebar/sidebarSelectors';
 import { formatCount } from '../../utils/formatCount';
 import { AppText } from '../AppText';

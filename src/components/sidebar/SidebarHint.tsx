@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../hooks/storeHooks';
+import type { RootState } from '../../store/core/types';
 import { selectIsMultiSelecting } from '../../store/sidebar/sidebarSelectors';
-import { selectCurrentOutline } from '../../store/sidebar/spaceContentsSelectors';
 import { selectIsPrivateShown } from '../../store/spaces/spaceSelectors';
-import type { RootState } from '../../store/types';
+import { selectCurrentOutline } from '../../store/tabs/spaceContentsSelectors';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 

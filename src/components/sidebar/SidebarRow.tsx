@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
+import { useItemShape, useSelectAction } from '../../hooks/sidebar/useSidebarItem';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useItemShape, useSelectAction } from '../../hooks/useSidebarItem';
 import { selectIsMultiSelecting } from '../../store/sidebar/sidebarSelectors';
 import { itemToggled } from '../../store/sidebar/sidebarSlice';
 import { selectIsPrivateShown } from '../../store/spaces/spaceSelectors';
 import { SPACING } from '../../theme/tokens';
-import { getIndentWidth } from '../../utils/folders';
+import { getIndentWidth } from '../../utils/sidebar/folders';
 import { CheckMark } from '../CheckMark';
 import { TapTarget, type TapTargetProps } from '../TapTarget';
 import { DragHandle } from './DragHandle';

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PaletteContext } from '../../context/PaletteContext';
+import { useSidebarPalette } from '../../hooks/sidebar/useSidebarPalette';
 import { useSafeAreaPadding } from '../../hooks/useSafeAreaPadding';
-import { useSidebarPalette } from '../../hooks/useSidebarPalette';
 
 /** The sidebar's background, safe areas and palette. */
 export function SidebarSurface({ children }: PropsWithChildren): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { BrowserTab } from '../../types/pages';
-import { isPrivateTab, isSavedTab } from '../../utils/tabs';
+import { isPrivateTab, isSavedTab } from '../../utils/records/tabs';
 import { SiteIcon } from '../SiteIcon';
 
 interface TabIconProps {

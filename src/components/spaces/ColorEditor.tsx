@@ -1,6 +1,6 @@
 import { colord, type HslColor } from 'colord';
 import { useState, type ReactNode } from 'react';
-import { parseHexColor } from '../../utils/themes';
+import { parseHexColor } from '../../utils/records/themes';
 import { FormField } from '../FormField';
 import { VERBATIM_INPUT_PROPS } from '../inputProps';
 import { PaddedCell } from '../PaddedCell';

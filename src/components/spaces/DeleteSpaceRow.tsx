@@ -4,7 +4,7 @@ import { useDialogs } from '../../context/DialogsContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useReportedAction } from '../../hooks/useReportedAction';
-import { countSpaceContents, deleteSpace } from '../../store/spaces/spaceDeletion';
+import { countSpaceContents, deleteSpace } from '../../store/app/spaceDeletion';
 import { ItemRow } from '../ItemRow';
 import { RowGroup } from '../RowGroup';
 import { DeleteSpaceDialog } from './DeleteSpaceDialog';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { EMBLEMS } from '../../constants/emblems';
 import type { SpaceIconKind } from '../../types/records';
 import { findLastEmoji } from '../../utils/emoji';
-import { resolveIconValue, toMonogram, type SpaceDraft } from '../../utils/spaces';
+import { resolveIconValue, toMonogram, type SpaceDraft } from '../../utils/records/spaces';
 import { FormField } from '../FormField';
 import { PaddedCell } from '../PaddedCell';
 import { SegmentedControl, type Segment } from '../SegmentedControl';

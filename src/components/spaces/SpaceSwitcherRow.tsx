@@ -8,7 +8,7 @@ import { selectCurrentScope } from '../../store/spaces/spaceSelectors';
 import { moveSpace } from '../../store/spaces/spaceThunks';
 import { selectTab } from '../../store/tabs/tabSelectors';
 import type { Space } from '../../types/records';
-import { formatPageTitle } from '../../utils/tabs';
+import { formatPageTitle } from '../../utils/records/tabs';
 import { GroupCell } from '../GroupCell';
 import { IconAction } from '../IconAction';
 import { ItemRow } from '../ItemRow';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle } from 'react-native-svg';
 import { THEME_TEMPLATES, type ThemeColors } from '../../constants/themeTemplates';
-import { haveSameColors } from '../../utils/themes';
+import { haveSameColors } from '../../utils/records/themes';
 import { ChoiceGrid } from './ChoiceGrid';
 
 interface ThemeTemplateGridProps {

@@ -8,8 +8,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { selectSyncStatus } from '../../store/sync/syncSelectors';
-import type { SyncProblem } from '../../store/sync/syncSlice';
+import { selectSyncStatus } from '../../store/syncStatus/syncSelectors';
+import type { SyncProblem } from '../../store/syncStatus/syncSlice';
 import type { SyncStatus } from '../../types/sync';
 import { ItemRow } from '../ItemRow';
 

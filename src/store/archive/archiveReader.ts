@@ -2,7 +2,7 @@ import { readArchiveEntries } from '../../storage/archive';
 import type { ArchiveEntry } from '../../types/archive';
 import { createSerialQueue } from '../../utils/serialQueue';
 import { buildPageSearchText, matchesAllWords, splitSearchWords } from '../../utils/textSearch';
-import type { AppThunk } from '../types';
+import type { AppThunk } from '../core/types';
 
 const MIN_BATCH_ROW_COUNT = 100;
 const MAX_BATCH_ROW_COUNT = 2000;

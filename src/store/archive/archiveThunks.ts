@@ -1,14 +1,14 @@
 import { readArchivedTabs, readArchivedTabWithGroup, type ArchiveFilter } from '../../storage/archive';
 import { eraseDeletedText, markErasurePending } from '../../storage/eraseDeletedText';
 import type { ChangeSet } from '../../types/records';
-import { buildRestoreChanges } from '../../utils/archiveRules';
-import { getOrderBeforeAll } from '../../utils/order';
-import { toTabTombstone } from '../../utils/tombstones';
+import { buildRestoreChanges } from '../../utils/records/archiveRules';
+import { getOrderBeforeAll } from '../../utils/records/order';
+import { toTabTombstone } from '../../utils/records/tombstones';
+import type { AppThunk } from '../core/types';
 import { reportFailure } from '../notice/reportFailure';
 import { commitChanges, type ChangeRule } from '../records/commitChanges';
 import { requireSpace } from '../spaces/spaceThunks';
 import { selectSpaceTabs } from '../tabs/tabSelectors';
-import type { AppThunk } from '../types';
 
 const ERASURE_FAILURE_MESSAGE =
     "Deleted, but Atoll couldn't erase every trace. Check that your device has free storage.";

@@ -1,12 +1,12 @@
 import type { ChangeSet, Tab } from '../../types/records';
-import { findExpiredTabs } from '../../utils/archiveRules';
-import { toArchivedTab } from '../../utils/tabs';
-import { sidebarOpened } from '../browser/browserSlice';
-import type { EffectContext } from '../effectContext';
+import { findExpiredTabs } from '../../utils/records/archiveRules';
+import { toArchivedTab } from '../../utils/records/tabs';
+import type { EffectContext } from '../core/effectContext';
+import type { AppThunk, RootState } from '../core/types';
 import { selectBusyTabIds } from '../pages/pageSelectors';
 import { commitChanges } from '../records/commitChanges';
 import { selectVisibleTabIds } from '../tabs/tabSelectors';
-import type { AppThunk, RootState } from '../types';
+import { sidebarOpened } from '../ui/browserSlice';
 
 function selectExpiredTabs(state: RootState, now: number): Tab[] {
     const exemptTabIds = [...selectVisibleTabIds(state), ...selectBusyTabIds(state)];

@@ -1,4 +1,4 @@
-import type { Effect } from '../effectContext';
+import type { Effect } from '../core/effectContext';
 import { reduceArchiveRevision } from './archiveRevision';
 import { autoArchiveTabs } from './autoArchiveTabs';
 

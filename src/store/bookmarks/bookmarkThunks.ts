@@ -1,13 +1,13 @@
 import type { BookmarkImportSummary, ParsedBookmarks } from '../../types/bookmarks';
 import type { ProgressListener } from '../../types/progress';
-import { toBookmarkNodes } from '../../utils/bookmarkExport';
-import { assertBookmarkFileSize, formatBookmarkHtml, parseBookmarkHtml } from '../../utils/bookmarkHtml';
-import { buildImportRecords, planBookmarkImport } from '../../utils/bookmarkImport';
-import { saveTextFile } from '../browser/saveTextFile';
-import { selectFolderTree } from '../folders/folderSelectors';
+import { toBookmarkNodes } from '../../utils/bookmarks/bookmarkExport';
+import { assertBookmarkFileSize, formatBookmarkHtml, parseBookmarkHtml } from '../../utils/bookmarks/bookmarkHtml';
+import { buildImportRecords, planBookmarkImport } from '../../utils/bookmarks/bookmarkImport';
+import { saveTextFile } from '../browsing/saveTextFile';
+import type { AppThunk } from '../core/types';
 import { commitChanges, type ChangeRule } from '../records/commitChanges';
 import { requireSpace } from '../spaces/spaceThunks';
-import type { AppThunk } from '../types';
+import { selectFolderTree } from '../tabs/folderSelectors';
 
 export interface BookmarkImportPreview {
     fileName: string;

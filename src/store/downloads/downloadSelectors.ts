@@ -1,8 +1,8 @@
 import type { Download } from '../../types/prompts';
-import { createListSelector } from '../createListSelector';
+import { createListSelector } from '../core/createListSelector';
+import type { RootState } from '../core/types';
 import { selectCurrentDataStoreId } from '../pages/pageSelectors';
 import { selectSpaces } from '../spaces/spaceSelectors';
-import type { RootState } from '../types';
 
 /** The running downloads of the Space on screen, or of Private Browsing. */
 export const selectVisibleDownloads = createListSelector(

@@ -1,10 +1,10 @@
 import type { EngineEventOf } from '../../types/engineEvents';
 import { logError } from '../../utils/log';
 import { createSerialQueue } from '../../utils/serialQueue';
-import type { EffectContext } from '../effectContext';
+import type { EffectContext } from '../core/effectContext';
+import type { AppThunk } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
 import { closeBlankPopup } from '../popups/popupThunks';
-import type { AppThunk } from '../types';
 import { selectDownloadLabel, selectOrphanedDownload } from './downloadSelectors';
 import { downloadCompleted, downloadRemoved } from './downloadsSlice';
 

@@ -1,7 +1,7 @@
 import { readFavicons } from '../../storage/favicons';
 import { logError } from '../../utils/log';
-import { definePerStoreValue } from '../perStoreValue';
-import type { AppThunk, RootState } from '../types';
+import { definePerStoreValue } from '../core/perStoreValue';
+import type { AppThunk, RootState } from '../core/types';
 import { getHistoryQueue } from './historyQueue';
 import { faviconsLoaded } from './historyReducer';
 

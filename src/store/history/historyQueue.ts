@@ -2,8 +2,8 @@ import type { Database } from '../../storage/database';
 import { readSpaceIdOfStore } from '../../storage/records';
 import { logError } from '../../utils/log';
 import { createSerialQueue } from '../../utils/serialQueue';
-import { definePerStoreValue } from '../perStoreValue';
-import type { AppThunk } from '../types';
+import { definePerStoreValue } from '../core/perStoreValue';
+import type { AppThunk } from '../core/types';
 
 /** Orders visits, favicons and deletions, so that a deletion covers everything that was requested before it. */
 export const getHistoryQueue = definePerStoreValue(createSerialQueue);

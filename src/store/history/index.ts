@@ -1,4 +1,4 @@
-import type { Effect } from '../effectContext';
+import type { Effect } from '../core/effectContext';
 import { reduceHistory } from './historyReducer';
 import { recordFavicons } from './recordFavicons';
 import { recordHistory } from './recordHistory';

@@ -1,12 +1,12 @@
 import type { EngineEventOf } from '../../types/engineEvents';
 import type { Visit } from '../../types/history';
 import type { Page } from '../../types/pages';
-import { isStorableUrl, stripCredentials } from '../../utils/url';
-import { extractSite } from '../../utils/urlHost';
-import type { EffectContext } from '../effectContext';
+import { isStorableUrl, stripCredentials } from '../../utils/url/url';
+import { extractSite } from '../../utils/url/urlHost';
+import type { EffectContext } from '../core/effectContext';
+import type { AppThunk } from '../core/types';
 import { selectPage } from '../pages/pageSelectors';
 import { pageRemoved } from '../pages/pagesSlice';
-import type { AppThunk } from '../types';
 import { flushAllVisits, flushVisit, getTrackedVisits, scheduleVisitWrite, untrackVisit } from './trackedVisits';
 
 /** A document that is replaced within this time, before it has loaded with a title, is a client-side redirect. */

@@ -6,9 +6,9 @@ import type { BrowserTab, BrowsingScope } from '../../types/pages';
 import { logError } from '../../utils/log';
 import { findMatchingTabs, toSearchableTab, type SearchableTab } from '../../utils/tabSearch';
 import { splitSearchWords } from '../../utils/textSearch';
+import type { AppThunk } from '../core/types';
 import { selectTabIdsWithPage } from '../pages/pageSelectors';
 import { selectSpaceTabs } from '../tabs/tabSelectors';
-import type { AppThunk } from '../types';
 
 /** With an empty query, the one section holds this many rows. */
 const MAX_ROW_COUNT = 8;

@@ -2,8 +2,8 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { writeVisit, writeVisitTitle } from '../../storage/historyVisits';
 import type { Visit } from '../../types/history';
 import { createRateLimiter } from '../../utils/rateLimiter';
-import { definePerStoreValue } from '../perStoreValue';
-import type { AppThunk } from '../types';
+import { definePerStoreValue } from '../core/perStoreValue';
+import type { AppThunk } from '../core/types';
 import { writeForDataStore } from './historyQueue';
 
 // Per page and site, so that a page that leaves a looping site is recorded again at once.

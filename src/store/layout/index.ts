@@ -1,7 +1,7 @@
-import type { Effect, EffectContext } from '../effectContext';
+import type { Effect, EffectContext } from '../core/effectContext';
+import { handleLinkPresses } from '../links/handleLinkPresses';
 import { recordActiveIndex } from '../splitGroups/recordActiveIndex';
-import { handleLinkPresses } from './handleLinkPresses';
-import { foldChanged, layoutReducer } from './layoutSlice';
+import { foldChanged, layoutReducer } from '../ui/layoutSlice';
 
 function trackFold({ dispatch, addCleanup, services }: EffectContext): void {
     addCleanup(services.foldMonitor.subscribe(fold => dispatch(foldChanged(fold))));

@@ -1,8 +1,8 @@
 import { SIGN_IN_TIMEOUT_MS } from '../../constants/loginLimits';
-import { type AccountHint } from '../../utils/loginMatching';
-import { extractSite } from '../../utils/urlHost';
-import { definePerStoreValue } from '../perStoreValue';
-import type { AppThunk } from '../types';
+import { type AccountHint } from '../../utils/logins/loginMatching';
+import { extractSite } from '../../utils/url/urlHost';
+import { definePerStoreValue } from '../core/perStoreValue';
+import type { AppThunk } from '../core/types';
 
 interface StoredHint extends AccountHint {
     site: string;

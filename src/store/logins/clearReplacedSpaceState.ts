@@ -1,4 +1,4 @@
-import type { EffectContext } from '../effectContext';
+import type { EffectContext } from '../core/effectContext';
 import { changesCommitted } from '../records/recordsReducer';
 import { fillRequestEnded, lockChanged } from './loginsSlice';
 import { discardCandidates } from './saveCandidates';

@@ -2,10 +2,10 @@ import { readLogins } from '../../storage/logins';
 import { readPassword } from '../../storage/loginSecrets';
 import type { LoginCredentials } from '../../types/logins';
 import type { ProgressListener } from '../../types/progress';
-import { formatLoginCsv } from '../../utils/loginCsv';
+import { formatLoginCsv } from '../../utils/logins/loginCsv';
 import { RefusalError } from '../../utils/refusalError';
-import { saveTextFile } from '../browser/saveTextFile';
-import type { AppThunk } from '../types';
+import { saveTextFile } from '../browsing/saveTextFile';
+import type { AppThunk } from '../core/types';
 import { selectLoginSpaceName } from './loginSelectors';
 import { requireUnlocked, runFilePicker } from './passwordLock';
 

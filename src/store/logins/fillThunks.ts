@@ -2,12 +2,12 @@ import { deleteLoginRows, readSiteLogins, updateLoginRows } from '../../storage/
 import { prepareNewLogin, readPassword, writePasswords } from '../../storage/loginSecrets';
 import type { LoginFillReply } from '../../types/loginMessages';
 import type { FillRequest, SavedLogin } from '../../types/logins';
-import { generatePassword } from '../../utils/generatePassword';
 import { logError } from '../../utils/log';
-import { rankLogins } from '../../utils/loginMatching';
+import { generatePassword } from '../../utils/logins/generatePassword';
+import { rankLogins } from '../../utils/logins/loginMatching';
 import { RefusalError } from '../../utils/refusalError';
+import type { AppThunk } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
-import type { AppThunk } from '../types';
 import { getAccountHint, setAccountHint } from './accountHints';
 import { enqueueLoginWrite } from './loginQueue';
 import { selectLoginSpaceName, selectVisibleFillRequest } from './loginSelectors';

@@ -5,12 +5,12 @@ import type {
     LoginFieldFocusedMessage,
     LoginSubmittedMessage,
 } from '../../types/loginMessages';
-import { getHttpOrigin } from '../../utils/url';
-import type { EffectContext } from '../effectContext';
-import type { ScriptMessageSender } from '../pages/pageEventRouter';
+import { getHttpOrigin } from '../../utils/url/url';
+import type { EffectContext } from '../core/effectContext';
+import type { ScriptMessageSender } from '../core/pageEventRouter';
+import type { AppThunk, RootState } from '../core/types';
 import { selectIsPageVisible } from '../pages/pageSelectors';
 import { pageRemoved } from '../pages/pagesSlice';
-import type { AppThunk, RootState } from '../types';
 import { clearAccountHint, getAccountHint, setAccountHint } from './accountHints';
 import { fillRequested, fillRequestEnded } from './loginsSlice';
 import { discardCandidates } from './saveCandidates';

@@ -10,11 +10,11 @@ import type { ImportEntry, ImportStatus, LoginCredentials } from '../../types/lo
 import type { ProgressListener } from '../../types/progress';
 import { splitIntoChunks } from '../../utils/collections';
 import { logError } from '../../utils/log';
-import { assertLoginCsvSize, type ParsedLoginCsv, parseLoginCsv } from '../../utils/loginCsv';
-import { getAccountKey } from '../../utils/loginMatching';
+import { assertLoginCsvSize, type ParsedLoginCsv, parseLoginCsv } from '../../utils/logins/loginCsv';
+import { getAccountKey } from '../../utils/logins/loginMatching';
 import { RefusalError } from '../../utils/refusalError';
+import type { AppThunk } from '../core/types';
 import { requireSpace } from '../spaces/spaceThunks';
-import type { AppThunk } from '../types';
 import { enqueueLoginWrite } from './loginQueue';
 import { runFilePicker } from './passwordLock';
 

@@ -1,4 +1,4 @@
-import type { Effect, EffectContext } from '../effectContext';
+import type { Effect, EffectContext } from '../core/effectContext';
 import { clearReplacedSpaceState } from './clearReplacedSpaceState';
 import { handleLoginMessages } from './handleLoginMessages';
 import { cleanUpSecrets, enqueueLoginTask } from './loginQueue';

@@ -1,7 +1,7 @@
 import { readExcludedOrigins } from '../../storage/loginExclusions';
 import { readLogins, readLoginsById, type RowRange } from '../../storage/logins';
 import type { SavedLogin } from '../../types/logins';
-import type { AppThunk } from '../types';
+import type { AppThunk } from '../core/types';
 
 export function listLogins(spaceId: string, searchQuery = '', range?: RowRange): AppThunk<Promise<SavedLogin[]>> {
     return (_dispatch, _getState, { database }) => readLogins(database, spaceId, searchQuery, range);

@@ -1,9 +1,9 @@
 import { deleteUnreferencedSecrets } from '../../storage/loginSecrets';
 import { logError } from '../../utils/log';
 import { createSerialQueue } from '../../utils/serialQueue';
-import { definePerStoreValue } from '../perStoreValue';
+import { definePerStoreValue } from '../core/perStoreValue';
+import type { AppThunk } from '../core/types';
 import { assertNoReplacementSince } from '../spaces/replacedSpaceIds';
-import type { AppThunk } from '../types';
 import { loginsChanged } from './loginsSlice';
 
 const getLoginQueue = definePerStoreValue(createSerialQueue);

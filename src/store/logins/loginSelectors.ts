@@ -1,7 +1,7 @@
 import type { FillRequest, SaveOffer } from '../../types/logins';
+import type { RootState } from '../core/types';
 import { selectIsPageVisible } from '../pages/pageSelectors';
 import { selectCurrentScope, selectSpace } from '../spaces/spaceSelectors';
-import type { RootState } from '../types';
 import type { LockStatus } from './loginsSlice';
 
 export function selectVisibleFillRequest(state: RootState): FillRequest | null {

@@ -11,10 +11,10 @@ import { prepareNewLogin, preparePasswordUpdate, readPassword, writePasswords } 
 import type { LoginCredentials, SavedLogin } from '../../types/logins';
 import type { SecretStore } from '../../types/persistence';
 import { logError } from '../../utils/log';
-import { getAccountKey } from '../../utils/loginMatching';
+import { getAccountKey } from '../../utils/logins/loginMatching';
 import { RefusalError } from '../../utils/refusalError';
+import type { AppThunk } from '../core/types';
 import { requireSpace } from '../spaces/spaceThunks';
-import type { AppThunk } from '../types';
 import { enqueueLoginWrite } from './loginQueue';
 import { requireUnlocked } from './passwordLock';
 

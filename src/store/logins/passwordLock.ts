@@ -1,8 +1,8 @@
 import { logError } from '../../utils/log';
 import { RefusalError } from '../../utils/refusalError';
-import type { EffectContext } from '../effectContext';
-import { definePerStoreValue } from '../perStoreValue';
-import type { AppThunk, RootState } from '../types';
+import type { EffectContext } from '../core/effectContext';
+import { definePerStoreValue } from '../core/perStoreValue';
+import type { AppThunk, RootState } from '../core/types';
 import { selectIsUnlocked, selectLockStatus, selectLoginSpaceName } from './loginSelectors';
 import { lockChanged } from './loginsSlice';
 

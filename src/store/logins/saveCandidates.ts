@@ -1,7 +1,7 @@
 import { SIGN_IN_TIMEOUT_MS } from '../../constants/loginLimits';
-import type { LoginSubmission } from '../../utils/loginSubmission';
-import { definePerStoreValue } from '../perStoreValue';
-import type { AppThunk } from '../types';
+import type { LoginSubmission } from '../../utils/logins/loginSubmission';
+import { definePerStoreValue } from '../core/perStoreValue';
+import type { AppThunk } from '../core/types';
 import { clearAccountHint } from './accountHints';
 import { saveOfferEnded } from './loginsSlice';
 

@@ -3,10 +3,10 @@ import { deleteExclusion, readExcludedOrigins, writeExclusion } from '../../stor
 import { deleteLoginRows } from '../../storage/logins';
 import { prepareNewLogin, preparePasswordUpdate, writePasswords } from '../../storage/loginSecrets';
 import type { SaveOffer } from '../../types/logins';
-import type { LoginSubmission } from '../../utils/loginSubmission';
+import type { LoginSubmission } from '../../utils/logins/loginSubmission';
+import type { AppThunk } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
 import { requireSpace } from '../spaces/spaceThunks';
-import type { AppThunk } from '../types';
 import { clearAccountHint } from './accountHints';
 import { recordLoginUse } from './fillThunks';
 import { enqueueLoginTask, enqueueLoginWrite } from './loginQueue';

@@ -1,13 +1,13 @@
 import { readSiteLogins } from '../../storage/logins';
 import { readPassword } from '../../storage/loginSecrets';
-import { isSameUsername, rankLogins } from '../../utils/loginMatching';
+import { isSameUsername, rankLogins } from '../../utils/logins/loginMatching';
 import {
     type ComparedLogin,
     decideSubmission,
     type LoginSubmission,
     type SubmissionDecision,
-} from '../../utils/loginSubmission';
-import type { AppThunk } from '../types';
+} from '../../utils/logins/loginSubmission';
+import type { AppThunk } from '../core/types';
 
 export type SubmissionReview = SubmissionDecision & {
     /** The drafts that hold the submitted password. There are some only if Atoll generated it. */

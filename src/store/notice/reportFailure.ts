@@ -1,6 +1,6 @@
 import { logError } from '../../utils/log';
 import { RefusalError } from '../../utils/refusalError';
-import type { AppThunk } from '../types';
+import type { AppThunk } from '../core/types';
 import { noticeShown } from './noticeSlice';
 
 export const SAVE_FAILURE_MESSAGE = "Couldn't save that change. Check that your device has free storage.";

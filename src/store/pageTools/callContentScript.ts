@@ -1,6 +1,6 @@
 import type { ZodType } from 'zod';
 import { parseUntrustedJson } from '../../utils/json';
-import type { AppThunk } from '../types';
+import type { AppThunk } from '../core/types';
 
 /** A longer result is refused before it is parsed. */
 const MAX_RESULT_LENGTH = 65_536;

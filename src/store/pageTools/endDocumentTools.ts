@@ -1,4 +1,4 @@
-import type { EffectContext } from '../effectContext';
+import type { EffectContext } from '../core/effectContext';
 import { readerClosed } from './readerSlice';
 import { closeReader, selectIsReaderOpen } from './readerThunks';
 import { translationRemoved } from './translationsSlice';

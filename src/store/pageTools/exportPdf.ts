@@ -1,8 +1,8 @@
 import type { Page } from '../../types/pages';
 import { logError } from '../../utils/log';
-import { formatPageTitle } from '../../utils/tabs';
+import { formatPageTitle } from '../../utils/records/tabs';
+import type { AppThunk } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
-import type { AppThunk } from '../types';
 
 /** Offers a page as a PDF in the share sheet or the system's print dialog, and deletes the temporary file. */
 export function exportPdf(page: Page): AppThunk<Promise<void>> {

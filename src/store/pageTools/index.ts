@@ -1,6 +1,6 @@
-import type { Effect } from '../effectContext';
-import { receiveSharedLinks } from '../shareIn/receiveSharedLinks';
-import { sharedLinksReducer } from '../shareIn/sharedLinksSlice';
+import type { Effect } from '../core/effectContext';
+import { receiveSharedLinks } from '../links/receiveSharedLinks';
+import { sharedLinksReducer } from '../links/sharedLinksSlice';
 import { endDocumentTools } from './endDocumentTools';
 import { pollLanguageDownloads } from './pollLanguageDownloads';
 import { readerReducer } from './readerSlice';

@@ -1,6 +1,6 @@
 import { DOWNLOAD_POLL_INTERVAL_MS } from '../../constants/translation';
 import { isAwaitingDownload } from '../../utils/translationStatus';
-import type { EffectContext } from '../effectContext';
+import type { EffectContext } from '../core/effectContext';
 import { translationUpdated } from './translationsSlice';
 import { attemptTranslation } from './translationThunks';
 

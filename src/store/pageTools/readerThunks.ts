@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { ReaderColors } from '../../types/pageTools';
+import type { AppThunk, RootState } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
-import type { AppThunk, RootState } from '../types';
 import { callContentScript } from './callContentScript';
 import { readerClosed, readerOpened } from './readerSlice';
 import { closeToolBar } from './toolBarThunks';

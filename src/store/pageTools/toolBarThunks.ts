@@ -1,4 +1,4 @@
-import type { AppThunk } from '../types';
+import type { AppThunk } from '../core/types';
 import { findQueryChanged, toolBarClosed, toolBarOpened } from './toolBarSlice';
 
 /** Closes the find or zoom bar, and clears the highlights of a find. */

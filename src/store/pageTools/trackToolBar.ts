@@ -1,4 +1,4 @@
-import type { EffectContext } from '../effectContext';
+import type { EffectContext } from '../core/effectContext';
 import { selectCurrentPage } from '../pages/pageSelectors';
 import { findResultReceived } from './toolBarSlice';
 import { closeToolBar } from './toolBarThunks';

@@ -1,7 +1,7 @@
 import { z, type ZodType } from 'zod';
 import { MAX_BATCH_LENGTH, MAX_BATCH_SIZE } from '../../constants/translation';
 import type { TranslationRun } from '../../types/pageTools';
-import type { AppThunk, RootState } from '../types';
+import type { AppThunk, RootState } from '../core/types';
 import { callContentScript } from './callContentScript';
 import { translationUpdated } from './translationsSlice';
 

@@ -5,7 +5,7 @@ import type { TranslationRun, TranslationStatus } from '../../types/pageTools';
 import type { LanguagePair } from '../../types/translator';
 import { isLanguageTag } from '../../utils/languages';
 import { isAwaitingDownload } from '../../utils/translationStatus';
-import type { AppThunk } from '../types';
+import type { AppThunk } from '../core/types';
 import { callContentScript } from './callContentScript';
 import { closeToolBar } from './toolBarThunks';
 import { selectIsRunCurrent, translateDocument } from './translateDocument';

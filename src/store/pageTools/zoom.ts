@@ -1,11 +1,11 @@
-import { isPrivateTab } from '../../utils/tabs';
+import { isPrivateTab } from '../../utils/records/tabs';
 import { getNextZoom, type ZoomDirection } from '../../utils/zoom';
-import type { EffectContext } from '../effectContext';
+import type { EffectContext } from '../core/effectContext';
+import type { AppThunk, RootState } from '../core/types';
 import { applyPageSetting } from '../pages/applyPageSetting';
-import { privateTabUpdated } from '../privateTabs/privateTabsSlice';
+import { privateTabUpdated } from '../selection/privateTabsSlice';
 import { selectTab } from '../tabs/tabSelectors';
 import { updateTabs } from '../tabs/updateTabs';
-import type { AppThunk, RootState } from '../types';
 
 /** A Peek page, whose `tabId` is null, has the default zoom. */
 export function selectZoomPercent(state: RootState, tabId: string | null): number {

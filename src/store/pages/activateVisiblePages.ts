@@ -1,6 +1,6 @@
 import type { Page } from '../../types/pages';
-import type { EffectContext } from '../effectContext';
-import type { RootState } from '../types';
+import type { EffectContext } from '../core/effectContext';
+import type { RootState } from '../core/types';
 import { applyPageSetting } from './applyPageSetting';
 import { selectCurrentDataStoreId, selectIsPageVisible } from './pageSelectors';
 

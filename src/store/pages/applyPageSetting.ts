@@ -1,7 +1,7 @@
 import { shallowEqual } from 'react-redux';
 import type { Page } from '../../types/pages';
-import type { EffectContext } from '../effectContext';
-import type { RootState } from '../types';
+import type { EffectContext } from '../core/effectContext';
+import type { RootState } from '../core/types';
 import { selectPages } from './pageSelectors';
 import { pageRemoved } from './pagesSlice';
 

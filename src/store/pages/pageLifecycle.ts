@@ -1,8 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 import type { Page } from '../../types/pages';
 import { logError } from '../../utils/log';
-import { definePerStoreValue } from '../perStoreValue';
-import type { AppThunk } from '../types';
+import { definePerStoreValue } from '../core/perStoreValue';
+import type { AppThunk } from '../core/types';
 import { selectDataStoreId, selectPage, selectStorePages } from './pageSelectors';
 import { pageAdded, pageCreated, pageRemoved, pageUpdated } from './pagesSlice';
 

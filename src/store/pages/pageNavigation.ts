@@ -1,5 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
-import type { AppThunk } from '../types';
+import type { AppThunk } from '../core/types';
 import { createEnginePage } from './pageLifecycle';
 import { selectPage } from './pageSelectors';
 import { pageUpdated } from './pagesSlice';

@@ -1,10 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { BrowsingScope, Page } from '../../types/pages';
 import { isPageBusy } from '../../utils/livePages';
-import { createListSelector } from '../createListSelector';
+import { createListSelector } from '../core/createListSelector';
+import type { RootState } from '../core/types';
 import { selectCurrentScope, selectSpace } from '../spaces/spaceSelectors';
 import { selectCurrentTabId, selectOnScreenTabIds } from '../tabs/tabSelectors';
-import type { RootState } from '../types';
 
 /** In order of creation. */
 export const selectPages = createSelector([(state: RootState) => state.pages.pagesById], (pagesById): Page[] =>

@@ -1,9 +1,9 @@
 import type { Page } from '../../types/pages';
 import { chooseLivePageIds, MAX_HIDDEN_LIVE_PAGE_COUNT } from '../../utils/livePages';
-import { isPrivateTab } from '../../utils/tabs';
-import type { EffectContext } from '../effectContext';
+import { isPrivateTab } from '../../utils/records/tabs';
+import type { EffectContext } from '../core/effectContext';
+import type { AppThunk, RootState } from '../core/types';
 import { selectTab, selectOnScreenTabIds } from '../tabs/tabSelectors';
-import type { AppThunk, RootState } from '../types';
 import { destroyPage, openPage } from './pageLifecycle';
 import { selectDataStoreId, selectIsPeekOpen, selectPages, selectTabPage, selectVisiblePageIds } from './pageSelectors';
 import { livePagesChanged } from './pagesSlice';

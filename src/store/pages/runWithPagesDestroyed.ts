@@ -1,5 +1,5 @@
 import type { Page } from '../../types/pages';
-import type { AppThunk } from '../types';
+import type { AppThunk } from '../core/types';
 import { destroyPage } from './pageLifecycle';
 
 /** Destroys `pages` before `clearData` runs, because a running page could write its session back. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_TITLE_LENGTH } from '../../constants/pageLimits';
-import type { EffectContext } from '../effectContext';
+import type { EffectContext } from '../core/effectContext';
 import { selectIsPageVisible } from './pageSelectors';
 import { loadProgressed, pageReclaimed, pageUpdated } from './pagesSlice';
 

@@ -2,10 +2,10 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Page } from '../../types/pages';
 import type { BlockingPolicy } from '../../types/webEngine';
 import { listSiteBlockingLevels } from '../../utils/permissions';
-import type { EffectContext } from '../effectContext';
+import type { EffectContext } from '../core/effectContext';
+import type { RootState } from '../core/types';
 import { applyPageSetting } from '../pages/applyPageSetting';
 import { selectSpace } from '../spaces/spaceSelectors';
-import type { RootState } from '../types';
 import { selectStoreChoices } from './permissionSelectors';
 
 const getSiteLevels = weakMapMemoize(listSiteBlockingLevels);

@@ -1,4 +1,4 @@
-import type { EffectContext } from '../effectContext';
+import type { EffectContext } from '../core/effectContext';
 import { choicesRemoved } from './permissionsReducer';
 
 /** Drops the choices made in Private Browsing when its last tab closes. */

@@ -1,6 +1,6 @@
+import type { Effect } from '../core/effectContext';
 import { downloadsReducer } from '../downloads/downloadsSlice';
 import { handleDownloads } from '../downloads/handleDownloads';
-import type { Effect } from '../effectContext';
 import { closeExternalLinkPopups } from '../popups/closeExternalLinkPopups';
 import { pendingPopupsReducer } from '../popups/pendingPopupsSlice';
 import { grantPermissions } from '../prompts/grantPermissions';

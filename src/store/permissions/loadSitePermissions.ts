@@ -1,7 +1,7 @@
 import { readSpaceChoices } from '../../storage/permissions';
 import { readUnconfirmedDeletions } from '../../storage/spaceDeletions';
+import type { AppThunk } from '../core/types';
 import { selectSpaces } from '../spaces/spaceSelectors';
-import type { AppThunk } from '../types';
 import { choicesChanged } from './permissionsReducer';
 
 /** Runs at launch, before any page exists. A rejection shows the launch error screen. */

@@ -3,8 +3,8 @@ import type { BrowsingScope } from '../../types/pages';
 import type { ChoicesByOrigin, PermissionQuery, PermissionValue } from '../../types/permissions';
 import { decidePermission } from '../../utils/permissions';
 import { listSiteEntries } from '../../utils/permissionSearch';
+import type { RootState } from '../core/types';
 import { selectDataStoreId, selectPage } from '../pages/pageSelectors';
-import type { RootState } from '../types';
 
 const NO_CHOICES: ChoicesByOrigin = new Map();
 

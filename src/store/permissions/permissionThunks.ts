@@ -6,10 +6,10 @@ import type { ChoicesByOrigin, SiteChoices } from '../../types/permissions';
 import { listStoredChoices } from '../../utils/permissions';
 import { RefusalError } from '../../utils/refusalError';
 import { createSerialQueue } from '../../utils/serialQueue';
+import { definePerStoreValue } from '../core/perStoreValue';
+import type { AppThunk } from '../core/types';
 import { reportFailure, SAVE_FAILURE_MESSAGE } from '../notice/reportFailure';
 import { selectDataStoreId } from '../pages/pageSelectors';
-import { definePerStoreValue } from '../perStoreValue';
-import type { AppThunk } from '../types';
 import { selectStoreChoices } from './permissionSelectors';
 import { choicesChanged } from './permissionsReducer';
 

@@ -3,12 +3,12 @@ import type { PermissionKind, PermissionValue } from '../../types/permissions';
 import { isPageBusy } from '../../utils/livePages';
 import { formatRequester } from '../../utils/permissionLabels';
 import { getDocumentOrigin } from '../../utils/permissions';
-import { extractSite } from '../../utils/urlHost';
+import { extractSite } from '../../utils/url/urlHost';
+import type { AppThunk } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
 import { reloadPage } from '../pages/pageNavigation';
 import { selectDataStoreId, selectIsPageVisible, selectStorePages } from '../pages/pageSelectors';
 import { runWithPagesDestroyed } from '../pages/runWithPagesDestroyed';
-import type { AppThunk } from '../types';
 import { selectScopeChoices } from './permissionSelectors';
 import { resetSiteChoices, updateSiteChoices } from './permissionThunks';
 

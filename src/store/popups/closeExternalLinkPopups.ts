@@ -1,5 +1,5 @@
-import { decideNavigation } from '../../utils/navigationPolicy';
-import type { EffectContext } from '../effectContext';
+import { decideNavigation } from '../../utils/url/navigationPolicy';
+import type { EffectContext } from '../core/effectContext';
 import { closeBlankPopup } from './popupThunks';
 
 /**

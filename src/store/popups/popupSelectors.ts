@@ -1,6 +1,6 @@
 import type { PendingPopup } from '../../types/prompts';
+import type { RootState } from '../core/types';
 import { selectIsPageVisible } from '../pages/pageSelectors';
-import type { RootState } from '../types';
 
 export function selectPendingPopup(state: RootState, popupPageId: string): PendingPopup | undefined {
     return state.pendingPopups.find(popup => popup.popupPageId === popupPageId);

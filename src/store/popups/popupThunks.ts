@@ -1,11 +1,11 @@
 import type { Page } from '../../types/pages';
-import { isStorableUrl } from '../../utils/url';
+import { isStorableUrl } from '../../utils/url/url';
+import { addTab, discardTab, showTab } from '../browsing/tabThunks';
+import type { AppThunk, RootState } from '../core/types';
 import { destroyPage, INITIAL_PAGE_FIELDS } from '../pages/pageLifecycle';
 import { selectIsPageVisible, selectPage } from '../pages/pageSelectors';
 import { pageAdded, pageCreated } from '../pages/pagesSlice';
 import { selectTab } from '../tabs/tabSelectors';
-import { addTab, discardTab, showTab } from '../tabs/tabThunks';
-import type { AppThunk, RootState } from '../types';
 import { pendingPopupRemoved, pendingPopupSet } from './pendingPopupsSlice';
 import { selectPendingPopup } from './popupSelectors';
 

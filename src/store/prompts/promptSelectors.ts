@@ -2,9 +2,9 @@ import { MAX_PROMPT_WITHDRAWAL_COUNT } from '../../constants/permissions';
 import type { DevicePermissionKind, PermissionRequest } from '../../types/pageRequests';
 import type { PermissionValue } from '../../types/permissions';
 import type { Prompt } from '../../types/prompts';
+import type { RootState } from '../core/types';
 import { selectIsPageVisible, selectPage } from '../pages/pageSelectors';
 import { selectPageDecision } from '../permissions/permissionSelectors';
-import type { RootState } from '../types';
 import { findPromptHistory } from './promptsSlice';
 
 export function isPermissionPrompt(prompt: Prompt): prompt is Prompt<PermissionRequest> {

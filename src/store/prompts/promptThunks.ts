@@ -1,11 +1,11 @@
 import type { PermissionRequest, RequestAnswer } from '../../types/pageRequests';
 import type { Prompt } from '../../types/prompts';
 import { sanitizeFileName } from '../../utils/fileName';
+import type { AppThunk } from '../core/types';
 import { downloadStarted } from '../downloads/downloadsSlice';
 import { selectPage } from '../pages/pageSelectors';
 import { updateSiteChoices } from '../permissions/permissionThunks';
 import { closeBlankPopup } from '../popups/popupThunks';
-import type { AppThunk } from '../types';
 import { selectPrompt, selectUndecidedKinds } from './promptSelectors';
 import { answerRecorded, grantRecorded, promptRemoved, refusalRecorded } from './promptsSlice';
 

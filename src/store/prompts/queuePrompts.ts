@@ -1,8 +1,8 @@
 import type { Prompt } from '../../types/prompts';
 import { getDocumentOrigin } from '../../utils/permissions';
-import { extractSite } from '../../utils/urlHost';
-import type { EffectContext } from '../effectContext';
-import type { RootState } from '../types';
+import { extractSite } from '../../utils/url/urlHost';
+import type { EffectContext } from '../core/effectContext';
+import type { RootState } from '../core/types';
 import { selectPromptDecision, selectVisiblePrompt } from './promptSelectors';
 import { grantsEnded, promptQueued, promptRemoved, withdrawalRecorded } from './promptsSlice';
 import { sendAnswer } from './promptThunks';

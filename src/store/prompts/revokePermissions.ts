@@ -1,9 +1,9 @@
 import type { Page } from '../../types/pages';
-import type { EffectContext } from '../effectContext';
+import type { EffectContext } from '../core/effectContext';
+import type { RootState } from '../core/types';
 import { selectPages } from '../pages/pageSelectors';
 import { pageUpdated } from '../pages/pagesSlice';
 import { selectPageDecision } from '../permissions/permissionSelectors';
-import type { RootState } from '../types';
 import { grantsEnded } from './promptsSlice';
 
 function selectPageWithRevokedGrant(state: RootState): Page | undefined {

@@ -1,12 +1,12 @@
 import type { Database } from '../../storage/database';
 import { writeChanges, type WriteOptions } from '../../storage/records';
 import type { ChangeOrigin, ChangeSet } from '../../types/records';
-import { stampCommit } from '../../utils/records';
+import { stampCommit } from '../../utils/records/records';
 import { createSerialQueue } from '../../utils/serialQueue';
+import { definePerStoreValue } from '../core/perStoreValue';
+import type { AppThunk, RootState } from '../core/types';
 import { reportFailure, SAVE_FAILURE_MESSAGE } from '../notice/reportFailure';
-import { definePerStoreValue } from '../perStoreValue';
 import { assertNoReplacementSince } from '../spaces/replacedSpaceIds';
-import type { AppThunk, RootState } from '../types';
 import { changesCommitted } from './recordsReducer';
 
 /**

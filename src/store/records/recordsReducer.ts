@@ -1,7 +1,7 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { ChangeOrigin, ChangeSet, RecordLists, RecordMaps } from '../../types/records';
-import { applyChanges } from '../../utils/records';
-import { buildTabListsBySpaceId, updateTabLists, type TabListsBySpaceId } from '../../utils/tabLists';
+import { applyChanges } from '../../utils/records/records';
+import { buildTabListsBySpaceId, updateTabLists, type TabListsBySpaceId } from '../../utils/sidebar/tabLists';
 
 interface RecordsState extends RecordMaps {
     /** An index of `tabs`, so that the sidebar is not rebuilt from every tab after each commit. */

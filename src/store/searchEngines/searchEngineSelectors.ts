@@ -4,7 +4,7 @@ import { BUILT_IN_SEARCH_ENGINES } from '../../constants/searchEngines';
 import type { BrowsingScope } from '../../types/pages';
 import type { SearchEngine } from '../../types/records';
 import { resolveSearchEngine } from '../../utils/searchEngines';
-import type { RootState } from '../types';
+import type { RootState } from '../core/types';
 
 /** The built-in engines, then the user's own by name. */
 export const selectSearchEngines = createSelector(

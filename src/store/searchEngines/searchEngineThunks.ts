@@ -5,8 +5,8 @@ import { INITIAL_SEARCH_DEFAULTS } from '../../constants/searchEngines';
 import type { SearchEngine } from '../../types/records';
 import { RefusalError } from '../../utils/refusalError';
 import { trimSearchEngineDraft, validateSearchEngine, type SearchEngineDraft } from '../../utils/searchEngines';
+import type { AppThunk, RootState } from '../core/types';
 import { attemptCommit } from '../records/commitChanges';
-import type { AppThunk, RootState } from '../types';
 import { selectSearchEngines } from './searchEngineSelectors';
 
 function requireCustomEngine(state: RootState, engineId: string): SearchEngine {

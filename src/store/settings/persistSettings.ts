@@ -1,7 +1,7 @@
 import { writeSelection, writeSettings } from '../../storage/settings';
 import type { Settings } from '../../types/settings';
 import { createSerialQueue } from '../../utils/serialQueue';
-import type { EffectContext } from '../effectContext';
+import type { EffectContext } from '../core/effectContext';
 import { reportFailure, SAVE_FAILURE_MESSAGE } from '../notice/reportFailure';
 import { settingsChanged, settingsReverted } from './settingsSlice';
 

@@ -1,13 +1,13 @@
 import { SECTION_TITLES } from '../../constants/sidebar';
 import type { ChangeSet } from '../../types/records';
 import type { MoveTarget } from '../../types/sidebar';
-import { moveBetweenSpaces, moveWithinSpace } from '../../utils/moveRules';
-import { resolveItems } from '../../utils/spaceContents';
-import { selectFolderTree } from '../folders/folderSelectors';
+import { moveBetweenSpaces, moveWithinSpace } from '../../utils/sidebar/moveRules';
+import { resolveItems } from '../../utils/sidebar/spaceContents';
+import type { AppThunk, RootState } from '../core/types';
 import { selectSpace } from '../spaces/spaceSelectors';
 import { requireSpace } from '../spaces/spaceThunks';
-import type { AppThunk, RootState } from '../types';
-import { selectSpaceContents } from './spaceContentsSelectors';
+import { selectFolderTree } from '../tabs/folderSelectors';
+import { selectSpaceContents } from '../tabs/spaceContentsSelectors';
 import { commitWithUndo } from './undoThunks';
 
 /** The user-facing name of a Space, folder or section. */

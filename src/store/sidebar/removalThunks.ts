@@ -1,14 +1,14 @@
 import type { ChangeSet, Tab } from '../../types/records';
-import { filterTabs, isFolder, type TreeItem } from '../../utils/folderTree';
 import { formatCount } from '../../utils/formatCount';
-import { findCompleteGroups, getRowTabs, resolveItemsWithDescendants } from '../../utils/spaceContents';
-import { isSavedTab, toArchivedTab } from '../../utils/tabs';
-import { toFolderTombstone, toSplitGroupTombstone, toTabTombstone } from '../../utils/tombstones';
+import { isSavedTab, toArchivedTab } from '../../utils/records/tabs';
+import { toFolderTombstone, toSplitGroupTombstone, toTabTombstone } from '../../utils/records/tombstones';
+import { filterTabs, isFolder, type TreeItem } from '../../utils/sidebar/folderTree';
+import { findCompleteGroups, getRowTabs, resolveItemsWithDescendants } from '../../utils/sidebar/spaceContents';
+import { closeSavedPages, reopenSavedPages } from '../browsing/savedPageLifecycle';
+import type { AppThunk, RootState } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
 import { selectTabIdsWithPage } from '../pages/pageSelectors';
-import { closeSavedPages, reopenSavedPages } from '../tabs/savedPageLifecycle';
-import type { AppThunk, RootState } from '../types';
-import { selectSpaceContents } from './spaceContentsSelectors';
+import { selectSpaceContents } from '../tabs/spaceContentsSelectors';
 import { commitUndoableChanges, commitWithUndo, offerUndo, revertCommit } from './undoThunks';
 
 /** The records that an action on `itemIds` covers: those items, their Split View groups and their descendants. */

@@ -1,10 +1,10 @@
-import { findAdjacentPosition, findDropPosition } from '../../utils/sidebarDrop';
-import { isItemRow } from '../../utils/sidebarRows';
+import { findAdjacentPosition, findDropPosition } from '../../utils/sidebar/sidebarDrop';
+import { isItemRow } from '../../utils/sidebar/sidebarRows';
+import type { AppThunk } from '../core/types';
 import { selectCurrentSpaceId } from '../spaces/spaceSelectors';
-import type { AppThunk } from '../types';
+import { selectCurrentOutline } from '../tabs/spaceContentsSelectors';
 import { moveItems } from './moveThunks';
 import { selectSidebarRows } from './sidebarSelectors';
-import { selectCurrentOutline } from './spaceContentsSelectors';
 
 /** Commits a drag. A checked row takes the other checked items with it. */
 export function dropRow(fromIndex: number, toIndex: number): AppThunk<Promise<void>> {

@@ -1,14 +1,14 @@
-import { resolveItems, getRowTabs } from '../../utils/spaceContents';
-import { isPrivateTab, isSavedTab } from '../../utils/tabs';
-import { sidebarClosed } from '../browser/browserSlice';
-import { privateTabsClosed } from '../privateTabs/privateTabsSlice';
+import { isPrivateTab, isSavedTab } from '../../utils/records/tabs';
+import { resolveItems, getRowTabs } from '../../utils/sidebar/spaceContents';
+import { showTab } from '../browsing/tabThunks';
+import type { AppThunk } from '../core/types';
+import { privateTabsClosed } from '../selection/privateTabsSlice';
 import { selectActiveMember } from '../splitGroups/splitGroupSelectors';
 import { groupIntoSplitView } from '../splitGroups/splitGroupThunks';
-import { showTab } from '../tabs/tabThunks';
-import type { AppThunk } from '../types';
+import { selectCurrentOutline, selectSpaceContents } from '../tabs/spaceContentsSelectors';
+import { sidebarClosed } from '../ui/browserSlice';
 import { archiveItems, closeItems } from './removalThunks';
 import { selectRowTabs } from './sidebarSelectors';
-import { selectCurrentOutline, selectSpaceContents } from './spaceContentsSelectors';
 
 /** Shows the tab of a row and closes the drawer. A Split View group opens on the page that it last showed. */
 export function openRow(tabId: string): AppThunk {

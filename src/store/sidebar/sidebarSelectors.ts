@@ -1,16 +1,16 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { BrowserTab } from '../../types/pages';
 import type { SidebarRowModel } from '../../types/sidebar';
-import type { TreeItem } from '../../utils/folderTree';
-import { buildPrivateRows, buildSidebarRows } from '../../utils/sidebarRows';
-import { getRowTabs } from '../../utils/spaceContents';
-import { isPrivateTab } from '../../utils/tabs';
-import { createListSelector } from '../createListSelector';
+import { isPrivateTab } from '../../utils/records/tabs';
+import type { TreeItem } from '../../utils/sidebar/folderTree';
+import { buildPrivateRows, buildSidebarRows } from '../../utils/sidebar/sidebarRows';
+import { getRowTabs } from '../../utils/sidebar/spaceContents';
+import { selectPrivateTabIds } from '../browsing/openTabSelectors';
+import { createListSelector } from '../core/createListSelector';
+import type { RootState } from '../core/types';
 import { selectCurrentSpaceId, selectIsPrivateShown } from '../spaces/spaceSelectors';
-import { selectPrivateTabIds } from '../tabs/openTabSelectors';
+import { selectCurrentOutline } from '../tabs/spaceContentsSelectors';
 import { selectTab } from '../tabs/tabSelectors';
-import type { RootState } from '../types';
-import { selectCurrentOutline } from './spaceContentsSelectors';
 
 export function selectIsMultiSelecting(state: RootState): boolean {
     return state.sidebar.isMultiSelecting;

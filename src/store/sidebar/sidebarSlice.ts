@@ -1,8 +1,8 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import { sidebarClosed } from '../browser/browserSlice';
-import { privateBrowsingShown, privateTabShown } from '../privateTabs/privateTabsSlice';
 import { changesCommitted } from '../records/recordsReducer';
+import { privateBrowsingShown, privateTabShown } from '../selection/privateTabsSlice';
 import { spaceShown, tabShown } from '../selection/selectionSlice';
+import { sidebarClosed } from '../ui/browserSlice';
 
 interface SidebarState {
     isMultiSelecting: boolean;

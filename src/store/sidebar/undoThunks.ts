@@ -1,10 +1,10 @@
 import { readRecordsById } from '../../storage/records';
-import { buildUndoChanges, type UndoableCommit } from '../../utils/undoRules';
+import { buildUndoChanges, type UndoableCommit } from '../../utils/sidebar/undoRules';
+import type { AppThunk } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
 import { commitChanges, type ChangeRule } from '../records/commitChanges';
 import { spaceTabSelected } from '../selection/selectionSlice';
 import { requireSpace } from '../spaces/spaceThunks';
-import type { AppThunk } from '../types';
 
 interface SpaceCommit extends UndoableCommit {
     spaceId: string;

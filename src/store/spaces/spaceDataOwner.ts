@@ -1,4 +1,4 @@
-import type { AppThunk } from '../types';
+import type { AppThunk } from '../core/types';
 
 /** A domain that keeps per-Space data outside the synced records. */
 export interface SpaceDataOwner {

@@ -2,9 +2,9 @@ import { createSelector } from '@reduxjs/toolkit';
 import { PRIVATE_COLOR, THEME_TEMPLATES, type ThemeColors } from '../../constants/themeTemplates';
 import type { BrowsingScope } from '../../types/pages';
 import type { Space } from '../../types/records';
-import { compareByOrder } from '../../utils/order';
-import { createSpaceDraft, type SpaceDraft } from '../../utils/spaces';
-import type { RootState } from '../types';
+import { compareByOrder } from '../../utils/records/order';
+import { createSpaceDraft, type SpaceDraft } from '../../utils/records/spaces';
+import type { RootState } from '../core/types';
 
 export const selectSpaces = createSelector([(state: RootState) => state.records.spaces], (spaces): Space[] =>
     [...spaces.values()].sort(compareByOrder),

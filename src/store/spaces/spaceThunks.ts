@@ -1,13 +1,13 @@
 import { v4 as createUuid } from 'uuid';
 import { UNSTAMPED_FIELDS } from '../../constants/records';
 import type { Space } from '../../types/records';
-import { getOrderAfterAll, insertAtIndex } from '../../utils/order';
+import { getOrderAfterAll, insertAtIndex } from '../../utils/records/order';
+import { createSpaceRecords, type SpaceDraft } from '../../utils/records/spaces';
 import { RefusalError } from '../../utils/refusalError';
-import { createSpaceRecords, type SpaceDraft } from '../../utils/spaces';
-import { sidebarClosed } from '../browser/browserSlice';
+import type { AppThunk, RootState } from '../core/types';
 import { attemptCommit, commitChanges } from '../records/commitChanges';
 import { spaceShown } from '../selection/selectionSlice';
-import type { AppThunk, RootState } from '../types';
+import { sidebarClosed } from '../ui/browserSlice';
 import { selectSpace, selectSpaces } from './spaceSelectors';
 
 /** For use in a change rule: refuses the commit if the Space was deleted while the rule was queued. */

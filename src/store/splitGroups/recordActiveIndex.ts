@@ -1,7 +1,7 @@
 import type { ChangeSet } from '../../types/records';
-import type { EffectContext } from '../effectContext';
+import type { EffectContext } from '../core/effectContext';
+import type { RootState } from '../core/types';
 import { commitChanges } from '../records/commitChanges';
-import type { RootState } from '../types';
 import { selectActiveIndex, selectCurrentSplitGroup } from './splitGroupSelectors';
 
 /** Stores which page of the current group owns the address bar, so that the group reopens on that page. */

@@ -1,8 +1,8 @@
 import type { SplitGroup, Tab } from '../../types/records';
-import { normalizeColumnWidths } from '../../utils/columnWidths';
-import { createListSelector } from '../createListSelector';
+import { normalizeColumnWidths } from '../../utils/records/columnWidths';
+import { createListSelector } from '../core/createListSelector';
+import type { RootState } from '../core/types';
 import { selectCurrentTabId, selectVisibleTabIds } from '../tabs/tabSelectors';
-import type { RootState } from '../types';
 
 /** The group of the current tab, or undefined if that tab is shown as a plain one. */
 export function selectCurrentSplitGroup(state: RootState): SplitGroup | undefined {

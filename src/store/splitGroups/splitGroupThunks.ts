@@ -1,10 +1,10 @@
-import { groupTabs, setGroupMembers } from '../../utils/splitGroupRules';
-import { findGroupMembers } from '../../utils/splitGroups';
-import { sidebarClosed } from '../browser/browserSlice';
+import { groupTabs, setGroupMembers } from '../../utils/records/splitGroupRules';
+import { findGroupMembers } from '../../utils/records/splitGroups';
+import { showTab } from '../browsing/tabThunks';
+import type { AppThunk } from '../core/types';
 import { attemptCommit, commitChanges } from '../records/commitChanges';
 import { selectCurrentTabId, selectVisibleTabIds } from '../tabs/tabSelectors';
-import { showTab } from '../tabs/tabThunks';
-import type { AppThunk } from '../types';
+import { sidebarClosed } from '../ui/browserSlice';
 
 /** Groups tabs of one Space and shows the group. Resolves false after a refusal or failure, which it has shown. */
 export function groupIntoSplitView(tabIds: readonly string[]): AppThunk<Promise<boolean>> {

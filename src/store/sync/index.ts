@@ -1,3 +1,3 @@
-import { syncReducer } from './syncSlice';
+import { syncReducer } from '../syncStatus/syncSlice';
 
 export const syncReducers = { sync: syncReducer };

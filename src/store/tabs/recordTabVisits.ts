@@ -1,5 +1,5 @@
-import type { EffectContext } from '../effectContext';
-import type { AppThunk } from '../types';
+import type { EffectContext } from '../core/effectContext';
+import type { AppThunk } from '../core/types';
 import { selectVisibleTabIds } from './tabSelectors';
 import { updateTabs } from './updateTabs';
 

@@ -1,11 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { BrowserTab } from '../../types/pages';
 import type { Tab } from '../../types/records';
-import { findGroupMembers } from '../../utils/splitGroups';
-import { isPrivateTab } from '../../utils/tabs';
-import { createListSelector } from '../createListSelector';
+import { findGroupMembers } from '../../utils/records/splitGroups';
+import { isPrivateTab } from '../../utils/records/tabs';
+import { createListSelector } from '../core/createListSelector';
+import type { RootState } from '../core/types';
 import { selectCurrentSpaceId, selectIsPrivateShown } from '../spaces/spaceSelectors';
-import type { RootState } from '../types';
 
 /** Finds an unarchived or private tab. */
 export function selectTab(state: RootState, tabId: string | null | undefined): BrowserTab | undefined {

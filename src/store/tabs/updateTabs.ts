@@ -1,6 +1,6 @@
 import type { ChangeOrigin, Tab } from '../../types/records';
+import type { AppThunk } from '../core/types';
 import { commitChanges, type ChangeRule } from '../records/commitChanges';
-import type { AppThunk } from '../types';
 
 /** Commits `updateTab` for each of `tabIds` that is stored and unarchived. Resolves false on failure. */
 export function updateTabs(

@@ -1,7 +1,7 @@
 import { FIRST_SPACE_ID } from '../../../src/constants/recordIds';
 import { createArchiveReader } from '../../../src/store/archive/archiveReader';
 import { commitChanges } from '../../../src/store/records/commitChanges';
-import { createTodayTab, toArchivedTab } from '../../../src/utils/tabs';
+import { createTodayTab, toArchivedTab } from '../../../src/utils/records/tabs';
 import { expireTabs, readArchivedTitles } from '../../fixtures/archive';
 import { addSpace } from '../../fixtures/browsing';
 import { startAppWithOutline } from '../../fixtures/sidebar';

@@ -1,7 +1,7 @@
 import { FIRST_SPACE_ID } from '../../../src/constants/recordIds';
 import { clearArchive, deleteArchivedTab, restoreArchivedTab } from '../../../src/store/archive/archiveThunks';
 import { archiveItems } from '../../../src/store/sidebar/removalThunks';
-import { resolveSplitGroups } from '../../../src/utils/splitGroups';
+import { resolveSplitGroups } from '../../../src/utils/records/splitGroups';
 import { expireTabs, readArchivedTitles } from '../../fixtures/archive';
 import { addSpace } from '../../fixtures/browsing';
 import { readOutline, startAppWithOutline } from '../../fixtures/sidebar';

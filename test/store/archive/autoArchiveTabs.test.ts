@@ -1,7 +1,7 @@
 import { archiveExpiredTabs } from '../../../src/store/archive/autoArchiveTabs';
-import { sidebarOpened } from '../../../src/store/browser/browserSlice';
+import { showTab } from '../../../src/store/browsing/tabThunks';
 import { settingsChanged } from '../../../src/store/settings/settingsSlice';
-import { showTab } from '../../../src/store/tabs/tabThunks';
+import { sidebarOpened } from '../../../src/store/ui/browserSlice';
 import { backdateVisits, expireTabs, readArchivedTitles } from '../../fixtures/archive';
 import { addSpace } from '../../fixtures/browsing';
 import { browseInTab, startAppWithOutline } from '../../fixtures/sidebar';

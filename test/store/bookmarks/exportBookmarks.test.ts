@@ -1,8 +1,8 @@
 import { IMPORT_FOLDER_NAME } from '../../../src/constants/bookmarks';
 import { exportBookmarks } from '../../../src/store/bookmarks/bookmarkThunks';
-import { renameFolder } from '../../../src/store/folders/folderThunks';
-import { renameTab } from '../../../src/store/tabs/editTabThunks';
-import { parseBookmarkHtml } from '../../../src/utils/bookmarkHtml';
+import { renameTab } from '../../../src/store/browsing/editTabThunks';
+import { renameFolder } from '../../../src/store/sidebar/folderThunks';
+import { parseBookmarkHtml } from '../../../src/utils/bookmarks/bookmarkHtml';
 import { createLink, importBookmarkFile, readSavedNodes } from '../../fixtures/bookmarks';
 import { addSpace } from '../../fixtures/browsing';
 import { browseInTab, startAppWithOutline } from '../../fixtures/sidebar';

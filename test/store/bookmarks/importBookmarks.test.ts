@@ -1,11 +1,11 @@
 import { IMPORT_FOLDER_NAME } from '../../../src/constants/bookmarks';
 import { FIRST_SPACE_ID } from '../../../src/constants/recordIds';
+import { deleteSpace } from '../../../src/store/app/spaceDeletion';
 import { importBookmarks, previewBookmarkImport } from '../../../src/store/bookmarks/bookmarkThunks';
-import { selectFolderTree, selectSpaceFolders } from '../../../src/store/folders/folderSelectors';
-import { renameFolder } from '../../../src/store/folders/folderThunks';
-import { deleteSpace } from '../../../src/store/spaces/spaceDeletion';
+import { renameFolder } from '../../../src/store/sidebar/folderThunks';
+import { selectFolderTree, selectSpaceFolders } from '../../../src/store/tabs/folderSelectors';
 import type { BookmarkNode } from '../../../src/types/bookmarks';
-import { formatBookmarkHtml } from '../../../src/utils/bookmarkHtml';
+import { formatBookmarkHtml } from '../../../src/utils/bookmarks/bookmarkHtml';
 import { createLink, createLinks, importBookmarkFile, readSavedNodes } from '../../fixtures/bookmarks';
 import { addSpace } from '../../fixtures/browsing';
 import { browseInTab, findTab } from '../../fixtures/sidebar';

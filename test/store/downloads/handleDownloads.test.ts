@@ -1,5 +1,5 @@
+import { discardTab } from '../../../src/store/browsing/tabThunks';
 import { selectVisibleDownloads } from '../../../src/store/downloads/downloadSelectors';
-import { discardTab } from '../../../src/store/tabs/tabThunks';
 import { addSpace } from '../../fixtures/browsing';
 import { answerVisiblePrompt, DOWNLOAD_REQUEST, openSite, type TestSite } from '../../fixtures/prompts';
 import { startTestApp, waitUntilIdle, type TestApp } from '../../support/testApp';

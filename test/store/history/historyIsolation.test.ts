@@ -3,7 +3,7 @@ import { createArchiveReader } from '../../../src/store/archive/archiveReader';
 import { loadFavicon, selectFavicon } from '../../../src/store/history/faviconCache';
 import { findSuggestions } from '../../../src/store/history/suggestions';
 import { commitChanges } from '../../../src/store/records/commitChanges';
-import { createTodayTab, toArchivedTab } from '../../../src/utils/tabs';
+import { createTodayTab, toArchivedTab } from '../../../src/utils/records/tabs';
 import { addSpace, openLoadedTab } from '../../fixtures/browsing';
 import { addSavedPages, addVisits, createFaviconUri, listHistory, sendFavicon } from '../../fixtures/history';
 import { restartTestApp, startTestApp, waitUntilIdle, type TestApp } from '../../support/testApp';

@@ -1,9 +1,9 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { FIRST_SPACE_ID } from '../../../src/constants/recordIds';
+import { deleteSpace } from '../../../src/store/app/spaceDeletion';
+import { discardTab } from '../../../src/store/browsing/tabThunks';
 import { deleteHistory } from '../../../src/store/history/historyThunks';
 import { selectCurrentPage } from '../../../src/store/pages/pageSelectors';
-import { deleteSpace } from '../../../src/store/spaces/spaceDeletion';
-import { discardTab } from '../../../src/store/tabs/tabThunks';
 import { addSpace, openLoadedTab } from '../../fixtures/browsing';
 import { listHistory, listHistoryUrls } from '../../fixtures/history';
 import { restartTestApp, startTestApp, waitUntilIdle } from '../../support/testApp';

@@ -1,6 +1,6 @@
 import { exportLogins } from '../../../src/store/logins/exportThunks';
 import { importLogins, previewLoginImport } from '../../../src/store/logins/importThunks';
-import { formatLoginCsv } from '../../../src/utils/loginCsv';
+import { formatLoginCsv } from '../../../src/utils/logins/loginCsv';
 import {
     ADA,
     BOB,

@@ -1,3 +1,4 @@
+import { deleteSpace } from '../../../src/store/app/spaceDeletion';
 import { fillGeneratedPassword } from '../../../src/store/logins/fillThunks';
 import { importLogins } from '../../../src/store/logins/importThunks';
 import {
@@ -9,7 +10,6 @@ import {
 } from '../../../src/store/logins/manageThunks';
 import { unlockPasswords } from '../../../src/store/logins/passwordLock';
 import { acceptSaveOffer } from '../../../src/store/logins/saveThunks';
-import { deleteSpace } from '../../../src/store/spaces/spaceDeletion';
 import { selectCurrentSpaceId, selectSpace } from '../../../src/store/spaces/spaceSelectors';
 import { addSpace } from '../../fixtures/browsing';
 import {

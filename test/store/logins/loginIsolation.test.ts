@@ -1,10 +1,10 @@
+import { deleteSpace } from '../../../src/store/app/spaceDeletion';
 import { fillLogin } from '../../../src/store/logins/fillThunks';
 import { selectVisibleSaveOffer } from '../../../src/store/logins/loginSelectors';
 import { addLogin, deleteLogins, readLoginPassword } from '../../../src/store/logins/manageThunks';
 import { unlockPasswords } from '../../../src/store/logins/passwordLock';
 import { acceptSaveOffer, excludeOfferedOrigin } from '../../../src/store/logins/saveThunks';
 import { commitChanges } from '../../../src/store/records/commitChanges';
-import { deleteSpace } from '../../../src/store/spaces/spaceDeletion';
 import { addSpace } from '../../fixtures/browsing';
 import {
     ADA,

@@ -1,6 +1,6 @@
 import { DOWNLOAD_POLL_INTERVAL_MS, DOWNLOAD_TIMEOUT_MS } from '../../../src/constants/translation';
+import { discardTab } from '../../../src/store/browsing/tabThunks';
 import { detectPageLanguage, showOriginal, translatePage } from '../../../src/store/pageTools/translationThunks';
-import { discardTab } from '../../../src/store/tabs/tabThunks';
 import { openLoadedTab } from '../../fixtures/browsing';
 import { attachScriptedDocument, FRENCH_TEXT, SPANISH_TEXT } from '../../fixtures/scriptedDocument';
 import { installFakeClock } from '../../support/fakeClock';

@@ -1,6 +1,6 @@
+import { discardTab, showTab } from '../../../src/store/browsing/tabThunks';
 import { reloadPage } from '../../../src/store/pages/pageNavigation';
 import { selectScopeChoices } from '../../../src/store/permissions/permissionSelectors';
-import { discardTab, showTab } from '../../../src/store/tabs/tabThunks';
 import {
     ACCEPTED,
     answerVisiblePermission,

@@ -1,9 +1,9 @@
+import { deleteSpace } from '../../../src/store/app/spaceDeletion';
+import { discardTab } from '../../../src/store/browsing/tabThunks';
 import { selectTabPage } from '../../../src/store/pages/pageSelectors';
 import { selectScopeChoices } from '../../../src/store/permissions/permissionSelectors';
 import { resetAllChoices } from '../../../src/store/permissions/permissionThunks';
 import { clearSiteData } from '../../../src/store/permissions/siteSettingsThunks';
-import { deleteSpace } from '../../../src/store/spaces/spaceDeletion';
-import { discardTab } from '../../../src/store/tabs/tabThunks';
 import { addSpace } from '../../fixtures/browsing';
 import {
     ACCEPTED,

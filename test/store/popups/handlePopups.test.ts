@@ -1,9 +1,9 @@
 import { MAX_URL_LENGTH } from '../../../src/constants/pageLimits';
 import { MAX_AUTOMATIC_POPUP_COUNT } from '../../../src/constants/permissions';
+import { discardTab } from '../../../src/store/browsing/tabThunks';
 import { selectCurrentPage } from '../../../src/store/pages/pageSelectors';
 import { selectVisibleBlockedPopup } from '../../../src/store/popups/popupSelectors';
 import { acceptPopup } from '../../../src/store/popups/popupThunks';
-import { discardTab } from '../../../src/store/tabs/tabThunks';
 import { addSpace } from '../../fixtures/browsing';
 import {
     answerVisiblePrompt,

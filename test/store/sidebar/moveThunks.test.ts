@@ -1,8 +1,8 @@
+import { showTab } from '../../../src/store/browsing/tabThunks';
 import { selectTabPage } from '../../../src/store/pages/pageSelectors';
 import { commitChanges } from '../../../src/store/records/commitChanges';
 import { moveItems } from '../../../src/store/sidebar/moveThunks';
 import { archiveItems } from '../../../src/store/sidebar/removalThunks';
-import { showTab } from '../../../src/store/tabs/tabThunks';
 import { updateTabs } from '../../../src/store/tabs/updateTabs';
 import { addSpace } from '../../fixtures/browsing';
 import {

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { readSpaceRecords } from '../../../src/storage/records';
-import { selectFolderTree } from '../../../src/store/folders/folderSelectors';
 import { noticeDismissed } from '../../../src/store/notice/noticeSlice';
 import { spaceShown } from '../../../src/store/selection/selectionSlice';
 import { moveItems } from '../../../src/store/sidebar/moveThunks';
@@ -8,9 +7,10 @@ import { archiveItems, closeItems, selectAffectedItems } from '../../../src/stor
 import { dropRow } from '../../../src/store/sidebar/reorderThunks';
 import { selectSidebarRows } from '../../../src/store/sidebar/sidebarSelectors';
 import { multiSelectStarted } from '../../../src/store/sidebar/sidebarSlice';
-import { selectCurrentOutline } from '../../../src/store/sidebar/spaceContentsSelectors';
 import { selectSpaces } from '../../../src/store/spaces/spaceSelectors';
-import { filterTabs, isFolder, isInCycle, listTreeItems } from '../../../src/utils/folderTree';
+import { selectFolderTree } from '../../../src/store/tabs/folderSelectors';
+import { selectCurrentOutline } from '../../../src/store/tabs/spaceContentsSelectors';
+import { filterTabs, isFolder, isInCycle, listTreeItems } from '../../../src/utils/sidebar/folderTree';
 import { addSpace } from '../../fixtures/browsing';
 import { pressUndo, readOutline, startAppWithOutline, toOutline } from '../../fixtures/sidebar';
 import { restartTestApp, type TestApp } from '../../support/testApp';

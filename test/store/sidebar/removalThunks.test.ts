@@ -3,7 +3,7 @@ import { selectCurrentUrl } from '../../../src/store/pages/pageSelectors';
 import { commitChanges } from '../../../src/store/records/commitChanges';
 import { archiveItems, closeItems, deleteTab } from '../../../src/store/sidebar/removalThunks';
 import { selectCurrentTab } from '../../../src/store/tabs/tabSelectors';
-import { toTabTombstone } from '../../../src/utils/tombstones';
+import { toTabTombstone } from '../../../src/utils/records/tombstones';
 import { browseInTab, findTab, getUrl, pressUndo, readOutline, startAppWithOutline } from '../../fixtures/sidebar';
 import type { TestApp } from '../../support/testApp';
 

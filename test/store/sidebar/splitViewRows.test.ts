@@ -1,9 +1,9 @@
+import { selectOpenTabIds } from '../../../src/store/browsing/openTabSelectors';
 import { moveItems } from '../../../src/store/sidebar/moveThunks';
 import { archiveItems, archiveTodayTabs, closeItems } from '../../../src/store/sidebar/removalThunks';
 import { selectSidebarRows } from '../../../src/store/sidebar/sidebarSelectors';
-import { selectSpaceContents } from '../../../src/store/sidebar/spaceContentsSelectors';
-import { selectOpenTabIds } from '../../../src/store/tabs/openTabSelectors';
-import { isItemRow } from '../../../src/utils/sidebarRows';
+import { selectSpaceContents } from '../../../src/store/tabs/spaceContentsSelectors';
+import { isItemRow } from '../../../src/utils/sidebar/sidebarRows';
 import { addSpace } from '../../fixtures/browsing';
 import { pressUndo, readOutline, startAppWithOutline } from '../../fixtures/sidebar';
 import type { TestApp } from '../../support/testApp';

@@ -1,7 +1,7 @@
-import { setFolderCollapsed } from '../../../src/store/folders/folderThunks';
+import { changeTabUrl, renameTab } from '../../../src/store/browsing/editTabThunks';
+import { selectOpenTabIds } from '../../../src/store/browsing/openTabSelectors';
 import { selectCurrentPage } from '../../../src/store/pages/pageSelectors';
-import { changeTabUrl, renameTab } from '../../../src/store/tabs/editTabThunks';
-import { selectOpenTabIds } from '../../../src/store/tabs/openTabSelectors';
+import { setFolderCollapsed } from '../../../src/store/sidebar/folderThunks';
 import {
     pinTab,
     removeSavedPage,
@@ -9,8 +9,8 @@ import {
     returnToSavedUrl,
     saveLink,
     saveTab,
-} from '../../../src/store/tabs/savedPageThunks';
-import { hasLeftSavedUrl } from '../../../src/utils/tabs';
+} from '../../../src/store/sidebar/savedPageThunks';
+import { hasLeftSavedUrl } from '../../../src/utils/records/tabs';
 import { openLoadedTab } from '../../fixtures/browsing';
 import {
     browseInTab,

@@ -1,0 +1,60 @@
+import { buildSearchUrl } from '../../utils/searchEngines';
+import { classifyAddressInput } from '../../utils/url/addressInput';
+import { decideNavigation } from '../../utils/url/navigationPolicy';
+import type { AppThunk } from '../core/types';
+import { noticeShown } from '../notice/noticeSlice';
+import { loadUrlInPage } from '../pages/pageNavigation';
+import { selectCurrentPage } from '../pages/pageSelectors';
+import { selectSearchEngine } from '../searchEngines/searchEngineSelectors';
+import { selectCurrentScope } from '../spaces/spaceSelectors';
+import { externalUrlAnswered, externalUrlRequested } from '../ui/browserSlice';
+import { openUrlInNewTab } from './tabThunks';
+
+/** `currentTab` opens a new tab when the new-tab page is on screen. */
+export type OpenTarget = 'currentTab' | 'newTab';
+
+/** Opens a URL of any scheme that the user chose, in the Space on screen. */
+export function openUrl(url: string, target: OpenTarget): AppThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+        const decision = decideNavigation(url);
+        const page = selectCurrentPage(getState());
+        if (decision.kind === 'refuse') {
+            dispatch(noticeShown({ message: "Atoll doesn't open that kind of address." }));
+        } else if (decision.kind === 'askToOpenApp') {
+            dispatch(externalUrlRequested(decision.url));
+        } else if (page && target === 'currentTab') {
+            dispatch(loadUrlInPage(page.id, decision.url));
+        } else {
+            await dispatch(openUrlInNewTab(decision.url, selectCurrentScope(getState())));
+        }
+    };
+}
+
+export function searchWeb(query: string, target: OpenTarget): AppThunk<Promise<void>> {
+    return (dispatch, getState) => {
+        const { template } = selectSearchEngine(getState(), selectCurrentScope(getState()));
+        return dispatch(openUrl(buildSearchUrl(template, query), target));
+    };
+}
+
+/** Opens typed text as an address or a search. */
+export function submitAddressInput(text: string, target: OpenTarget): AppThunk<Promise<void>> {
+    return async dispatch => {
+        const input = classifyAddressInput(text);
+        if (input.kind !== 'search') {
+            await dispatch(openUrl(input.url, target));
+        } else if (input.query !== '') {
+            await dispatch(searchWeb(input.query, target));
+        }
+    };
+}
+
+export function openInExternalApp(url: string): AppThunk<Promise<void>> {
+    return async (dispatch, _getState, { services }) => {
+        dispatch(externalUrlAnswered());
+        // The error is not logged, because its message contains the URL.
+        await services.externalApps
+            .openUrl(url)
+            .catch(() => dispatch(noticeShown({ message: 'No app on this device can open that link.' })));
+    };
+}

@@ -1,0 +1,16 @@
+import { logError } from '../../utils/log';
+import type { AppThunk } from '../core/types';
+
+/** Offers `text` in the system's save sheet, and deletes the temporary copy. Resolves false if the user cancels. */
+export function saveTextFile(fileName: string, mimeType: string, text: string): AppThunk<Promise<boolean>> {
+    return async (_dispatch, _getState, { services: { files } }) => {
+        const filePath = await files.writeTemporaryFile(fileName, text);
+        try {
+            return await files.saveFile(filePath, mimeType);
+        } finally {
+            await files
+                .deleteFile(filePath)
+                .catch(error => logError('Failed to delete a temporary file; the next launch retries', error));
+        }
+    };
+}

@@ -1,0 +1,70 @@
+import { v4 as createUuid } from 'uuid';
+import { MAX_TITLE_LENGTH } from '../../constants/pageLimits';
+import { EMPTY_TAB_FIELDS, UNSTAMPED_FIELDS } from '../../constants/records';
+import type { BrowserTab, PrivateTab } from '../../types/pages';
+import type { Tab } from '../../types/records';
+import { formatHost, parseUrl, stripCredentials } from '../url/url';
+
+export function isPrivateTab(tab: BrowserTab): tab is PrivateTab {
+    return 'isPrivate' in tab;
+}
+
+/** Returns the title for display, or the host where the page has none. */
+export function formatPageTitle({ title, url }: { title: string; url: string }): string {
+    return title || formatHost(url);
+}
+
+export function createTodayTab(spaceId: string, url: string, order: number, now: number): Tab {
+    return {
+        ...UNSTAMPED_FIELDS,
+        ...EMPTY_TAB_FIELDS,
+        id: createUuid(),
+        spaceId,
+        url: stripCredentials(url),
+        order,
+        lastVisitedAt: now,
+    };
+}
+
+/** A saved page is archived under its `savedUrl`, and its title follows the page again once it is restored. */
+export function toArchivedTab(tab: Tab, now: number): Tab {
+    return {
+        ...tab,
+        state: 'archived',
+        url: tab.savedUrl ?? tab.url,
+        savedUrl: null,
+        folderId: null,
+        hasCustomTitle: tab.state === 'today' && tab.hasCustomTitle,
+        archivedAt: now,
+    };
+}
+
+export function isSavedTab(tab: BrowserTab): tab is Tab & { state: 'pinned' } {
+    return !isPrivateTab(tab) && tab.state === 'pinned';
+}
+
+/** True for a saved page that is in no folder. */
+export function isPinnedTab(tab: BrowserTab): boolean {
+    return isSavedTab(tab) && tab.folderId === null;
+}
+
+/** True if a saved page has navigated away. An imported `savedUrl` may not be in the form that the engine commits. */
+export function hasLeftSavedUrl(tab: BrowserTab): boolean {
+    const savedUrl = isSavedTab(tab) ? tab.savedUrl : null;
+    return savedUrl !== null && tab.url !== savedUrl && tab.url !== parseUrl(savedUrl)?.href;
+}
+
+/** True if the page's own title must not replace the tab's: the user chose it, or saved the page under it. */
+export function hasFixedTitle(tab: Tab): boolean {
+    return tab.hasCustomTitle || (tab.state === 'pinned' && tab.title !== '');
+}
+
+/** An empty `title` clears `hasCustomTitle`, so that the page sets it again. */
+export function toRenamedTab(tab: Tab, title: string): Tab {
+    const trimmedTitle = title.trim().slice(0, MAX_TITLE_LENGTH);
+    return { ...tab, title: trimmedTitle, hasCustomTitle: trimmedTitle !== '' };
+}
+
+export function toUngroupedTab(tab: Tab): Tab {
+    return { ...tab, splitGroupId: null, splitIndex: null };
+}

@@ -1,0 +1,92 @@
+import type { Folder, Tab } from '../../types/records';
+import { groupByKey } from '../collections';
+import { mergeByOrder } from '../records/order';
+import { buildTabLists, type TabLists } from './tabLists';
+
+export type TreeItem = Tab | Folder;
+
+/** The tabs and folders of one Space. Every list is in sidebar order. */
+export interface FolderTree {
+    pinnedTabs: Tab[];
+    rootFolders: Folder[];
+    todayTabs: Tab[];
+    /** A folder's subfolders and saved pages share one `order` sequence. There is no entry for null. */
+    childrenByFolderId: ReadonlyMap<string | null, TreeItem[]>;
+    /** The parent that each folder is shown under; null at the root. */
+    parentByFolderId: ReadonlyMap<string, Folder | null>;
+}
+
+export function isFolder(item: TreeItem): item is Folder {
+    return 'parentId' in item;
+}
+
+/** True if following `parentId` from `folder` leads back to it. */
+export function isInCycle(folder: Folder, foldersById: ReadonlyMap<string | null, Folder>): boolean {
+    const ancestorIds = new Set<string>();
+    let ancestorId = folder.parentId;
+    while (ancestorId !== null && !ancestorIds.has(ancestorId)) {
+        ancestorIds.add(ancestorId);
+        ancestorId = foldersById.get(ancestorId)?.parentId ?? null;
+    }
+    return ancestorIds.has(folder.id);
+}
+
+/**
+ * Arranges the folders and unarchived tabs of one Space. Sync can deliver a child without its parent, or merge two
+ * moves into a cycle: such a folder is placed at the root and such a page in Pinned, and no record changes.
+ */
+export function assembleFolderTree(folders: readonly Folder[], { tabsByListKey }: TabLists): FolderTree {
+    const foldersById = new Map<string | null, Folder>(folders.map(folder => [folder.id, folder]));
+    const findParent = (folder: Folder): Folder | null =>
+        isInCycle(folder, foldersById) ? null : (foldersById.get(folder.parentId) ?? null);
+    const parentByFolderId = new Map(folders.map(folder => [folder.id, findParent(folder)]));
+    const foldersByParentId = groupByKey(folders, ({ id }) => parentByFolderId.get(id)?.id);
+    const listChildren = (folderId: string): TreeItem[] =>
+        mergeByOrder<TreeItem>(tabsByListKey.get(folderId) ?? [], foldersByParentId.get(folderId) ?? []);
+    const orphanedTabs = [...tabsByListKey].flatMap(([listKey, tabs]) =>
+        listKey === 'today' || listKey === 'pinned' || foldersById.has(listKey) ? [] : tabs,
+    );
+    return {
+        pinnedTabs: mergeByOrder(tabsByListKey.get('pinned') ?? [], orphanedTabs),
+        rootFolders: mergeByOrder([], foldersByParentId.get(undefined) ?? []),
+        todayTabs: tabsByListKey.get('today') ?? [],
+        childrenByFolderId: new Map(folders.map(({ id }) => [id, listChildren(id)])),
+        parentByFolderId,
+    };
+}
+
+export function buildFolderTree(folders: readonly Folder[], tabs: readonly Tab[]): FolderTree {
+    return assembleFolderTree(folders, buildTabLists(tabs));
+}
+
+export function getChildren(tree: FolderTree, folderId: string): TreeItem[] {
+    return tree.childrenByFolderId.get(folderId) ?? [];
+}
+
+/** Returns each of `items` followed by its descendants, depth first. */
+export function listWithDescendants(tree: FolderTree, items: readonly TreeItem[]): TreeItem[] {
+    const listedItems: TreeItem[] = [];
+    const appendItem = (item: TreeItem): void => {
+        listedItems.push(item);
+        if (isFolder(item)) {
+            getChildren(tree, item.id).forEach(appendItem);
+        }
+    };
+    items.forEach(appendItem);
+    return listedItems;
+}
+
+/** Returns every tab and folder in sidebar order, including those in collapsed folders. */
+export function listTreeItems(tree: FolderTree): TreeItem[] {
+    return listWithDescendants(tree, [...tree.pinnedTabs, ...tree.rootFolders]).concat(tree.todayTabs);
+}
+
+export function filterTabs(items: readonly TreeItem[]): Tab[] {
+    return items.filter((item): item is Tab => !isFolder(item));
+}
+
+/** Returns the folders from the root down to `folder`, inclusive. */
+export function getFolderPath(tree: FolderTree, folder: Folder): Folder[] {
+    const parent = tree.parentByFolderId.get(folder.id);
+    return parent ? [...getFolderPath(tree, parent), folder] : [folder];
+}

@@ -1,0 +1,53 @@
+import { v4 as createUuid } from 'uuid';
+import { UNSTAMPED_FIELDS } from '../../constants/records';
+import { INDENT_WIDTH, MAX_INDENT_DEPTH } from '../../constants/sidebar';
+import type { Folder } from '../../types/records';
+import { matchesAllWords, normalizeSearchText, splitSearchWords } from '../textSearch';
+import { validateName } from '../validateName';
+import { getChildren, getFolderPath, isFolder, type FolderTree } from './folderTree';
+
+const MAX_FOLDER_NAME_LENGTH = 100;
+
+export interface FolderChoice {
+    folder: Folder;
+    /** The number of enclosing folders. */
+    depth: number;
+}
+
+/** Returns the user-facing error for `name`, or null if it is valid. */
+export function validateFolderName(name: string): string | null {
+    return validateName(name, MAX_FOLDER_NAME_LENGTH);
+}
+
+export function createRootFolder(spaceId: string, name: string): Folder {
+    return { ...UNSTAMPED_FIELDS, id: createUuid(), spaceId, parentId: null, name, order: 0, isCollapsed: false };
+}
+
+export function formatFolderPath(tree: FolderTree, folder: Folder): string {
+    return getFolderPath(tree, folder)
+        .map(({ name }) => name)
+        .join(' / ');
+}
+
+/** Lists the folders whose name matches `query` in tree order, without `excludedIds` and their subfolders. */
+export function listFolderChoices(
+    tree: FolderTree,
+    query: string,
+    excludedIds: readonly string[] = [],
+): FolderChoice[] {
+    const words = splitSearchWords(query);
+    const listSubtree = (folder: Folder, depth: number): FolderChoice[] => {
+        if (excludedIds.includes(folder.id)) {
+            return [];
+        }
+        const subfolders = getChildren(tree, folder.id).filter(isFolder);
+        return [{ folder, depth }, ...subfolders.flatMap(subfolder => listSubtree(subfolder, depth + 1))];
+    };
+    return tree.rootFolders
+        .flatMap(folder => listSubtree(folder, 0))
+        .filter(({ folder }) => matchesAllWords(normalizeSearchText(folder.name), words));
+}
+
+export function getIndentWidth(depth: number): number {
+    return Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH;
+}

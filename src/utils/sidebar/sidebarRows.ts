@@ -1,0 +1,90 @@
+import { PINNED_COLUMN_COUNT } from '../../constants/sidebar';
+import type { Folder } from '../../types/records';
+import type {
+    Container,
+    FolderRowModel,
+    ItemRowModel,
+    RowLocation,
+    SidebarRowModel,
+    TabRowModel,
+} from '../../types/sidebar';
+import { splitIntoChunks } from '../collections';
+import { getChildren, type FolderTree } from './folderTree';
+import { hasOwnRow, type SpaceContents } from './spaceContents';
+
+const NEW_TAB_ROW: SidebarRowModel = { kind: 'newTab', id: 'newTab' };
+
+function createHeading(container: Container): SidebarRowModel {
+    return { kind: 'heading', id: `heading/${container.kind}`, container };
+}
+
+function buildFolderRows(tree: FolderTree): SidebarRowModel[] {
+    const folderRows = [createHeading({ kind: 'folder', folderId: null })];
+
+    /** Returns the number of pages in the folder and its subfolders. */
+    function appendFolder({ id, isCollapsed }: Folder, isVisible: boolean): number {
+        const row: FolderRowModel = { kind: 'folder', id, isCollapsed, pageCount: 0 };
+        if (isVisible) {
+            folderRows.push(row);
+        }
+        const showsChildren = isVisible && !isCollapsed;
+        row.pageCount = getChildren(tree, id).reduce((pageCount, item) => {
+            if ('parentId' in item) {
+                return pageCount + appendFolder(item, showsChildren);
+            }
+            if (showsChildren) {
+                folderRows.push(item);
+            }
+            return pageCount + 1;
+        }, 0);
+        return row.pageCount;
+    }
+
+    tree.rootFolders.forEach(folder => appendFolder(folder, true));
+    return folderRows;
+}
+
+function buildTileRows(contents: SpaceContents): SidebarRowModel[] {
+    const tileIds = contents.pinnedTabs.filter(tab => hasOwnRow(contents, tab)).map(({ id }) => id);
+    return splitIntoChunks(tileIds, PINNED_COLUMN_COUNT).map((tabIds, index) => ({
+        kind: 'pinnedTiles',
+        id: `pinnedTiles/${index}`,
+        tabIds,
+    }));
+}
+
+/** Flattens a Space into the rows of its sidebar. In multi-select, pinned tabs are rows, so they can be dragged. */
+export function buildSidebarRows(contents: SpaceContents, isMultiSelecting: boolean): SidebarRowModel[] {
+    const pinnedRows = isMultiSelecting
+        ? [createHeading({ kind: 'pinned' }), ...contents.pinnedTabs]
+        : buildTileRows(contents);
+    const rows = pinnedRows.concat(
+        contents.rootFolders.length > 0 ? buildFolderRows(contents) : [],
+        createHeading({ kind: 'today' }),
+        isMultiSelecting ? [] : NEW_TAB_ROW,
+        contents.todayTabs,
+    );
+    const mergedRows = new Set<SidebarRowModel>(
+        [...contents.membersByGroupId.values()].flatMap(members => members.slice(1)),
+    );
+    return mergedRows.size > 0 ? rows.filter(row => !mergedRows.has(row)) : rows;
+}
+
+export function buildPrivateRows(tabIds: readonly string[]): SidebarRowModel[] {
+    return [NEW_TAB_ROW, ...tabIds.map((id): TabRowModel => ({ id, state: 'today', folderId: null }))];
+}
+
+export function isItemRow(row: SidebarRowModel | undefined): row is ItemRowModel {
+    return row !== undefined && (row.kind === undefined || row.kind === 'folder');
+}
+
+/** Returns where `tree` shows a row, which differs from its stored parent if that had to be repaired. */
+export function getRowLocation(tree: FolderTree, row: ItemRowModel): RowLocation {
+    if (row.kind !== 'folder' && (row.state === 'today' || !tree.childrenByFolderId.has(row.folderId))) {
+        return { container: { kind: row.state === 'today' ? 'today' : 'pinned' }, depth: 0 };
+    }
+    const getParentId = (id: string): string | null => tree.parentByFolderId.get(id)?.id ?? null;
+    const countFolders = (id: string | null): number => (id === null ? 0 : countFolders(getParentId(id)) + 1);
+    const folderId = row.kind === 'folder' ? getParentId(row.id) : row.folderId;
+    return { container: { kind: 'folder', folderId }, depth: countFolders(folderId) };
+}

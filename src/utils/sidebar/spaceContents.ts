@@ -1,0 +1,65 @@
+import type { RecordMaps, SplitGroup, Tab } from '../../types/records';
+import {
+    filterTabs,
+    getChildren,
+    isFolder,
+    listTreeItems,
+    listWithDescendants,
+    type FolderTree,
+    type TreeItem,
+} from './folderTree';
+
+/** Everything that the sidebar shows of one Space. */
+export interface SpaceContents extends FolderTree {
+    membersByGroupId: ReadonlyMap<string, Tab[]>;
+}
+
+/** Returns the tabs that share a row with `tab`: its Split View group, or `tab` alone. */
+export function getRowTabs({ membersByGroupId }: SpaceContents, tab: Tab): Tab[] {
+    const members = tab.splitGroupId === null ? undefined : membersByGroupId.get(tab.splitGroupId);
+    return members?.some(({ id }) => id === tab.id) ? members : [tab];
+}
+
+/** A Split View group has one row, at the position of its first tab. */
+export function hasOwnRow(contents: SpaceContents, tab: Tab): boolean {
+    return getRowTabs(contents, tab)[0].id === tab.id;
+}
+
+/** Returns every tab in sidebar order, with the tabs of a Split View group together. */
+export function listTabsInRowOrder(contents: SpaceContents): Tab[] {
+    const tabs: Tab[] = [];
+    filterTabs(listTreeItems(contents)).forEach(tab => {
+        if (tab.splitGroupId === null) {
+            tabs.push(tab);
+        } else if (hasOwnRow(contents, tab)) {
+            tabs.push(...getRowTabs(contents, tab));
+        }
+    });
+    return tabs;
+}
+
+/**
+ * Resolves `itemIds` to records in sidebar order. A tab brings the rest of its Split View group, and an item inside
+ * one of the listed folders is omitted, because it goes wherever that folder goes.
+ */
+export function resolveItems(contents: SpaceContents, itemIds: readonly string[]): TreeItem[] {
+    const idSet = new Set(itemIds);
+    const items = listTreeItems(contents)
+        .filter(({ id }) => idSet.has(id))
+        .flatMap<TreeItem>(item => (isFolder(item) ? item : getRowTabs(contents, item)));
+    const children = items.filter(isFolder).flatMap(({ id }) => getChildren(contents, id));
+    const descendants = new Set(listWithDescendants(contents, children));
+    return [...new Set(items)].filter(item => !descendants.has(item));
+}
+
+export function resolveItemsWithDescendants(contents: SpaceContents, itemIds: readonly string[]): TreeItem[] {
+    return listWithDescendants(contents, resolveItems(contents, itemIds));
+}
+
+/** Returns the Split View groups whose members are all among `tabs`. */
+export function findCompleteGroups(records: RecordMaps, contents: SpaceContents, tabs: readonly Tab[]): SplitGroup[] {
+    const tabIds = new Set(tabs.map(({ id }) => id));
+    return [...contents.membersByGroupId]
+        .filter(([, members]) => members.every(({ id }) => tabIds.has(id)))
+        .flatMap(([groupId]) => records.splitGroups.get(groupId) ?? []);
+}

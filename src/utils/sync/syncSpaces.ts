@@ -1,0 +1,58 @@
+import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
+import { FIRST_SPACE_ID } from '../../constants/recordIds';
+import type { ChangeSet, RecordLists, Space } from '../../types/records';
+import { stampChanges } from '../records/records';
+import { createPersonalSpace } from '../records/spaces';
+
+/** A Space and its live synced records. */
+export interface SpaceSnapshot extends Pick<RecordLists, 'themes' | 'tabs' | 'folders' | 'splitGroups'> {
+    space: Space;
+}
+
+/**
+ * Returns the snapshot's records under `spaceId`, with the same data store. Each is stamped just above its previous
+ * stamp: it must be pushed, but other devices must not take an old tab for a recently used one.
+ */
+export function reassignSpaceId(
+    { space, themes, tabs, folders, splitGroups }: SpaceSnapshot,
+    spaceId: string,
+): ChangeSet {
+    const themeId = createUuid();
+    const changes = {
+        spaces: [{ ...space, id: spaceId, themeId }],
+        themes: themes.map(theme => ({ ...theme, id: themeId })),
+        tabs: tabs.map(tab => ({ ...tab, spaceId })),
+        folders: folders.map(folder => ({ ...folder, spaceId })),
+        splitGroups: splitGroups.map(group => ({ ...group, spaceId })),
+    };
+    return stampChanges(changes, 0, createUuid());
+}
+
+/** Gives each tab, folder and group an id derived from `namespace`, and keeps the references between them. */
+export function reassignContentIds(snapshot: SpaceSnapshot, namespace: string): SpaceSnapshot {
+    const deriveId = (id: string): string => deriveUuid(id, namespace);
+    return {
+        ...snapshot,
+        tabs: snapshot.tabs.map(tab => ({
+            ...tab,
+            id: deriveId(tab.id),
+            folderId: tab.folderId && deriveId(tab.folderId),
+            splitGroupId: tab.splitGroupId && deriveId(tab.splitGroupId),
+        })),
+        folders: snapshot.folders.map(folder => ({
+            ...folder,
+            id: deriveId(folder.id),
+            parentId: folder.parentId && deriveId(folder.parentId),
+        })),
+        splitGroups: snapshot.splitGroups.map(group => ({ ...group, id: deriveId(group.id) })),
+    };
+}
+
+/** Builds the Space that replaces the last one. Its id is the first undeleted one of a sequence common to all devices. */
+export function createReplacementSpace(deletedSpaceIds: readonly string[]): Pick<RecordLists, 'spaces' | 'themes'> {
+    let id = FIRST_SPACE_ID;
+    do {
+        id = deriveUuid('space', id);
+    } while (deletedSpaceIds.includes(id));
+    return createPersonalSpace(id, deriveUuid('theme', id));
+}

@@ -1,0 +1,66 @@
+import { MAX_URL_LENGTH } from '../../../src/constants/pageLimits';
+import { externalUrlAnswered } from '../../../src/store/ui/browserSlice';
+import { openLoadedTab } from '../../fixtures/browsing';
+import { startTestApp, type TestApp } from '../../support/testApp';
+
+const PAGE_URL = 'https://news.example/';
+const FALLBACK_URL = 'https://store.example/app';
+const INTENT_URL = `intent://open#Intent;S.browser_fallback_url=${encodeURIComponent(FALLBACK_URL)};end`;
+
+let app: TestApp;
+let pageId: string;
+
+beforeEach(async () => {
+    app = await startTestApp();
+    ({ pageId } = await openLoadedTab(app, PAGE_URL));
+});
+
+function emitExternalNavigation(url: string, { hasUserGesture }: { hasUserGesture: boolean }) {
+    app.engine.emitEvent({ type: 'externalNavigation', pageId, url, hasUserGesture });
+}
+
+describe('the fallback of an intent URL', () => {
+    it('loads after a tap', () => {
+        emitExternalNavigation(INTENT_URL, { hasUserGesture: true });
+
+        expect(app.engine.getPage(pageId).requestedUrls).toEqual([PAGE_URL, FALLBACK_URL]);
+    });
+
+    it('does not load without a tap', () => {
+        emitExternalNavigation(INTENT_URL, { hasUserGesture: false });
+
+        expect(app.engine.getPage(pageId).requestedUrls).toEqual([PAGE_URL]);
+    });
+
+    it('loads without a tap once the user allows it', () => {
+        emitExternalNavigation(INTENT_URL, { hasUserGesture: false });
+
+        app.getState().notice!.action!.onPress();
+
+        expect(app.engine.getPage(pageId).requestedUrls).toEqual([PAGE_URL, FALLBACK_URL]);
+    });
+
+    it('does not load in a hidden page', async () => {
+        await openLoadedTab(app, 'https://other.example/');
+
+        emitExternalNavigation(INTENT_URL, { hasUserGesture: true });
+
+        expect(app.engine.getPage(pageId).requestedUrls).toEqual([PAGE_URL]);
+    });
+});
+
+it('does not let a page ask again without a tap by loading a new document', () => {
+    emitExternalNavigation('tel:1', { hasUserGesture: false });
+    app.dispatch(externalUrlAnswered());
+    app.engine.finishLoad(pageId, `${PAGE_URL}?again`);
+
+    emitExternalNavigation('tel:1', { hasUserGesture: false });
+
+    expect(app.getState().browser.pendingExternalUrl).toBeNull();
+});
+
+it('ignores a URL longer than MAX_URL_LENGTH', () => {
+    emitExternalNavigation(`tel:${'1'.repeat(MAX_URL_LENGTH)}`, { hasUserGesture: false });
+
+    expect(app.getState().browser.pendingExternalUrl).toBeNull();
+});

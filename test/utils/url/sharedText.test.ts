@@ -1,0 +1,40 @@
+import { MAX_URL_LENGTH } from '../../../src/constants/pageLimits';
+import { findSharedUrl } from '../../../src/utils/url/sharedText';
+
+describe('findSharedUrl', () => {
+    it.each([
+        [' https://a.example/x?y=1#z\n', 'https://a.example/x?y=1#z'],
+        ['https://en.wikipedia.org/wiki/Apple_Inc.', 'https://en.wikipedia.org/wiki/Apple_Inc.'],
+        ['example.com/page', 'https://example.com/page'],
+        ['Title\nhttps://a.example/x', 'https://a.example/x'],
+        ['Read https://a.example/x.', 'https://a.example/x'],
+        ['Read this:HTTP://A.EXAMPLE/x!', 'http://a.example/x'],
+        ['(see https://a.example/Atoll_(reef))', 'https://a.example/Atoll_(reef)'],
+        ['[Atolls](https://a.example/x)', 'https://a.example/x'],
+        ['Mail <https://a.example/?ids[]=1>', 'https://a.example/?ids[]=1'],
+        ['“https://a.example/x”', 'https://a.example/x'],
+        ['请看https://a.example/x，谢谢', 'https://a.example/x'],
+        ['See https://bücher.example/é', 'https://xn--bcher-kva.example/%C3%A9'],
+        ['Try www.example.com, it works', 'https://www.example.com/'],
+        ['https://a.example/ or https://b.example/', 'https://a.example/'],
+        ['Not https://:80 but https://b.example/', 'https://b.example/'],
+    ])('finds the link in %j', (text, expectedUrl) => {
+        expect(findSharedUrl(text)).toBe(expectedUrl);
+    });
+
+    it.each([
+        '',
+        'See you at noon',
+        'Edit notes.md today',
+        'me@www.example.com',
+        'https://',
+        'javascript:alert(1)',
+        'file:///notes.txt',
+    ])('finds no link in %j', text => {
+        expect(findSharedUrl(text)).toBeNull();
+    });
+
+    it('refuses a link longer than MAX_URL_LENGTH instead of truncating it', () => {
+        expect(findSharedUrl(`https://a.example/${'x'.repeat(MAX_URL_LENGTH)}`)).toBeNull();
+    });
+});
