@@ -50,7 +50,7 @@ export function DateGroupedList<Item>({
     renderRow,
     ...statusProps
 }: DateGroupedListProps<Item>): ReactNode {
-    const { items, loadNextPage } = statusProps.query;
+    const { items, loadNextBatch } = statusProps.query;
     const sections = useMemo(() => groupByDay(items, getTime, Date.now()), [items, getTime]);
     return (
         <SectionList
@@ -65,7 +65,7 @@ export function DateGroupedList<Item>({
             )}
             ListFooterComponent={<ListStatus {...statusProps} />}
             ListFooterComponentStyle={styles.footer}
-            onEndReached={loadNextPage}
+            onEndReached={loadNextBatch}
             initialNumToRender={16}
             stickySectionHeadersEnabled={false}
             keyboardDismissMode="on-drag"

@@ -43,7 +43,7 @@ export function matchesAny(texts: string[], pattern: RegExp): boolean {
     return texts.some(text => pattern.test(text));
 }
 
-function namesPassword(hint: string): boolean {
+function isPasswordHint(hint: string): boolean {
     return PASSWORD_PATTERN.test(hint) && !OTHER_SECRET_PATTERN.test(hint);
 }
 
@@ -51,7 +51,7 @@ function classifyMaskedInput(element: HTMLInputElement, hints: string[], autocom
     const isOtherSecret =
         element.maxLength === 1 ||
         OTHER_SECRET_PATTERN.test(autocomplete) ||
-        (matchesAny(hints, OTHER_SECRET_PATTERN) && !hints.some(namesPassword));
+        (matchesAny(hints, OTHER_SECRET_PATTERN) && !hints.some(isPasswordHint));
     return isOtherSecret ? 'unrelated' : 'password';
 }
 
@@ -65,7 +65,7 @@ function classifyTextInput(element: HTMLInputElement, hints: string[], autocompl
     }
     const declaredKind = findTextKind([...hints, autocomplete, element.type]);
     // Pages put autocomplete="new-password" on any field to turn autofill off, so it does not make one a password.
-    if (!declaredKind && hints.some(namesPassword) && !matchesAny(hints, OTHER_SECRET_PATTERN)) {
+    if (!declaredKind && hints.some(isPasswordHint) && !matchesAny(hints, OTHER_SECRET_PATTERN)) {
         return 'password';
     }
     return declaredKind ?? findTextKind([readPrecedingText(element)]) ?? 'unknown';

@@ -3,7 +3,7 @@ import { logError } from '../utils/log';
 
 const PAGE_SIZE = 50;
 
-export interface PageRange<Item> {
+export interface BatchRange<Item> {
     offset: number;
     limit: number;
     /** The item at `offset - 1`, for a reader that pages by key. Undefined when `offset` is 0. */
@@ -11,7 +11,7 @@ export interface PageRange<Item> {
 }
 
 /** Resolves fewer than `limit` items only at the end of the results. */
-export type PageReader<Item> = (range: PageRange<Item>) => Promise<Item[]>;
+export type BatchLoader<Item> = (range: BatchRange<Item>) => Promise<Item[]>;
 
 interface QueryResults<Item> {
     items: Item[];
@@ -21,20 +21,20 @@ interface QueryResults<Item> {
 }
 
 export interface PagedQuery<Item> extends QueryResults<Item> {
-    loadNextPage(): void;
+    loadNextBatch(): void;
     /** Reads every loaded page again, so that the list keeps its scroll position. Also retries after a failure. */
     reloadItems(): Promise<void>;
 }
 
 /**
- * Reads a list a page at a time. `readPage` must be memoized: a new function starts over from the first page.
+ * Reads a list a page at a time. `loadBatch` must be memoized: a new function starts over from the first page.
  * A new `revision` reloads the loaded pages.
  * Only the latest read is applied, so a slow earlier query never replaces the results of a later one.
  */
-export function usePagedQuery<Item>(readPage: PageReader<Item>, revision = 0): PagedQuery<Item> {
+export function usePagedQuery<Item>(loadBatch: BatchLoader<Item>, revision = 0): PagedQuery<Item> {
     const [results, setResults] = useState<QueryResults<Item>>({ items: [], status: 'loading', hasMore: false });
     // The returned functions use these values, so that one called after an `await` never runs an outdated query.
-    const latest = useRef({ readPage, revision, results, readId: 0, isReading: false }).current;
+    const latest = useRef({ loadBatch, revision, results, readId: 0, isReading: false }).current;
 
     const readAfterItems = useCallback(
         async (keptItems: Item[], limit: number): Promise<void> => {
@@ -43,7 +43,7 @@ export function usePagedQuery<Item>(readPage: PageReader<Item>, revision = 0): P
             let nextResults: QueryResults<Item>;
             try {
                 const lastItem = keptItems[keptItems.length - 1];
-                const page = await latest.readPage({ offset: keptItems.length, limit, lastItem });
+                const page = await latest.loadBatch({ offset: keptItems.length, limit, lastItem });
                 nextResults = { items: [...keptItems, ...page], status: 'ready', hasMore: page.length >= limit };
             } catch (error) {
                 logError(`Failed to read a page at offset=${keptItems.length}`, error);
@@ -59,11 +59,11 @@ export function usePagedQuery<Item>(readPage: PageReader<Item>, revision = 0): P
     );
 
     useEffect(() => {
-        latest.readPage = readPage;
+        latest.loadBatch = loadBatch;
         readAfterItems([], PAGE_SIZE);
-    }, [latest, readAfterItems, readPage]);
+    }, [latest, readAfterItems, loadBatch]);
 
-    const loadNextPage = useCallback(() => {
+    const loadNextBatch = useCallback(() => {
         if (latest.results.hasMore && !latest.isReading) {
             readAfterItems(latest.results.items, PAGE_SIZE);
         }
@@ -81,5 +81,5 @@ export function usePagedQuery<Item>(readPage: PageReader<Item>, revision = 0): P
         }
     }, [latest, reloadItems, revision]);
 
-    return { ...results, loadNextPage, reloadItems };
+    return { ...results, loadNextBatch, reloadItems };
 }

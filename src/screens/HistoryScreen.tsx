@@ -7,9 +7,9 @@ import { HistoryRow } from '../components/history/HistoryRow';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { SearchField } from '../components/SearchField';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
-import { usePagedQuery, type PageReader } from '../hooks/usePagedQuery';
+import { usePagedQuery, type BatchLoader } from '../hooks/usePagedQuery';
 import { useRouteSpace } from '../hooks/useRouteSpace';
-import { readHistoryPage } from '../store/history/historyThunks';
+import { readHistoryBatch } from '../store/history/historyThunks';
 import type { HistoryEntry } from '../types/history';
 import type { ScreenProps } from '../types/routes';
 
@@ -30,11 +30,11 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>): Re
     const space = useRouteSpace(spaceId);
     const [query, setQuery] = useState('');
     const deletionCount = useAppSelector(state => state.history.deletionCount);
-    const readPage = useCallback<PageReader<HistoryEntry>>(
-        ({ limit, lastItem }) => dispatch(readHistoryPage(spaceId, query, limit, lastItem)),
+    const loadBatch = useCallback<BatchLoader<HistoryEntry>>(
+        ({ limit, lastItem }) => dispatch(readHistoryBatch(spaceId, query, limit, lastItem)),
         [dispatch, spaceId, query],
     );
-    const entries = usePagedQuery(readPage, deletionCount);
+    const entries = usePagedQuery(loadBatch, deletionCount);
 
     return (
         <ScreenFrame

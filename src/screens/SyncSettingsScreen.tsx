@@ -22,7 +22,7 @@ import { disableSync, enableSync } from '../sync/syncAccount';
 export function SyncSettingsScreen(): ReactNode {
     const dispatch = useAppDispatch();
     const { cloudAccount, syncClient } = useServices();
-    const { isEnabled, isSyncing, lastSyncAt, problem } = useAppSelector(state => state.sync);
+    const { isEnabled, isSyncing, lastSyncAt, errorKind } = useAppSelector(state => state.sync);
     const [isTogglePending, setIsTogglePending] = useState(false);
 
     const handleToggle = async (shouldEnable: boolean): Promise<void> => {
@@ -63,7 +63,7 @@ export function SyncSettingsScreen(): ReactNode {
                         description={lastSyncAt ? format(lastSyncAt, 'PPp') : 'Never'}
                     />
                 </RowGroup>
-                {problem === 'unauthorized' ? (
+                {errorKind === 'unauthorized' ? (
                     <ActionButton label="Reconnect" onPress={() => dispatch(enableSync())} />
                 ) : (
                     <ActionButton

@@ -30,12 +30,12 @@ function pushPage(session: SyncSession, records: WireRecord[]): AppThunk<Promise
             records.flatMap(({ id }, index) => (results[index].status === 'accepted' ? id : [])),
         );
         const skippedRecordIds = JSON.stringify(syncState.skippedRecordIds.filter(id => !acceptedIds.has(id)));
-        const winners = results.flatMap(result => (result.status === 'superseded' ? result.record : []));
+        const supersedingRecords = results.flatMap(result => (result.status === 'superseded' ? result.record : []));
         await dispatch(
             commitOrThrow('sync', async (state, _now, transaction) => {
                 await updateSyncState(transaction, { changeToken, skippedRecordIds });
                 await markVersionsSynced(transaction, settledRecords);
-                return mergeRemoteRecords(state, transaction, [decodeWireRecords(winners)]);
+                return mergeRemoteRecords(state, transaction, [decodeWireRecords(supersedingRecords)]);
             }),
         );
         return results.flatMap((result, index) =>

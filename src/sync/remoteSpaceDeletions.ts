@@ -36,7 +36,7 @@ function confirmSpaceDeletion(spaceId: string): AppThunk<Promise<unknown>> {
 }
 
 /** Wipes each Space that another device deleted, unless it has saved logins here; those are listed for the prompt. */
-export function reviewSpaceDeletions(): AppThunk<Promise<void>> {
+export function processRemoteDeletions(): AppThunk<Promise<void>> {
     return async (dispatch, _getState, { database }) => {
         try {
             const unconfirmedDeletions: UnconfirmedSpaceDeletion[] = [];
@@ -59,7 +59,7 @@ export function reviewSpaceDeletions(): AppThunk<Promise<void>> {
 export function eraseDeletedSpace(spaceId: string): AppThunk<Promise<void>> {
     return async dispatch => {
         await dispatch(confirmSpaceDeletion(spaceId));
-        await dispatch(reviewSpaceDeletions());
+        await dispatch(processRemoteDeletions());
     };
 }
 
@@ -82,7 +82,7 @@ export function keepDeletedSpace(spaceId: string): AppThunk<Promise<void>> {
                 { origin: 'passive' },
             ),
         );
-        await dispatch(reviewSpaceDeletions());
+        await dispatch(processRemoteDeletions());
         dispatch(syncRequested());
     };
 }

@@ -2,13 +2,13 @@ import { resetSyncProgress } from '../storage/syncQueue';
 import { readSyncState, updateSyncState } from '../storage/syncState';
 import type { AppThunk } from '../store/core/types';
 import { selectIsSyncEnabled } from '../store/syncStatus/syncSelectors';
-import { syncStateChanged, type SyncProblem } from '../store/syncStatus/syncSlice';
+import { syncStateChanged, type SyncErrorKind } from '../store/syncStatus/syncSlice';
 import type { RejectionReason } from '../types/syncClient';
 import { logError } from '../utils/log';
 import { SyncRequestError } from '../utils/sync/syncRequestError';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
-import { deleteOrphanedRecords, reviewSpaceDeletions } from './remoteSpaceDeletions';
+import { deleteOrphanedRecords, processRemoteDeletions } from './remoteSpaceDeletions';
 import { getSessionQueue, openSyncSession } from './syncSession';
 
 function exchangeChanges(): AppThunk<Promise<RejectionReason[]>> {
@@ -35,7 +35,7 @@ function exchangeChangesOrResync(): AppThunk<Promise<RejectionReason[]>> {
     };
 }
 
-function findProblem(reasons: readonly RejectionReason[], skippedRecordIds: readonly string[]): SyncProblem | null {
+function findErrorKind(reasons: readonly RejectionReason[], skippedRecordIds: readonly string[]): SyncErrorKind | null {
     if (reasons.length === 0) {
         return skippedRecordIds.length > 0 ? 'skippedRecords' : null;
     }
@@ -48,10 +48,10 @@ function reportSyncFailure(error: unknown): AppThunk {
             return;
         }
         if (error instanceof SyncRequestError) {
-            dispatch(syncStateChanged({ problem: error.kind }));
+            dispatch(syncStateChanged({ errorKind: error.kind }));
         } else {
             logError('Sync failed on this device', error);
-            dispatch(syncStateChanged({ problem: 'storage' }));
+            dispatch(syncStateChanged({ errorKind: 'storage' }));
         }
     };
 }
@@ -70,13 +70,15 @@ export function runSync(): AppThunk<Promise<boolean>> {
                 const lastSyncAt = Date.now();
                 await updateSyncState(database, { lastSyncAt });
                 const { skippedRecordIds } = await readSyncState(database);
-                dispatch(syncStateChanged({ lastSyncAt, problem: findProblem(rejectionReasons, skippedRecordIds) }));
+                dispatch(
+                    syncStateChanged({ lastSyncAt, errorKind: findErrorKind(rejectionReasons, skippedRecordIds) }),
+                );
                 return true;
             } catch (error) {
                 dispatch(reportSyncFailure(error));
                 return false;
             } finally {
-                await dispatch(reviewSpaceDeletions());
+                await dispatch(processRemoteDeletions());
                 dispatch(syncStateChanged({ isSyncing: false }));
             }
         });

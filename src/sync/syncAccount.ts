@@ -2,7 +2,7 @@ import { resetSyncProgress } from '../storage/syncQueue';
 import { readSyncState, updateSyncState } from '../storage/syncState';
 import type { AppThunk } from '../store/core/types';
 import { reportFailure, SAVE_FAILURE_MESSAGE } from '../store/notice/reportFailure';
-import { syncRequested, syncStateChanged, type SyncProblem } from '../store/syncStatus/syncSlice';
+import { syncRequested, syncStateChanged, type SyncErrorKind } from '../store/syncStatus/syncSlice';
 import { readAccountKey } from '../utils/sync/syncIdToken';
 import { getSessionQueue, ID_TOKEN_SECRET_REF } from './syncSession';
 
@@ -15,17 +15,19 @@ interface Credential {
 export function resumeSync(): AppThunk<Promise<void>> {
     return async (dispatch, _getState, { database, services }) => {
         const { isEnabled, lastSyncAt } = await readSyncState(database);
-        dispatch(syncStateChanged({ isEnabled: isEnabled && services.syncClient !== null, lastSyncAt, problem: null }));
+        dispatch(
+            syncStateChanged({ isEnabled: isEnabled && services.syncClient !== null, lastSyncAt, errorKind: null }),
+        );
         dispatch(syncRequested());
     };
 }
 
 /** Turns sync off and deletes the ID token. Edits stay queued, and the server keeps its copy. */
-export function disableSync(problem: SyncProblem | null = null): AppThunk<Promise<void>> {
+export function disableSync(errorKind: SyncErrorKind | null = null): AppThunk<Promise<void>> {
     return async (dispatch, _getState, { database, services }) => {
         try {
             await updateSyncState(database, { isEnabled: 0 });
-            dispatch(syncStateChanged({ isEnabled: false, problem }));
+            dispatch(syncStateChanged({ isEnabled: false, errorKind }));
             await services.secretStore.deleteSecret(ID_TOKEN_SECRET_REF);
         } catch (error) {
             dispatch(reportFailure(error, SAVE_FAILURE_MESSAGE));

@@ -1,13 +1,13 @@
 import type { Effect, EffectContext } from '../store/core/effectContext';
 import { reportFailure } from '../store/notice/reportFailure';
-import { reviewSpaceDeletions } from './remoteSpaceDeletions';
+import { processRemoteDeletions } from './remoteSpaceDeletions';
 import { scheduleSyncs } from './scheduleSyncs';
 import { resumeSync } from './syncAccount';
 import { unloadStalePages } from './unloadStalePages';
 
 function resumeAtLaunch({ dispatch }: EffectContext): void {
     dispatch(resumeSync()).catch(error => dispatch(reportFailure(error, "Couldn't read your sync settings.")));
-    dispatch(reviewSpaceDeletions());
+    dispatch(processRemoteDeletions());
 }
 
 export const syncEffects: Effect[] = [scheduleSyncs, unloadStalePages, resumeAtLaunch];

@@ -1,32 +1,32 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { usePagedQuery, type PageReader } from '../../src/hooks/usePagedQuery';
+import { usePagedQuery, type BatchLoader } from '../../src/hooks/usePagedQuery';
 import { captureWarnings } from '../support/expectedWarnings';
 
 const ALL_ITEMS = Array.from({ length: 120 }, (_item, index) => index);
 
-const readNumbers: PageReader<number> = async ({ offset, limit }) => ALL_ITEMS.slice(offset, offset + limit);
+const readNumbers: BatchLoader<number> = async ({ offset, limit }) => ALL_ITEMS.slice(offset, offset + limit);
 
-async function renderQuery(initialReader: PageReader<number>) {
-    const hook = renderHook(({ readPage }: { readPage: PageReader<number> }) => usePagedQuery(readPage), {
-        initialProps: { readPage: initialReader },
+async function renderQuery(initialReader: BatchLoader<number>) {
+    const hook = renderHook(({ loadBatch }: { loadBatch: BatchLoader<number> }) => usePagedQuery(loadBatch), {
+        initialProps: { loadBatch: initialReader },
     });
     await act(async () => {});
-    return { ...hook, loadNextPage: () => act(async () => hook.result.current.loadNextPage()) };
+    return { ...hook, loadNextBatch: () => act(async () => hook.result.current.loadNextBatch()) };
 }
 
 describe('usePagedQuery', () => {
     it('appends pages until the results end', async () => {
-        const { result, loadNextPage } = await renderQuery(readNumbers);
+        const { result, loadNextBatch } = await renderQuery(readNumbers);
 
-        await loadNextPage();
-        await loadNextPage();
+        await loadNextBatch();
+        await loadNextBatch();
 
         expect(result.current).toMatchObject({ items: ALL_ITEMS, hasMore: false });
     });
 
     it('reloads as many items as were loaded', async () => {
-        const { result, loadNextPage } = await renderQuery(readNumbers);
-        await loadNextPage();
+        const { result, loadNextBatch } = await renderQuery(readNumbers);
+        await loadNextBatch();
 
         await act(result.current.reloadItems);
 
@@ -36,7 +36,7 @@ describe('usePagedQuery', () => {
     it('ignores a slow earlier query', async () => {
         let resolveSlowRead = (_items: number[]) => {};
         const { result, rerender } = await renderQuery(() => new Promise(resolve => (resolveSlowRead = resolve)));
-        await act(async () => rerender({ readPage: async () => [2] }));
+        await act(async () => rerender({ loadBatch: async () => [2] }));
 
         await act(async () => resolveSlowRead([1]));
 

@@ -195,7 +195,7 @@ describe('a pulled record that this release cannot read', () => {
     it('is still reported after a restart', async () => {
         const { phone } = await pullUnreadableTab();
 
-        expect((await restartTestApp(phone)).getState().sync.problem).toBe('skippedRecords');
+        expect((await restartTestApp(phone)).getState().sync.errorKind).toBe('skippedRecords');
     });
 
     it('is no longer reported once another device deletes it', async () => {
@@ -204,7 +204,7 @@ describe('a pulled record that this release cannot read', () => {
 
         await syncInOrder(phone);
 
-        expect(phone.getState().sync.problem).toBeNull();
+        expect(phone.getState().sync.errorKind).toBeNull();
     });
 
     it('is no longer reported once this device replaces it', async () => {
@@ -213,6 +213,6 @@ describe('a pulled record that this release cannot read', () => {
 
         await syncInOrder(phone);
 
-        expect(phone.getState().sync.problem).toBeNull();
+        expect(phone.getState().sync.errorKind).toBeNull();
     });
 });

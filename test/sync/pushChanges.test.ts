@@ -154,7 +154,7 @@ it('reports an oversized record and pushes the others', async () => {
 
     await syncInOrder(phone);
 
-    expect(phone.getState().sync.problem).toBe('rejectedRecords');
+    expect(phone.getState().sync.errorKind).toBe('rejectedRecords');
     expect(findServerRecord(server, tabId)).toBeDefined();
 });
 
@@ -163,7 +163,7 @@ it('keeps a record queued while the account is at its record limit', async () =>
     server.maxRecordCount = 0;
     const tabId = await insertTab(phone);
     await syncInOrder(phone);
-    expect(phone.getState().sync.problem).toBe('recordLimit');
+    expect(phone.getState().sync.errorKind).toBe('recordLimit');
 
     server.maxRecordCount = Infinity;
     await syncInOrder(phone);

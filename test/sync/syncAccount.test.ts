@@ -63,7 +63,7 @@ it('asks to reconnect when a restored backup has no ID token', async () => {
 
     const restoredPhone = await restartTestApp(phone);
 
-    expect(restoredPhone.getState().sync.problem).toBe('unauthorized');
+    expect(restoredPhone.getState().sync.errorKind).toBe('unauthorized');
 });
 
 describe('with a different cloud account', () => {
@@ -73,7 +73,7 @@ describe('with a different cloud account', () => {
 
         await turnOnSync(phone);
 
-        expect(phone.getState().sync).toMatchObject({ isEnabled: false, problem: 'accountChanged' });
+        expect(phone.getState().sync).toMatchObject({ isEnabled: false, errorKind: 'accountChanged' });
         expect(server.listRecords('other')).toEqual([]);
     });
 

@@ -10,7 +10,7 @@ import { MAX_CONTENT_WIDTH } from '../../theme/tokens';
 import type { WindowLayout } from '../../types/layout';
 import { LoginBars } from '../logins/LoginBars';
 import { NoticeBar } from '../NoticeBar';
-import { PageToolBars } from '../pageTools/PageToolBars';
+import { PageToolPanels } from '../pageTools/PageToolPanels';
 import { PaneView } from '../PaneView';
 import { PromptBars } from '../prompts/PromptBars';
 import { AddressSuggestions } from '../search/AddressSuggestions';
@@ -46,7 +46,7 @@ export function BrowserContent({ layout, editor, motion, showsNotices }: Browser
                 {!editor.isEditing && (
                     <>
                         <PromptBars />
-                        {!isPeekOpen && <PageToolBars />}
+                        {!isPeekOpen && <PageToolPanels />}
                         <LoginBars />
                     </>
                 )}

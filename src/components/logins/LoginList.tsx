@@ -64,7 +64,7 @@ export function LoginList({ spaceId, list }: LoginListProps): ReactNode {
             <GroupedList
                 items={list.items}
                 renderRow={renderLogin}
-                onEndReached={list.loadNextPage}
+                onEndReached={list.loadNextBatch}
                 ListEmptyComponent={
                     <StatusMessage
                         icon={SearchX}

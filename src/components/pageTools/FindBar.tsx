@@ -5,13 +5,13 @@ import { StyleSheet, TextInput } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch } from '../../hooks/storeHooks';
-import type { FindResult } from '../../store/pageTools/toolBarSlice';
-import { closeToolBar, findText } from '../../store/pageTools/toolBarThunks';
+import type { FindResult } from '../../store/pageTools/toolPanelSlice';
+import { closeToolPanel, findText } from '../../store/pageTools/toolPanelThunks';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { IconAction } from '../IconAction';
 import { VERBATIM_INPUT_PROPS } from '../inputProps';
-import { ToolBarRow } from './ToolBarRow';
+import { ToolPanelRow } from './ToolPanelRow';
 
 interface FindBarProps {
     pageId: string;
@@ -30,7 +30,7 @@ export function FindBar({ pageId, query, findResult }: FindBarProps): ReactNode 
     const showNextMatch = (): void => webEngine.findNextMatch(pageId, true);
 
     return (
-        <ToolBarRow onDone={() => dispatch(closeToolBar())}>
+        <ToolPanelRow onDone={() => dispatch(closeToolPanel())}>
             <TextInput
                 {...VERBATIM_INPUT_PROPS}
                 aria-label="Find in page"
@@ -56,7 +56,7 @@ export function FindBar({ pageId, query, findResult }: FindBarProps): ReactNode 
             )}
             <IconAction icon={ChevronUp} label="Previous match" isDisabled={!hasMatch} onPress={showPreviousMatch} />
             <IconAction icon={ChevronDown} label="Next match" isDisabled={!hasMatch} onPress={showNextMatch} />
-        </ToolBarRow>
+        </ToolPanelRow>
     );
 }
 

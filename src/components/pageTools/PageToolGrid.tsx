@@ -16,7 +16,7 @@ import { copyUrl, shareCurrentPage } from '../../store/browsing/shareUrl';
 import type { AppThunk } from '../../store/core/types';
 import { exportPdf } from '../../store/pageTools/exportPdf';
 import { closeReader, openReader, selectIsReaderOpen } from '../../store/pageTools/readerThunks';
-import { openToolBar } from '../../store/pageTools/toolBarThunks';
+import { openToolPanel } from '../../store/pageTools/toolPanelThunks';
 import type { Page } from '../../types/pages';
 import { getHttpOrigin } from '../../utils/url/url';
 import { ActionGrid, type GridAction } from './ActionGrid';
@@ -51,8 +51,13 @@ export function PageToolGrid({ page }: PageToolGridProps): ReactNode {
     };
 
     const actions: GridAction[] = [
-        { title: 'Find', icon: Search, isDisabled, onPress: () => closeAndDispatch(openToolBar('find', pageId)) },
-        { title: 'Zoom', icon: ALargeSmall, isDisabled, onPress: () => closeAndDispatch(openToolBar('zoom', pageId)) },
+        { title: 'Find', icon: Search, isDisabled, onPress: () => closeAndDispatch(openToolPanel('find', pageId)) },
+        {
+            title: 'Zoom',
+            icon: ALargeSmall,
+            isDisabled,
+            onPress: () => closeAndDispatch(openToolPanel('zoom', pageId)),
+        },
         { title: 'Translate', icon: Languages, isDisabled, onPress: () => navigation.replace('Translate', { pageId }) },
         {
             title: 'Site Settings',

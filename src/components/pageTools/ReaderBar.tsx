@@ -6,7 +6,7 @@ import { useAppDispatch } from '../../hooks/storeHooks';
 import { closeReader } from '../../store/pageTools/readerThunks';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { ToolBarRow } from './ToolBarRow';
+import { ToolPanelRow } from './ToolPanelRow';
 
 interface ReaderBarProps {
     pageId: string;
@@ -17,14 +17,14 @@ export function ReaderBar({ pageId }: ReaderBarProps): ReactNode {
     const dispatch = useAppDispatch();
     const palette = usePalette();
     return (
-        <ToolBarRow onDone={() => dispatch(closeReader(pageId))}>
+        <ToolPanelRow onDone={() => dispatch(closeReader(pageId))}>
             <View style={styles.title}>
                 <BookOpenText size={20} color={palette.secondaryText} />
                 <AppText variant="button" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                     Reader
                 </AppText>
             </View>
-        </ToolBarRow>
+        </ToolPanelRow>
     );
 }
 

@@ -4,14 +4,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_ZOOM_PERCENT, MIN_ZOOM_PERCENT } from '../../constants/settings';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { closeToolBar } from '../../store/pageTools/toolBarThunks';
+import { closeToolPanel } from '../../store/pageTools/toolPanelThunks';
 import { changeZoom, selectZoomPercent } from '../../store/pageTools/zoom';
 import { selectTab } from '../../store/tabs/tabSelectors';
 import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { IconAction } from '../IconAction';
 import { BarButton } from './BarButton';
-import { ToolBarRow } from './ToolBarRow';
+import { ToolPanelRow } from './ToolPanelRow';
 
 interface ZoomBarProps {
     tabId: string;
@@ -23,7 +23,7 @@ export function ZoomBar({ tabId }: ZoomBarProps): ReactNode {
     const zoomPercent = useAppSelector(state => selectZoomPercent(state, tabId));
     const followsDefault = useAppSelector(state => selectTab(state, tabId)?.zoom === null);
     return (
-        <ToolBarRow onDone={() => dispatch(closeToolBar())}>
+        <ToolPanelRow onDone={() => dispatch(closeToolPanel())}>
             <BarButton title="Reset" isDisabled={followsDefault} onPress={() => dispatch(changeZoom(tabId, 'reset'))} />
             <View style={styles.stepper}>
                 <IconAction
@@ -47,7 +47,7 @@ export function ZoomBar({ tabId }: ZoomBarProps): ReactNode {
                     onPress={() => dispatch(changeZoom(tabId, 'in'))}
                 />
             </View>
-        </ToolBarRow>
+        </ToolPanelRow>
     );
 }
 

@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { archiveTodayTabs } from '../../store/sidebar/removalThunks';
 import { selectIsMultiSelecting } from '../../store/sidebar/sidebarSelectors';
 import { selectCurrentSpaceId } from '../../store/spaces/spaceSelectors';
-import { selectCurrentOutline } from '../../store/tabs/spaceContentsSelectors';
+import { selectCurrentTabTree } from '../../store/tabs/spaceContentsSelectors';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/tokens';
 import type { Container } from '../../types/sidebar';
 import { AppText } from '../AppText';
@@ -34,7 +34,7 @@ export function SectionHeading({ section }: SectionHeadingProps): ReactNode {
     const palette = usePalette();
     const offersArchiveAll = useAppSelector(
         state =>
-            section === 'today' && !selectIsMultiSelecting(state) && selectCurrentOutline(state).todayTabs.length > 1,
+            section === 'today' && !selectIsMultiSelecting(state) && selectCurrentTabTree(state).todayTabs.length > 1,
     );
     return (
         <View style={[rowStyles.row, styles.heading]}>

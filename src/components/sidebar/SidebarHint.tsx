@@ -4,7 +4,7 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import type { RootState } from '../../store/core/types';
 import { selectIsMultiSelecting } from '../../store/sidebar/sidebarSelectors';
 import { selectIsPrivateShown } from '../../store/spaces/spaceSelectors';
-import { selectCurrentOutline } from '../../store/tabs/spaceContentsSelectors';
+import { selectCurrentTabTree } from '../../store/tabs/spaceContentsSelectors';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 
@@ -12,7 +12,7 @@ function selectHint(state: RootState): string | null {
     if (selectIsPrivateShown(state)) {
         return 'Private tabs leave no history. Their cookies and website data are erased when the last one closes.';
     }
-    const { pinnedTabs, rootFolders, todayTabs } = selectCurrentOutline(state);
+    const { pinnedTabs, rootFolders, todayTabs } = selectCurrentTabTree(state);
     if (selectIsMultiSelecting(state) || pinnedTabs.length + rootFolders.length > 0) {
         return null;
     }

@@ -6,7 +6,7 @@ import { ROW_HEIGHT, TILE_ROW_HEIGHT } from '../../constants/sidebar';
 import { useSidebarDrag } from '../../hooks/sidebar/useSidebarDrag';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectIsMultiSelecting } from '../../store/sidebar/sidebarSelectors';
-import { selectCurrentOutline } from '../../store/tabs/spaceContentsSelectors';
+import { selectCurrentTabTree } from '../../store/tabs/spaceContentsSelectors';
 import { MOTION_DURATION_MS } from '../../theme/tokens';
 import type { SidebarRowModel } from '../../types/sidebar';
 import type { FolderTree } from '../../utils/sidebar/folderTree';
@@ -46,7 +46,7 @@ function getRowKey(row: SidebarRowModel): string {
 export function SidebarList(): ReactNode {
     const listRef = useRef<FlatList<SidebarRowModel>>(null);
     const { rows, handleReorder } = useSidebarDrag();
-    const outline = useAppSelector(selectCurrentOutline);
+    const tabTree = useAppSelector(selectCurrentTabTree);
     const isMultiSelecting = useAppSelector(selectIsMultiSelecting);
     const firstCheckedId = useAppSelector(state => state.sidebar.checkedIds[0]);
 
@@ -79,7 +79,7 @@ export function SidebarList(): ReactNode {
             ref={listRef}
             testID="sidebarList"
             data={rows}
-            renderItem={({ item }) => renderRow(outline, item)}
+            renderItem={({ item }) => renderRow(tabTree, item)}
             keyExtractor={getRowKey}
             getItemLayout={(_rows, index) => ({
                 index,

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectSyncStatus } from '../../store/syncStatus/syncSelectors';
-import type { SyncProblem } from '../../store/syncStatus/syncSlice';
+import type { SyncErrorKind } from '../../store/syncStatus/syncSlice';
 import type { SyncStatus } from '../../types/sync';
 import { ItemRow } from '../ItemRow';
 
@@ -23,8 +23,8 @@ const STATUS_ROWS: Record<SyncStatus, { title: string; icon: LucideIcon }> = {
 
 const RETRY_NOTE = 'Your changes are safe on this device, and Atoll will try again.';
 
-function describeProblem(problem: SyncProblem, providerName: string): string {
-    const descriptions: Record<SyncProblem, string> = {
+function describeErrorKind(errorKind: SyncErrorKind, providerName: string): string {
+    const descriptions: Record<SyncErrorKind, string> = {
         unreachable: `You're offline, or the sync server can't be reached. ${RETRY_NOTE}`,
         timeout: `The sync server took too long to answer. ${RETRY_NOTE}`,
         refused: `The sync server refused the request. ${RETRY_NOTE}`,
@@ -38,19 +38,19 @@ function describeProblem(problem: SyncProblem, providerName: string): string {
         noCloudAccount: `Sync can't turn on because this device has no ${providerName}. Sign in from your device's settings, then try again.`,
         accountChanged: `This is a different ${providerName} from the one you synced with, so nothing was sent. Turn sync on again to add this device's Spaces to it.`,
     };
-    return descriptions[problem];
+    return descriptions[errorKind];
 }
 
 /** The status of sync, with its cause and remedy when something is wrong. */
 export function SyncStatusRow(): ReactNode {
     const { providerName } = useServices().cloudAccount;
     const status = useAppSelector(selectSyncStatus);
-    const problem = useAppSelector(state => state.sync.problem);
+    const errorKind = useAppSelector(state => state.sync.errorKind);
     return (
         <View aria-live="polite">
             <ItemRow
                 {...STATUS_ROWS[status]}
-                description={problem && status !== 'syncing' ? describeProblem(problem, providerName) : undefined}
+                description={errorKind && status !== 'syncing' ? describeErrorKind(errorKind, providerName) : undefined}
                 isDestructive={status === 'error'}
             />
         </View>

@@ -3,7 +3,7 @@ import { listLogins } from '../../store/logins/loginQueries';
 import type { SavedLogin } from '../../types/logins';
 import { toggleSetMember } from '../../utils/collections';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
-import { type PagedQuery, type PageRange, usePagedQuery } from '../usePagedQuery';
+import { type PagedQuery, type BatchRange, usePagedQuery } from '../usePagedQuery';
 import { useReportedAction } from '../useReportedAction';
 
 export interface LoginListState extends PagedQuery<SavedLogin> {
@@ -31,7 +31,7 @@ export function useLoginList(spaceId: string): LoginListState {
     const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
     const query = usePagedQuery(
         useCallback(
-            (range: PageRange<SavedLogin>) => dispatch(listLogins(spaceId, searchQuery, range)),
+            (range: BatchRange<SavedLogin>) => dispatch(listLogins(spaceId, searchQuery, range)),
             [dispatch, spaceId, searchQuery],
         ),
         revision,

@@ -60,7 +60,7 @@ function deleteUnreferencedStores(): AppThunk<Promise<void>> {
 }
 
 /** Removes what an earlier process left behind. A failed step does not stop the launch; the next one retries it. */
-function removeLeftoverData(): AppThunk<Promise<void>> {
+function deleteOrphanedData(): AppThunk<Promise<void>> {
     return async (dispatch, _getState, { database, services }) => {
         const logFailure = (error: unknown): void => logError('Launch cleanup failed', error);
         await dispatch(deleteUnreferencedStores()).catch(logFailure);
@@ -82,7 +82,7 @@ export function prepareLaunch(): AppThunk<Promise<LaunchFailure | null>> {
         if (!(await dispatch(initializeEngine()))) {
             return 'unsupportedEngine';
         }
-        await dispatch(removeLeftoverData());
+        await dispatch(deleteOrphanedData());
         return null;
     };
 }

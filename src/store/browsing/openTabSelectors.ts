@@ -4,14 +4,14 @@ import { createListSelector } from '../core/createListSelector';
 import type { RootState } from '../core/types';
 import { selectTabIdsWithPage } from '../pages/pageSelectors';
 import { selectIsPrivateShown } from '../spaces/spaceSelectors';
-import { selectCurrentOutline } from '../tabs/spaceContentsSelectors';
+import { selectCurrentTabTree } from '../tabs/spaceContentsSelectors';
 
 export const selectPrivateTabIds = createListSelector(
     [(state: RootState) => state.privateTabs.tabs],
     (tabs): string[] => tabs.map(({ id }) => id),
 );
 
-const selectTabsInSidebarOrder = createSelector([selectCurrentOutline], listTabsInRowOrder);
+const selectTabsInSidebarOrder = createSelector([selectCurrentTabTree], listTabsInRowOrder);
 
 const selectOpenSpaceTabIds = createSelector(
     [selectTabsInSidebarOrder, selectTabIdsWithPage],

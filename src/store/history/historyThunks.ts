@@ -15,7 +15,7 @@ import { historyDeleted } from './historyReducer';
 import { flushAllVisits } from './trackedVisits';
 
 /** Reads the matching entries that follow `lastEntry`, the most recently visited first. */
-export function readHistoryPage(
+export function readHistoryBatch(
     spaceId: string,
     query: string,
     limit: number,

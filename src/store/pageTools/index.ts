@@ -4,13 +4,13 @@ import { sharedLinksReducer } from '../links/sharedLinksSlice';
 import { endDocumentTools } from './endDocumentTools';
 import { pollLanguageDownloads } from './pollLanguageDownloads';
 import { readerReducer } from './readerSlice';
-import { toolBarReducer } from './toolBarSlice';
-import { trackToolBar } from './trackToolBar';
+import { toolPanelReducer } from './toolPanelSlice';
+import { trackToolPanel } from './trackToolPanel';
 import { translationsReducer } from './translationsSlice';
 import { applyZoom } from './zoom';
 
 export const pageToolReducers = {
-    pageToolBar: toolBarReducer,
+    pageToolPanel: toolPanelReducer,
     readerPageIds: readerReducer,
     sharedLinks: sharedLinksReducer,
     translations: translationsReducer,
@@ -18,7 +18,7 @@ export const pageToolReducers = {
 
 export const pageToolEffects: Effect[] = [
     applyZoom,
-    trackToolBar,
+    trackToolPanel,
     endDocumentTools,
     pollLanguageDownloads,
     receiveSharedLinks,

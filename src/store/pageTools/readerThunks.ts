@@ -4,7 +4,7 @@ import type { AppThunk, RootState } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
 import { callContentScript } from './callContentScript';
 import { readerClosed, readerOpened } from './readerSlice';
-import { closeToolBar } from './toolBarThunks';
+import { closeToolPanel } from './toolPanelThunks';
 import { showOriginal, translatePage } from './translationThunks';
 
 export function selectIsReaderOpen(state: RootState, pageId: string): boolean {
@@ -41,7 +41,7 @@ export function openReader(pageId: string, colors: ReaderColors): AppThunk<Promi
     return async (dispatch, getState) => {
         const run = getState().translations[pageId];
         const pair = run && (run.status === 'translating' || run.progress > 0) ? run.pair : null;
-        dispatch(closeToolBar());
+        dispatch(closeToolPanel());
         dispatch(readerOpened(pageId));
         if (pair) {
             await dispatch(showOriginal(pageId));

@@ -7,7 +7,7 @@ import { isLanguageTag } from '../../utils/languages';
 import { isAwaitingDownload } from '../../utils/translationStatus';
 import type { AppThunk } from '../core/types';
 import { callContentScript } from './callContentScript';
-import { closeToolBar } from './toolBarThunks';
+import { closeToolPanel } from './toolPanelThunks';
 import { selectIsRunCurrent, translateDocument } from './translateDocument';
 import { translationRemoved, translationStarted, translationUpdated } from './translationsSlice';
 
@@ -57,7 +57,7 @@ export function translatePage(pageId: string, pair: LanguagePair): AppThunk<Prom
     return async (dispatch, getState, { services: { translator } }) => {
         const id = createUuid();
         const run: TranslationRun = { id, pageId, pair, startedAt: Date.now(), status: 'translating', progress: 0 };
-        dispatch(closeToolBar());
+        dispatch(closeToolPanel());
         dispatch(showOriginal(pageId));
         dispatch(translationStarted(run));
         try {

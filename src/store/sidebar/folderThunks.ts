@@ -1,7 +1,7 @@
 import type { ChangeOrigin, Folder } from '../../types/records';
 import { createRootFolder } from '../../utils/sidebar/folders';
 import { filterTabs, isFolder } from '../../utils/sidebar/folderTree';
-import { placeItems } from '../../utils/sidebar/moveRules';
+import { assignPositions } from '../../utils/sidebar/moveRules';
 import type { AppThunk } from '../core/types';
 import { commitChanges } from '../records/commitChanges';
 import { requireSpace } from '../spaces/spaceThunks';
@@ -14,7 +14,7 @@ export function createFolder(spaceId: string, parentId: string | null, name: str
         const changes = await dispatch(
             commitChanges((state, now) => {
                 const tree = selectFolderTree(state, requireSpace(state, spaceId).id);
-                const items = placeItems(tree, [folder], { kind: 'folder', folderId: parentId }, now);
+                const items = assignPositions(tree, [folder], { kind: 'folder', folderId: parentId }, now);
                 return { folders: items.filter(isFolder), tabs: filterTabs(items) };
             }),
         );

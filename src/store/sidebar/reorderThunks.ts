@@ -2,7 +2,7 @@ import { findAdjacentPosition, findDropPosition } from '../../utils/sidebar/side
 import { isItemRow } from '../../utils/sidebar/sidebarRows';
 import type { AppThunk } from '../core/types';
 import { selectCurrentSpaceId } from '../spaces/spaceSelectors';
-import { selectCurrentOutline } from '../tabs/spaceContentsSelectors';
+import { selectCurrentTabTree } from '../tabs/spaceContentsSelectors';
 import { moveItems } from './moveThunks';
 import { selectSidebarRows } from './sidebarSelectors';
 
@@ -14,7 +14,7 @@ export function dropRow(fromIndex: number, toIndex: number): AppThunk<Promise<vo
         const row = rows[fromIndex];
         if (isItemRow(row)) {
             const itemIds = state.sidebar.checkedIds.includes(row.id) ? state.sidebar.checkedIds : [row.id];
-            const position = findDropPosition(selectCurrentOutline(state), rows, itemIds, fromIndex, toIndex);
+            const position = findDropPosition(selectCurrentTabTree(state), rows, itemIds, fromIndex, toIndex);
             await dispatch(moveItems(selectCurrentSpaceId(state), itemIds, position));
         }
     };
@@ -24,7 +24,7 @@ export function dropRow(fromIndex: number, toIndex: number): AppThunk<Promise<vo
 export function shiftItem(itemId: string, offset: -1 | 1): AppThunk<Promise<void>> {
     return async (dispatch, getState) => {
         const state = getState();
-        const position = findAdjacentPosition(selectCurrentOutline(state), selectSidebarRows(state), itemId, offset);
+        const position = findAdjacentPosition(selectCurrentTabTree(state), selectSidebarRows(state), itemId, offset);
         if (position) {
             await dispatch(moveItems(selectCurrentSpaceId(state), [itemId], position));
         }

@@ -5,7 +5,7 @@ import type { AppThunk } from '../core/types';
 import { privateTabsClosed } from '../selection/privateTabsSlice';
 import { selectActiveMember } from '../splitGroups/splitGroupSelectors';
 import { groupIntoSplitView } from '../splitGroups/splitGroupThunks';
-import { selectCurrentOutline, selectSpaceContents } from '../tabs/spaceContentsSelectors';
+import { selectCurrentTabTree, selectSpaceContents } from '../tabs/spaceContentsSelectors';
 import { sidebarClosed } from '../ui/browserSlice';
 import { archiveItems, closeItems } from './removalThunks';
 import { selectRowTabs } from './sidebarSelectors';
@@ -15,7 +15,7 @@ export function openRow(tabId: string): AppThunk {
     return (dispatch, getState) => {
         const state = getState();
         const storedTab = state.records.tabs.get(tabId);
-        const rowTabs = storedTab && getRowTabs(selectCurrentOutline(state), storedTab);
+        const rowTabs = storedTab && getRowTabs(selectCurrentTabTree(state), storedTab);
         dispatch(showTab(rowTabs ? selectActiveMember(state, rowTabs).id : tabId));
         dispatch(sidebarClosed());
     };

@@ -9,14 +9,14 @@ import { selectPrivateTabIds } from '../browsing/openTabSelectors';
 import { createListSelector } from '../core/createListSelector';
 import type { RootState } from '../core/types';
 import { selectCurrentSpaceId, selectIsPrivateShown } from '../spaces/spaceSelectors';
-import { selectCurrentOutline } from '../tabs/spaceContentsSelectors';
+import { selectCurrentTabTree } from '../tabs/spaceContentsSelectors';
 import { selectTab } from '../tabs/tabSelectors';
 
 export function selectIsMultiSelecting(state: RootState): boolean {
     return state.sidebar.isMultiSelecting;
 }
 
-const selectSpaceRows = createSelector([selectCurrentOutline, selectIsMultiSelecting], buildSidebarRows);
+const selectSpaceRows = createSelector([selectCurrentTabTree, selectIsMultiSelecting], buildSidebarRows);
 
 const selectPrivateRows = createSelector([selectPrivateTabIds], buildPrivateRows);
 
@@ -30,7 +30,7 @@ export function selectRowTabs(state: RootState, tabId: string): BrowserTab[] {
     if (!tab || isPrivateTab(tab) || tab.splitGroupId === null) {
         return tab ? [tab] : [];
     }
-    return getRowTabs(selectCurrentOutline(state), tab).flatMap(({ id }) => selectTab(state, id) ?? []);
+    return getRowTabs(selectCurrentTabTree(state), tab).flatMap(({ id }) => selectTab(state, id) ?? []);
 }
 
 /** The checked tabs and folders that are still in the current Space. */

@@ -5,12 +5,12 @@ export function selectIsSyncEnabled(state: RootState): boolean {
     return state.sync.isEnabled;
 }
 
-export function selectSyncStatus({ sync: { isEnabled, isSyncing, problem } }: RootState): SyncStatus {
+export function selectSyncStatus({ sync: { isEnabled, isSyncing, errorKind } }: RootState): SyncStatus {
     if (!isEnabled) {
-        return problem === 'noCloudAccount' ? 'noCloudAccount' : 'off';
+        return errorKind === 'noCloudAccount' ? 'noCloudAccount' : 'off';
     }
     if (isSyncing) {
         return 'syncing';
     }
-    return problem ? 'error' : 'idle';
+    return errorKind ? 'error' : 'idle';
 }

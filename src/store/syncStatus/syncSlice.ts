@@ -3,7 +3,7 @@ import type { StoredSyncState, UnconfirmedSpaceDeletion } from '../../types/sync
 import type { SyncRequestErrorKind } from '../../utils/sync/syncRequestError';
 
 /** Why the last sync was incomplete, or why sync did not turn on. */
-export type SyncProblem =
+export type SyncErrorKind =
     | SyncRequestErrorKind
     | 'recordLimit'
     | 'rejectedRecords'
@@ -14,7 +14,7 @@ export type SyncProblem =
 
 interface SyncState extends Pick<StoredSyncState, 'isEnabled' | 'lastSyncAt'> {
     isSyncing: boolean;
-    problem: SyncProblem | null;
+    errorKind: SyncErrorKind | null;
     /** The different account that the user was warned about, and may now turn sync on with. */
     warnedAccountKey: string | null;
     unconfirmedDeletions: UnconfirmedSpaceDeletion[];
@@ -24,7 +24,7 @@ const initialState: SyncState = {
     isEnabled: false,
     lastSyncAt: null,
     isSyncing: false,
-    problem: null,
+    errorKind: null,
     warnedAccountKey: null,
     unconfirmedDeletions: [],
 };

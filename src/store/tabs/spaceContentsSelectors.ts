@@ -29,7 +29,7 @@ export const selectSpaceContents = createSelector(
     buildSpaceContents,
 );
 
-const selectSpaceOutline = createSelector(
+const selectSpaceTabTree = createSelector(
     [selectSpaceFolders, selectIndexedTabLists, selectSplitGroupsById],
     buildSpaceContents,
 );
@@ -38,6 +38,6 @@ const selectSpaceOutline = createSelector(
  * The contents of the current Space, rebuilt only when its structure changes and not at each visit or navigation.
  * Read only ids and placement from its tabs: their other fields may be stale. Change rules use `selectSpaceContents`.
  */
-export function selectCurrentOutline(state: RootState): SpaceContents {
-    return selectSpaceOutline(state, selectCurrentSpaceId(state));
+export function selectCurrentTabTree(state: RootState): SpaceContents {
+    return selectSpaceTabTree(state, selectCurrentSpaceId(state));
 }

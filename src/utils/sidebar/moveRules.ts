@@ -60,7 +60,7 @@ function assignOrders(tree: FolderTree, items: readonly TreeItem[], afterId?: st
 }
 
 /** Returns `items`, which may be new, with the fields that put them at `position`. */
-export function placeItems(
+export function assignPositions(
     tree: FolderTree,
     items: readonly TreeItem[],
     position: ContainerPosition,
@@ -104,13 +104,16 @@ export function moveWithinSpace(
     if (position.kind === 'folder' && subtreeItems.some(({ id }) => id === position.folderId)) {
         throw new RefusalError("A folder can't be moved into itself.");
     }
-    const placedItems = placeItems(tree, items, position, now);
-    const placedFolders = placedItems.filter(isFolder);
+    const positionedItems = assignPositions(tree, items, position, now);
+    const positionedFolders = positionedItems.filter(isFolder);
     // The folders of a cycle are shown at the root. Storing that keeps them there when one of them moves.
-    const repairedFolders = (placedFolders.length > 0 ? tree.rootFolders : [])
-        .filter(folder => isInCycle(folder, records.folders) && !placedFolders.some(({ id }) => id === folder.id))
+    const repairedFolders = (positionedFolders.length > 0 ? tree.rootFolders : [])
+        .filter(folder => isInCycle(folder, records.folders) && !positionedFolders.some(({ id }) => id === folder.id))
         .map(folder => ({ ...folder, parentId: null }));
-    return { ...renewTabIds(records.tabs, filterTabs(placedItems)), folders: [...placedFolders, ...repairedFolders] };
+    return {
+        ...renewTabIds(records.tabs, filterTabs(positionedItems)),
+        folders: [...positionedFolders, ...repairedFolders],
+    };
 }
 
 export function moveBetweenSpaces(

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { FIRST_SPACE_ID } from '../../../src/constants/recordIds';
-import { readHistoryPage } from '../../../src/store/history/historyThunks';
+import { readHistoryBatch } from '../../../src/store/history/historyThunks';
 import { findSuggestions, type SearchDepth } from '../../../src/store/history/suggestions';
 import { selectCurrentScope } from '../../../src/store/spaces/spaceSelectors';
 import { openLoadedTab } from '../../fixtures/browsing';
@@ -135,14 +135,14 @@ describe('the sections of suggestions', () => {
     });
 });
 
-describe('readHistoryPage', () => {
+describe('readHistoryBatch', () => {
     it('continues after the last entry when many share a time', async () => {
         const app = await startTestApp();
         const pages = createPages('visited', 5);
         await addVisits(app, pages);
 
-        const firstPage = await app.dispatch(readHistoryPage(FIRST_SPACE_ID, 'report', 3));
-        const secondPage = await app.dispatch(readHistoryPage(FIRST_SPACE_ID, 'report', 3, firstPage[2]));
+        const firstPage = await app.dispatch(readHistoryBatch(FIRST_SPACE_ID, 'report', 3));
+        const secondPage = await app.dispatch(readHistoryBatch(FIRST_SPACE_ID, 'report', 3, firstPage[2]));
 
         expect([...firstPage, ...secondPage]).toMatchObject(pages.reverse());
     });

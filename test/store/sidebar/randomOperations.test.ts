@@ -9,7 +9,7 @@ import { selectSidebarRows } from '../../../src/store/sidebar/sidebarSelectors';
 import { multiSelectStarted } from '../../../src/store/sidebar/sidebarSlice';
 import { selectSpaces } from '../../../src/store/spaces/spaceSelectors';
 import { selectFolderTree } from '../../../src/store/tabs/folderSelectors';
-import { selectCurrentOutline } from '../../../src/store/tabs/spaceContentsSelectors';
+import { selectCurrentTabTree } from '../../../src/store/tabs/spaceContentsSelectors';
 import { filterTabs, isFolder, isInCycle, listTreeItems } from '../../../src/utils/sidebar/folderTree';
 import { addSpace } from '../../fixtures/browsing';
 import { pressUndo, readOutline, startAppWithOutline, toOutline } from '../../fixtures/sidebar';
@@ -113,7 +113,7 @@ async function checkOperations(operations: Operation[]) {
         expect([...folders.values()].filter(folder => isInCycle(folder, folders))).toEqual([]);
         expect(await readStoredTitles(app)).toEqual([...expectedTitles].sort());
         // The sidebar reads an incrementally updated index, and `readOutline` reads the records.
-        expect(toOutline(selectCurrentOutline(app.getState()))).toEqual(readOutline(app));
+        expect(toOutline(selectCurrentTabTree(app.getState()))).toEqual(readOutline(app));
     }
 }
 

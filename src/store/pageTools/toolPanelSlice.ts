@@ -7,23 +7,23 @@ export interface FindResult {
 }
 
 /** The find or zoom bar. At most one is open, for the page that owns the address bar. */
-interface OpenToolBar {
+interface OpenToolPanel {
     kind: 'find' | 'zoom';
     pageId: string;
     query: string;
     findResult: FindResult | null;
 }
 
-const toolBarSlice = createSlice({
-    name: 'pageToolBar',
-    initialState: null as OpenToolBar | null,
+const toolPanelSlice = createSlice({
+    name: 'pageToolPanel',
+    initialState: null as OpenToolPanel | null,
     reducers: {
-        toolBarOpened: (_state, action: PayloadAction<Pick<OpenToolBar, 'kind' | 'pageId'>>) => ({
+        toolPanelOpened: (_state, action: PayloadAction<Pick<OpenToolPanel, 'kind' | 'pageId'>>) => ({
             ...action.payload,
             query: '',
             findResult: null,
         }),
-        toolBarClosed: () => null,
+        toolPanelClosed: () => null,
         findQueryChanged: (state, action: PayloadAction<string>) => state && { ...state, query: action.payload },
         findResultReceived(state, { payload: { pageId, ...result } }: PayloadAction<FindResult & { pageId: string }>) {
             if (state?.pageId === pageId) {
@@ -33,5 +33,5 @@ const toolBarSlice = createSlice({
     },
 });
 
-export const { toolBarOpened, toolBarClosed, findQueryChanged, findResultReceived } = toolBarSlice.actions;
-export const toolBarReducer = toolBarSlice.reducer;
+export const { toolPanelOpened, toolPanelClosed, findQueryChanged, findResultReceived } = toolPanelSlice.actions;
+export const toolPanelReducer = toolPanelSlice.reducer;

@@ -6,7 +6,7 @@ import { PageBarRow } from '../browser/PageBarRow';
 import { BarButton } from './BarButton';
 
 /** A tool's controls in one row, followed by Done. Android's Back also calls `onDone`. */
-export function ToolBarRow({ onDone, children }: PropsWithChildren<{ onDone: () => unknown }>): ReactNode {
+export function ToolPanelRow({ onDone, children }: PropsWithChildren<{ onDone: () => unknown }>): ReactNode {
     useBackHandler(true, onDone);
     return (
         <PageBarRow style={styles.row}>

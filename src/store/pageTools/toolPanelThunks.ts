@@ -1,23 +1,23 @@
 import type { AppThunk } from '../core/types';
-import { findQueryChanged, toolBarClosed, toolBarOpened } from './toolBarSlice';
+import { findQueryChanged, toolPanelClosed, toolPanelOpened } from './toolPanelSlice';
 
 /** Closes the find or zoom bar, and clears the highlights of a find. */
-export function closeToolBar(): AppThunk {
+export function closeToolPanel(): AppThunk {
     return (dispatch, getState, { services }) => {
-        const toolBar = getState().pageToolBar;
-        if (toolBar?.kind === 'find') {
-            services.webEngine.stopFinding(toolBar.pageId);
+        const toolPanel = getState().pageToolPanel;
+        if (toolPanel?.kind === 'find') {
+            services.webEngine.stopFinding(toolPanel.pageId);
         }
-        if (toolBar) {
-            dispatch(toolBarClosed());
+        if (toolPanel) {
+            dispatch(toolPanelClosed());
         }
     };
 }
 
-export function openToolBar(kind: 'find' | 'zoom', pageId: string): AppThunk {
+export function openToolPanel(kind: 'find' | 'zoom', pageId: string): AppThunk {
     return (dispatch, getState, { services }) => {
-        dispatch(closeToolBar());
-        dispatch(toolBarOpened({ kind, pageId }));
+        dispatch(closeToolPanel());
+        dispatch(toolPanelOpened({ kind, pageId }));
         if (kind === 'find' && getState().launch.hasSystemFindBar) {
             services.webEngine.findInPage(pageId, '');
         }

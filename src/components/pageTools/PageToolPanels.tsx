@@ -10,10 +10,10 @@ import { TranslationBar } from './TranslationBar';
 import { ZoomBar } from './ZoomBar';
 
 /** The bars of the current page's tools, above the address bar. The find and zoom bars replace the others. */
-export function PageToolBars(): ReactNode {
+export function PageToolPanels(): ReactNode {
     const tabId = useAppSelector(selectCurrentTabId);
     const pageId = useAppSelector(state => selectCurrentPage(state)?.id);
-    const toolBar = useAppSelector(state => state.pageToolBar);
+    const toolPanel = useAppSelector(state => state.pageToolPanel);
     const hasSystemFindBar = useAppSelector(state => state.launch.hasSystemFindBar);
     const isReaderOpen = useAppSelector(state => pageId !== undefined && selectIsReaderOpen(state, pageId));
     const translationRun = useAppSelector(state => (pageId ? state.translations[pageId] : undefined));
@@ -22,11 +22,11 @@ export function PageToolBars(): ReactNode {
     if (!tabId || !pageId) {
         return null;
     }
-    if (toolBar?.kind === 'zoom') {
+    if (toolPanel?.kind === 'zoom') {
         return <ZoomBar tabId={tabId} />;
     }
-    if (toolBar?.kind === 'find' && !hasSystemFindBar) {
-        return <FindBar pageId={pageId} query={toolBar.query} findResult={toolBar.findResult} />;
+    if (toolPanel?.kind === 'find' && !hasSystemFindBar) {
+        return <FindBar pageId={pageId} query={toolPanel.query} findResult={toolPanel.findResult} />;
     }
     return (
         <>
