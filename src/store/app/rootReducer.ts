@@ -1,38 +1,50 @@
 import { combineReducers } from '@reduxjs/toolkit';
-import { archiveReducers } from '../archive';
-import { historyReducers } from '../history';
-import { layoutReducers } from '../layout';
-import { loginReducers } from '../logins';
+import { reduceArchiveRevision } from '../archive/archiveRevision';
+import { downloadsReducer } from '../downloads/downloadsSlice';
+import { reduceHistory } from '../history/historyReducer';
+import { sharedLinksReducer } from '../links/sharedLinksSlice';
+import { loginsReducer } from '../logins/loginsSlice';
 import { noticeReducer } from '../notice/noticeSlice';
 import { pagesReducer } from '../pages/pagesSlice';
-import { pageToolReducers } from '../pageTools';
-import { permissionReducers } from '../permissions';
+import { readerReducer } from '../pageTools/readerSlice';
+import { toolPanelReducer } from '../pageTools/toolPanelSlice';
+import { translationsReducer } from '../pageTools/translationsSlice';
+import { reducePermissions } from '../permissions/permissionsReducer';
+import { pendingPopupsReducer } from '../popups/pendingPopupsSlice';
+import { promptsReducer } from '../prompts/promptsSlice';
 import { reduceRecords } from '../records/recordsReducer';
 import { privateTabsReducer } from '../selection/privateTabsSlice';
 import { selectionReducer } from '../selection/selectionSlice';
 import { settingsReducer } from '../settings/settingsSlice';
 import { sidebarReducer } from '../sidebar/sidebarSlice';
 import { reduceReplacedSpaceIds } from '../spaces/replacedSpaceIds';
-import { syncReducers } from '../sync';
+import { syncReducer } from '../syncStatus/syncSlice';
 import { browserReducer } from '../ui/browserSlice';
 import { launchReducer } from '../ui/launchSlice';
+import { layoutReducer } from '../ui/layoutSlice';
 
 export const rootReducer = combineReducers({
+    archiveRevision: reduceArchiveRevision,
     browser: browserReducer,
+    downloads: downloadsReducer,
+    history: reduceHistory,
     launch: launchReducer,
+    layout: layoutReducer,
+    logins: loginsReducer,
     notice: noticeReducer,
     pages: pagesReducer,
+    pageToolPanel: toolPanelReducer,
+    pendingPopups: pendingPopupsReducer,
+    permissions: reducePermissions,
     privateTabs: privateTabsReducer,
+    prompts: promptsReducer,
+    readerPageIds: readerReducer,
     records: reduceRecords,
-    replacedSpaceIds: reduceReplacedSpaceIds,
     selection: selectionReducer,
     settings: settingsReducer,
+    sharedLinks: sharedLinksReducer,
     sidebar: sidebarReducer,
-    ...archiveReducers,
-    ...historyReducers,
-    ...layoutReducers,
-    ...loginReducers,
-    ...pageToolReducers,
-    ...permissionReducers,
-    ...syncReducers,
+    sync: syncReducer,
+    translations: translationsReducer,
+    replacedSpaceIds: reduceReplacedSpaceIds,
 });

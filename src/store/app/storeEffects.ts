@@ -1,21 +1,36 @@
-import { archiveEffects } from '../archive';
+import { autoArchiveTabs } from '../archive/autoArchiveTabs';
 import { mirrorPagesToTabs } from '../browsing/mirrorPagesToTabs';
 import { protectScreen } from '../browsing/protectScreen';
 import { repairSelection } from '../browsing/repairSelection';
 import { wipePrivateStore } from '../browsing/wipePrivateStore';
 import type { Effect } from '../core/effectContext';
-import { historyEffects } from '../history';
-import { layoutEffects } from '../layout';
+import { handleDownloads } from '../downloads/handleDownloads';
+import { recordFavicons } from '../history/recordFavicons';
+import { recordHistory } from '../history/recordHistory';
 import { handleExternalNavigations } from '../links/handleExternalNavigations';
-import { loginEffects } from '../logins';
+import { handleLinkPresses } from '../links/handleLinkPresses';
+import { receiveSharedLinks } from '../links/receiveSharedLinks';
+import { handleLoginMessages } from '../logins/handleLoginMessages';
+import { recoverInterruptedLoginWrites } from '../logins/loginQueue';
+import { lockPasswordsInBackground } from '../logins/passwordLock';
 import { activateVisiblePages } from '../pages/activateVisiblePages';
 import { reconcilePages } from '../pages/reconcilePages';
 import { trackPageState } from '../pages/trackPageState';
-import { pageToolEffects } from '../pageTools';
-import { permissionEffects } from '../permissions';
+import { endDocumentTools } from '../pageTools/endDocumentTools';
+import { pollLanguageDownloads } from '../pageTools/pollLanguageDownloads';
+import { trackToolPanel } from '../pageTools/trackToolPanel';
+import { applyZoom } from '../pageTools/zoom';
+import { applyBlockingPolicy } from '../permissions/applyBlockingPolicy';
+import { discardPrivateChoices } from '../permissions/discardPrivateChoices';
+import { closeExternalLinkPopups } from '../popups/closeExternalLinkPopups';
 import { handlePopups } from '../popups/handlePopups';
+import { grantPermissions } from '../prompts/grantPermissions';
+import { queuePrompts } from '../prompts/queuePrompts';
+import { revokePermissions } from '../prompts/revokePermissions';
 import { persistSettings } from '../settings/persistSettings';
+import { recordActiveIndex } from '../splitGroups/recordActiveIndex';
 import { recordTabVisits } from '../tabs/recordTabVisits';
+import { trackFold } from '../ui/trackFold';
 
 /** Handlers run in this order. `trackPageState` is first, so that the others find an event's result in the state. */
 export const storeEffects: Effect[] = [
@@ -30,10 +45,25 @@ export const storeEffects: Effect[] = [
     wipePrivateStore,
     protectScreen,
     persistSettings,
-    ...archiveEffects,
-    ...historyEffects,
-    ...layoutEffects,
-    ...loginEffects,
-    ...pageToolEffects,
-    ...permissionEffects,
+    autoArchiveTabs,
+    recordHistory,
+    recordFavicons,
+    trackFold,
+    recordActiveIndex,
+    handleLinkPresses,
+    recoverInterruptedLoginWrites,
+    handleLoginMessages,
+    lockPasswordsInBackground,
+    applyZoom,
+    trackToolPanel,
+    endDocumentTools,
+    pollLanguageDownloads,
+    receiveSharedLinks,
+    applyBlockingPolicy,
+    discardPrivateChoices,
+    queuePrompts,
+    grantPermissions,
+    revokePermissions,
+    handleDownloads,
+    closeExternalLinkPopups,
 ];

@@ -23,6 +23,8 @@ export interface EffectContext extends ThunkDependencies {
         type: Type,
         handler: (event: EngineEventOf<Type>, page: Page) => unknown,
     ): void;
+    /** Calls `handler` when a page's document is replaced by another, or lost with its renderer. */
+    onDocumentEnded(handler: (pageId: string) => unknown): void;
     /** Calls `handler` for each content script message that satisfies `schema`. */
     onScriptMessage<Message>(
         schema: ZodType<Message>,
@@ -51,6 +53,13 @@ export function startEffects(
         dispatch: store.dispatch,
         getState: store.getState,
         onPageEvent: router.addEventHandler,
+        onDocumentEnded(handler) {
+            router.addEventHandler(
+                'navigationCommitted',
+                ({ pageId, navigationType }) => navigationType !== 'sameDocument' && handler(pageId),
+            );
+            router.addEventHandler('rendererCrashed', ({ pageId }) => handler(pageId));
+        },
         onScriptMessage: router.addScriptMessageHandler,
         addCleanup: cleanup => cleanups.push(cleanup),
         onForeground: handler => cleanups.push(appLifecycle.subscribeToState(state => state === 'active' && handler())),

@@ -88,24 +88,14 @@ function releaseDocumentState(pageId: string): AppThunk {
 }
 
 /** Turns the login content script's messages into fill requests and save offers. */
-export function handleLoginMessages({
-    dispatch,
-    onScriptMessage,
-    onPageEvent,
-    onAction,
-    addCleanup,
-}: EffectContext): void {
+export function handleLoginMessages(context: EffectContext): void {
+    const { dispatch, onScriptMessage, onDocumentEnded, onPageEvent, onAction, addCleanup } = context;
     onScriptMessage(focusSchema, (message, sender) => dispatch(receiveFocus(message, sender)));
     onScriptMessage(blurSchema, (_message, { page }) => dispatch(fillRequestEnded(page.id)));
     onScriptMessage(submissionSchema, (message, sender) => dispatch(receiveSubmission(message, sender)));
 
-    onPageEvent('navigationCommitted', ({ navigationType }, page) => {
-        if (navigationType !== 'sameDocument') {
-            dispatch(releaseDocumentState(page.id));
-        }
-    });
+    onDocumentEnded(pageId => dispatch(releaseDocumentState(pageId)));
     onPageEvent('loadFailed', (_event, page) => dispatch(releaseDocumentState(page.id)));
-    onPageEvent('rendererCrashed', (_event, page) => dispatch(releaseDocumentState(page.id)));
     onAction(pageRemoved, pageId => {
         dispatch(releaseDocumentState(pageId));
         dispatch(clearAccountHint(pageId));

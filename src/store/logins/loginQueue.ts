@@ -1,6 +1,7 @@
 import { deleteUnreferencedSecrets } from '../../storage/loginSecrets';
 import { logError } from '../../utils/log';
 import { createSerialQueue } from '../../utils/serialQueue';
+import type { EffectContext } from '../core/effectContext';
 import { definePerStoreValue } from '../core/perStoreValue';
 import type { AppThunk } from '../core/types';
 import { assertNoReplacementSince } from '../spaces/replacedSpaceIds';
@@ -39,4 +40,9 @@ export function enqueueLoginWrite<Result>(write: AppThunk<Promise<Result>>): App
         };
         return dispatch(enqueueLoginTask(runWrite));
     };
+}
+
+/** Finishes the deletions, and rolls back the saves, that an earlier process left incomplete. */
+export function recoverInterruptedLoginWrites({ dispatch }: EffectContext): void {
+    dispatch(enqueueLoginTask(cleanUpSecrets()));
 }

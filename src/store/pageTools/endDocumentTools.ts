@@ -9,7 +9,7 @@ function stripFragment(url: string): string {
 }
 
 /** Ends Reader and translation when their page navigates. A change of fragment alone keeps both. */
-export function endDocumentTools({ dispatch, getState, onPageEvent }: EffectContext): void {
+export function endDocumentTools({ dispatch, getState, onDocumentEnded, onPageEvent }: EffectContext): void {
     function clearToolState(pageId: string): void {
         if (selectIsReaderOpen(getState(), pageId)) {
             dispatch(readerClosed(pageId));
@@ -24,14 +24,12 @@ export function endDocumentTools({ dispatch, getState, onPageEvent }: EffectCont
         dispatch(showOriginal(pageId));
     }
 
+    onDocumentEnded(clearToolState);
     onPageEvent('navigationCommitted', ({ url, navigationType }, page) => {
-        if (navigationType !== 'sameDocument') {
-            clearToolState(page.id);
-        } else if (stripFragment(url) !== stripFragment(page.url)) {
+        if (navigationType === 'sameDocument' && stripFragment(url) !== stripFragment(page.url)) {
             restoreDocument(page.id);
         }
     });
     // On iOS the previous document stays loaded behind the error page.
     onPageEvent('loadFailed', (_event, page) => restoreDocument(page.id));
-    onPageEvent('rendererCrashed', (_event, page) => clearToolState(page.id));
 }

@@ -4,15 +4,17 @@ import { findResultReceived } from './toolPanelSlice';
 import { closeToolPanel } from './toolPanelThunks';
 
 /** Records find results, and closes the find or zoom bar when its page navigates or leaves the address bar. */
-export function trackToolPanel({ dispatch, getState, onPageEvent, onStateChange }: EffectContext): void {
+export function trackToolPanel({
+    dispatch,
+    getState,
+    onDocumentEnded,
+    onPageEvent,
+    onStateChange,
+}: EffectContext): void {
     onPageEvent('findResult', ({ pageId, matchCount, activeMatchIndex }) =>
         dispatch(findResultReceived({ pageId, matchCount, activeMatchIndex })),
     );
-    onPageEvent('navigationCommitted', ({ pageId, navigationType }) => {
-        if (navigationType !== 'sameDocument' && getState().pageToolPanel?.pageId === pageId) {
-            dispatch(closeToolPanel());
-        }
-    });
+    onDocumentEnded(pageId => getState().pageToolPanel?.pageId === pageId && dispatch(closeToolPanel()));
     onStateChange(
         state => state.pageToolPanel !== null && state.pageToolPanel.pageId !== selectCurrentPage(state)?.id,
         isOrphaned => isOrphaned && dispatch(closeToolPanel()),

@@ -1,11 +1,7 @@
-import { createAction } from '@reduxjs/toolkit';
 import type { AppThunk } from '../core/types';
 import { createEnginePage } from './pageLifecycle';
 import { selectPage } from './pageSelectors';
-import { pageUpdated } from './pagesSlice';
-
-/** The user asked for the reload, as opposed to the page's own script. The payload is the `pageId`. */
-export const reloadRequested = createAction<string>('pages/reloadRequested');
+import { pageUpdated, reloadRequested } from './pagesSlice';
 
 /** Loads an http(s) URL in a page, first replacing a crashed view or binding a store that was unavailable. */
 export function loadUrlInPage(pageId: string, url: string): AppThunk {

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Page } from '../../types/pages';
 import { changesCommitted } from '../records/recordsReducer';
 
@@ -13,6 +13,9 @@ interface PagesState {
 type PageUpdate = Pick<Page, 'id'> & Partial<Omit<Page, 'spaceId' | 'isPrivate' | 'dataStoreId'>>;
 
 const initialState: PagesState = { pagesById: {}, livePageIds: [], progressByPageId: {} };
+
+/** The user asked for the reload, as opposed to the page's own script. The payload is the `pageId`. */
+export const reloadRequested = createAction<string>('pages/reloadRequested');
 
 function updatePage(state: PagesState, update: PageUpdate): void {
     const page = state.pagesById[update.id];

@@ -33,7 +33,7 @@ function selectExpiredPopupId(state: RootState): string | undefined {
  * keeps `window.opener` if the user allows it. Each opener has at most one.
  */
 export function handlePopups(context: EffectContext): void {
-    const { dispatch, getState, services, addCleanup, onPageEvent, onStateChange } = context;
+    const { dispatch, getState, services, addCleanup, onDocumentEnded, onPageEvent, onStateChange } = context;
     const acquirePermit = createRateLimiter(MAX_AUTOMATIC_POPUP_COUNT, AUTOMATIC_POPUP_WINDOW_MS);
 
     function refuseBlockedPopup(openerPageId: string): void {
@@ -65,12 +65,7 @@ export function handlePopups(context: EffectContext): void {
             await dispatch(acceptPopup(popupPageId));
         }
     });
-    onPageEvent('navigationCommitted', ({ pageId, navigationType }) => {
-        if (navigationType !== 'sameDocument') {
-            refuseBlockedPopup(pageId);
-        }
-    });
-    onPageEvent('rendererCrashed', ({ pageId }) => refuseBlockedPopup(pageId));
+    onDocumentEnded(refuseBlockedPopup);
     onPageEvent('windowClosed', (_event, page) => page.openerPageId && dispatch(closePopup(page)));
     onStateChange(selectExpiredPopupId, popupPageId => popupPageId && dispatch(refusePopup(popupPageId)));
 

@@ -2,8 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { DevicePermissionKind, PageRequest } from '../../types/pageRequests';
 import type { DocumentGrant, Prompt } from '../../types/prompts';
-import { reloadRequested } from '../pages/pageNavigation';
-import { pageRemoved } from '../pages/pagesSlice';
+import { reloadRequested, pageRemoved } from '../pages/pagesSlice';
 
 /** What a site can be refused: one device permission, or a whole kind of request. */
 type RefusableKind = DevicePermissionKind | PageRequest['kind'];

@@ -12,7 +12,7 @@ function selectDeniedPrompt(state: RootState): Prompt | undefined {
 }
 
 /** Queues the requests of pages, and denies each one whose decision becomes `deny` or whose document ends. */
-export function queuePrompts({ dispatch, getState, onPageEvent, onStateChange }: EffectContext): void {
+export function queuePrompts({ dispatch, getState, onDocumentEnded, onPageEvent, onStateChange }: EffectContext): void {
     function denyPrompt(prompt: Prompt): void {
         dispatch(sendAnswer(prompt, { isAccepted: false }));
     }
@@ -40,12 +40,7 @@ export function queuePrompts({ dispatch, getState, onPageEvent, onStateChange }:
             dispatch(withdrawalRecorded(visiblePrompt));
         }
     });
-    onPageEvent('navigationCommitted', ({ pageId, navigationType }) => {
-        if (navigationType !== 'sameDocument') {
-            endDocument(pageId);
-        }
-    });
-    onPageEvent('rendererCrashed', ({ pageId }) => endDocument(pageId));
+    onDocumentEnded(endDocument);
     // Each denial changes the state, which selects the next prompt to deny.
     onStateChange(selectDeniedPrompt, prompt => prompt && denyPrompt(prompt));
 }

@@ -1,3 +1,0 @@
-import { syncReducer } from '../syncStatus/syncSlice';
-
-export const syncReducers = { sync: syncReducer };

@@ -1,0 +1,49 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SavedLogin } from './logins';
+
+export type RouteParams = {
+    Browser: undefined;
+    SplitViewChooser: undefined;
+
+    /** Saves an open tab, or a link that has no tab. */
+    SaveToFolder: { tabId: string } | { spaceId: string; url: string; title: string };
+    MoveItems: { spaceId: string; itemIds: string[] };
+
+    PageMenu: undefined;
+    ShareIn: undefined;
+    Translate: { pageId: string };
+
+    NewTabSearch: undefined;
+    History: { spaceId: string };
+    ClearHistory: { spaceId: string };
+    SearchEngines: undefined;
+    /** Without `engineId`, adds an engine. */
+    SearchEngineEditor: { engineId?: string };
+
+    Archive: { spaceId: string };
+    Bookmarks: { spaceId: string };
+
+    /** The only entry point of the login screens: it owns the lock that they depend on. */
+    Passwords: { spaceId: string; startsExport?: boolean };
+    LoginDetails: { spaceId: string; loginId: string };
+    LoginEditor: { spaceId: string; login?: Pick<SavedLogin, 'id' | 'origin' | 'username'> };
+    LoginImport: { spaceId: string };
+    LoginExclusions: { spaceId: string };
+
+    SiteSettings: { spaceId: string; isPrivate: boolean; origin: string };
+    SitePermissions: { spaceId: string };
+
+    SpaceSwitcher: undefined;
+    /** Creates a Space when `spaceId` is absent. */
+    SpaceEditor: { spaceId?: string };
+    SpaceSettings: { spaceId: string };
+    ThemeStudio: { spaceId: string };
+    Appearance: undefined;
+    Settings: undefined;
+    About: undefined;
+    LicenseNotice: { name: string };
+
+    SyncSettings: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

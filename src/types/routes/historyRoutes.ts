@@ -1,8 +1,0 @@
-export type HistoryRoutes = {
-    NewTabSearch: undefined;
-    History: { spaceId: string };
-    ClearHistory: { spaceId: string };
-    SearchEngines: undefined;
-    /** Without `engineId`, adds an engine. */
-    SearchEngineEditor: { engineId?: string };
-};

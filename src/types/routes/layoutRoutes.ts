@@ -1,4 +1,0 @@
-export type LayoutRoutes = {
-    Browser: undefined;
-    SplitViewChooser: undefined;
-};

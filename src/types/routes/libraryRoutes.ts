@@ -1,4 +1,0 @@
-export type LibraryRoutes = {
-    Archive: { spaceId: string };
-    Bookmarks: { spaceId: string };
-};

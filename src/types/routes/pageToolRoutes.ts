@@ -1,5 +1,0 @@
-export type PageToolRoutes = {
-    PageMenu: undefined;
-    ShareIn: undefined;
-    Translate: { pageId: string };
-};

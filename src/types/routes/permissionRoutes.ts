@@ -1,4 +1,0 @@
-export type PermissionRoutes = {
-    SiteSettings: { spaceId: string; isPrivate: boolean; origin: string };
-    SitePermissions: { spaceId: string };
-};

@@ -1,3 +1,0 @@
-export type SyncRoutes = {
-    SyncSettings: undefined;
-};
