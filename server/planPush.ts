@@ -1,7 +1,8 @@
-import type { ZodSafeParseResult } from 'zod';
+import type { SafeParseResult } from 'valibot';
 import type { PushResult, WireRecord } from '../src/types/syncClient';
 import { compareVersions } from '../src/utils/sync/syncComparator';
-import { getRecordKey } from '../src/utils/sync/syncProtocol';
+import { getRecordKey, type wireRecordSchema } from '../src/utils/sync/syncProtocol';
+import { describeIssues } from './describeIssues';
 
 const MAX_STAMP_LEAD_MS = 60_000;
 
@@ -22,22 +23,22 @@ export interface PushPlan {
 
 /** Decides the result of each pushed record, and which of them to write. */
 export function planPush(
-    parsedRecords: readonly ZodSafeParseResult<WireRecord>[],
+    parsedRecords: readonly SafeParseResult<typeof wireRecordSchema>[],
     { storedRecords, remainingRecordCount, serverTime, isInsertOnly }: PushContext,
 ): PushPlan {
     const storedByKey = new Map(storedRecords.map(record => [getRecordKey(record), record]));
     const writesByKey = new Map<string, WireRecord>();
     let insertedRecordCount = 0;
 
-    const results = parsedRecords.map(({ data: record, error }): PushResult => {
-        if (error) {
-            const [{ path, message }] = error.issues;
+    const results = parsedRecords.map((parseResult): PushResult => {
+        if (!parseResult.success) {
             return {
                 status: 'rejected',
                 reason: 'invalidRecord',
-                message: `${['record', ...path].join('.')}: ${message}`,
+                message: describeIssues(parseResult.issues, 'record'),
             };
         }
+        const record = parseResult.output;
         if (record.updatedAt > serverTime + MAX_STAMP_LEAD_MS) {
             const message = `updatedAt=${record.updatedAt} is over ${MAX_STAMP_LEAD_MS} ms ahead of serverTime=${serverTime}`;
             return { status: 'rejected', reason: 'futureStamp', message };

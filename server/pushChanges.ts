@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { z } from 'zod';
+import * as v from 'valibot';
 import type { PushResponse, WireRecord } from '../src/types/syncClient';
 import { type pushRequestSchema, wireRecordSchema } from '../src/utils/sync/syncProtocol';
 import { formatChangeToken, verifyChangeToken } from './changeToken';
@@ -77,11 +77,11 @@ async function writeCommit(transaction: Database, account: Account, plan: PushPl
 export function pushChanges(
     database: Database,
     accountId: number,
-    request: z.infer<typeof pushRequestSchema>,
+    request: v.InferOutput<typeof pushRequestSchema>,
     maxRecordCount: number,
 ): Promise<PushResponse> {
-    const parsedRecords = request.records.map(record => wireRecordSchema.safeParse(record));
-    const recordIds = parsedRecords.flatMap(({ data }) => data?.id ?? []);
+    const parsedRecords = request.records.map(record => v.safeParse(wireRecordSchema, record));
+    const recordIds = parsedRecords.flatMap(result => (result.success ? result.output.id : []));
 
     return database.transaction().execute(async transaction => {
         const account = await lockAccount(transaction, accountId);

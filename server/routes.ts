@@ -1,9 +1,10 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { pullRequestSchema, pushRequestSchema } from '../src/utils/sync/syncProtocol';
 import type { Database } from './database';
+import { describeIssues } from './describeIssues';
 import { authenticateDevice } from './deviceRegistrations';
 import { HttpError } from './httpError';
 import { createIdTokenVerifier } from './idTokenVerifier';
@@ -20,12 +21,12 @@ declare module 'fastify' {
 /** Many accounts can share one IP address behind NAT, so its rate limit is a multiple of an account's. */
 const ADDRESS_LIMIT_FACTOR = 10;
 
-function parseBody<Body>(schema: z.ZodType<Body>, request: FastifyRequest): Body {
-    const result = schema.safeParse(request.body);
+function parseBody<Body>(schema: v.GenericSchema<unknown, Body>, request: FastifyRequest): Body {
+    const result = v.safeParse(schema, request.body);
     if (!result.success) {
-        throw new HttpError(400, 'invalidRequest', z.prettifyError(result.error));
+        throw new HttpError(400, 'invalidRequest', describeIssues(result.issues, 'body'));
     }
-    return result.data;
+    return result.output;
 }
 
 function createRateLimitHook(

@@ -1,35 +1,45 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+import { createIntegerSchema } from '../src/utils/integerSchema';
+import { parseUntrustedJson } from '../src/utils/json';
 import { isSecureUrl } from '../src/utils/sync/syncTransport';
+import { describeIssues } from './describeIssues';
 
-const requiredString = z.string({ error: 'is not set' }).min(1, 'is not set');
-const positiveInteger = z.coerce.number<string>().int().positive();
+const NOT_SET_MESSAGE = 'is not set';
 
-const identityProviderSchema = z.object({
-    issuer: requiredString,
-    audience: requiredString,
-    jwksUrl: requiredString.refine(isSecureUrl, 'must use https, or http on loopback'),
-});
+const requiredString = v.pipe(v.string(), v.nonEmpty(NOT_SET_MESSAGE));
+const numericText = v.pipe(requiredString, v.transform(Number));
+const positiveInteger = v.pipe(numericText, createIntegerSchema(1));
 
-const jsonText = requiredString.transform((text, context): unknown => {
-    try {
-        return JSON.parse(text);
-    } catch {
-        context.addIssue('must be a JSON array of { issuer, audience, jwksUrl }');
-        return z.NEVER;
-    }
-});
+const identityProviderSchema = v.object(
+    {
+        issuer: requiredString,
+        audience: requiredString,
+        jwksUrl: v.pipe(requiredString, v.check(isSecureUrl, 'must use https, or http on loopback')),
+    },
+    NOT_SET_MESSAGE,
+);
 
-const settingsSchema = z
-    .object({
+const environmentSchema = v.object(
+    {
         DATABASE_URL: requiredString,
-        PORT: requiredString.pipe(z.coerce.number<string>().int().min(0).max(65_535)),
-        IDENTITY_PROVIDERS: jsonText.pipe(z.array(identityProviderSchema).min(1)),
-        HOST: requiredString.default('127.0.0.1'),
-        TRUSTED_PROXIES: requiredString.default('loopback'),
-        MAX_RECORDS_PER_ACCOUNT: positiveInteger.default(250_000),
-        MAX_REQUESTS_PER_MINUTE: positiveInteger.default(600),
-    })
-    .transform(environment => ({
+        PORT: v.pipe(numericText, createIntegerSchema(0, 65_535)),
+        IDENTITY_PROVIDERS: v.pipe(
+            requiredString,
+            v.transform(parseUntrustedJson),
+            v.array(identityProviderSchema, 'must be a JSON array of { issuer, audience, jwksUrl }'),
+            v.nonEmpty(),
+        ),
+        HOST: v.optional(requiredString, '127.0.0.1'),
+        TRUSTED_PROXIES: v.optional(requiredString, 'loopback'),
+        MAX_RECORDS_PER_ACCOUNT: v.optional(positiveInteger, '250000'),
+        MAX_REQUESTS_PER_MINUTE: v.optional(positiveInteger, '600'),
+    },
+    NOT_SET_MESSAGE,
+);
+
+const settingsSchema = v.pipe(
+    environmentSchema,
+    v.transform(environment => ({
         databaseUrl: environment.DATABASE_URL,
         port: environment.PORT,
         identityProviders: environment.IDENTITY_PROVIDERS,
@@ -37,17 +47,18 @@ const settingsSchema = z
         trustedProxies: environment.TRUSTED_PROXIES,
         maxRecordsPerAccount: environment.MAX_RECORDS_PER_ACCOUNT,
         maxRequestsPerMinute: environment.MAX_REQUESTS_PER_MINUTE,
-    }));
+    })),
+);
 
-export type IdentityProvider = z.infer<typeof identityProviderSchema>;
+export type IdentityProvider = v.InferOutput<typeof identityProviderSchema>;
 
-export type ServerSettings = z.infer<typeof settingsSchema>;
+export type ServerSettings = v.InferOutput<typeof settingsSchema>;
 
 /** Throws an error that names every missing or invalid environment variable. */
 export function parseSettings(environment: Record<string, string | undefined>): ServerSettings {
-    const result = settingsSchema.safeParse(environment);
+    const result = v.safeParse(settingsSchema, environment);
     if (!result.success) {
-        throw new Error(result.error.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`).join('\n'));
+        throw new Error(describeIssues(result.issues));
     }
-    return result.data;
+    return result.output;
 }

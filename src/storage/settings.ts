@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import {
     DEFAULT_SETTINGS,
     EMPTY_SELECTION,
@@ -13,25 +13,25 @@ const SETTINGS_KEY = 'settings';
 const SELECTION_KEY = 'selection';
 
 // Partial, so that settings stored before a field existed still open.
-const settingsSchema = z
-    .object({
-        windowBorder: z.boolean(),
-        sidebarMaterial: z.enum(['solid', 'translucent']),
-        tabCornerRadius: z.number().min(0).max(MAX_TAB_CORNER_RADIUS),
-        borders: z.boolean(),
-        defaultZoom: z.number().min(MIN_ZOOM_PERCENT).max(MAX_ZOOM_PERCENT),
-        autoArchiveLimit: z.enum(['12h', '24h', '7d', 'never']),
-        isSidebarCollapsed: z.boolean(),
-        lastFolderIdBySpaceId: z.record(z.string(), z.string()),
-        serverClockOffsetMs: z.number(),
-    })
-    .partial();
+const settingsSchema = v.partial(
+    v.object({
+        windowBorder: v.boolean(),
+        sidebarMaterial: v.picklist(['solid', 'translucent']),
+        tabCornerRadius: v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_TAB_CORNER_RADIUS)),
+        borders: v.boolean(),
+        defaultZoom: v.pipe(v.number(), v.minValue(MIN_ZOOM_PERCENT), v.maxValue(MAX_ZOOM_PERCENT)),
+        autoArchiveLimit: v.picklist(['12h', '24h', '7d', 'never']),
+        isSidebarCollapsed: v.boolean(),
+        lastFolderIdBySpaceId: v.record(v.string(), v.string()),
+        serverClockOffsetMs: v.number(),
+    }),
+);
 
-const selectionSchema = z.object({ spaceId: z.string().nullable(), tabIdBySpaceId: z.record(z.string(), z.string()) });
+const selectionSchema = v.object({ spaceId: v.nullable(v.string()), tabIdBySpaceId: v.record(v.string(), v.string()) });
 
 export async function readSettings(keyValueStore: KeyValueStore): Promise<Settings> {
     const json = await keyValueStore.getItem(SETTINGS_KEY);
-    return json === null ? DEFAULT_SETTINGS : { ...DEFAULT_SETTINGS, ...settingsSchema.parse(JSON.parse(json)) };
+    return json === null ? DEFAULT_SETTINGS : { ...DEFAULT_SETTINGS, ...v.parse(settingsSchema, JSON.parse(json)) };
 }
 
 export function writeSettings(keyValueStore: KeyValueStore, settings: Settings): Promise<void> {
@@ -40,7 +40,7 @@ export function writeSettings(keyValueStore: KeyValueStore, settings: Settings):
 
 export async function readSelection(keyValueStore: KeyValueStore): Promise<Selection> {
     const json = await keyValueStore.getItem(SELECTION_KEY);
-    return json === null ? EMPTY_SELECTION : selectionSchema.parse(JSON.parse(json));
+    return json === null ? EMPTY_SELECTION : v.parse(selectionSchema, JSON.parse(json));
 }
 
 export function writeSelection(keyValueStore: KeyValueStore, selection: Selection): Promise<void> {

@@ -1,5 +1,6 @@
-import type { ZodType } from 'zod';
+import type { GenericSchema } from 'valibot';
 import type { SyncClient } from '../types/syncClient';
+import { parseJsonAs } from '../utils/json';
 import { pullResponseSchema, pushResponseSchema } from '../utils/sync/syncProtocol';
 import { SyncRequestError, type SyncRequestErrorKind } from '../utils/sync/syncRequestError';
 import { isSecureUrl } from '../utils/sync/syncTransport';
@@ -33,7 +34,12 @@ async function sendRequest(url: string, idToken: string, body: object): Promise<
     }
 }
 
-async function postJson<Result>(url: string, idToken: string, body: object, schema: ZodType<Result>): Promise<Result> {
+async function postJson<Result>(
+    url: string,
+    idToken: string,
+    body: object,
+    schema: GenericSchema<unknown, Result>,
+): Promise<Result> {
     const { response, text } = await sendRequest(url, idToken, body);
     // React Native's fetch always follows redirects. Both platforms drop Authorization on one to another origin.
     if (getHttpOrigin(response.url) !== getHttpOrigin(url)) {
@@ -45,12 +51,11 @@ async function postJson<Result>(url: string, idToken: string, body: object, sche
             `HTTP status ${response.status}`,
         );
     }
-    try {
-        return schema.parse(JSON.parse(text));
-    } catch {
-        // The parser's own message can quote a payload, which must not reach a log.
+    const result = parseJsonAs(schema, text);
+    if (result === undefined) {
         throw new SyncRequestError('refused', 'Response body does not match the protocol schema');
     }
+    return result;
 }
 
 /** Throws unless `serverUrl` is https, or http on loopback, because every request carries the ID token. */

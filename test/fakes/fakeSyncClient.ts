@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { planPush } from '../../server/planPush';
 import type {
     PullRequest,
@@ -58,7 +59,7 @@ export class FakeSyncClient implements SyncClient {
         const storedRecords = this.listRecords(subject);
         const serverTime = this.getServerTime();
         const { results, recordsToWrite } = planPush(
-            request.records.map(record => wireRecordSchema.safeParse(record)),
+            request.records.map(record => v.safeParse(wireRecordSchema, record)),
             {
                 storedRecords,
                 remainingRecordCount: this.maxRecordCount - storedRecords.length,

@@ -1,5 +1,5 @@
 import { addListener, type PayloadAction } from '@reduxjs/toolkit';
-import type { ZodType } from 'zod';
+import type { GenericSchema } from 'valibot';
 import type { EngineEventOf, EngineEventType } from '../../types/engineEvents';
 import type { Page } from '../../types/pages';
 import type { Unsubscribe } from '../../types/subscription';
@@ -27,7 +27,7 @@ export interface EffectContext extends ThunkDependencies {
     onDocumentEnded(handler: (pageId: string) => unknown): void;
     /** Calls `handler` for each content script message that satisfies `schema`. */
     onScriptMessage<Message>(
-        schema: ZodType<Message>,
+        schema: GenericSchema<unknown, Message>,
         handler: (message: Message, sender: ScriptMessageSender) => unknown,
     ): void;
     onForeground(handler: () => void): void;

@@ -1,4 +1,4 @@
-import type { ZodType } from 'zod';
+import * as v from 'valibot';
 import { MAX_SCRIPT_MESSAGE_LENGTH, MAX_SCRIPT_MESSAGES_PER_SECOND } from '../../constants/scriptMessageLimits';
 import type { EngineEvent, EngineEventOf, EngineEventType } from '../../types/engineEvents';
 import type { Page } from '../../types/pages';
@@ -21,7 +21,7 @@ interface PageEventRouter {
         handler: (event: EngineEventOf<Type>, page: Page) => unknown,
     ): void;
     addScriptMessageHandler<Message>(
-        schema: ZodType<Message>,
+        schema: v.GenericSchema<unknown, Message>,
         handler: (message: Message, sender: ScriptMessageSender) => unknown,
     ): void;
 }
@@ -70,8 +70,8 @@ export function createPageEventRouter(getPage: (pageId: string) => Page | undefi
         },
         addScriptMessageHandler(schema, handler) {
             messageHandlers.push((payload, sender) => {
-                const result = schema.safeParse(payload);
-                return result.success && handler(result.data, sender);
+                const result = v.safeParse(schema, payload);
+                return result.success && handler(result.output, sender);
             });
         },
     };

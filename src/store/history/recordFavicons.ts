@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { writeFavicon } from '../../storage/favicons';
 import { isValidFavicon } from '../../utils/favicons';
 import { createRateLimiter } from '../../utils/rateLimiter';
@@ -12,7 +12,7 @@ import { flushVisit } from './trackedVisits';
 /** Per page and host. */
 const MAX_FAVICONS_PER_MINUTE = 3;
 
-const faviconMessageSchema = z.object({ type: z.literal('faviconLoaded'), dataUri: z.string() });
+const faviconMessageSchema = v.object({ type: v.literal('faviconLoaded'), dataUri: v.string() });
 
 /** Stores the favicon that a main frame sends, under the host that the engine reports for that frame. */
 export function recordFavicons({ dispatch, onScriptMessage }: EffectContext): void {

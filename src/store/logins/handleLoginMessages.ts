@@ -1,10 +1,11 @@
-import { z, type ZodType } from 'zod';
+import * as v from 'valibot';
 import { MAX_PASSWORD_LENGTH, MAX_USERNAME_LENGTH } from '../../constants/loginLimits';
 import type {
     LoginFieldBlurredMessage,
     LoginFieldFocusedMessage,
     LoginSubmittedMessage,
 } from '../../types/loginMessages';
+import { createIntegerSchema } from '../../utils/integerSchema';
 import { getHttpOrigin } from '../../utils/url/url';
 import type { EffectContext } from '../core/effectContext';
 import type { ScriptMessageSender } from '../core/pageEventRouter';
@@ -16,20 +17,22 @@ import { fillRequested, fillRequestEnded } from './loginsSlice';
 import { discardCandidates } from './saveCandidates';
 import { offerToSave } from './saveThunks';
 
-const usernameSchema = z.string().trim().max(MAX_USERNAME_LENGTH);
-const passwordSchema = z.string().max(MAX_PASSWORD_LENGTH);
+const usernameSchema = v.pipe(v.string(), v.trim(), v.maxLength(MAX_USERNAME_LENGTH));
+const passwordSchema = v.pipe(v.string(), v.maxLength(MAX_PASSWORD_LENGTH));
 
-const focusSchema: ZodType<LoginFieldFocusedMessage> = z.object({
-    type: z.literal('loginFieldFocused'),
-    role: z.enum(['username', 'currentPassword', 'newPassword']),
+const focusSchema: v.GenericSchema<unknown, LoginFieldFocusedMessage> = v.object({
+    type: v.literal('loginFieldFocused'),
+    role: v.picklist(['username', 'currentPassword', 'newPassword']),
     username: usernameSchema,
-    maxLength: z.int().positive().nullable(),
+    maxLength: v.nullable(createIntegerSchema(1)),
 });
 
-const blurSchema: ZodType<LoginFieldBlurredMessage> = z.object({ type: z.literal('loginFieldBlurred') });
+const blurSchema: v.GenericSchema<unknown, LoginFieldBlurredMessage> = v.object({
+    type: v.literal('loginFieldBlurred'),
+});
 
-const submissionSchema: ZodType<LoginSubmittedMessage> = z.object({
-    type: z.literal('loginSubmitted'),
+const submissionSchema: v.GenericSchema<unknown, LoginSubmittedMessage> = v.object({
+    type: v.literal('loginSubmitted'),
     username: usernameSchema,
     currentPassword: passwordSchema,
     newPassword: passwordSchema,

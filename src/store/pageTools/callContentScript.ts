@@ -1,5 +1,5 @@
-import type { ZodType } from 'zod';
-import { parseUntrustedJson } from '../../utils/json';
+import type { GenericSchema } from 'valibot';
+import { parseJsonAs } from '../../utils/json';
 import type { AppThunk } from '../core/types';
 
 /** A longer result is refused before it is parsed. */
@@ -18,7 +18,7 @@ interface ContentScriptCall<Result> {
     functionName: string;
     parameters?: unknown[];
     /** Omit it to ignore the result. */
-    resultSchema?: ZodType<Result>;
+    resultSchema?: GenericSchema<unknown, Result>;
 }
 
 /**
@@ -36,6 +36,6 @@ export function callContentScript<Result>(
         if (resultJson === null || resultJson.length > MAX_RESULT_LENGTH) {
             return null;
         }
-        return resultSchema?.safeParse(parseUntrustedJson(resultJson)).data ?? null;
+        return (resultSchema && parseJsonAs(resultSchema, resultJson)) ?? null;
     };
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { ReaderColors } from '../../types/pageTools';
 import type { AppThunk, RootState } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
@@ -15,7 +15,7 @@ export function detectArticle(pageId: string): AppThunk<Promise<boolean | null>>
     return callContentScript(pageId, {
         entry: 'articleDetection',
         functionName: 'isArticle',
-        resultSchema: z.boolean(),
+        resultSchema: v.boolean(),
     });
 }
 
@@ -51,7 +51,7 @@ export function openReader(pageId: string, colors: ReaderColors): AppThunk<Promi
                 entry: 'reader',
                 functionName: 'openReader',
                 parameters: [colors],
-                resultSchema: z.boolean(),
+                resultSchema: v.boolean(),
             }),
         );
         if (!selectIsReaderOpen(getState(), pageId)) {

@@ -1,12 +1,14 @@
-import { z, type ZodType } from 'zod';
+import * as v from 'valibot';
 import { MAX_BATCH_LENGTH, MAX_BATCH_SIZE } from '../../constants/translation';
 import type { TranslationRun } from '../../types/pageTools';
+import { createIntegerSchema } from '../../utils/integerSchema';
 import type { AppThunk, RootState } from '../core/types';
 import { callContentScript } from './callContentScript';
 import { translationUpdated } from './translationsSlice';
 
-const segmentCountSchema = z.int().nonnegative();
-const batchSchema = z.array(z.string().max(MAX_BATCH_LENGTH)).min(1).max(MAX_BATCH_SIZE);
+const segmentCountSchema = createIntegerSchema(0);
+const segmentSchema = v.pipe(v.string(), v.maxLength(MAX_BATCH_LENGTH));
+const batchSchema = v.pipe(v.array(segmentSchema), v.nonEmpty(), v.maxLength(MAX_BATCH_SIZE));
 
 /** False once the run has been cancelled or replaced. */
 export function selectIsRunCurrent(state: RootState, { id, pageId }: Pick<TranslationRun, 'id' | 'pageId'>): boolean {
@@ -20,7 +22,7 @@ export function translateDocument(run: TranslationRun): AppThunk<Promise<'transl
         async function callScript<Result>(
             functionName: string,
             parameters: unknown[],
-            resultSchema: ZodType<Result>,
+            resultSchema: v.GenericSchema<unknown, Result>,
         ): Promise<Result | null> {
             return selectIsRunCurrent(getState(), run)
                 ? dispatch(callContentScript(pageId, { entry: 'translation', functionName, parameters, resultSchema }))
@@ -39,7 +41,7 @@ export function translateDocument(run: TranslationRun): AppThunk<Promise<'transl
             }
             const translations = await translator.translateTexts(pair, texts);
             const isComplete = translations.length === texts.length;
-            if (!isComplete || !(await callScript('writeBatch', [id, startIndex, translations], z.boolean()))) {
+            if (!isComplete || !(await callScript('writeBatch', [id, startIndex, translations], v.boolean()))) {
                 return 'failed';
             }
             startIndex += texts.length;

@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { DOWNLOAD_TIMEOUT_MS, MAX_SAMPLE_LENGTH } from '../../constants/translation';
 import type { TranslationRun, TranslationStatus } from '../../types/pageTools';
 import type { LanguagePair } from '../../types/translator';
@@ -11,7 +11,10 @@ import { closeToolPanel } from './toolPanelThunks';
 import { selectIsRunCurrent, translateDocument } from './translateDocument';
 import { translationRemoved, translationStarted, translationUpdated } from './translationsSlice';
 
-const sampleSchema = z.object({ declaredLanguage: z.string(), text: z.string().max(MAX_SAMPLE_LENGTH) });
+const sampleSchema = v.object({
+    declaredLanguage: v.string(),
+    text: v.pipe(v.string(), v.maxLength(MAX_SAMPLE_LENGTH)),
+});
 
 /** Resolves the language of a page's text, else the one that it declares, which templates often get wrong, else null. */
 export function detectPageLanguage(pageId: string): AppThunk<Promise<string | null>> {

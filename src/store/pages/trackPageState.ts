@@ -1,11 +1,11 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { MAX_TITLE_LENGTH } from '../../constants/pageLimits';
 import type { EffectContext } from '../core/effectContext';
 import { selectIsPageVisible } from './pageSelectors';
 import { loadProgressed, pageReclaimed, pageUpdated } from './pagesSlice';
 
-const audioMessageSchema = z.object({ type: z.literal('audioChanged'), isPlaying: z.boolean() });
-const fieldEditMessageSchema = z.object({ type: z.literal('fieldEdited') });
+const audioMessageSchema = v.object({ type: v.literal('audioChanged'), isPlaying: v.boolean() });
+const fieldEditMessageSchema = v.object({ type: v.literal('fieldEdited') });
 
 const NEW_DOCUMENT_FIELDS = { failure: null, isRestoring: false, isPlayingAudio: false, hasEditedFields: false };
 

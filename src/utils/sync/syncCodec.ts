@@ -2,7 +2,7 @@ import { validate as isUuid } from 'uuid';
 import { EMPTY_TAB_FIELDS, RECORD_TABLE_NAMES } from '../../constants/records';
 import type { RecordByTable, RecordLists, RecordTableName, SyncedRecord, Tab } from '../../types/records';
 import type { WireRecord } from '../../types/syncClient';
-import { parseUntrustedJson } from '../json';
+import { parseJsonAs } from '../json';
 import { PAYLOAD_SCHEMAS } from './syncPayloads';
 
 const PAYLOAD_VERSION = 1;
@@ -34,7 +34,7 @@ export function toStampedTab(tab: Tab): Tab {
 
 function encodeRecord(tableName: RecordTableName, record: SyncedRecord): WireRecord {
     const { id, updatedAt, changeId, deleted } = record;
-    const allowedFields = Object.keys(PAYLOAD_SCHEMAS[tableName].shape);
+    const allowedFields = Object.keys(PAYLOAD_SCHEMAS[tableName].entries);
     const payload = deleted ? '' : JSON.stringify(record, allowedFields);
     return { type: tableName, id, updatedAt, changeId, deleted, payloadVersion: PAYLOAD_VERSION, payload };
 }
@@ -53,9 +53,7 @@ function parsePayload(
     if (deleted) {
         return {};
     }
-    return payloadVersion === PAYLOAD_VERSION
-        ? PAYLOAD_SCHEMAS[tableName].safeParse(parseUntrustedJson(payload)).data
-        : undefined;
+    return payloadVersion === PAYLOAD_VERSION ? parseJsonAs<object>(PAYLOAD_SCHEMAS[tableName], payload) : undefined;
 }
 
 function decodeTable<Name extends RecordTableName>(

@@ -1,49 +1,56 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+import { createIntegerSchema } from '../integerSchema';
 import { validateSpaceName } from '../records/spaces';
 import { MAX_SPLIT_TAB_COUNT, MIN_SPLIT_TAB_COUNT } from '../records/splitGroups';
 import { validateSearchEngine } from '../searchEngines';
 import { isHttpUrl } from '../url/url';
 
-const recordId = z.uuid();
-const hexColor = z.string().regex(/^#[0-9A-Fa-f]{6}$/);
+const recordId = v.pipe(v.string(), v.uuid());
+const integer = createIntegerSchema();
+const hexColor = v.pipe(v.string(), v.regex(/^#[0-9A-Fa-f]{6}$/));
+const columnWidth = v.pipe(v.number(), v.gtValue(0), v.ltValue(1));
 
 /** The allow-list of sync: a field is sent or accepted only if it is named here. */
 export const PAYLOAD_SCHEMAS = {
-    spaces: z.object({
-        name: z.string().refine(name => validateSpaceName(name) === null),
-        iconKind: z.enum(['emblem', 'emoji', 'monogram', 'symbol']),
-        iconValue: z.string(),
+    spaces: v.object({
+        name: v.pipe(
+            v.string(),
+            v.check(name => validateSpaceName(name) === null),
+        ),
+        iconKind: v.picklist(['emblem', 'emoji', 'monogram', 'symbol']),
+        iconValue: v.string(),
         themeId: recordId,
-        searchEngineId: recordId.nullable(),
-        blockingLevel: z.enum(['off', 'standard', 'strict']),
-        order: z.int(),
+        searchEngineId: v.nullable(recordId),
+        blockingLevel: v.picklist(['off', 'standard', 'strict']),
+        order: integer,
     }),
-    themes: z.object({
-        templateName: z.string(),
-        emblemColors: z.array(hexColor).length(3),
+    themes: v.object({
+        templateName: v.string(),
+        emblemColors: v.pipe(v.array(hexColor), v.length(3)),
         sidebarColor: hexColor,
     }),
-    tabs: z.object({
+    tabs: v.object({
         spaceId: recordId,
         /** `savedUrl` for a saved page. */
-        url: z.string().refine(isHttpUrl),
-        title: z.string(),
-        hasCustomTitle: z.boolean(),
-        state: z.enum(['today', 'pinned', 'archived']),
-        folderId: recordId.nullable(),
-        splitGroupId: recordId.nullable(),
-        splitIndex: z.int().nullable(),
-        order: z.int(),
-        filedAt: z.int(),
-        archivedAt: z.int().min(0).max(Date.UTC(9999, 0)).nullable(),
+        url: v.pipe(v.string(), v.check(isHttpUrl)),
+        title: v.string(),
+        hasCustomTitle: v.boolean(),
+        state: v.picklist(['today', 'pinned', 'archived']),
+        folderId: v.nullable(recordId),
+        splitGroupId: v.nullable(recordId),
+        splitIndex: v.nullable(integer),
+        order: integer,
+        filedAt: integer,
+        archivedAt: v.nullable(createIntegerSchema(0, Date.UTC(9999, 0))),
     }),
-    folders: z.object({ spaceId: recordId, parentId: recordId.nullable(), name: z.string(), order: z.int() }),
-    splitGroups: z.object({
+    folders: v.object({ spaceId: recordId, parentId: v.nullable(recordId), name: v.string(), order: integer }),
+    splitGroups: v.object({
         spaceId: recordId,
-        columnWidths: z.array(z.number().gt(0).lt(1)).min(MIN_SPLIT_TAB_COUNT).max(MAX_SPLIT_TAB_COUNT),
+        columnWidths: v.pipe(v.array(columnWidth), v.minLength(MIN_SPLIT_TAB_COUNT), v.maxLength(MAX_SPLIT_TAB_COUNT)),
     }),
-    searchEngines: z
-        .object({ name: z.string(), template: z.string() })
-        .refine(engine => validateSearchEngine(engine, []).template === null),
-    searchDefaults: z.object({ globalId: recordId, privateId: recordId }),
+    searchEngines: v.pipe(
+        v.object({ name: v.string(), template: v.string() }),
+        v.check(engine => validateSearchEngine(engine, []).template === null),
+    ),
+    searchDefaults: v.object({ globalId: recordId, privateId: recordId }),
 };

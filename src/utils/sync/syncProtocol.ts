@@ -1,6 +1,7 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { PullResponse, PushResponse, WireRecord } from '../../types/syncClient';
+import { createIntegerSchema } from '../integerSchema';
 
 export const MAX_PAGE_RECORD_COUNT = 500;
 const MAX_PAGE_BYTES = 1_000_000;
@@ -9,50 +10,52 @@ export const MAX_PAYLOAD_LENGTH = 65_536;
 // A PostgreSQL text column cannot hold these. JSON.stringify escapes both, so only a faulty client sends them.
 const NUL_OR_LONE_SURROGATE = /[\0\uD800-\uDFFF]/u;
 
-const recordIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/);
+const recordIdSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9-]{1,64}$/));
 
-export const wireRecordSchema: z.ZodType<WireRecord> = z.object({
-    type: z.string().regex(/^[A-Za-z]{1,32}$/),
+export const wireRecordSchema: v.GenericSchema<unknown, WireRecord> = v.object({
+    type: v.pipe(v.string(), v.regex(/^[A-Za-z]{1,32}$/)),
     id: recordIdSchema,
-    updatedAt: z.int().nonnegative(),
-    changeId: z.string().regex(/^[A-Za-z0-9-]{0,64}$/),
-    deleted: z.boolean(),
-    payloadVersion: z.int32().positive(),
-    payload: z
-        .string()
-        .max(MAX_PAYLOAD_LENGTH)
-        .refine(payload => !NUL_OR_LONE_SURROGATE.test(payload), 'Contains an unescaped NUL or lone surrogate'),
+    updatedAt: createIntegerSchema(0),
+    changeId: v.pipe(v.string(), v.regex(/^[A-Za-z0-9-]{0,64}$/)),
+    deleted: v.boolean(),
+    payloadVersion: createIntegerSchema(1, 2 ** 31 - 1),
+    payload: v.pipe(
+        v.string(),
+        v.maxLength(MAX_PAYLOAD_LENGTH),
+        v.check(payload => !NUL_OR_LONE_SURROGATE.test(payload), 'Contains an unescaped NUL or lone surrogate'),
+    ),
 });
 
-export const pullRequestSchema = z.object({ changeToken: z.string().max(128).nullable() });
+export const pullRequestSchema = v.object({ changeToken: v.nullable(v.pipe(v.string(), v.maxLength(128))) });
 
 /** Leaves the records unchecked, so that an invalid one is rejected by itself. */
-export const pushRequestSchema = pullRequestSchema.extend({
-    records: z.array(z.unknown()).max(MAX_PAGE_RECORD_COUNT),
-    isInsertOnly: z.boolean().default(false),
+export const pushRequestSchema = v.object({
+    ...pullRequestSchema.entries,
+    records: v.pipe(v.array(v.unknown()), v.maxLength(MAX_PAGE_RECORD_COUNT)),
+    isInsertOnly: v.optional(v.boolean(), false),
 });
 
-export const pullResponseSchema: z.ZodType<PullResponse> = z.object({
-    records: z.array(wireRecordSchema),
-    changeToken: z.string(),
-    hasMore: z.boolean(),
-    serverTime: z.int(),
+export const pullResponseSchema: v.GenericSchema<unknown, PullResponse> = v.object({
+    records: v.array(wireRecordSchema),
+    changeToken: v.string(),
+    hasMore: v.boolean(),
+    serverTime: createIntegerSchema(),
 });
 
-export const pushResponseSchema: z.ZodType<PushResponse> = z.object({
-    results: z.array(
-        z.discriminatedUnion('status', [
-            z.object({ status: z.literal('accepted') }),
-            z.object({ status: z.literal('superseded'), record: wireRecordSchema }),
-            z.object({
-                status: z.literal('rejected'),
-                reason: z.enum(['invalidRecord', 'futureStamp', 'recordLimit']),
-                message: z.string(),
+export const pushResponseSchema: v.GenericSchema<unknown, PushResponse> = v.object({
+    results: v.array(
+        v.variant('status', [
+            v.object({ status: v.literal('accepted') }),
+            v.object({ status: v.literal('superseded'), record: wireRecordSchema }),
+            v.object({
+                status: v.literal('rejected'),
+                reason: v.picklist(['invalidRecord', 'futureStamp', 'recordLimit']),
+                message: v.string(),
             }),
         ]),
     ),
-    changeToken: z.string(),
-    serverTime: z.int(),
+    changeToken: v.string(),
+    serverTime: createIntegerSchema(),
 });
 
 /** Identifies a record within an account. */
