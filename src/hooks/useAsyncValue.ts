@@ -1,16 +1,32 @@
 import { useEffect, useState } from 'react';
+import type { AppThunk } from '../store/core/types';
+import { logError } from '../utils/log';
+import { useAppDispatch } from './storeHooks';
 
-/** Returns the result of `loadValue`, a memoized function: undefined until it settles, and null if it rejects. */
-export function useAsyncValue<Value>(loadValue: () => Promise<Value>): Value | null | undefined {
-    const [result, setResult] = useState<{ loadValue: unknown; value: Value | null }>();
+export interface AsyncResult<Value> {
+    /** Undefined until the query settles, and after a failure. */
+    value: Value | undefined;
+    hasFailed: boolean;
+}
+
+/** Dispatches `query`, which must be memoized. A new `revision` runs it again, and keeps the last result meanwhile. */
+export function useAsyncValue<Value>(query: AppThunk<Promise<Value>>, revision = 0): AsyncResult<Value> {
+    const dispatch = useAppDispatch();
+    const [result, setResult] = useState<AsyncResult<Value> & { query: unknown }>();
+
     useEffect(() => {
         let isCurrent = true;
-        loadValue()
-            .catch(() => null)
-            .then(value => isCurrent && setResult({ loadValue, value }));
+        dispatch(query)
+            .then(value => ({ value, hasFailed: false }))
+            .catch(error => {
+                logError('Query failed', error);
+                return { value: undefined, hasFailed: true };
+            })
+            .then(nextResult => isCurrent && setResult({ ...nextResult, query }));
         return () => {
             isCurrent = false;
         };
-    }, [loadValue]);
-    return result?.loadValue === loadValue ? result.value : undefined;
+    }, [dispatch, query, revision]);
+
+    return result?.query === query ? result : { value: undefined, hasFailed: false };
 }

@@ -1,12 +1,12 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { logError } from '../utils/log';
 
-const PAGE_SIZE = 50;
+const BATCH_SIZE = 50;
 
 export interface BatchRange<Item> {
     offset: number;
     limit: number;
-    /** The item at `offset - 1`, for a reader that pages by key. Undefined when `offset` is 0. */
+    /** The item at `offset - 1`, for a loader that pages by key. Undefined when `offset` is 0. */
     lastItem: Item | undefined;
 }
 
@@ -20,66 +20,65 @@ interface QueryResults<Item> {
     hasMore: boolean;
 }
 
+const INITIAL_RESULTS: QueryResults<never> = { items: [], status: 'loading', hasMore: false };
+
 export interface PagedQuery<Item> extends QueryResults<Item> {
     loadNextBatch(): void;
-    /** Reads every loaded page again, so that the list keeps its scroll position. Also retries after a failure. */
-    reloadItems(): Promise<void>;
+    /** Reads every loaded item again, so that the list keeps its scroll position. Also retries after a failure. */
+    reloadItems(): void;
+}
+
+/** Asks for up to `limit` items to follow `keptItems`. */
+interface BatchRequest<Item> {
+    loadBatch: BatchLoader<Item>;
+    revision: number;
+    keptItems: Item[];
+    limit: number;
+}
+
+async function executeRequest<Item>({ loadBatch, keptItems, limit }: BatchRequest<Item>): Promise<QueryResults<Item>> {
+    try {
+        const batch = await loadBatch({ offset: keptItems.length, limit, lastItem: keptItems.at(-1) });
+        return { items: [...keptItems, ...batch], status: 'ready', hasMore: batch.length >= limit };
+    } catch (error) {
+        logError(`Failed to load a batch at offset=${keptItems.length}`, error);
+        return { items: keptItems, status: 'failed', hasMore: false };
+    }
 }
 
 /**
- * Reads a list a page at a time. `loadBatch` must be memoized: a new function starts over from the first page.
- * A new `revision` reloads the loaded pages.
- * Only the latest read is applied, so a slow earlier query never replaces the results of a later one.
+ * Reads a list a batch at a time. `loadBatch` must be memoized: a new function starts over from the first batch.
+ * A new `revision` reloads the loaded items. Only the results of the latest request are applied.
  */
 export function usePagedQuery<Item>(loadBatch: BatchLoader<Item>, revision = 0): PagedQuery<Item> {
-    const [results, setResults] = useState<QueryResults<Item>>({ items: [], status: 'loading', hasMore: false });
-    // The returned functions use these values, so that one called after an `await` never runs an outdated query.
-    const latest = useRef({ loadBatch, revision, results, readId: 0, isReading: false }).current;
+    const firstRequest: BatchRequest<Item> = { loadBatch, revision, keptItems: [], limit: BATCH_SIZE };
+    const [request, setRequest] = useState(firstRequest);
+    const [response, setResponse] = useState<{ request: BatchRequest<Item>; results: QueryResults<Item> }>();
+    const results = response?.results ?? INITIAL_RESULTS;
 
-    const readAfterItems = useCallback(
-        async (keptItems: Item[], limit: number): Promise<void> => {
-            const readId = ++latest.readId;
-            latest.isReading = true;
-            let nextResults: QueryResults<Item>;
-            try {
-                const lastItem = keptItems[keptItems.length - 1];
-                const page = await latest.loadBatch({ offset: keptItems.length, limit, lastItem });
-                nextResults = { items: [...keptItems, ...page], status: 'ready', hasMore: page.length >= limit };
-            } catch (error) {
-                logError(`Failed to read a page at offset=${keptItems.length}`, error);
-                nextResults = { items: keptItems, status: 'failed', hasMore: false };
-            }
-            if (readId === latest.readId) {
-                latest.isReading = false;
-                latest.results = nextResults;
-                setResults(nextResults);
-            }
-        },
-        [latest],
-    );
+    function loadNextBatch(): void {
+        if (response?.request === request && results.hasMore) {
+            setRequest({ ...firstRequest, keptItems: results.items });
+        }
+    }
+
+    function reloadItems(): void {
+        setRequest({ ...firstRequest, limit: Math.max(BATCH_SIZE, results.items.length) });
+    }
+
+    if (request.loadBatch !== loadBatch) {
+        setRequest(firstRequest);
+    } else if (request.revision !== revision) {
+        reloadItems();
+    }
 
     useEffect(() => {
-        latest.loadBatch = loadBatch;
-        readAfterItems([], PAGE_SIZE);
-    }, [latest, readAfterItems, loadBatch]);
-
-    const loadNextBatch = useCallback(() => {
-        if (latest.results.hasMore && !latest.isReading) {
-            readAfterItems(latest.results.items, PAGE_SIZE);
-        }
-    }, [latest, readAfterItems]);
-
-    const reloadItems = useCallback(
-        () => readAfterItems([], Math.max(PAGE_SIZE, latest.results.items.length)),
-        [latest, readAfterItems],
-    );
-
-    useEffect(() => {
-        if (revision !== latest.revision) {
-            latest.revision = revision;
-            reloadItems();
-        }
-    }, [latest, reloadItems, revision]);
+        let isCurrent = true;
+        executeRequest(request).then(nextResults => isCurrent && setResponse({ request, results: nextResults }));
+        return () => {
+            isCurrent = false;
+        };
+    }, [request]);
 
     return { ...results, loadNextBatch, reloadItems };
 }

@@ -3,7 +3,8 @@ import { ActionButton } from '../components/ActionButton';
 import { LockedScreenFrame } from '../components/logins/LockedScreenFrame';
 import { LoginDetails } from '../components/logins/LoginDetails';
 import { LoginReadFailure } from '../components/logins/LoginReadFailure';
-import { useLoginQuery } from '../hooks/useLoginQuery';
+import { useAppSelector } from '../hooks/storeHooks';
+import { useAsyncValue } from '../hooks/useAsyncValue';
 import { findLogin } from '../store/logins/loginQueries';
 import type { SavedLogin } from '../types/logins';
 import type { ScreenProps } from '../types/routes';
@@ -12,7 +13,9 @@ import { extractSite } from '../utils/url/urlHost';
 /** One login, to reveal, copy, restore, move or delete. */
 export function LoginDetailsScreen({ navigation, route }: ScreenProps<'LoginDetails'>): ReactNode {
     const { spaceId, loginId } = route.params;
-    const { data: login, hasFailed } = useLoginQuery(useMemo(() => findLogin(spaceId, loginId), [spaceId, loginId]));
+    const revision = useAppSelector(state => state.logins.revision);
+    const query = useMemo(() => findLogin(spaceId, loginId), [spaceId, loginId]);
+    const { value: login, hasFailed } = useAsyncValue(query, revision);
     const openEditor = ({ id, origin, username }: SavedLogin): void =>
         navigation.navigate('LoginEditor', { spaceId, login: { id, origin, username } });
 

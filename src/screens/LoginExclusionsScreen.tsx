@@ -8,8 +8,8 @@ import { LockedScreenFrame } from '../components/logins/LockedScreenFrame';
 import { LoginReadFailure } from '../components/logins/LoginReadFailure';
 import { SiteIcon } from '../components/SiteIcon';
 import { StatusMessage } from '../components/StatusMessage';
-import { useAppDispatch } from '../hooks/storeHooks';
-import { useLoginQuery } from '../hooks/useLoginQuery';
+import { useAppSelector, useAppDispatch } from '../hooks/storeHooks';
+import { useAsyncValue } from '../hooks/useAsyncValue';
 import { useReportedAction } from '../hooks/useReportedAction';
 import { listExcludedOrigins } from '../store/logins/loginQueries';
 import { removeExclusion } from '../store/logins/saveThunks';
@@ -21,7 +21,9 @@ export function LoginExclusionsScreen({ route }: ScreenProps<'LoginExclusions'>)
     const { spaceId } = route.params;
     const dispatch = useAppDispatch();
     const runAction = useReportedAction();
-    const { data: origins, hasFailed } = useLoginQuery(useMemo(() => listExcludedOrigins(spaceId), [spaceId]));
+    const revision = useAppSelector(state => state.logins.revision);
+    const query = useMemo(() => listExcludedOrigins(spaceId), [spaceId]);
+    const { value: origins, hasFailed } = useAsyncValue(query, revision);
 
     const renderOrigin = (origin: string): ReactNode => {
         const host = formatOrigin(origin);

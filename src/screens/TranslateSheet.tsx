@@ -26,8 +26,8 @@ export function TranslateSheet({ navigation, route }: ScreenProps<'Translate'>):
         return run?.progress ? run.id : null;
     });
     const [initialRunId] = useState(writingRunId);
-    const languages = useAsyncValue(useCallback(() => translator.listLanguages(), [translator]));
-    const detectedLanguage = useAsyncValue(useCallback(() => dispatch(detectPageLanguage(pageId)), [dispatch, pageId]));
+    const { value: languages, hasFailed } = useAsyncValue(useCallback(() => translator.listLanguages(), [translator]));
+    const detection = useAsyncValue(useCallback(() => dispatch(detectPageLanguage(pageId)), [dispatch, pageId]));
 
     const shouldClose = url !== initialUrl || (writingRunId !== null && writingRunId !== initialRunId);
     useEffect(() => {
@@ -37,7 +37,7 @@ export function TranslateSheet({ navigation, route }: ScreenProps<'Translate'>):
     }, [navigation, shouldClose]);
 
     function renderContent(): ReactNode {
-        if (languages === undefined || detectedLanguage === undefined) {
+        if ((!languages && !hasFailed) || (detection.value === undefined && !detection.hasFailed)) {
             return <ActivityIndicator aria-label="Loading languages" color={palette.accent} style={styles.spinner} />;
         }
         if (!languages?.length) {
@@ -46,7 +46,7 @@ export function TranslateSheet({ navigation, route }: ScreenProps<'Translate'>):
                 : "This device's translation didn't respond. Close this and try again.";
             return <StatusMessage icon={Languages} title="Translation isn't available" message={message} />;
         }
-        return <TranslationForm pageId={pageId} languages={languages} detectedLanguage={detectedLanguage} />;
+        return <TranslationForm pageId={pageId} languages={languages} detectedLanguage={detection.value ?? null} />;
     }
 
     return (

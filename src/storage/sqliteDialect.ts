@@ -10,7 +10,7 @@ import {
 } from 'kysely';
 import type { SqlConnection, SqlValue } from '../types/persistence';
 import { logError } from '../utils/log';
-import { createSerialQueue } from '../utils/serialQueue';
+import { createMutex } from '../utils/mutex';
 
 function createDriver(sqlConnection: SqlConnection): Driver {
     let isRollbackPending = false;
@@ -42,22 +42,16 @@ function createDriver(sqlConnection: SqlConnection): Driver {
         await connection.executeQuery(CompiledQuery.raw(sql));
     };
 
-    // There is one connection, so each user holds the queue until it releases the connection.
-    const enqueueTask = createSerialQueue();
-    let releaseQueue: (() => void) | undefined;
+    // There is one connection, so it has one user at a time.
+    const mutex = createMutex();
     return {
         init: async () => {},
         destroy: async () => {},
-        acquireConnection: () =>
-            new Promise(grantConnection => {
-                enqueueTask(() => {
-                    grantConnection(connection);
-                    return new Promise<void>(resolve => {
-                        releaseQueue = resolve;
-                    });
-                });
-            }),
-        releaseConnection: async () => releaseQueue?.(),
+        async acquireConnection() {
+            await mutex.acquireLock();
+            return connection;
+        },
+        releaseConnection: async () => mutex.releaseLock(),
         beginTransaction: () => executeStatement('begin'),
         commitTransaction: () => executeStatement('commit'),
         async rollbackTransaction() {

@@ -1,5 +1,5 @@
 import type { EffectContext } from '../store/core/effectContext';
-import { destroyPage } from '../store/pages/pageLifecycle';
+import { destroyPages } from '../store/pages/pageLifecycle';
 import { selectIsPageVisible, selectPages } from '../store/pages/pageSelectors';
 import { changesCommitted } from '../store/records/recordsReducer';
 import { isPageBusy } from '../utils/livePages';
@@ -14,7 +14,7 @@ export function unloadStalePages({ dispatch, getState, onAction }: EffectContext
         for (const page of pages) {
             const isStale = changes.tabs?.some(tab => tab.id === page.tabId && tab.url !== page.url);
             if (isStale && !selectIsPageVisible(getState(), page.id) && !isPageBusy(page, pages)) {
-                dispatch(destroyPage(page.id));
+                dispatch(destroyPages([page.id]));
             }
         }
     });

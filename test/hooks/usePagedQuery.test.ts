@@ -15,7 +15,7 @@ async function renderQuery(initialReader: BatchLoader<number>) {
 }
 
 describe('usePagedQuery', () => {
-    it('appends pages until the results end', async () => {
+    it('appends batches until the results end', async () => {
         const { result, loadNextBatch } = await renderQuery(readNumbers);
 
         await loadNextBatch();
@@ -28,7 +28,7 @@ describe('usePagedQuery', () => {
         const { result, loadNextBatch } = await renderQuery(readNumbers);
         await loadNextBatch();
 
-        await act(result.current.reloadItems);
+        await act(async () => result.current.reloadItems());
 
         expect(result.current.items).toHaveLength(100);
     });

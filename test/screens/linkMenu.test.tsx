@@ -93,10 +93,18 @@ it('asks before opening a link in another app', async () => {
     expect(screen.getByText('Open in another app?')).toBeOnTheScreen();
 });
 
-it('closes when another tab is shown, and does not open for the hidden page', async () => {
-    const { app, pageId } = await openLinkMenu();
+it('closes when another tab is shown', async () => {
+    const { app } = await openLinkMenu();
 
     await runAndSettle(() => openLoadedTab(app, 'https://other.example/'));
+
+    expect(getItemLabels()).toEqual([]);
+});
+
+it('does not open for a hidden page', async () => {
+    const { app, pageId } = await openLinkMenu();
+    await runAndSettle(() => openLoadedTab(app, 'https://other.example/'));
+
     await longPressLink(app, pageId);
 
     expect(getItemLabels()).toEqual([]);

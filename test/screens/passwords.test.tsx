@@ -37,20 +37,34 @@ async function pressControls(...names) {
 const sendToBackground = app => runAndSettle(() => app.services.appLifecycle.changeState('background'));
 
 describe('the login bars', () => {
-    it('names the Space and saves on a tap', async () => {
+    it('names the Space in an offer to save', async () => {
+        const { frame } = await renderLoginPage();
+
+        await runAndSettle(() => frame.submitForm(ADA_SIGN_IN));
+
+        expect(screen.getByText('Save password in Personal?')).toBeOnTheScreen();
+    });
+
+    it('saves a login on a tap', async () => {
         const { app, spaceId, frame } = await renderLoginPage();
         await runAndSettle(() => frame.submitForm(ADA_SIGN_IN));
-        expect(screen.getByText('Save password in Personal?')).toBeOnTheScreen();
 
         await pressControl('Save');
 
         expect(await readCredentials(app, spaceId)).toEqual([ADA]);
     });
 
-    it('shows the host of a login from another host, and fills it on a tap', async () => {
+    it('shows the host of a login from another host', async () => {
+        const { frame } = await renderLoginPage([{ ...ADA, origin: 'https://www.example.com' }]);
+
+        await runAndSettle(frame.focusField);
+
+        expect(screen.getByText('www.example.com')).toBeOnTheScreen();
+    });
+
+    it('fills a login from another host on a tap', async () => {
         const { frame } = await renderLoginPage([{ ...ADA, origin: 'https://www.example.com' }]);
         await runAndSettle(frame.focusField);
-        expect(screen.getByText('www.example.com')).toBeOnTheScreen();
 
         await pressControl(/^Fill ada/);
 

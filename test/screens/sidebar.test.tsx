@@ -116,8 +116,12 @@ describe('the sidebar', () => {
         expect(screen.getByLabelText('Mail')).not.toHaveStyle({ borderColor: 'transparent' });
     });
 
-    it('renders two rows when a tab is selected, and none for load progress', async () => {
-        expect(await measureSidebarRendering(100)).toMatchObject({ selectionRenderCount: 2, progressRenderCount: 0 });
+    it('renders two rows when a tab is selected', async () => {
+        expect((await measureSidebarRendering(100)).selectionRenderCount).toBe(2);
+    });
+
+    it('renders no row for load progress', async () => {
+        expect((await measureSidebarRendering(100)).progressRenderCount).toBe(0);
     });
 });
 
@@ -265,11 +269,18 @@ describe('the Save to Folder sheet', () => {
         expect(readOutline(app)).toEqual({ folders: [{ Later: ['News', 'Shop'] }] });
     });
 
-    it('says where the URL of a Today tab is already saved, and removes it from there', async () => {
+    it('says where the URL of a Today tab is already saved', async () => {
         const app = await renderSidebar(OUTLINE, startedApp => openLoadedTab(startedApp, getUrl('Paper'), 'Copy'));
 
         await chooseRowAction('Copy', 'Save to Folder');
+
         expect(screen.getByText('In Projects / Research')).toBeOnTheScreen();
+    });
+
+    it('removes the saved page that has the URL of a Today tab', async () => {
+        const app = await renderSidebar(OUTLINE, startedApp => openLoadedTab(startedApp, getUrl('Paper'), 'Copy'));
+        await chooseRowAction('Copy', 'Save to Folder');
+
         await pressControl('Remove');
 
         expect(readOutline(app).folders).toEqual([{ Projects: ['Roadmap', { Research: [] }] }]);

@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useLoginQuery } from '../../hooks/useLoginQuery';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useReportedAction } from '../../hooks/useReportedAction';
 import { fillGeneratedPassword, fillLogin, listOfferedLogins } from '../../store/logins/fillThunks';
 import { selectLoginSpaceName } from '../../store/logins/loginSelectors';
@@ -29,7 +29,9 @@ export function FillBar({ request }: FillBarProps): ReactNode {
     const navigation = useAppNavigation();
     const runAction = useReportedAction();
     const spaceName = useAppSelector(state => selectLoginSpaceName(state, spaceId));
-    const { data: logins, hasFailed } = useLoginQuery(useMemo(() => listOfferedLogins(request), [request]));
+    const revision = useAppSelector(state => state.logins.revision);
+    const query = useMemo(() => listOfferedLogins(request), [request]);
+    const { value: logins, hasFailed } = useAsyncValue(query, revision);
     const canGenerate = role === 'newPassword' && (maxLength ?? Infinity) >= MIN_GENERATED_PASSWORD_LENGTH;
 
     const openPasswords = (): void => navigation.navigate('Passwords', { spaceId });

@@ -37,8 +37,8 @@ function usePairStatus(sourceLanguage: string | null, targetLanguage: string): T
             ? 'sameLanguage'
             : translator.getPairStatus({ sourceLanguage, targetLanguage });
     }, [translator, sourceLanguage, targetLanguage]);
-    const status = useAsyncValue(loadStatus);
-    return status === undefined ? 'checking' : (status ?? 'failed');
+    const { value: status, hasFailed } = useAsyncValue(loadStatus);
+    return hasFailed ? 'failed' : (status ?? 'checking');
 }
 
 /** The source and target language, the status of that pair, and the buttons that start and undo a translation. */

@@ -1,12 +1,12 @@
 import type { Page } from '../../types/pages';
-import type { Tab } from '../../types/records';
+import type { ChangeOrigin, Tab } from '../../types/records';
 import { createKeyedThrottle } from '../../utils/keyedThrottle';
 import { hasFixedTitle, isPrivateTab } from '../../utils/records/tabs';
 import { isStorableUrl, stripCredentials } from '../../utils/url/url';
 import type { EffectContext } from '../core/effectContext';
 import type { AppThunk, RootState } from '../core/types';
 import { selectPage } from '../pages/pageSelectors';
-import { commitChanges } from '../records/commitChanges';
+import { commitChanges, type ChangeRule } from '../records/commitChanges';
 import { privateTabUpdated } from '../selection/privateTabsSlice';
 import { selectTab } from '../tabs/tabSelectors';
 
@@ -33,6 +33,14 @@ function buildMirroredTab(state: RootState, pageId: string, hasNavigated: boolea
     return url === tab.url && title === tab.title ? undefined : { ...tab, url, title };
 }
 
+function commitMirroredTab(pageId: string, hasNewUrl: boolean, origin: ChangeOrigin): AppThunk {
+    const buildChanges: ChangeRule = state => {
+        const tab = buildMirroredTab(state, pageId, hasNewUrl);
+        return tab ? { tabs: [tab] } : {};
+    };
+    return commitChanges(buildChanges, { origin });
+}
+
 export function mirrorPage(pageId: string, hasNavigated: boolean): AppThunk {
     return (dispatch, getState) => {
         const page = selectPage(getState(), pageId);
@@ -50,11 +58,7 @@ export function mirrorPage(pageId: string, hasNavigated: boolean): AppThunk {
             const hasNewUrl = mirroredTab.url !== tab.url;
             // Only a Today tab syncs its current URL; a saved page syncs `savedUrl`.
             const origin = tab.state === 'today' && hasNewUrl ? 'navigation' : 'passive';
-            dispatch(
-                commitChanges(state => ({ tabs: [buildMirroredTab(state, pageId, hasNewUrl) ?? []].flat() }), {
-                    origin,
-                }),
-            );
+            dispatch(commitMirroredTab(pageId, hasNewUrl, origin));
         }
     };
 }

@@ -5,7 +5,7 @@ import { isStorableUrl } from '../../utils/url/url';
 import { definePerStoreValue } from '../core/perStoreValue';
 import type { AppThunk } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
-import { destroyPage, openPage } from '../pages/pageLifecycle';
+import { destroyPages, openPage } from '../pages/pageLifecycle';
 import { selectPages, selectPageUrl, selectPeekPage } from '../pages/pageSelectors';
 import { pageUpdated } from '../pages/pagesSlice';
 import { mirrorPage } from './mirrorPagesToTabs';
@@ -18,7 +18,7 @@ export function closePeek(): AppThunk {
     return (dispatch, getState) => {
         const page = selectPeekPage(getState());
         if (page) {
-            dispatch(destroyPage(page.id));
+            dispatch(destroyPages([page.id]));
         }
     };
 }

@@ -1,6 +1,6 @@
 import type { Tab } from '../../types/records';
 import type { AppThunk } from '../core/types';
-import { destroyPage, openPage } from '../pages/pageLifecycle';
+import { destroyPages, openPage } from '../pages/pageLifecycle';
 import { selectPages, selectTabPage } from '../pages/pageSelectors';
 import { spaceTabSelected } from '../selection/selectionSlice';
 import { updateTabs } from '../tabs/updateTabs';
@@ -15,7 +15,7 @@ export function closeSavedPages(spaceId: string, tabs: readonly Tab[]): AppThunk
             dispatch(spaceTabSelected({ spaceId, tabId: chooseReplacementTabId(getState(), spaceId, 'user', tabIds) }));
         }
         const pages = selectPages(getState()).filter(({ tabId }) => tabId !== null && tabIds.includes(tabId));
-        pages.forEach(page => dispatch(destroyPage(page.id)));
+        dispatch(destroyPages(pages.map(({ id }) => id)));
         return dispatch(updateTabs(tabIds, tab => ({ ...tab, url: tab.savedUrl ?? tab.url }), 'passive'));
     };
 }

@@ -1,4 +1,5 @@
 import { addListener, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import type { GenericSchema } from 'valibot';
 import type { EngineEventOf, EngineEventType } from '../../types/engineEvents';
 import type { Page } from '../../types/pages';
@@ -16,7 +17,7 @@ export interface EffectContext extends ThunkDependencies {
     getState(): RootState;
     /** `handler` runs synchronously after the reducers, before React renders. */
     onAction<Payload>(actionCreator: ActionMatcher<Payload>, handler: (payload: Payload) => unknown): void;
-    /** Compares by identity, so `selector` must be stable for one state. Does not call `handler` for the initial value. */
+    /** Compares an array by its elements, and any other value by identity. Skips the initial value. */
     onStateChange<Value>(selector: (state: RootState) => Value, handler: (value: Value, previous: Value) => void): void;
     /** `page` is the page that sent the event, as it was before the event. Take the Space from it and nowhere else. */
     onPageEvent<Type extends EngineEventType>(
@@ -78,12 +79,12 @@ export function startEffects(
         onStateChange(selector, handler) {
             let value = selector(store.getState());
             let isHandling = false;
-            // A handler often causes the next change, once per page. Nested calls would overflow the stack.
+            // A handler can cause the next change. Nested calls would overflow the stack.
             const handleStoreUpdate = (): void => {
                 while (!isHandling) {
                     const previous = value;
                     value = selector(store.getState());
-                    if (value === previous) {
+                    if (Array.isArray(value) ? shallowEqual(value, previous) : value === previous) {
                         return;
                     }
                     isHandling = true;

@@ -6,7 +6,7 @@ import { extractSite } from '../../utils/url/urlHost';
 import type { EffectContext } from '../core/effectContext';
 import type { AppThunk } from '../core/types';
 import { selectPage } from '../pages/pageSelectors';
-import { pageRemoved } from '../pages/pagesSlice';
+import { pagesRemoved } from '../pages/pagesSlice';
 import { flushAllVisits, flushVisit, getTrackedVisits, scheduleVisitWrite, untrackVisit } from './trackedVisits';
 
 /** A document that is replaced within this time, before it has loaded with a title, is a client-side redirect. */
@@ -61,9 +61,11 @@ function trackTitleAndLoad(pageId: string): AppThunk {
 export function recordHistory({ dispatch, onPageEvent, onAction, onBackground, addCleanup }: EffectContext): void {
     onPageEvent('navigationCommitted', (event, page) => page.isPrivate || dispatch(trackNavigation(event, page)));
     onPageEvent('pageStateChanged', (_event, page) => dispatch(trackTitleAndLoad(page.id)));
-    onAction(pageRemoved, pageId => {
-        dispatch(flushVisit(pageId));
-        dispatch(untrackVisit(pageId));
+    onAction(pagesRemoved, pageIds => {
+        for (const pageId of pageIds) {
+            dispatch(flushVisit(pageId));
+            dispatch(untrackVisit(pageId));
+        }
     });
     onBackground(() => dispatch(flushAllVisits()));
     addCleanup(() => dispatch(getTrackedVisits()).forEach(({ timer }) => clearTimeout(timer)));

@@ -11,7 +11,7 @@ import type { EffectContext } from '../core/effectContext';
 import type { ScriptMessageSender } from '../core/pageEventRouter';
 import type { AppThunk, RootState } from '../core/types';
 import { selectIsPageVisible } from '../pages/pageSelectors';
-import { pageRemoved } from '../pages/pagesSlice';
+import { pagesRemoved } from '../pages/pagesSlice';
 import { clearAccountHint, getAccountHint, setAccountHint } from './accountHints';
 import { fillRequested, fillRequestEnded } from './loginsSlice';
 import { discardCandidates } from './saveCandidates';
@@ -99,9 +99,11 @@ export function handleLoginMessages(context: EffectContext): void {
 
     onDocumentEnded(pageId => dispatch(releaseDocumentState(pageId)));
     onPageEvent('loadFailed', (_event, page) => dispatch(releaseDocumentState(page.id)));
-    onAction(pageRemoved, pageId => {
-        dispatch(releaseDocumentState(pageId));
-        dispatch(clearAccountHint(pageId));
+    onAction(pagesRemoved, pageIds => {
+        for (const pageId of pageIds) {
+            dispatch(releaseDocumentState(pageId));
+            dispatch(clearAccountHint(pageId));
+        }
     });
     addCleanup(() => dispatch(discardCandidates(() => true)));
 }

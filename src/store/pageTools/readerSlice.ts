@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { pageRemoved } from '../pages/pagesSlice';
+import { pagesRemoved } from '../pages/pagesSlice';
 
 function removePageId(pageIds: string[], action: PayloadAction<string>): string[] {
     return pageIds.filter(pageId => pageId !== action.payload);
@@ -13,7 +13,10 @@ const readerSlice = createSlice({
         readerOpened: (pageIds, action: PayloadAction<string>) => [...removePageId(pageIds, action), action.payload],
         readerClosed: removePageId,
     },
-    extraReducers: builder => builder.addCase(pageRemoved, removePageId),
+    extraReducers: builder =>
+        builder.addCase(pagesRemoved, (pageIds, { payload: removedIds }) =>
+            pageIds.filter(id => !removedIds.includes(id)),
+        ),
 });
 
 export const { readerOpened, readerClosed } = readerSlice.actions;

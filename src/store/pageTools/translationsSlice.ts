@@ -1,15 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { TranslationRun } from '../../types/pageTools';
-import { pageRemoved } from '../pages/pagesSlice';
+import { pagesRemoved } from '../pages/pagesSlice';
 
 /** The latest run of each page, by `pageId`. */
 type TranslationsState = Record<string, TranslationRun | undefined>;
 
 type RunUpdate = Pick<TranslationRun, 'id' | 'pageId'> & Partial<Pick<TranslationRun, 'status' | 'progress'>>;
-
-function removeRun(state: TranslationsState, { payload: pageId }: PayloadAction<string>): void {
-    delete state[pageId];
-}
 
 const translationsSlice = createSlice({
     name: 'translations',
@@ -25,9 +21,14 @@ const translationsSlice = createSlice({
                 Object.assign(run, update);
             }
         },
-        translationRemoved: removeRun,
+        translationRemoved(state, { payload: pageId }: PayloadAction<string>) {
+            delete state[pageId];
+        },
     },
-    extraReducers: builder => builder.addCase(pageRemoved, removeRun),
+    extraReducers: builder =>
+        builder.addCase(pagesRemoved, (state, { payload: pageIds }) => {
+            pageIds.forEach(pageId => delete state[pageId]);
+        }),
 });
 
 export const { translationStarted, translationUpdated, translationRemoved } = translationsSlice.actions;

@@ -3,7 +3,7 @@ import type { Page } from '../../types/pages';
 import type { EffectContext } from '../core/effectContext';
 import type { RootState } from '../core/types';
 import { selectPages } from './pageSelectors';
-import { pageRemoved } from './pagesSlice';
+import { pagesRemoved } from './pagesSlice';
 
 /** Calls `sendValue` for each page before its view first mounts, and again when its value changes (shallowly). */
 export function applyPageSetting<Value>(
@@ -22,5 +22,5 @@ export function applyPageSetting<Value>(
         }
     };
     onStateChange(state => state, sendChangedValues);
-    onAction(pageRemoved, pageId => sentValues.delete(pageId));
+    onAction(pagesRemoved, pageIds => pageIds.forEach(pageId => sentValues.delete(pageId)));
 }

@@ -4,7 +4,7 @@ import { logError } from '../../utils/log';
 import { definePerStoreValue } from '../core/perStoreValue';
 import type { AppThunk } from '../core/types';
 import { selectDataStoreId, selectPage, selectStorePages } from './pageSelectors';
-import { pageAdded, pageCreated, pageRemoved, pageUpdated } from './pagesSlice';
+import { pageAdded, pageCreated, pagesRemoved, pageUpdated } from './pagesSlice';
 
 type PageIdentity = Pick<Page, 'tabId' | 'spaceId' | 'isPrivate' | 'url'> & Partial<Pick<Page, 'isRestoring'>>;
 
@@ -51,18 +51,20 @@ export function openPage(identity: PageIdentity): AppThunk<string | null> {
     };
 }
 
-/** Removes a page with its back/forward list, or refuses a pending pop-up. Its tab, if any, remains. */
-export function destroyPage(pageId: string): AppThunk {
+/** Removes pages with their back/forward lists, or refuses pending pop-ups. Their tabs, if any, remain. */
+export function destroyPages(pageIds: readonly string[]): AppThunk {
     return (dispatch, getState, { services }) => {
-        if (selectPage(getState(), pageId)) {
-            dispatch(pageRemoved(pageId));
+        if (pageIds.some(pageId => selectPage(getState(), pageId))) {
+            dispatch(pagesRemoved(pageIds));
         }
         const pendingDestructions = dispatch(getPendingDestructions());
-        const destruction = services.webEngine
-            .destroyPage(pageId)
-            .catch(error => logError(`Failed to destroy pageId=${pageId}`, error))
-            .finally(() => pendingDestructions.delete(destruction));
-        pendingDestructions.add(destruction);
+        for (const pageId of pageIds) {
+            const destruction = services.webEngine
+                .destroyPage(pageId)
+                .catch(error => logError(`Failed to destroy pageId=${pageId}`, error))
+                .finally(() => pendingDestructions.delete(destruction));
+            pendingDestructions.add(destruction);
+        }
     };
 }
 
@@ -70,7 +72,7 @@ export function destroyPage(pageId: string): AppThunk {
 export function wipeDataStore(dataStoreId: string): AppThunk<Promise<void>> {
     return async (dispatch, getState, { services }) => {
         const pages = selectStorePages(getState(), dataStoreId);
-        pages.forEach(page => dispatch(destroyPage(page.id)));
+        dispatch(destroyPages(pages.map(({ id }) => id)));
         await Promise.all(dispatch(getPendingDestructions()));
         await services.webEngine.clearStore(dataStoreId);
         await services.webEngine.deleteStore(dataStoreId);

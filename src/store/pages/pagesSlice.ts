@@ -35,10 +35,12 @@ const pagesSlice = createSlice({
         /** The engine knows the page and its view has not mounted yet: the moment to send it per-page settings. */
         pageCreated: (state, { payload: id }: PayloadAction<string>) => updatePage(state, { id, isCreated: true }),
         pageUpdated: (state, action: PayloadAction<PageUpdate>) => updatePage(state, action.payload),
-        pageRemoved(state, { payload: pageId }: PayloadAction<string>) {
-            delete state.pagesById[pageId];
-            delete state.progressByPageId[pageId];
-            state.livePageIds = state.livePageIds.filter(id => id !== pageId);
+        pagesRemoved(state, { payload: pageIds }: PayloadAction<readonly string[]>) {
+            for (const pageId of pageIds) {
+                delete state.pagesById[pageId];
+                delete state.progressByPageId[pageId];
+            }
+            state.livePageIds = state.livePageIds.filter(id => id in state.pagesById);
         },
         loadProgressed(state, { payload }: PayloadAction<{ pageId: string; progress: number }>) {
             state.progressByPageId[payload.pageId] = payload.progress;
@@ -66,6 +68,6 @@ const pagesSlice = createSlice({
         }),
 });
 
-export const { pageAdded, pageCreated, pageUpdated, pageRemoved, pageReclaimed, loadProgressed, livePagesChanged } =
+export const { pageAdded, pageCreated, pageUpdated, pagesRemoved, pageReclaimed, loadProgressed, livePagesChanged } =
     pagesSlice.actions;
 export const pagesReducer = pagesSlice.reducer;

@@ -1,10 +1,10 @@
-import type { Page } from '../../types/pages';
+import type { BrowserTab, Page } from '../../types/pages';
 import { chooseLivePageIds, MAX_HIDDEN_LIVE_PAGE_COUNT } from '../../utils/livePages';
 import { isPrivateTab } from '../../utils/records/tabs';
 import type { EffectContext } from '../core/effectContext';
 import type { AppThunk, RootState } from '../core/types';
 import { selectTab, selectOnScreenTabIds } from '../tabs/tabSelectors';
-import { destroyPage, openPage } from './pageLifecycle';
+import { destroyPages, openPage } from './pageLifecycle';
 import { selectDataStoreId, selectIsPeekOpen, selectPages, selectTabPage, selectVisiblePageIds } from './pageSelectors';
 import { livePagesChanged } from './pagesSlice';
 
@@ -14,14 +14,25 @@ function isPageOrphaned(state: RootState, page: Page): boolean {
     return hasLostTab || selectDataStoreId(state, page) !== page.dataStoreId;
 }
 
-function selectOrphanedPageId(state: RootState): string | undefined {
-    return selectPages(state).find(page => isPageOrphaned(state, page))?.id;
+function selectOrphanedPageIds(state: RootState): string[] {
+    return selectPages(state)
+        .filter(page => isPageOrphaned(state, page))
+        .map(({ id }) => id);
 }
 
-function selectVisibleTabIdWithoutPage(state: RootState): string | undefined {
+function selectTabsWithoutPage(state: RootState): BrowserTab[] {
     // Pages are drawn in order of creation, so one that opened now would cover the Peek sheet.
-    const canOpenPage = state.launch.status === 'ready' && !selectIsPeekOpen(state);
-    return selectOnScreenTabIds(state).find(tabId => canOpenPage && !selectTabPage(state, tabId));
+    if (state.launch.status !== 'ready' || selectIsPeekOpen(state)) {
+        return [];
+    }
+    return selectOnScreenTabIds(state)
+        .filter(tabId => !selectTabPage(state, tabId))
+        .flatMap(tabId => selectTab(state, tabId) ?? []);
+}
+
+function restorePage(tab: BrowserTab): AppThunk {
+    const { id: tabId, spaceId, url } = tab;
+    return openPage({ tabId, spaceId, isPrivate: isPrivateTab(tab), url, isRestoring: true });
 }
 
 function updateLivePages(maxHiddenCount: number): AppThunk {
@@ -38,18 +49,12 @@ function updateLivePages(maxHiddenCount: number): AppThunk {
 
 /**
  * Derives pages from tabs, so that no thunk has to: destroys orphaned pages, opens one for each visible tab, and
- * evicts the least recently used. Each step changes the state, which selects the next page to handle.
+ * evicts the least recently used.
  */
 export function reconcilePages(context: EffectContext): void {
     const { dispatch, getState, onStateChange, onForeground, addCleanup, services } = context;
-    onStateChange(selectOrphanedPageId, pageId => pageId && dispatch(destroyPage(pageId)));
-    onStateChange(selectVisibleTabIdWithoutPage, tabId => {
-        const tab = selectTab(getState(), tabId);
-        if (tab) {
-            const { id, spaceId, url } = tab;
-            dispatch(openPage({ tabId: id, spaceId, isPrivate: isPrivateTab(tab), url, isRestoring: true }));
-        }
-    });
+    onStateChange(selectOrphanedPageIds, pageIds => dispatch(destroyPages(pageIds)));
+    onStateChange(selectTabsWithoutPage, tabs => tabs.forEach(tab => dispatch(restorePage(tab))));
     onStateChange(selectVisiblePageIds, () => dispatch(updateLivePages(MAX_HIDDEN_LIVE_PAGE_COUNT)));
     // Remounts a visible page whose renderer the system reclaimed while the app was in the background.
     onForeground(() => dispatch(updateLivePages(MAX_HIDDEN_LIVE_PAGE_COUNT)));

@@ -1,6 +1,6 @@
 import type { Page } from '../../types/pages';
 import type { AppThunk } from '../core/types';
-import { destroyPage } from './pageLifecycle';
+import { destroyPages } from './pageLifecycle';
 
 /** Destroys `pages` before `clearData` runs, because a running page could write its session back. */
 export function runWithPagesDestroyed(pages: readonly Page[], clearData: () => Promise<void>): AppThunk<Promise<void>> {
@@ -10,7 +10,7 @@ export function runWithPagesDestroyed(pages: readonly Page[], clearData: () => P
             await clearData();
         } finally {
             // The pages leave Redux last, because that reopens a visible tab.
-            pages.forEach(({ id }) => dispatch(destroyPage(id)));
+            dispatch(destroyPages(pages.map(({ id }) => id)));
         }
     };
 }

@@ -2,7 +2,7 @@ import type { Page } from '../../types/pages';
 import { isStorableUrl } from '../../utils/url/url';
 import { addTab, discardTab, showTab } from '../browsing/tabThunks';
 import type { AppThunk, RootState } from '../core/types';
-import { destroyPage, INITIAL_PAGE_FIELDS } from '../pages/pageLifecycle';
+import { destroyPages, INITIAL_PAGE_FIELDS } from '../pages/pageLifecycle';
 import { selectIsPageVisible, selectPage } from '../pages/pageSelectors';
 import { pageAdded, pageCreated } from '../pages/pagesSlice';
 import { selectTab } from '../tabs/tabSelectors';
@@ -20,7 +20,7 @@ function selectPopupTabUrl(state: RootState, popupUrl: string, opener: Page): st
 export function refusePopup(popupPageId: string): AppThunk {
     return dispatch => {
         dispatch(pendingPopupRemoved(popupPageId));
-        dispatch(destroyPage(popupPageId));
+        dispatch(destroyPages([popupPageId]));
     };
 }
 

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { DevicePermissionKind, PageRequest } from '../../types/pageRequests';
 import type { DocumentGrant, Prompt } from '../../types/prompts';
-import { reloadRequested, pageRemoved } from '../pages/pagesSlice';
+import { reloadRequested, pagesRemoved } from '../pages/pagesSlice';
 
 /** What a site can be refused: one device permission, or a whole kind of request. */
 type RefusableKind = DevicePermissionKind | PageRequest['kind'];
@@ -89,9 +89,11 @@ const promptsSlice = createSlice({
             .addCase(reloadRequested, (state, { payload: pageId }) => {
                 delete state.historyByPageId[pageId];
             })
-            .addCase(pageRemoved, (state, { payload: pageId }) => {
-                delete state.historyByPageId[pageId];
-                delete state.grantsByPageId[pageId];
+            .addCase(pagesRemoved, (state, { payload: pageIds }) => {
+                for (const pageId of pageIds) {
+                    delete state.historyByPageId[pageId];
+                    delete state.grantsByPageId[pageId];
+                }
             }),
 });
 

@@ -8,7 +8,7 @@ import {
     excludeOfferedOrigin,
     removeExclusion,
 } from '../../../src/store/logins/saveThunks';
-import { destroyPage } from '../../../src/store/pages/pageLifecycle';
+import { destroyPages } from '../../../src/store/pages/pageLifecycle';
 import { openLoadedTab } from '../../fixtures/browsing';
 import { ADA, BOB, createLoginFrame, ORIGIN, readCredentials, startOnLoginPage } from '../../fixtures/logins';
 
@@ -127,7 +127,7 @@ describe('the offer after a submission', () => {
 describe('answering an offer', () => {
     it.each([
         ['navigates', (app, pageId) => app.engine.finishLoad(pageId, 'https://app.other.org/')],
-        ['closes', (app, pageId) => app.dispatch(destroyPage(pageId))],
+        ['closes', (app, pageId) => app.dispatch(destroyPages([pageId]))],
     ])('saves the login although the page %s right after the submission', async (_event, leavePage) => {
         const { app, spaceId, frame } = await startOnLoginPage();
         const pendingOffer = frame.submitForm(SIGN_IN);
