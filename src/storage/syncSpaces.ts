@@ -8,7 +8,7 @@ import { readRecordsById, readRecordsWhere, readSpaceRecords } from './records';
 const NON_LOCAL_TABLE_NAMES = [...RECORD_TABLE_NAMES, 'spaceDeletions'];
 
 /** Asks SQLite, so that a table added later cannot be forgotten here. */
-async function listTablesWithSpaceId(database: Database): Promise<string[]> {
+export async function listTablesWithSpaceId(database: Database): Promise<string[]> {
     const { rows } = await sql<{ name: string }>`
         select tables.name from sqlite_schema as tables, pragma_table_info(tables.name) as columns
         where tables.type = 'table' and columns.name = 'spaceId'

@@ -41,7 +41,7 @@ export function processRemoteDeletions(): AppThunk<Promise<void>> {
         try {
             const unconfirmedDeletions: UnconfirmedSpaceDeletion[] = [];
             for (const { spaceId, name } of await readUnconfirmedDeletions(database)) {
-                const loginCount = await dispatch(loginSpaceData.countItems(spaceId));
+                const { loginCount = 0 } = await dispatch(loginSpaceData.countItems(spaceId));
                 if (loginCount > 0) {
                     unconfirmedDeletions.push({ spaceId, name, loginCount });
                 } else {

@@ -1,5 +1,8 @@
 import type { Tab } from './records';
 
+/** The fields that say where a tab is listed. Browsing changes none of them. */
+export type TabPlacement = Pick<Tab, 'id' | 'spaceId' | 'state' | 'folderId' | 'order' | 'splitGroupId' | 'splitIndex'>;
+
 /** A list of siblings. `folderId` null is the root of the folder tree. */
 export type Container = { kind: 'pinned' } | { kind: 'today' } | { kind: 'folder'; folderId: string | null };
 

@@ -1,4 +1,4 @@
-import { countSpaceContents } from '../../src/store/app/spaceDeletion';
+import { countSpaceContents } from '../../src/store/backup/spaceDataOwners';
 import { addLogin } from '../../src/store/logins/manageThunks';
 import { updateSiteChoices } from '../../src/store/permissions/permissionThunks';
 import { openLoadedTab } from '../fixtures/browsing';

@@ -9,8 +9,8 @@ import { selectIsMultiSelecting } from '../../store/sidebar/sidebarSelectors';
 import { selectCurrentTabTree } from '../../store/tabs/spaceContentsSelectors';
 import { MOTION_DURATION_MS } from '../../theme/tokens';
 import type { SidebarRowModel } from '../../types/sidebar';
-import type { FolderTree } from '../../utils/sidebar/folderTree';
 import { getRowLocation, isItemRow } from '../../utils/sidebar/sidebarRows';
+import type { TabTree } from '../../utils/sidebar/spaceContents';
 import { FolderRow } from './FolderRow';
 import { NewTabRow } from './NewTabRow';
 import { PinnedTiles } from './PinnedTiles';
@@ -23,7 +23,7 @@ const WINDOW_SIZE = 5;
 const INITIAL_ROW_COUNT = 16;
 const DRAG_ACTIVATION_DISTANCE = 4;
 
-function renderRow(tree: FolderTree, row: SidebarRowModel): ReactElement {
+function renderRow(tree: TabTree, row: SidebarRowModel): ReactElement {
     switch (row.kind) {
         case 'pinnedTiles':
             return <PinnedTiles tabIds={row.tabIds} />;

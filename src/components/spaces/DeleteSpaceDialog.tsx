@@ -1,6 +1,6 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
-import type { SpaceContentCounts } from '../../store/app/spaceDeletion';
+import type { SpaceContentCounts } from '../../store/spaces/spaceDataOwner';
 import { formatCount } from '../../utils/formatCount';
 import { ActionButton } from '../ActionButton';
 import { AlertDialog } from '../AlertDialog';

@@ -10,40 +10,12 @@ import {
     toTabTombstone,
 } from '../../utils/records/tombstones';
 import { RefusalError } from '../../utils/refusalError';
+import { SPACE_DATA_OWNERS } from '../backup/spaceDataOwners';
 import type { AppThunk, RootState } from '../core/types';
-import { historySpaceData } from '../history/historySpaceData';
-import { loginSpaceData } from '../logins/loginSpaceData';
 import { reportFailure } from '../notice/reportFailure';
 import { wipeDataStore } from '../pages/pageLifecycle';
-import { permissionSpaceData } from '../permissions/permissionSpaceData';
 import { commitChanges } from '../records/commitChanges';
 import { requireSpace } from '../spaces/spaceThunks';
-
-export interface SpaceContentCounts {
-    tabCount: number;
-    savedPageCount: number;
-    archivedTabCount: number;
-    folderCount: number;
-    historyEntryCount: number;
-    loginCount: number;
-    permissionCount: number;
-}
-
-export function countSpaceContents(spaceId: string): AppThunk<Promise<SpaceContentCounts>> {
-    return async (dispatch, _getState, { database }) => {
-        const tabs = await readSpaceRecords(database, 'tabs', spaceId);
-        const folders = await readSpaceRecords(database, 'folders', spaceId);
-        return {
-            tabCount: tabs.filter(({ state }) => state === 'today').length,
-            savedPageCount: tabs.filter(({ state }) => state === 'pinned').length,
-            archivedTabCount: tabs.filter(({ state }) => state === 'archived').length,
-            folderCount: folders.length,
-            historyEntryCount: await dispatch(historySpaceData.countItems(spaceId)),
-            loginCount: await dispatch(loginSpaceData.countItems(spaceId)),
-            permissionCount: await dispatch(permissionSpaceData.countItems(spaceId)),
-        };
-    };
-}
 
 /** Returns tombstones for a Space and for every synced record that belongs to it. */
 async function buildSpaceTombstones(state: RootState, transaction: Database, space: Space): Promise<ChangeSet> {
@@ -64,8 +36,10 @@ export function finishSpaceDeletions(): AppThunk<Promise<void>> {
         const deletions = await readSpaceDeletions(database);
         for (const { spaceId, dataStoreId } of deletions.filter(({ isConfirmed }) => isConfirmed)) {
             await dispatch(wipeDataStore(dataStoreId));
-            for (const owner of [historySpaceData, permissionSpaceData, loginSpaceData]) {
-                await dispatch(owner.deleteItems(spaceId));
+            for (const owner of SPACE_DATA_OWNERS) {
+                if (owner.deleteItems) {
+                    await dispatch(owner.deleteItems(spaceId));
+                }
             }
             await eraseDeletedText(database);
             await removeSpaceDeletion(database, spaceId);

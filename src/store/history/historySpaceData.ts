@@ -3,9 +3,11 @@ import type { SpaceDataOwner } from '../spaces/spaceDataOwner';
 import { removeHistoryEntries } from './historyThunks';
 
 export const historySpaceData: SpaceDataOwner = {
-    countItems:
-        spaceId =>
-        (_dispatch, _getState, { database }) =>
-            countHistoryEntries(database, spaceId),
+    tableNames: ['historyEntries', 'historySnapshots', 'favicons'],
+    countItems(spaceId) {
+        return async (_dispatch, _getState, { database }) => ({
+            historyEntryCount: await countHistoryEntries(database, spaceId),
+        });
+    },
     deleteItems: spaceId => removeHistoryEntries(spaceId, { kind: 'timeRange', timeRange: 'all' }),
 };

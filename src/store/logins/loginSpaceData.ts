@@ -5,8 +5,12 @@ import { enqueueLoginTask, enqueueLoginWrite } from './loginQueue';
 import { discardCandidates } from './saveCandidates';
 
 export const loginSpaceData: SpaceDataOwner = {
+    tableNames: ['logins', 'loginExclusions'],
     // Queued, so that the count includes a login that is being saved.
-    countItems: spaceId => enqueueLoginTask((_dispatch, _getState, { database }) => countLogins(database, spaceId)),
+    countItems: spaceId =>
+        enqueueLoginTask(async (_dispatch, _getState, { database }) => ({
+            loginCount: await countLogins(database, spaceId),
+        })),
     deleteItems: spaceId =>
         enqueueLoginWrite(async (dispatch, _getState, { database, services }) => {
             dispatch(discardCandidates(candidate => candidate.spaceId === spaceId));

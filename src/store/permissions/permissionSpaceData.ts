@@ -5,9 +5,12 @@ import type { SpaceDataOwner } from '../spaces/spaceDataOwner';
 import { choicesRemoved } from './permissionsReducer';
 
 export const permissionSpaceData: SpaceDataOwner = {
+    tableNames: ['sitePermissions'],
     countItems(spaceId) {
-        return async (_dispatch, _getState, { database }) =>
-            [...(await readSpaceChoices(database, spaceId)).values()].flatMap(listStoredChoices).length;
+        return async (_dispatch, _getState, { database }) => {
+            const choicesByOrigin = await readSpaceChoices(database, spaceId);
+            return { permissionCount: [...choicesByOrigin.values()].flatMap(listStoredChoices).length };
+        };
     },
     deleteItems(spaceId) {
         return async (dispatch, _getState, { database }) => {

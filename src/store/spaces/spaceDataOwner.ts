@@ -1,8 +1,23 @@
+import type { DatabaseSchema } from '../../storage/database';
 import type { AppThunk } from '../core/types';
 
-/** A domain that keeps per-Space data outside the synced records. */
+export interface SpaceContentCounts {
+    tabCount: number;
+    savedPageCount: number;
+    archivedTabCount: number;
+    folderCount: number;
+    historyEntryCount: number;
+    loginCount: number;
+    permissionCount: number;
+}
+
+/** A domain that keeps data for each Space. */
 export interface SpaceDataOwner {
-    countItems(spaceId: string): AppThunk<Promise<number>>;
-    /** Must be idempotent, and reject unless everything is gone: an unfinished deletion runs again at launch. */
-    deleteItems(spaceId: string): AppThunk<Promise<void>>;
+    tableNames: readonly (keyof DatabaseSchema)[];
+    countItems(spaceId: string): AppThunk<Promise<Partial<SpaceContentCounts>>>;
+    /**
+     * Must be idempotent, and reject unless everything is gone: an unfinished deletion runs again at launch.
+     * Absent for synced records, whose tombstones are part of the commit that deletes the Space.
+     */
+    deleteItems?(spaceId: string): AppThunk<Promise<void>>;
 }

@@ -1,4 +1,5 @@
-import type { SplitGroup, Tab } from '../../types/records';
+import type { SplitGroup } from '../../types/records';
+import type { TabPlacement } from '../../types/sidebar';
 import { normalizeColumnWidths } from '../../utils/records/columnWidths';
 import { createListSelector } from '../core/createListSelector';
 import type { RootState } from '../core/types';
@@ -23,7 +24,7 @@ export const selectColumnWidths = createListSelector(
 );
 
 /** The member that owned the address bar when the group was last shown. `members` is in column order. */
-export function selectActiveMember(state: RootState, members: readonly Tab[]): Tab {
+export function selectActiveMember(state: RootState, members: readonly TabPlacement[]): TabPlacement {
     const group = state.records.splitGroups.get(members[0].splitGroupId ?? '');
     return members[group?.activeIndex ?? 0] ?? members[0];
 }

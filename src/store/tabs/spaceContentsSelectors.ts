@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Folder, RecordMaps } from '../../types/records';
+import type { TabPlacement } from '../../types/sidebar';
 import { resolveSplitGroups } from '../../utils/records/splitGroups';
 import { assembleFolderTree } from '../../utils/sidebar/folderTree';
-import type { SpaceContents } from '../../utils/sidebar/spaceContents';
+import type { SpaceContents, TabTree } from '../../utils/sidebar/spaceContents';
 import { buildTabLists, EMPTY_TAB_LISTS, type TabLists } from '../../utils/sidebar/tabLists';
 import type { RootState } from '../core/types';
 import { selectCurrentSpaceId } from '../spaces/spaceSelectors';
@@ -13,11 +14,15 @@ function selectSplitGroupsById(state: RootState): RecordMaps['splitGroups'] {
     return state.records.splitGroups;
 }
 
-function selectIndexedTabLists(state: RootState, spaceId: string): TabLists {
+function selectIndexedTabLists(state: RootState, spaceId: string): TabLists<TabPlacement> {
     return state.records.tabListsBySpaceId.get(spaceId) ?? EMPTY_TAB_LISTS;
 }
 
-function buildSpaceContents(folders: Folder[], lists: TabLists, splitGroups: RecordMaps['splitGroups']): SpaceContents {
+function buildSpaceContents<Item extends TabPlacement>(
+    folders: Folder[],
+    lists: TabLists<Item>,
+    splitGroups: RecordMaps['splitGroups'],
+): SpaceContents<Item> {
     return {
         ...assembleFolderTree(folders, lists),
         membersByGroupId: resolveSplitGroups(lists.groupedTabs, splitGroups),
@@ -34,10 +39,7 @@ const selectSpaceTabTree = createSelector(
     buildSpaceContents,
 );
 
-/**
- * The contents of the current Space, rebuilt only when its structure changes and not at each visit or navigation.
- * Read only ids and placement from its tabs: their other fields may be stale. Change rules use `selectSpaceContents`.
- */
-export function selectCurrentTabTree(state: RootState): SpaceContents {
+/** Rebuilt only when the current Space's structure changes, and not at each visit or navigation. */
+export function selectCurrentTabTree(state: RootState): TabTree {
     return selectSpaceTabTree(state, selectCurrentSpaceId(state));
 }

@@ -1,10 +1,11 @@
 import type { RecordMaps, Tab } from '../../types/records';
+import type { TabPlacement } from '../../types/sidebar';
 import { groupByKey } from '../collections';
 
 export const MIN_SPLIT_TAB_COUNT = 2;
 export const MAX_SPLIT_TAB_COUNT = 4;
 
-function compareBySplitIndex(first: Tab, second: Tab): number {
+function compareBySplitIndex(first: TabPlacement, second: TabPlacement): number {
     return (first.splitIndex ?? 0) - (second.splitIndex ?? 0) || (first.id < second.id ? -1 : 1);
 }
 
@@ -12,12 +13,12 @@ function compareBySplitIndex(first: Tab, second: Tab): number {
  * Maps each group's id to its two to four members among `tabs`, in column order. Sync can leave a group too large,
  * too small, in another Space or without its record; the tabs that this omits are shown as plain tabs.
  */
-export function resolveSplitGroups(
-    tabs: readonly Tab[],
+export function resolveSplitGroups<Item extends TabPlacement>(
+    tabs: readonly Item[],
     splitGroupsById: RecordMaps['splitGroups'],
-): Map<string, Tab[]> {
+): Map<string, Item[]> {
     const groupedTabs = tabs.filter(tab => tab.splitGroupId !== null);
-    const membersByGroupId = new Map<string, Tab[]>();
+    const membersByGroupId = new Map<string, Item[]>();
     for (const [groupId, groupTabs] of groupByKey(groupedTabs, tab => tab.splitGroupId ?? '')) {
         const spaceId = splitGroupsById.get(groupId)?.spaceId;
         const members = groupTabs.filter(tab => tab.spaceId === spaceId).sort(compareBySplitIndex);

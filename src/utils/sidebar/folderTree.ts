@@ -1,22 +1,23 @@
 import type { Folder, Tab } from '../../types/records';
+import type { TabPlacement } from '../../types/sidebar';
 import { groupByKey } from '../collections';
 import { mergeByOrder } from '../records/order';
 import { buildTabLists, type TabLists } from './tabLists';
 
-export type TreeItem = Tab | Folder;
+export type TreeItem<Item extends TabPlacement = Tab> = Item | Folder;
 
 /** The tabs and folders of one Space. Every list is in sidebar order. */
-export interface FolderTree {
-    pinnedTabs: Tab[];
+export interface FolderTree<Item extends TabPlacement = Tab> {
+    pinnedTabs: Item[];
     rootFolders: Folder[];
-    todayTabs: Tab[];
+    todayTabs: Item[];
     /** A folder's subfolders and saved pages share one `order` sequence. There is no entry for null. */
-    childrenByFolderId: ReadonlyMap<string | null, TreeItem[]>;
+    childrenByFolderId: ReadonlyMap<string | null, TreeItem<Item>[]>;
     /** The parent that each folder is shown under; null at the root. */
     parentByFolderId: ReadonlyMap<string, Folder | null>;
 }
 
-export function isFolder(item: TreeItem): item is Folder {
+export function isFolder(item: TreeItem<TabPlacement>): item is Folder {
     return 'parentId' in item;
 }
 
@@ -35,14 +36,17 @@ export function isInCycle(folder: Folder, foldersById: ReadonlyMap<string | null
  * Arranges the folders and unarchived tabs of one Space. Sync can deliver a child without its parent, or merge two
  * moves into a cycle: such a folder is placed at the root and such a page in Pinned, and no record changes.
  */
-export function assembleFolderTree(folders: readonly Folder[], { tabsByListKey }: TabLists): FolderTree {
+export function assembleFolderTree<Item extends TabPlacement>(
+    folders: readonly Folder[],
+    { tabsByListKey }: TabLists<Item>,
+): FolderTree<Item> {
     const foldersById = new Map<string | null, Folder>(folders.map(folder => [folder.id, folder]));
     const findParent = (folder: Folder): Folder | null =>
         isInCycle(folder, foldersById) ? null : (foldersById.get(folder.parentId) ?? null);
     const parentByFolderId = new Map(folders.map(folder => [folder.id, findParent(folder)]));
     const foldersByParentId = groupByKey(folders, ({ id }) => parentByFolderId.get(id)?.id);
-    const listChildren = (folderId: string): TreeItem[] =>
-        mergeByOrder<TreeItem>(tabsByListKey.get(folderId) ?? [], foldersByParentId.get(folderId) ?? []);
+    const listChildren = (folderId: string): TreeItem<Item>[] =>
+        mergeByOrder<TreeItem<Item>>(tabsByListKey.get(folderId) ?? [], foldersByParentId.get(folderId) ?? []);
     const orphanedTabs = [...tabsByListKey].flatMap(([listKey, tabs]) =>
         listKey === 'today' || listKey === 'pinned' || foldersById.has(listKey) ? [] : tabs,
     );
@@ -59,14 +63,17 @@ export function buildFolderTree(folders: readonly Folder[], tabs: readonly Tab[]
     return assembleFolderTree(folders, buildTabLists(tabs));
 }
 
-export function getChildren(tree: FolderTree, folderId: string): TreeItem[] {
+export function getChildren<Item extends TabPlacement>(tree: FolderTree<Item>, folderId: string): TreeItem<Item>[] {
     return tree.childrenByFolderId.get(folderId) ?? [];
 }
 
 /** Returns each of `items` followed by its descendants, depth first. */
-export function listWithDescendants(tree: FolderTree, items: readonly TreeItem[]): TreeItem[] {
-    const listedItems: TreeItem[] = [];
-    const appendItem = (item: TreeItem): void => {
+export function listWithDescendants<Item extends TabPlacement>(
+    tree: FolderTree<Item>,
+    items: readonly TreeItem<Item>[],
+): TreeItem<Item>[] {
+    const listedItems: TreeItem<Item>[] = [];
+    const appendItem = (item: TreeItem<Item>): void => {
         listedItems.push(item);
         if (isFolder(item)) {
             getChildren(tree, item.id).forEach(appendItem);
@@ -77,12 +84,12 @@ export function listWithDescendants(tree: FolderTree, items: readonly TreeItem[]
 }
 
 /** Returns every tab and folder in sidebar order, including those in collapsed folders. */
-export function listTreeItems(tree: FolderTree): TreeItem[] {
+export function listTreeItems<Item extends TabPlacement>(tree: FolderTree<Item>): TreeItem<Item>[] {
     return listWithDescendants(tree, [...tree.pinnedTabs, ...tree.rootFolders]).concat(tree.todayTabs);
 }
 
-export function filterTabs(items: readonly TreeItem[]): Tab[] {
-    return items.filter((item): item is Tab => !isFolder(item));
+export function filterTabs<Item extends TabPlacement>(items: readonly TreeItem<Item>[]): Item[] {
+    return items.filter((item): item is Item => !isFolder(item));
 }
 
 /** Returns the folders from the root down to `folder`, inclusive. */

@@ -1,12 +1,12 @@
 import type { Container, ContainerPosition, FolderRowModel, ItemRowModel, SidebarRowModel } from '../../types/sidebar';
-import type { FolderTree } from './folderTree';
 import { getRowLocation, isItemRow } from './sidebarRows';
+import type { TabTree } from './spaceContents';
 
-function getDepth(tree: FolderTree, row: SidebarRowModel | undefined): number {
+function getDepth(tree: TabTree, row: SidebarRowModel | undefined): number {
     return isItemRow(row) ? getRowLocation(tree, row).depth : 0;
 }
 
-function getPositionAfter(tree: FolderTree, row: ItemRowModel): ContainerPosition {
+function getPositionAfter(tree: TabTree, row: ItemRowModel): ContainerPosition {
     return { ...getRowLocation(tree, row).container, afterId: row.id };
 }
 
@@ -16,7 +16,7 @@ function getPositionInside(row: FolderRowModel): ContainerPosition {
 
 /** Returns `itemIds` together with the ids of the rows that are nested under them. */
 function collectMovedIds(
-    tree: FolderTree,
+    tree: TabTree,
     rows: readonly SidebarRowModel[],
     itemIds: readonly string[],
 ): Set<string | null> {
@@ -31,7 +31,7 @@ function collectMovedIds(
 }
 
 /** A tab enters the folder above it if that is expanded, or is at the root, where a tab cannot be its sibling. */
-function findTabPosition(tree: FolderTree, previousRow: ItemRowModel): ContainerPosition {
+function findTabPosition(tree: TabTree, previousRow: ItemRowModel): ContainerPosition {
     return previousRow.kind === 'folder' && (!previousRow.isCollapsed || getDepth(tree, previousRow) === 0)
         ? getPositionInside(previousRow)
         : getPositionAfter(tree, previousRow);
@@ -39,7 +39,7 @@ function findTabPosition(tree: FolderTree, previousRow: ItemRowModel): Container
 
 /** Where several folders end, a gap belongs to more than one depth. A folder takes the one nearest to its own. */
 function findFolderPosition(
-    tree: FolderTree,
+    tree: TabTree,
     itemRowsAbove: ItemRowModel[],
     ownDepth: number,
     nextDepth: number,
@@ -55,7 +55,7 @@ function findFolderPosition(
 
 /** Returns where `itemIds` go when the row at `fromIndex`, which is one of them, is dropped at `toIndex`. */
 export function findDropPosition(
-    tree: FolderTree,
+    tree: TabTree,
     rows: readonly SidebarRowModel[],
     itemIds: readonly string[],
     fromIndex: number,
@@ -89,7 +89,7 @@ function getContainerKey(container: Container): string | null {
 
 /** Returns the position one sibling before (-1) or after (1) an item, or null at the end of its list. */
 export function findAdjacentPosition(
-    tree: FolderTree,
+    tree: TabTree,
     rows: readonly SidebarRowModel[],
     itemId: string,
     offset: -1 | 1,

@@ -9,8 +9,8 @@ import type {
     TabRowModel,
 } from '../../types/sidebar';
 import { splitIntoChunks } from '../collections';
-import { getChildren, type FolderTree } from './folderTree';
-import { hasOwnRow, type SpaceContents } from './spaceContents';
+import { getChildren } from './folderTree';
+import { hasOwnRow, type TabTree } from './spaceContents';
 
 const NEW_TAB_ROW: SidebarRowModel = { kind: 'newTab', id: 'newTab' };
 
@@ -18,7 +18,7 @@ function createHeading(container: Container): SidebarRowModel {
     return { kind: 'heading', id: `heading/${container.kind}`, container };
 }
 
-function buildFolderRows(tree: FolderTree): SidebarRowModel[] {
+function buildFolderRows(tree: TabTree): SidebarRowModel[] {
     const folderRows = [createHeading({ kind: 'folder', folderId: null })];
 
     /** Returns the number of pages in the folder and its subfolders. */
@@ -44,7 +44,7 @@ function buildFolderRows(tree: FolderTree): SidebarRowModel[] {
     return folderRows;
 }
 
-function buildTileRows(contents: SpaceContents): SidebarRowModel[] {
+function buildTileRows(contents: TabTree): SidebarRowModel[] {
     const tileIds = contents.pinnedTabs.filter(tab => hasOwnRow(contents, tab)).map(({ id }) => id);
     return splitIntoChunks(tileIds, PINNED_COLUMN_COUNT).map((tabIds, index) => ({
         kind: 'pinnedTiles',
@@ -54,7 +54,7 @@ function buildTileRows(contents: SpaceContents): SidebarRowModel[] {
 }
 
 /** Flattens a Space into the rows of its sidebar. In multi-select, pinned tabs are rows, so they can be dragged. */
-export function buildSidebarRows(contents: SpaceContents, isMultiSelecting: boolean): SidebarRowModel[] {
+export function buildSidebarRows(contents: TabTree, isMultiSelecting: boolean): SidebarRowModel[] {
     const pinnedRows = isMultiSelecting
         ? [createHeading({ kind: 'pinned' }), ...contents.pinnedTabs]
         : buildTileRows(contents);
@@ -79,7 +79,7 @@ export function isItemRow(row: SidebarRowModel | undefined): row is ItemRowModel
 }
 
 /** Returns where `tree` shows a row, which differs from its stored parent if that had to be repaired. */
-export function getRowLocation(tree: FolderTree, row: ItemRowModel): RowLocation {
+export function getRowLocation(tree: TabTree, row: ItemRowModel): RowLocation {
     if (row.kind !== 'folder' && (row.state === 'today' || !tree.childrenByFolderId.has(row.folderId))) {
         return { container: { kind: row.state === 'today' ? 'today' : 'pinned' }, depth: 0 };
     }

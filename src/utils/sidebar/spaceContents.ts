@@ -1,4 +1,5 @@
 import type { RecordMaps, SplitGroup, Tab } from '../../types/records';
+import type { TabPlacement } from '../../types/sidebar';
 import {
     filterTabs,
     getChildren,
@@ -10,24 +11,27 @@ import {
 } from './folderTree';
 
 /** Everything that the sidebar shows of one Space. */
-export interface SpaceContents extends FolderTree {
-    membersByGroupId: ReadonlyMap<string, Tab[]>;
+export interface SpaceContents<Item extends TabPlacement = Tab> extends FolderTree<Item> {
+    membersByGroupId: ReadonlyMap<string, Item[]>;
 }
 
+/** The structure of a Space's contents, without the titles and URLs that browsing changes. */
+export type TabTree = SpaceContents<TabPlacement>;
+
 /** Returns the tabs that share a row with `tab`: its Split View group, or `tab` alone. */
-export function getRowTabs({ membersByGroupId }: SpaceContents, tab: Tab): Tab[] {
+export function getRowTabs<Item extends TabPlacement>({ membersByGroupId }: SpaceContents<Item>, tab: Item): Item[] {
     const members = tab.splitGroupId === null ? undefined : membersByGroupId.get(tab.splitGroupId);
     return members?.some(({ id }) => id === tab.id) ? members : [tab];
 }
 
 /** A Split View group has one row, at the position of its first tab. */
-export function hasOwnRow(contents: SpaceContents, tab: Tab): boolean {
+export function hasOwnRow(contents: TabTree, tab: TabPlacement): boolean {
     return getRowTabs(contents, tab)[0].id === tab.id;
 }
 
 /** Returns every tab in sidebar order, with the tabs of a Split View group together. */
-export function listTabsInRowOrder(contents: SpaceContents): Tab[] {
-    const tabs: Tab[] = [];
+export function listTabsInRowOrder<Item extends TabPlacement>(contents: SpaceContents<Item>): Item[] {
+    const tabs: Item[] = [];
     filterTabs(listTreeItems(contents)).forEach(tab => {
         if (tab.splitGroupId === null) {
             tabs.push(tab);

@@ -1,22 +1,23 @@
 import type { RecordMaps, Tab } from '../../types/records';
+import type { TabPlacement } from '../../types/sidebar';
 import { groupByKey } from '../collections';
 import { mergeByOrder } from '../records/order';
 
 /** The unarchived tabs of one Space. */
-export interface TabLists {
+export interface TabLists<Item extends TabPlacement = Tab> {
     /** Keyed by `today`, `pinned` or a folder's id. Each list is in sidebar order. */
-    tabsByListKey: ReadonlyMap<string, Tab[]>;
+    tabsByListKey: ReadonlyMap<string, Item[]>;
     /** The tabs that name a Split View group. */
-    groupedTabs: Tab[];
+    groupedTabs: Item[];
 }
 
-export type TabListsBySpaceId = ReadonlyMap<string, TabLists>;
+export type TabListsBySpaceId = ReadonlyMap<string, TabLists<TabPlacement>>;
 
-export const EMPTY_TAB_LISTS: TabLists = { tabsByListKey: new Map(), groupedTabs: [] };
+export const EMPTY_TAB_LISTS: TabLists<never> = { tabsByListKey: new Map(), groupedTabs: [] };
 
 const PLACEMENT_FIELDS = ['spaceId', 'state', 'folderId', 'order', 'splitGroupId', 'splitIndex'] as const;
 
-function getListKey(tab: Tab): string {
+function getListKey(tab: TabPlacement): string {
     return tab.state === 'today' ? 'today' : (tab.folderId ?? 'pinned');
 }
 
@@ -29,9 +30,13 @@ function hasSamePlacement(first: Tab | undefined, second: Tab | undefined): bool
 }
 
 /** Rebuilds only the lists that lose or gain a tab. */
-function replaceTabs(lists: TabLists, removedTabs: readonly Tab[], addedTabs: readonly Tab[]): TabLists {
+function replaceTabs<Item extends TabPlacement>(
+    lists: TabLists<Item>,
+    removedTabs: readonly Item[],
+    addedTabs: readonly Item[],
+): TabLists<Item> {
     const removedIds = new Set(removedTabs.map(({ id }) => id));
-    const isKept = ({ id }: Tab): boolean => !removedIds.has(id);
+    const isKept = ({ id }: Item): boolean => !removedIds.has(id);
     const addedTabsByListKey = groupByKey(addedTabs, getListKey);
     const tabsByListKey = new Map(lists.tabsByListKey);
     for (const listKey of new Set([...removedTabs.map(getListKey), ...addedTabsByListKey.keys()])) {
@@ -52,10 +57,7 @@ export function buildTabListsBySpaceId(tabs: readonly Tab[]): TabListsBySpaceId 
     );
 }
 
-/**
- * Applies the changes that add, remove or move a tab. Any other change, such as a visit, leaves the lists identical,
- * so read only ids and placement from their tabs: the other fields may be stale.
- */
+/** Applies the changes that add, remove or move a tab. Any other, such as a visit, leaves the lists identical. */
 export function updateTabLists(
     listsBySpaceId: TabListsBySpaceId,
     previousTabsById: RecordMaps['tabs'],
