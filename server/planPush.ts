@@ -1,7 +1,7 @@
 import type { SafeParseResult } from 'valibot';
 import type { PushResult, WireRecord } from '../src/types/syncClient';
 import { compareVersions } from '../src/utils/sync/syncComparator';
-import { getRecordKey, type wireRecordSchema } from '../src/utils/sync/syncProtocol';
+import { getRecordKey, type pushedRecordSchema } from '../src/utils/sync/syncProtocol';
 import { describeIssues } from './describeIssues';
 
 const MAX_STAMP_LEAD_MS = 60_000;
@@ -23,7 +23,7 @@ export interface PushPlan {
 
 /** Decides the result of each pushed record, and which of them to write. */
 export function planPush(
-    parsedRecords: readonly SafeParseResult<typeof wireRecordSchema>[],
+    parsedRecords: readonly SafeParseResult<typeof pushedRecordSchema>[],
     { storedRecords, remainingRecordCount, serverTime, isInsertOnly }: PushContext,
 ): PushPlan {
     const storedByKey = new Map(storedRecords.map(record => [getRecordKey(record), record]));
@@ -38,7 +38,7 @@ export function planPush(
                 message: describeIssues(parseResult.issues, 'record'),
             };
         }
-        const record = parseResult.output;
+        const { baseChangeId, ...record } = parseResult.output;
         if (record.updatedAt > serverTime + MAX_STAMP_LEAD_MS) {
             const message = `updatedAt=${record.updatedAt} is over ${MAX_STAMP_LEAD_MS} ms ahead of serverTime=${serverTime}`;
             return { status: 'rejected', reason: 'futureStamp', message };
@@ -54,7 +54,8 @@ export function planPush(
             return { status: 'accepted' };
         }
         const comparison = compareVersions(record, currentRecord);
-        if (isInsertOnly || comparison < 0) {
+        const hasStaleBase = baseChangeId !== undefined && baseChangeId !== currentRecord.changeId;
+        if (isInsertOnly || comparison < 0 || (comparison > 0 && hasStaleBase)) {
             return { status: 'superseded', record: currentRecord };
         }
         if (comparison > 0) {

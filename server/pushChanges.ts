@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import * as v from 'valibot';
 import type { PushResponse, WireRecord } from '../src/types/syncClient';
-import { type pushRequestSchema, wireRecordSchema } from '../src/utils/sync/syncProtocol';
+import { type pushRequestSchema, pushedRecordSchema } from '../src/utils/sync/syncProtocol';
 import { formatChangeToken, verifyChangeToken } from './changeToken';
 import { type Database, WIRE_RECORD_COLUMNS } from './database';
 import { planPush, type PushPlan } from './planPush';
@@ -80,7 +80,7 @@ export function pushChanges(
     request: v.InferOutput<typeof pushRequestSchema>,
     maxRecordCount: number,
 ): Promise<PushResponse> {
-    const parsedRecords = request.records.map(record => v.safeParse(wireRecordSchema, record));
+    const parsedRecords = request.records.map(record => v.safeParse(pushedRecordSchema, record));
     const recordIds = parsedRecords.flatMap(result => (result.success ? result.output.id : []));
 
     return database.transaction().execute(async transaction => {

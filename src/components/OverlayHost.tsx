@@ -1,7 +1,6 @@
 import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { DialogsContext, type ConfirmationOptions, type Dialogs } from '../context/DialogsContext';
-import { useSpaceIdReplacement } from '../hooks/useSpaceIdReplacement';
 import { ActionMenu } from './ActionMenu';
 import { AlertDialog } from './AlertDialog';
 import { TextRequestDialog } from './TextRequestDialog';
@@ -53,8 +52,6 @@ function createDialogs(setOverlay: (overlay: ReactNode) => void): Dialogs {
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
     const [overlay, setOverlay] = useState<ReactNode>(null);
     const dialogs = useMemo(() => createDialogs(setOverlay), []);
-    // The answer to an open dialog would apply to the Space that now holds the old id.
-    useSpaceIdReplacement(() => setOverlay(null));
     return (
         <DialogsContext value={dialogs}>
             <View collapsable={false} aria-hidden={overlay !== null} style={styles.screen}>

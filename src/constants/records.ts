@@ -25,7 +25,6 @@ export const EMPTY_TAB_FIELDS: Omit<Tab, keyof SyncedRecord> = {
     splitIndex: null,
     order: 0,
     zoom: null,
-    filedAt: 0,
     lastVisitedAt: 0,
     archivedAt: null,
     isAutoArchived: false,

@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { OverlayHost } from '../components/OverlayHost';
 import { AccentProvider } from '../context/AccentProvider';
 import { useAppSelector } from '../hooks/storeHooks';
-import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useSpaceIdReplacement } from '../hooks/useSpaceIdReplacement';
 import { selectCurrentColor, selectSpaceTheme } from '../store/spaces/spaceSelectors';
 import type { BrowsingScope } from '../types/pages';
 
@@ -18,13 +16,6 @@ export function RouteLayout({ routeParams, children }: RouteLayoutProps): ReactN
     const color = useAppSelector(state =>
         spaceId ? selectSpaceTheme(state, spaceId).sidebarColor : selectCurrentColor(state),
     );
-    const navigation = useAppNavigation();
-    useSpaceIdReplacement(replacedSpaceIds => {
-        const newSpaceId = spaceId && replacedSpaceIds[spaceId];
-        if (newSpaceId) {
-            navigation.setParams({ spaceId: newSpaceId });
-        }
-    });
     return (
         <AccentProvider color={color}>
             <OverlayHost>{children}</OverlayHost>

@@ -18,7 +18,6 @@ type TabValues = [
     splitIndex: number | null,
     order: number,
     zoom: number | null,
-    filedAt: number,
     lastVisitedAt: number,
 ];
 
@@ -38,8 +37,7 @@ function decodeTab(values: TabValues): Tab {
         splitIndex: values[11],
         order: values[12],
         zoom: values[13],
-        filedAt: values[14],
-        lastVisitedAt: values[15],
+        lastVisitedAt: values[14],
         deleted: false,
         archivedAt: null,
         isAutoArchived: false,
@@ -51,7 +49,7 @@ export async function readUnarchivedTabs(database: Database): Promise<Tab[]> {
     const { rows } = await sql<{ json: string }>`
         select json_group_array(json_array(
             id, updatedAt, changeId, spaceId, url, title, hasCustomTitle, savedUrl,
-            state, folderId, splitGroupId, splitIndex, "order", zoom, filedAt, lastVisitedAt
+            state, folderId, splitGroupId, splitIndex, "order", zoom, lastVisitedAt
         )) as json
         from tabs where deleted = 0 and state in ('today', 'pinned')`.execute(database);
     const valueLists: TabValues[] = JSON.parse(rows[0].json);

@@ -8,6 +8,7 @@ const SYNCED_COLUMNS = { id: 'plain', updatedAt: 'plain', changeId: 'plain', del
 const COLUMN_ENCODINGS: { [Name in RecordTableName]: Record<keyof RecordByTable[Name], ColumnEncoding> } = {
     spaces: {
         ...SYNCED_COLUMNS,
+        syncId: 'plain',
         name: 'plain',
         iconKind: 'plain',
         iconValue: 'plain',
@@ -31,7 +32,6 @@ const COLUMN_ENCODINGS: { [Name in RecordTableName]: Record<keyof RecordByTable[
         splitIndex: 'plain',
         order: 'plain',
         zoom: 'plain',
-        filedAt: 'plain',
         lastVisitedAt: 'plain',
         archivedAt: 'plain',
         isAutoArchived: 'boolean',

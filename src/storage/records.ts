@@ -5,17 +5,11 @@ import { splitIntoChunks } from '../utils/collections';
 import type { Database } from './database';
 import { readUnarchivedTabs } from './launchTabs';
 import { decodeRows, encodeRecords, getRecordColumns } from './recordRows';
+import { buildSyncBaseAssignment, writeServerVersions } from './syncBases';
 import { buildValueList } from './valueList';
 
 /** Keeps a statement well under SQLite's limit of 32,766 parameters. */
 const MAX_ROWS_PER_STATEMENT = 500;
-
-export interface WriteOptions {
-    /** Marks the written versions as already held by the sync server. */
-    isSynced: boolean;
-    /** Receives the number of records that each statement wrote. */
-    onRecordsWritten?: (recordCount: number) => void;
-}
 
 /** Reads the records that satisfy `condition`, which may end with `order by` and `limit` clauses. */
 export async function readRecordsWhere<Name extends RecordTableName>(
@@ -63,38 +57,32 @@ export async function readLaunchRecords(database: Database): Promise<RecordLists
 }
 
 /** Builds the SQL text directly: the query builder allocates a node per value, which dominates a large import. */
-function buildUpsert(
-    tableName: RecordTableName,
-    records: readonly SyncedRecord[],
-    syncedChangeIds: (string | null)[] | null,
-): CompiledQuery {
-    const columns: string[] = getRecordColumns(tableName);
+function buildUpsert(tableName: RecordTableName, records: readonly SyncedRecord[]): CompiledQuery {
+    const columns = getRecordColumns(tableName);
     const rows = encodeRecords(tableName, records);
-    if (syncedChangeIds) {
-        columns.push('syncedChangeId');
-        rows.forEach((row, index) => row.push(syncedChangeIds[index]));
-    }
     const columnList = columns.map(column => `"${column}"`).join(', ');
     const rowPlaceholders = `(${columns.map(() => '?').join(', ')})`;
     const valueList = rows.map(() => rowPlaceholders).join(', ');
     const assignments = columns.map(column => `"${column}" = excluded."${column}"`).join(', ');
     return CompiledQuery.raw(
-        `insert into "${tableName}" (${columnList}) values ${valueList} on conflict (id) do update set ${assignments}`,
+        `insert into "${tableName}" (${columnList}) values ${valueList}
+        on conflict (id) do update set ${assignments}, ${buildSyncBaseAssignment(tableName)}`,
         rows.flat(),
     );
 }
 
-export async function writeChanges(transaction: Database, changes: ChangeSet, options: WriteOptions): Promise<void> {
-    const unsyncedIds = new Set(changes.unsyncedIds);
+export async function writeChanges(
+    transaction: Database,
+    changes: ChangeSet,
+    onRecordsWritten?: (recordCount: number) => void,
+): Promise<void> {
     for (const tableName of RECORD_TABLE_NAMES) {
         for (const records of splitIntoChunks<SyncedRecord>(changes[tableName] ?? [], MAX_ROWS_PER_STATEMENT)) {
-            const syncedChangeIds = options.isSynced
-                ? records.map(({ id, changeId }) => (unsyncedIds.has(id) ? null : changeId))
-                : null;
-            await transaction.executeQuery(buildUpsert(tableName, records, syncedChangeIds));
-            options.onRecordsWritten?.(records.length);
+            await transaction.executeQuery(buildUpsert(tableName, records));
+            onRecordsWritten?.(records.length);
         }
     }
+    await writeServerVersions(transaction, changes.serverVersions ?? []);
 }
 
 /** Undefined for the private store and for the store of a deleted Space. */

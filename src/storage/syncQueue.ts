@@ -1,43 +1,38 @@
 import { sql } from 'kysely';
 import { RECORD_TABLE_NAMES } from '../constants/records';
-import type { RecordLists } from '../types/records';
-import type { WireRecord } from '../types/syncClient';
-import { groupByKey } from '../utils/collections';
+import type { RecordEntry, RecordTableName } from '../types/records';
 import type { Database } from './database';
-import { readRecordsWhere } from './records';
+import { readRecordsById } from './records';
 import { updateSyncState } from './syncState';
 
-const IS_DIRTY = sql`syncedChangeId is not changeId`;
-
-/** Reads, as of one moment, every record whose version the server is not known to hold. */
-export function readDirtyRecords(database: Database): Promise<RecordLists> {
-    return database.transaction().execute(async transaction => ({
-        spaces: await readRecordsWhere(transaction, 'spaces', IS_DIRTY),
-        themes: await readRecordsWhere(transaction, 'themes', IS_DIRTY),
-        // The deletion of an auto-archived tab is local to this device.
-        tabs: await readRecordsWhere(transaction, 'tabs', sql`${IS_DIRTY} and not (deleted and isAutoArchived)`),
-        folders: await readRecordsWhere(transaction, 'folders', IS_DIRTY),
-        splitGroups: await readRecordsWhere(transaction, 'splitGroups', IS_DIRTY),
-        searchEngines: await readRecordsWhere(transaction, 'searchEngines', IS_DIRTY),
-        searchDefaults: await readRecordsWhere(transaction, 'searchDefaults', IS_DIRTY),
-    }));
+export interface QueuedRecord extends RecordEntry {
+    syncedChangeId: string | null;
 }
 
-/** Dequeues the given versions. A record that was edited since has another `changeId`, and stays dirty. */
-export async function markVersionsSynced(transaction: Database, versions: readonly WireRecord[]): Promise<void> {
-    for (const [tableName, records] of groupByKey(versions, ({ type }) => type)) {
-        const changeIdById = JSON.stringify(Object.fromEntries(records.map(({ id, changeId }) => [id, changeId])));
-        await sql`
-            update ${sql.id(tableName)} set syncedChangeId = changeId
-            where (id, changeId) in (select key, value from json_each(${changeIdById}))
-        `.execute(transaction);
+async function readTableQueue(transaction: Database, tableName: RecordTableName): Promise<QueuedRecord[]> {
+    // The deletion of an auto-archived tab is local to this device.
+    const tabClause = tableName === 'tabs' ? sql`and not (deleted and isAutoArchived)` : sql``;
+    const { rows } = await sql<{ id: string; syncedChangeId: string | null }>`
+        select id, syncedChangeId from ${sql.id(tableName)} where syncedChangeId is not changeId ${tabClause}
+    `.execute(transaction);
+    const syncedChangeIdById = new Map(rows.map(({ id, syncedChangeId }) => [id, syncedChangeId]));
+    const records = await readRecordsById(transaction, tableName, [...syncedChangeIdById.keys()]);
+    return records.map(record => ({ tableName, record, syncedChangeId: syncedChangeIdById.get(record.id) ?? null }));
+}
+
+/** Reads every record whose version the server is not known to hold. */
+export async function readQueuedRecords(transaction: Database): Promise<QueuedRecord[]> {
+    const queues: QueuedRecord[][] = [];
+    for (const tableName of RECORD_TABLE_NAMES) {
+        queues.push(await readTableQueue(transaction, tableName));
     }
+    return queues.flat();
 }
 
 /** Makes the next sync pull and push every record. */
 export async function resetSyncProgress(transaction: Database): Promise<void> {
     for (const tableName of RECORD_TABLE_NAMES) {
-        await transaction.updateTable(tableName).set({ syncedChangeId: null }).execute();
+        await transaction.updateTable(tableName).set({ syncedChangeId: null, syncBase: null }).execute();
     }
     await updateSyncState(transaction, { changeToken: null });
 }

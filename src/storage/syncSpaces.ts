@@ -1,11 +1,8 @@
 import { sql } from 'kysely';
-import { RECORD_TABLE_NAMES } from '../constants/records';
 import type { Space } from '../types/records';
 import type { SpaceSnapshot } from '../utils/sync/syncSpaces';
 import type { Database } from './database';
 import { readRecordsById, readRecordsWhere, readSpaceRecords } from './records';
-
-const NON_LOCAL_TABLE_NAMES = [...RECORD_TABLE_NAMES, 'spaceDeletions'];
 
 /** Asks SQLite, so that a table added later cannot be forgotten here. */
 export async function listTablesWithSpaceId(database: Database): Promise<string[]> {
@@ -23,15 +20,6 @@ export async function hasSpaceRows(database: Database, spaceId: string): Promise
     );
     const { rows } = await sql`${sql.join(queries, sql` union all `)} limit 1`.execute(database);
     return rows.length > 0;
-}
-
-/** Moves a Space's device-local rows, such as history, logins and permissions, to the Space's new id. */
-export async function moveLocalRows(transaction: Database, oldSpaceId: string, newSpaceId: string): Promise<void> {
-    const tableNames = await listTablesWithSpaceId(transaction);
-    for (const tableName of tableNames.filter(name => !NON_LOCAL_TABLE_NAMES.includes(name))) {
-        const statement = sql`update ${sql.id(tableName)} set spaceId = ${newSpaceId} where spaceId = ${oldSpaceId}`;
-        await statement.execute(transaction);
-    }
 }
 
 export async function buildSpaceSnapshot(database: Database, space: Space): Promise<SpaceSnapshot> {
@@ -78,7 +66,12 @@ export async function readOrphanedRecords(
     };
 }
 
-export async function readDeletedSpaceIds(database: Database): Promise<string[]> {
-    const rows = await database.selectFrom('spaces').select('id').where('deleted', '=', 1).execute();
-    return rows.map(({ id }) => id);
+/** Includes tombstones. */
+export function readAllSpaces(database: Database): Promise<Space[]> {
+    return readRecordsWhere(database, 'spaces', sql`true`);
+}
+
+export async function readSpaceBySyncId(database: Database, syncId: string): Promise<Space | undefined> {
+    const [space] = await readRecordsWhere(database, 'spaces', sql`syncId = ${syncId}`);
+    return space;
 }

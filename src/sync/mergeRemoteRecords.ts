@@ -2,14 +2,17 @@ import { v4 as createUuid } from 'uuid';
 import type { Database } from '../storage/database';
 import { readRecordsById } from '../storage/records';
 import { removeSpaceDeletion, writeSpaceDeletion } from '../storage/spaceDeletions';
-import { buildSpaceSnapshot, readDeletedSpaceIds, takeSpaceSnapshot, writeSpaceSnapshot } from '../storage/syncSpaces';
+import { readSyncBases } from '../storage/syncBases';
+import { buildSpaceSnapshot, readAllSpaces, takeSpaceSnapshot, writeSpaceSnapshot } from '../storage/syncSpaces';
 import type { RootState } from '../store/core/types';
-import type { ChangeSet, RecordByTable, RecordLists, RecordTableName, Space } from '../types/records';
+import type { ChangeSet, RecordByTable, RecordEntry, RecordLists, RecordTableName, Space } from '../types/records';
+import { indexById } from '../utils/collections';
 import { applyChanges } from '../utils/records/records';
-import { combineTabVersions, isRemoteNewer, mergeTab } from '../utils/sync/syncMerge';
+import { translateSpaceId } from '../utils/sync/syncCodec';
+import { keepLocalTabFields, mergeVersions } from '../utils/sync/syncMerge';
 import { createReplacementSpace } from '../utils/sync/syncSpaces';
 
-type RecordMerger<Item> = (remote: Item, local?: Item) => Item;
+type LocalFieldMerger<Item> = (record: Item, local?: Item) => Item;
 
 /** Returns the pulled Space with this device's data store. A deletion is recorded as unconfirmed. */
 async function mergeSpace(transaction: Database, remote: Space, liveLocal: Space | undefined): Promise<Space> {
@@ -31,27 +34,36 @@ async function mergeSpace(transaction: Database, remote: Space, liveLocal: Space
     return { ...remote, dataStoreId: snapshot?.space.dataStoreId ?? createUuid() };
 }
 
-/** The change rule of a pull: each pulled version that wins, combined with the fields that are local to this device. */
+/** The change rule of a pull: merges the server's versions with this device's, and keeps the device-local fields. */
 export async function mergeRemoteRecords(
     state: RootState,
     transaction: Database,
     pages: readonly RecordLists[],
-): Promise<ChangeSet> {
+): Promise<Required<ChangeSet>> {
+    const storedSpaces = await readAllSpaces(transaction);
+    const spaceIdBySyncId = new Map(storedSpaces.map(({ id, syncId }) => [syncId, id]));
+    const serverVersions: RecordEntry[] = [];
+
+    /** Resolves the records that change. */
     async function mergeTable<Name extends RecordTableName>(
         tableName: Name,
-        mergeRecord: RecordMerger<RecordByTable[Name]> = remote => remote,
-        combineVersions: RecordMerger<RecordByTable[Name]> = remote => remote,
+        keepLocalFields: LocalFieldMerger<RecordByTable[Name]> = record => record,
     ): Promise<RecordByTable[Name][]> {
-        // A record that changed during the download is in two pages; the later version is the winner.
-        const versions = pages.flatMap((page): RecordByTable[Name][] => page[tableName]);
-        const remotes = [...new Map(versions.map(remote => [remote.id, remote])).values()];
-        const ids = remotes.map(({ id }) => id);
-        const locals = ids.length > 0 ? await readRecordsById(transaction, tableName, ids) : [];
-        const localById = new Map(locals.map(local => [local.id, local]));
-        return remotes
-            .map(remote => combineVersions(remote, localById.get(remote.id)))
-            .filter(remote => isRemoteNewer(remote, localById.get(remote.id)))
-            .map(remote => mergeRecord(remote, localById.get(remote.id)));
+        // A record that changed during the download is in two pages, and the later version counts.
+        const pulledRecords = pages.flatMap((page): RecordByTable[Name][] => page[tableName]);
+        const remoteById = indexById(pulledRecords.map(record => translateSpaceId(record, spaceIdBySyncId)));
+        if (remoteById.size === 0) {
+            return [];
+        }
+        const ids = [...remoteById.keys()];
+        const localById = indexById(await readRecordsById(transaction, tableName, ids));
+        const baseById = indexById(await readSyncBases(transaction, tableName, ids));
+        return [...remoteById].flatMap(([id, remote]) => {
+            serverVersions.push({ tableName, record: remote });
+            const local = localById.get(id);
+            const merged = mergeVersions(tableName, remote, local, baseById.get(id));
+            return merged === local ? [] : [keepLocalFields(merged, local)];
+        });
     }
 
     const spaces: Space[] = [];
@@ -59,32 +71,24 @@ export async function mergeRemoteRecords(
         spaces.push(await mergeSpace(transaction, space, state.records.spaces.get(space.id)));
     }
     const hasSpaceLeft = applyChanges(state.records, { spaces }).spaces.size > 0;
-    const replacement = hasSpaceLeft
-        ? { spaces: [], themes: [] }
-        : createReplacementSpace([...(await readDeletedSpaceIds(transaction)), ...spaces.map(({ id }) => id)]);
-
-    const combinedChangeId = createUuid();
-    const tabs = await mergeTable(
-        'tabs',
-        (remote, local) => mergeTab(remote, local, state.settings.serverClockOffsetMs),
-        (remote, local) => combineTabVersions(remote, local, combinedChangeId),
-    );
-    const combinedTabs = tabs.filter(({ changeId }) => changeId === combinedChangeId);
+    const deletedSyncIds = [...storedSpaces, ...spaces].filter(({ deleted }) => deleted).map(({ syncId }) => syncId);
+    const replacement = hasSpaceLeft ? { spaces: [], themes: [] } : createReplacementSpace(deletedSyncIds);
+    const { serverClockOffsetMs } = state.settings;
 
     return {
         spaces: [...spaces, ...replacement.spaces],
         themes: [...(await mergeTable('themes')), ...replacement.themes],
-        unsyncedIds: [...replacement.spaces, ...replacement.themes, ...combinedTabs].map(({ id }) => id),
-        tabs,
-        folders: await mergeTable('folders', (remote, local = remote) => ({
-            ...remote,
+        tabs: await mergeTable('tabs', (tab, local) => keepLocalTabFields(tab, local, serverClockOffsetMs)),
+        folders: await mergeTable('folders', (folder, local = folder) => ({
+            ...folder,
             isCollapsed: local.isCollapsed,
         })),
-        splitGroups: await mergeTable('splitGroups', (remote, local = remote) => ({
-            ...remote,
+        splitGroups: await mergeTable('splitGroups', (group, local = group) => ({
+            ...group,
             activeIndex: local.activeIndex,
         })),
         searchEngines: await mergeTable('searchEngines'),
         searchDefaults: await mergeTable('searchDefaults'),
+        serverVersions,
     };
 }

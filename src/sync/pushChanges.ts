@@ -1,72 +1,92 @@
 import { RECORD_TABLE_NAMES } from '../constants/records';
+import type { Database } from '../storage/database';
 import { readRecordsById } from '../storage/records';
-import { markVersionsSynced, readDirtyRecords } from '../storage/syncQueue';
+import { readQueuedRecords } from '../storage/syncQueue';
+import { readAllSpaces } from '../storage/syncSpaces';
 import { readSyncState, updateSyncState } from '../storage/syncState';
 import type { AppThunk } from '../store/core/types';
-import type { ChangeSet } from '../types/records';
-import type { RejectionReason, WireRecord } from '../types/syncClient';
-import { decodeWireRecords, encodeWireRecords } from '../utils/sync/syncCodec';
-import { MAX_PAYLOAD_LENGTH, takePage } from '../utils/sync/syncProtocol';
+import type { ChangeSet, RecordEntry } from '../types/records';
+import type { PushedRecord, PushResult, RejectionReason } from '../types/syncClient';
+import { decodeWireRecords, encodeWireRecord } from '../utils/sync/syncCodec';
+import { MAX_PAGE_RECORD_COUNT, MAX_PAYLOAD_LENGTH, takePage } from '../utils/sync/syncProtocol';
 import { SyncRequestError } from '../utils/sync/syncRequestError';
 import { commitOrThrow } from './commitOrThrow';
 import { mergeRemoteRecords } from './mergeRemoteRecords';
 import type { SyncSession } from './syncSession';
 
-interface Rejection {
-    record: WireRecord;
-    reason: RejectionReason;
+/** A merged or restamped record is pushed again. One that is still queued after this many rounds waits for the next sync. */
+const MAX_ROUND_COUNT = 3;
+
+interface OutgoingRecord extends RecordEntry {
+    wireRecord: PushedRecord;
 }
 
-/** Pushes one page, dequeues all but the rejected records, and applies the versions that superseded any of them. */
-function pushPage(session: SyncSession, records: WireRecord[]): AppThunk<Promise<Rejection[]>> {
+interface PushOutcome extends RecordEntry {
+    status: 'accepted' | 'superseded' | RejectionReason;
+}
+
+async function readOutgoingRecords(transaction: Database): Promise<OutgoingRecord[]> {
+    const { skippedRecordIds } = await readSyncState(transaction);
+    const syncIdBySpaceId = new Map((await readAllSpaces(transaction)).map(({ id, syncId }) => [id, syncId]));
+    return (await readQueuedRecords(transaction)).map(({ syncedChangeId, ...entry }) => {
+        const wireRecord = encodeWireRecord(entry, syncIdBySpaceId);
+        // A version that this release cannot read cannot be merged, so the server keeps the newer of the two.
+        const baseChangeId = skippedRecordIds.includes(wireRecord.id) ? undefined : syncedChangeId;
+        return { ...entry, wireRecord: { ...wireRecord, baseChangeId } };
+    });
+}
+
+function toOutcome(entry: RecordEntry, result: PushResult): PushOutcome {
+    return { ...entry, status: result.status === 'rejected' ? result.reason : result.status };
+}
+
+/** Pushes one page, dequeues the accepted records, and merges the versions that superseded any of the others. */
+function pushPage(session: SyncSession, entries: OutgoingRecord[]): AppThunk<Promise<PushOutcome[]>> {
     return async (dispatch, _getState, { database }) => {
         const syncState = await readSyncState(database);
+        const records = entries.map(({ wireRecord }) => wireRecord);
         const { results, changeToken } = await session.push({ changeToken: syncState.changeToken, records });
         if (results.length !== records.length) {
             throw new SyncRequestError('refused', `resultCount=${results.length}; expected ${records.length}`);
         }
-        const settledRecords = records.filter((_record, index) => results[index].status !== 'rejected');
-        const acceptedIds = new Set(
-            records.flatMap(({ id }, index) => (results[index].status === 'accepted' ? id : [])),
-        );
+        const acceptedEntries = entries.filter((_entry, index) => results[index].status === 'accepted');
+        const acceptedIds = new Set(acceptedEntries.map(({ wireRecord }) => wireRecord.id));
         const skippedRecordIds = JSON.stringify(syncState.skippedRecordIds.filter(id => !acceptedIds.has(id)));
         const supersedingRecords = results.flatMap(result => (result.status === 'superseded' ? result.record : []));
         await dispatch(
             commitOrThrow('sync', async (state, _now, transaction) => {
                 await updateSyncState(transaction, { changeToken, skippedRecordIds });
-                await markVersionsSynced(transaction, settledRecords);
-                return mergeRemoteRecords(state, transaction, [decodeWireRecords(supersedingRecords)]);
+                const changes = await mergeRemoteRecords(state, transaction, [decodeWireRecords(supersedingRecords)]);
+                return { ...changes, serverVersions: [...changes.serverVersions, ...acceptedEntries] };
             }),
         );
-        return results.flatMap((result, index) =>
-            result.status === 'rejected' ? { record: records[index], reason: result.reason } : [],
-        );
+        return entries.map((entry, index) => toOutcome(entry, results[index]));
     };
 }
 
-function pushDirtyRecords(session: SyncSession): AppThunk<Promise<Rejection[]>> {
+function pushQueuedRecords(session: SyncSession): AppThunk<Promise<PushOutcome[]>> {
     return async (dispatch, _getState, { database }) => {
-        const dirtyRecords = encodeWireRecords(await readDirtyRecords(database));
+        const entries = await database.transaction().execute(readOutgoingRecords);
         // An oversized record might fit in no page, so it is rejected here.
-        const queuedRecords = dirtyRecords.filter(({ payload }) => payload.length <= MAX_PAYLOAD_LENGTH);
-        const rejections = dirtyRecords
-            .filter(({ payload }) => payload.length > MAX_PAYLOAD_LENGTH)
-            .map((record): Rejection => ({ record, reason: 'invalidRecord' }));
-        while (queuedRecords.length > 0) {
-            const page = takePage(queuedRecords);
-            queuedRecords.splice(0, page.length);
-            rejections.push(...(await dispatch(pushPage(session, page))));
+        const isOversized = ({ wireRecord }: OutgoingRecord): boolean => wireRecord.payload.length > MAX_PAYLOAD_LENGTH;
+        const outcomes = entries
+            .filter(isOversized)
+            .map((entry): PushOutcome => ({ ...entry, status: 'invalidRecord' }));
+        const unsentEntries = entries.filter(entry => !isOversized(entry));
+        while (unsentEntries.length > 0) {
+            const page = takePage(unsentEntries.slice(0, MAX_PAGE_RECORD_COUNT).map(({ wireRecord }) => wireRecord));
+            outcomes.push(...(await dispatch(pushPage(session, unsentEntries.splice(0, page.length)))));
         }
-        return rejections;
+        return outcomes;
     };
 }
 
 /** Stamps the records with the corrected time. Their stamps are reset first, because a stamp otherwise only rises. */
-function restampRecords(wireRecords: readonly WireRecord[]): AppThunk<Promise<ChangeSet>> {
+function restampRecords(entries: readonly RecordEntry[]): AppThunk<Promise<ChangeSet>> {
     return commitOrThrow('user', async (_state, _now, transaction) => {
         const tables = [];
         for (const tableName of RECORD_TABLE_NAMES) {
-            const ids = wireRecords.filter(({ type }) => type === tableName).map(({ id }) => id);
+            const ids = entries.filter(entry => entry.tableName === tableName).map(({ record }) => record.id);
             const records = await readRecordsById(transaction, tableName, ids);
             tables.push([tableName, records.map(record => ({ ...record, updatedAt: 0 }))]);
         }
@@ -76,13 +96,13 @@ function restampRecords(wireRecords: readonly WireRecord[]): AppThunk<Promise<Ch
 
 /** Resolves the reason for each record that the server rejected. Those records stay queued. */
 export function pushChanges(session: SyncSession): AppThunk<Promise<RejectionReason[]>> {
+    const needsAnotherRound = ({ status }: PushOutcome): boolean => status === 'superseded' || status === 'futureStamp';
     return async dispatch => {
-        let rejections = await dispatch(pushDirtyRecords(session));
-        const futureRecords = rejections.flatMap(({ record, reason }) => (reason === 'futureStamp' ? record : []));
-        if (futureRecords.length > 0) {
-            await dispatch(restampRecords(futureRecords));
-            rejections = await dispatch(pushDirtyRecords(session));
+        let outcomes = await dispatch(pushQueuedRecords(session));
+        for (let roundCount = 1; roundCount < MAX_ROUND_COUNT && outcomes.some(needsAnotherRound); roundCount++) {
+            await dispatch(restampRecords(outcomes.filter(({ status }) => status === 'futureStamp')));
+            outcomes = await dispatch(pushQueuedRecords(session));
         }
-        return rejections.map(({ reason }) => reason);
+        return outcomes.flatMap(({ status }) => (status === 'accepted' || status === 'superseded' ? [] : status));
     };
 }

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
+import { readRecordsById } from '../storage/records';
 import { readUnconfirmedDeletions, removeSpaceDeletion, writeSpaceDeletion } from '../storage/spaceDeletions';
-import { moveLocalRows, readOrphanedRecords, takeSpaceSnapshot } from '../storage/syncSpaces';
+import { readOrphanedRecords, takeSpaceSnapshot } from '../storage/syncSpaces';
 import { finishSpaceDeletions } from '../store/app/spaceDeletion';
 import type { AppThunk } from '../store/core/types';
 import { loginSpaceData } from '../store/logins/loginSpaceData';
@@ -9,7 +10,7 @@ import { syncRequested, syncStateChanged } from '../store/syncStatus/syncSlice';
 import type { UnconfirmedSpaceDeletion } from '../types/sync';
 import { logError } from '../utils/log';
 import { toFolderTombstone, toSplitGroupTombstone, toTabTombstone } from '../utils/records/tombstones';
-import { reassignContentIds, reassignSpaceId } from '../utils/sync/syncSpaces';
+import { reassignContentIds, renewSyncId } from '../utils/sync/syncSpaces';
 import { commitOrThrow } from './commitOrThrow';
 
 /** Deletes what the device that deleted a Space did not know of, such as a tab that another one opened offline. */
@@ -63,10 +64,9 @@ export function eraseDeletedSpace(spaceId: string): AppThunk<Promise<void>> {
     };
 }
 
-/** Restores the Space with its tabs, folders and local data. Records get new ids, since the old ones are deleted. */
+/** Restores the Space with its local data. Its tabs and folders get new ids, since their deletion has been pushed. */
 export function keepDeletedSpace(spaceId: string): AppThunk<Promise<void>> {
     return async dispatch => {
-        const newSpaceId = createUuid();
         await dispatch(
             commitChanges(
                 async (_state, _now, transaction) => {
@@ -75,9 +75,8 @@ export function keepDeletedSpace(spaceId: string): AppThunk<Promise<void>> {
                         return {};
                     }
                     await removeSpaceDeletion(transaction, spaceId);
-                    await moveLocalRows(transaction, spaceId, newSpaceId);
-                    const changes = reassignSpaceId(reassignContentIds(snapshot, newSpaceId), newSpaceId);
-                    return { ...changes, replacedSpaceIds: { [spaceId]: newSpaceId } };
+                    const [tombstone] = await readRecordsById(transaction, 'spaces', [spaceId]);
+                    return renewSyncId(reassignContentIds(snapshot, createUuid()), tombstone);
                 },
                 { origin: 'passive' },
             ),

@@ -50,8 +50,7 @@ export function scheduleSyncs(context: EffectContext): void {
     }
 
     onAction(changesCommitted, ({ changes, origin }) => {
-        const isQueued = origin === 'user' || origin === 'navigation' || Boolean(changes.unsyncedIds?.length);
-        const isEdit = isQueued && RECORD_TABLE_NAMES.some(tableName => changes[tableName]?.length);
+        const isEdit = origin === 'user' && RECORD_TABLE_NAMES.some(tableName => changes[tableName]?.length);
         const isAwaitingRetry = failureCount > 0 && !isRunning;
         if (isEdit && canSync() && !isAwaitingRetry) {
             editDeadline ??= Date.now() + MAX_EDIT_DELAY_MS;

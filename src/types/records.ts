@@ -12,6 +12,8 @@ export type SpaceIconKind = 'emblem' | 'emoji' | 'monogram' | 'symbol';
 export type BlockingLevel = 'off' | 'standard' | 'strict';
 
 export interface Space extends SyncedRecord {
+    /** The Space's id on the sync server. Unlike `id`, it can change. */
+    syncId: string;
     name: string;
     iconKind: SpaceIconKind;
     iconValue: string;
@@ -48,8 +50,6 @@ export interface Tab extends SyncedRecord {
     order: number;
     /** Percentage. Null follows the default zoom of the appearance settings. */
     zoom: number | null;
-    /** The `updatedAt` of the last edit that was not a navigation. */
-    filedAt: number;
     lastVisitedAt: number;
     archivedAt: number | null;
     /** True when the inactivity limit archived the tab. That is local to this device. */
@@ -101,20 +101,20 @@ export type RecordLists = { [Name in RecordTableName]: RecordByTable[Name][] };
 /** The records held in memory, by id: all but tombstones and archived tabs. */
 export type RecordMaps = { [Name in RecordTableName]: ReadonlyMap<string, RecordByTable[Name]> };
 
+export interface RecordEntry {
+    tableName: RecordTableName;
+    record: SyncedRecord;
+}
+
 /** The complete new value of each record that one commit inserts, updates or deletes. */
 export interface ChangeSet extends Partial<RecordLists> {
-    /** Maps the id of a deleted tab to the id of its replacement, which inherits its page and selection. */
-    replacedTabIds?: Record<string, string>;
-    /** Maps a Space's old id to its new one, which inherits its device-local data and selection. */
-    replacedSpaceIds?: Record<string, string>;
-    /** In a `sync` commit, the ids of records made on this device, which stay queued. */
-    unsyncedIds?: string[];
+    /** The versions that the sync server is now known to hold. A record stays queued unless it is that version. */
+    serverVersions?: RecordEntry[];
 }
 
 /**
  * - `user`: an edit. It is stamped, and so queued for sync.
- * - `navigation`: a Today tab's new URL. It is stamped, but keeps the tab's `filedAt`.
  * - `passive`: a side effect of browsing, or a device-local field. It keeps the record's stamp.
- * - `sync`: a version received from the server. It keeps its stamp and is not queued.
+ * - `sync`: the result of a merge with the server's versions. It keeps the stamp that the merge gave it.
  */
-export type ChangeOrigin = 'user' | 'navigation' | 'passive' | 'sync';
+export type ChangeOrigin = 'user' | 'passive' | 'sync';

@@ -21,16 +21,24 @@ export interface PullResponse {
     serverTime: number;
 }
 
+export interface PushedRecord extends WireRecord {
+    /**
+     * The `changeId` of the version that this one was made from, or null if the device knows of none. Any other stored
+     * version supersedes this one, so that the device can merge the two. Without the field, the newer version wins.
+     */
+    baseChangeId?: string | null;
+}
+
 export interface PushRequest {
     changeToken: string | null;
-    records: WireRecord[];
+    records: PushedRecord[];
     /** When true, a stored version always wins. */
     isInsertOnly?: boolean;
 }
 
 export type RejectionReason = 'invalidRecord' | 'futureStamp' | 'recordLimit';
 
-/** `accepted` also answers a version that the server already holds. `superseded` carries the winning version. */
+/** `accepted` also answers a version that the server already holds. `superseded` carries the stored version. */
 export type PushResult =
     | { status: 'accepted' }
     | { status: 'superseded'; record: WireRecord }

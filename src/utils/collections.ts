@@ -26,3 +26,8 @@ export function toggleSetMember<Member>(set: ReadonlySet<Member>, member: Member
     const copy = new Set(set);
     return copy.delete(member) ? copy : copy.add(member);
 }
+
+/** Of several items with one id, the last is kept. */
+export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+    return new Map(items.map(item => [item.id, item]));
+}

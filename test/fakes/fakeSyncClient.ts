@@ -8,7 +8,7 @@ import type {
     SyncClient,
     WireRecord,
 } from '../../src/types/syncClient';
-import { getRecordKey, takePage, wireRecordSchema } from '../../src/utils/sync/syncProtocol';
+import { getRecordKey, takePage, pushedRecordSchema } from '../../src/utils/sync/syncProtocol';
 import { SyncRequestError, type SyncRequestErrorKind } from '../../src/utils/sync/syncRequestError';
 
 interface Account {
@@ -59,7 +59,7 @@ export class FakeSyncClient implements SyncClient {
         const storedRecords = this.listRecords(subject);
         const serverTime = this.getServerTime();
         const { results, recordsToWrite } = planPush(
-            request.records.map(record => v.safeParse(wireRecordSchema, record)),
+            request.records.map(record => v.safeParse(pushedRecordSchema, record)),
             {
                 storedRecords,
                 remainingRecordCount: this.maxRecordCount - storedRecords.length,

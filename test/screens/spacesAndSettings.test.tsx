@@ -3,7 +3,7 @@ import { FIRST_SPACE_ID } from '../../src/constants/recordIds';
 import { selectCurrentPage } from '../../src/store/pages/pageSelectors';
 import { selectCurrentSpace, selectSpaces, selectSpaceTheme } from '../../src/store/spaces/spaceSelectors';
 import { addSpace, openLoadedTab } from '../fixtures/browsing';
-import { startDeviceBeforeIdReplacement, syncInOrder } from '../fixtures/syncDevices';
+import { findSpace, startDeviceBeforeSyncIdChange, syncInOrder } from '../fixtures/syncDevices';
 import { enterText, pressControl, renderApp, runAndSettle } from '../support/renderApp';
 import { startTestApp } from '../support/testApp';
 
@@ -210,9 +210,9 @@ it('does not offer to open a private page in a Space', async () => {
     expect(screen.queryByRole('button', { name: /^Open this page in/ })).not.toBeOnTheScreen();
 });
 
-describe("when sync gives a Space's id to another Space", () => {
+describe("when sync gives a Space's syncId to another Space", () => {
     async function openPersonalSettings() {
-        const { device } = await startDeviceBeforeIdReplacement();
+        const { device } = await startDeviceBeforeSyncIdChange();
         await addSpace(device, 'School');
         await renderApp(device);
         await pressControl(/^Spaces, now in/);
@@ -229,13 +229,13 @@ describe("when sync gives a Space's id to another Space", () => {
         expect(screen.getByText('Delete Personal?')).toBeOnTheScreen();
     });
 
-    it('closes a menu whose choice would apply to the old id', async () => {
+    it('applies the choice of an open menu to its own Space', async () => {
         const device = await openPersonalSettings();
         await pressControl(/^Content blocking/);
-        const menuItem = screen.getByText('Strict');
-
         await runAndSettle(() => syncInOrder(device));
 
-        expect(menuItem).not.toBeOnTheScreen();
+        await pressControl(/^Strict/, 'menuitem');
+
+        expect(findSpace(device, 'Personal').blockingLevel).toBe('strict');
     });
 });

@@ -102,6 +102,19 @@ describe.each([
         });
     });
 
+    it.each([
+        ['change-1', 'accepted'],
+        ['change-0', 'superseded'],
+        [null, 'superseded'],
+    ])('answers a newer version with baseChangeId=%s as %s', async (baseChangeId, status) => {
+        await pushRecords([buildWireRecord({ changeId: 'change-1' })]);
+        const newerRecord = buildWireRecord({ changeId: 'change-2', updatedAt: NOON_UTC + 1 });
+
+        const { results } = await pushRecords([{ ...newerRecord, baseChangeId }]);
+
+        expect(results).toMatchObject([{ status }]);
+    });
+
     it('never overwrites in an insert-only push', async () => {
         const records = buildWireRecords(2, { updatedAt: NOON_UTC + 1 });
         const storedRecord = buildWireRecord({ id: records[0].id });

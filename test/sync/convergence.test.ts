@@ -5,12 +5,11 @@ import { deleteSpace } from '../../src/store/app/spaceDeletion';
 import { settingsChanged } from '../../src/store/settings/settingsSlice';
 import { updateSpace } from '../../src/store/spaces/spaceThunks';
 import { selectSyncStatus } from '../../src/store/syncStatus/syncSelectors';
-import { encodeWireRecords } from '../../src/utils/sync/syncCodec';
 import { SyncRequestError } from '../../src/utils/sync/syncRequestError';
 import { FakeSyncClient } from '../fakes/fakeSyncClient';
 import { addSpace } from '../fixtures/browsing';
 import { insertFolder, insertTab, startDevice, syncInOrder, turnOnSync, updateTab } from '../fixtures/syncDevices';
-import { NOON_UTC } from '../fixtures/wireRecords';
+import { encodeWireRecords, NOON_UTC } from '../fixtures/wireRecords';
 import { installFakeClock } from '../support/fakeClock';
 import { runTestCleanups } from '../support/testCleanups';
 
@@ -25,9 +24,9 @@ function pickRecordId(device, tableName, choice) {
     return ids[choice % ids.length];
 }
 
-async function updateAnyTab(device, choice, fields, origin = undefined) {
+async function updateAnyTab(device, choice, fields) {
     const tabId = pickRecordId(device, 'tabs', choice);
-    return tabId && updateTab(device, tabId, fields, origin);
+    return tabId && updateTab(device, tabId, fields);
 }
 
 const EDITS = {
@@ -37,8 +36,7 @@ const EDITS = {
     deleteSpace: (device, choice) => device.dispatch(deleteSpace(pickRecordId(device, 'spaces', choice))),
     addFolder: (device, choice) => insertFolder(device, { spaceId: pickRecordId(device, 'spaces', choice) }),
     addTab: (device, choice) => insertTab(device, { spaceId: pickRecordId(device, 'spaces', choice) }),
-    navigateTab: (device, choice) =>
-        updateAnyTab(device, choice, { url: `https://example.com/${choice}` }, 'navigation'),
+    navigateTab: (device, choice) => updateAnyTab(device, choice, { url: `https://example.com/${choice}` }),
     moveTab: (device, choice) => updateAnyTab(device, choice, { spaceId: pickRecordId(device, 'spaces', choice) }),
     deleteTab: (device, choice) => updateAnyTab(device, choice, { deleted: true }),
 };

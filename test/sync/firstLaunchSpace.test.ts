@@ -80,7 +80,7 @@ describe.each([
         expect(await readLocalData(tablet, findSpace(tablet, 'Personal'))).toEqual(SIGNED_IN_DATA);
     });
 
-    it("pushes a used one's tabs under its new id", async () => {
+    it("pushes a used one's tabs under its new syncId", async () => {
         const { tabId } = await signInToSite(tablet, 'Personal');
 
         await syncPhoneThenTablet();

@@ -126,6 +126,36 @@ it('applies the version that supersedes a pushed one', async () => {
     expect(await readTab(phone, tabId)).toMatchObject({ deleted: true, url: '' });
 });
 
+it('merges an edit that another device pushed between its pull and its push', async () => {
+    const { server, phone, tablet } = await startSyncedDevices();
+    const tabId = await insertTab(phone);
+    await syncInOrder(phone, tablet);
+    await updateTab(tablet, tabId, { title: 'Mine', hasCustomTitle: true });
+    jest.setSystemTime(Date.now() + 1000);
+    await updateTab(phone, tabId, { order: 7 });
+    jest.spyOn(server, 'push').mockImplementationOnce(async (idToken, request) => {
+        await syncInOrder(tablet);
+        return server.push(idToken, request);
+    });
+
+    await syncInOrder(phone);
+
+    expect(JSON.parse(findServerRecord(server, tabId).payload)).toMatchObject({ title: 'Mine', order: 7 });
+});
+
+it("drops the last synced URL with a tab's deletion", async () => {
+    const { phone } = await startSyncedDevices();
+    const tabId = await insertTab(phone, { url: 'https://synced.example/' });
+    const readRowText = async () => JSON.stringify(await phone.database.selectFrom('tabs').selectAll().execute());
+    await syncInOrder(phone);
+    await updateTab(phone, tabId, { url: 'https://next.example/' });
+    expect(await readRowText()).toContain('synced.example');
+
+    await updateTab(phone, tabId, { deleted: true });
+
+    expect(await readRowText()).not.toContain('synced.example');
+});
+
 it('stamps an edit with server time on a device whose clock is slow', async () => {
     const server = new FakeSyncClient();
     server.getServerTime = () => Date.now() + millisecondsInDay;

@@ -11,6 +11,8 @@ export type RecordRow<Name extends RecordTableName> = {
 interface SyncColumns {
     /** The `changeId` that the sync server is known to hold. The record is queued for sync while the two differ. */
     syncedChangeId: Generated<string | null>;
+    /** That version's row as JSON, for a three-way merge. Null unless the record is live and has changed since. */
+    syncBase: Generated<string | null>;
 }
 
 /** A deleted Space whose history, logins, permissions and data store are still to be wiped. */

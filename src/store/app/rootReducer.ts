@@ -17,7 +17,6 @@ import { privateTabsReducer } from '../selection/privateTabsSlice';
 import { selectionReducer } from '../selection/selectionSlice';
 import { settingsReducer } from '../settings/settingsSlice';
 import { sidebarReducer } from '../sidebar/sidebarSlice';
-import { reduceReplacedSpaceIds } from '../spaces/replacedSpaceIds';
 import { syncReducer } from '../syncStatus/syncSlice';
 import { browserReducer } from '../ui/browserSlice';
 import { launchReducer } from '../ui/launchSlice';
@@ -46,5 +45,4 @@ export const rootReducer = combineReducers({
     sidebar: sidebarReducer,
     sync: syncReducer,
     translations: translationsReducer,
-    replacedSpaceIds: reduceReplacedSpaceIds,
 });

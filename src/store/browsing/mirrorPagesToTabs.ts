@@ -57,7 +57,7 @@ export function mirrorPage(pageId: string, hasNavigated: boolean): AppThunk {
             // A commit that was queued for a title must not write a later URL without a stamp.
             const hasNewUrl = mirroredTab.url !== tab.url;
             // Only a Today tab syncs its current URL; a saved page syncs `savedUrl`.
-            const origin = tab.state === 'today' && hasNewUrl ? 'navigation' : 'passive';
+            const origin = tab.state === 'today' && hasNewUrl ? 'user' : 'passive';
             dispatch(commitMirroredTab(pageId, hasNewUrl, origin));
         }
     };

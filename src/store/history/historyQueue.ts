@@ -10,7 +10,7 @@ export const getHistoryQueue = definePerStoreValue(createSerialQueue);
 
 /**
  * Queues a write on behalf of a page. The Space is looked up from the page's data store inside the transaction,
- * because by then it may have been deleted, in which case nothing is written, or given a new id by sync.
+ * because by then it may have been deleted, in which case nothing is written.
  */
 export function writeForDataStore(
     dataStoreId: string,

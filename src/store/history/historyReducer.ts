@@ -1,6 +1,5 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { Favicon } from '../../storage/favicons';
-import { changesCommitted } from '../records/recordsReducer';
 
 interface HistoryState {
     /** Increases with each deletion, so that the lists on screen read their rows again. */
@@ -37,11 +36,6 @@ export function reduceHistory(state: HistoryState = INITIAL_STATE, action: Unkno
         const { spaceId, deletedFaviconHosts } = action.payload;
         const nextState = { ...state, deletionCount: state.deletionCount + 1 };
         return updateFavicons(nextState, spaceId, cache => deletedFaviconHosts.forEach(host => cache.delete(host)));
-    }
-    if (changesCommitted.match(action)) {
-        // Sync may give a replaced id to another Space.
-        const replacedIds = Object.keys(action.payload.changes.replacedSpaceIds ?? {});
-        return replacedIds.reduce((nextState, id) => updateFavicons(nextState, id, cache => cache.clear()), state);
     }
     return state;
 }

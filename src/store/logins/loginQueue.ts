@@ -4,7 +4,6 @@ import { createSerialQueue } from '../../utils/serialQueue';
 import type { EffectContext } from '../core/effectContext';
 import { definePerStoreValue } from '../core/perStoreValue';
 import type { AppThunk } from '../core/types';
-import { assertNoReplacementSince } from '../spaces/replacedSpaceIds';
 import { loginsChanged } from './loginsSlice';
 
 const getLoginQueue = definePerStoreValue(createSerialQueue);
@@ -27,19 +26,14 @@ export function cleanUpSecrets(): AppThunk<Promise<void>> {
 
 /** Every write to logins goes through here. Afterwards, even on failure, the secrets that it released are deleted. */
 export function enqueueLoginWrite<Result>(write: AppThunk<Promise<Result>>): AppThunk<Promise<Result>> {
-    return (dispatch, getState) => {
-        const { replacedSpaceIds } = getState();
-        const runWrite = async (): Promise<Result> => {
-            assertNoReplacementSince(replacedSpaceIds, getState().replacedSpaceIds);
-            try {
-                return await dispatch(write);
-            } finally {
-                dispatch(loginsChanged());
-                await dispatch(cleanUpSecrets());
-            }
-        };
-        return dispatch(enqueueLoginTask(runWrite));
-    };
+    return enqueueLoginTask(async dispatch => {
+        try {
+            return await dispatch(write);
+        } finally {
+            dispatch(loginsChanged());
+            await dispatch(cleanUpSecrets());
+        }
+    });
 }
 
 /** Finishes the deletions, and rolls back the saves, that an earlier process left incomplete. */

@@ -1,5 +1,4 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { changesCommitted } from '../records/recordsReducer';
 
 /** A short message at the bottom of the screen. A new one replaces the current one. */
 export interface Notice {
@@ -14,9 +13,6 @@ const noticeSlice = createSlice({
         noticeShown: (_state, action: PayloadAction<Notice>) => action.payload,
         noticeDismissed: () => null,
     },
-    // An Undo would write to the Space that now holds a replaced id.
-    extraReducers: builder =>
-        builder.addCase(changesCommitted, (state, { payload }) => (payload.changes.replacedSpaceIds ? null : state)),
 });
 
 export const { noticeShown, noticeDismissed } = noticeSlice.actions;

@@ -1,6 +1,5 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Page } from '../../types/pages';
-import { changesCommitted } from '../records/recordsReducer';
 
 interface PagesState {
     pagesById: Record<string, Page | undefined>;
@@ -55,17 +54,6 @@ const pagesSlice = createSlice({
             state.livePageIds = action.payload;
         },
     },
-    extraReducers: builder =>
-        builder.addCase(changesCommitted, (state, { payload: { changes } }) => {
-            if (!changes.replacedTabIds) {
-                return;
-            }
-            for (const page of Object.values(state.pagesById)) {
-                if (page?.tabId) {
-                    page.tabId = changes.replacedTabIds[page.tabId] ?? page.tabId;
-                }
-            }
-        }),
 });
 
 export const { pageAdded, pageCreated, pageUpdated, pagesRemoved, pageReclaimed, loadProgressed, livePagesChanged } =

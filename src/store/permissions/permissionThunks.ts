@@ -21,7 +21,7 @@ type ChoiceRule = (currentChoices: ChoicesByOrigin) => {
 
 const getWriteQueue = definePerStoreValue(createSerialQueue);
 
-/** While a write is queued, its Space can be deleted, or given a new id by sync. */
+/** While a write is queued, its Space can be deleted. */
 async function requireSpaceId(transaction: Database, dataStoreId: string): Promise<string> {
     const spaceId = await readSpaceIdOfStore(transaction, dataStoreId);
     if (!spaceId) {

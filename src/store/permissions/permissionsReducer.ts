@@ -3,7 +3,7 @@ import type { ChoicesByOrigin } from '../../types/permissions';
 
 /**
  * Keyed by `dataStoreId`, so that a page reads the choices that belong with its cookies. Private Browsing has its own
- * data store, and a Space keeps its data store when sync gives it a new id.
+ * data store.
  */
 type PermissionsState = ReadonlyMap<string, ChoicesByOrigin>;
 

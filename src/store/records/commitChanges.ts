@@ -1,12 +1,11 @@
 import type { Database } from '../../storage/database';
-import { writeChanges, type WriteOptions } from '../../storage/records';
+import { writeChanges } from '../../storage/records';
 import type { ChangeOrigin, ChangeSet } from '../../types/records';
-import { stampCommit } from '../../utils/records/records';
+import { stampChanges } from '../../utils/records/records';
 import { createSerialQueue } from '../../utils/serialQueue';
 import { definePerStoreValue } from '../core/perStoreValue';
 import type { AppThunk, RootState } from '../core/types';
 import { reportFailure, SAVE_FAILURE_MESSAGE } from '../notice/reportFailure';
-import { assertNoReplacementSince } from '../spaces/replacedSpaceIds';
 import { changesCommitted } from './recordsReducer';
 
 /**
@@ -15,9 +14,11 @@ import { changesCommitted } from './recordsReducer';
  */
 export type ChangeRule = (state: RootState, now: number, transaction: Database) => ChangeSet | Promise<ChangeSet>;
 
-export interface CommitOptions extends Pick<WriteOptions, 'onRecordsWritten'> {
+export interface CommitOptions {
     /** Defaults to `user`. */
     origin?: ChangeOrigin;
+    /** Receives the number of records that each statement wrote. */
+    onRecordsWritten?: (recordCount: number) => void;
 }
 
 const getCommitQueue = definePerStoreValue(createSerialQueue);
@@ -29,17 +30,13 @@ const getCommitQueue = definePerStoreValue(createSerialQueue);
 export function commitChanges(rule: ChangeRule, options: CommitOptions = {}): AppThunk<Promise<ChangeSet | null>> {
     const { origin = 'user', onRecordsWritten } = options;
     return (dispatch, getState, { database }) => {
-        const { replacedSpaceIds } = getState();
         const writeRuleResult = async (transaction: Database): Promise<ChangeSet> => {
             const state = getState();
-            if (origin === 'user') {
-                assertNoReplacementSince(replacedSpaceIds, state.replacedSpaceIds);
-            }
             const now = Date.now();
             const serverTime = Math.round(now + state.settings.serverClockOffsetMs);
             const result = await rule(state, now, transaction);
-            const changes = stampCommit(result, origin, serverTime);
-            await writeChanges(transaction, changes, { isSynced: origin === 'sync', onRecordsWritten });
+            const changes = origin === 'user' ? stampChanges(result, serverTime) : result;
+            await writeChanges(transaction, changes, onRecordsWritten);
             return changes;
         };
         const enqueueTask = dispatch(getCommitQueue());

@@ -18,17 +18,9 @@ function setSpaceTab(state: Selection, { spaceId, tabId }: SpaceTab): void {
     }
 }
 
-/** Maps replaced ids to their new ones, and removes the entry of a deleted Space. */
-function applyRecordChanges(
-    state: Selection,
-    { spaces = [], replacedSpaceIds = {}, replacedTabIds = {} }: ChangeSet,
-): void {
-    state.spaceId = state.spaceId && (replacedSpaceIds[state.spaceId] ?? state.spaceId);
-    for (const [spaceId, tabId] of Object.entries(state.tabIdBySpaceId)) {
-        state.tabIdBySpaceId[replacedSpaceIds[spaceId] ?? spaceId] = replacedTabIds[tabId] ?? tabId;
-        if (spaceId in replacedSpaceIds || spaces.some(space => space.id === spaceId && space.deleted)) {
-            delete state.tabIdBySpaceId[spaceId];
-        }
+function removeDeletedSpaces(state: Selection, { spaces = [] }: ChangeSet): void {
+    for (const space of spaces.filter(({ deleted }) => deleted)) {
+        delete state.tabIdBySpaceId[space.id];
     }
 }
 
@@ -50,7 +42,7 @@ const selectionSlice = createSlice({
         spaceTabSelected: (state, action: PayloadAction<SpaceTab>) => setSpaceTab(state, action.payload),
     },
     extraReducers: builder =>
-        builder.addCase(changesCommitted, (state, action) => applyRecordChanges(state, action.payload.changes)),
+        builder.addCase(changesCommitted, (state, action) => removeDeletedSpaces(state, action.payload.changes)),
 });
 
 export const { selectionLoaded, spaceShown, tabShown, spaceTabSelected } = selectionSlice.actions;

@@ -1,5 +1,4 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import { changesCommitted } from '../records/recordsReducer';
 import { privateBrowsingShown, privateTabShown } from '../selection/privateTabsSlice';
 import { spaceShown, tabShown } from '../selection/selectionSlice';
 import { sidebarClosed } from '../ui/browserSlice';
@@ -28,16 +27,10 @@ const sidebarSlice = createSlice({
         },
     },
     extraReducers: builder =>
-        builder
-            .addCase(changesCommitted, (state, { payload: { changes } }) => {
-                state.checkedIds.forEach((id, index) => {
-                    state.checkedIds[index] = changes.replacedTabIds?.[id] ?? id;
-                });
-            })
-            .addMatcher(
-                isAnyOf(sidebarClosed, spaceShown, tabShown, privateBrowsingShown, privateTabShown),
-                () => initialState,
-            ),
+        builder.addMatcher(
+            isAnyOf(sidebarClosed, spaceShown, tabShown, privateBrowsingShown, privateTabShown),
+            () => initialState,
+        ),
 });
 
 export const { multiSelectStarted, multiSelectEnded, itemToggled } = sidebarSlice.actions;

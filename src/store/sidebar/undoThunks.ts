@@ -1,5 +1,5 @@
 import { readRecordsById } from '../../storage/records';
-import { buildUndoChanges, type UndoableCommit } from '../../utils/sidebar/undoRules';
+import { buildUndoChanges, createRestoredIds, type UndoableCommit } from '../../utils/sidebar/undoRules';
 import type { AppThunk } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
 import { commitChanges, type ChangeRule } from '../records/commitChanges';
@@ -33,17 +33,17 @@ export function revertCommit(commit: SpaceCommit): AppThunk<Promise<void>> {
     const { spaceId, changes, previousSelectedTabId } = commit;
     const tabIds = (changes.tabs ?? []).map(({ id }) => id);
     return async (dispatch, getState) => {
-        const selectedTabId =
-            previousSelectedTabId && (changes.replacedTabIds?.[previousSelectedTabId] ?? previousSelectedTabId);
         const isInSpace = (tabId: string): boolean => getState().records.tabs.get(tabId)?.spaceId === spaceId;
-        const removedTabId = selectedTabId && !isInSpace(selectedTabId) ? selectedTabId : null;
-        const undoChanges = await dispatch(
+        const removedTabId = previousSelectedTabId && !isInSpace(previousSelectedTabId) ? previousSelectedTabId : null;
+        const restoredIds = createRestoredIds(changes);
+        await dispatch(
             commitChanges(async (state, _now, transaction) => {
                 requireSpace(state, spaceId);
-                return buildUndoChanges(commit, state.records, await readRecordsById(transaction, 'tabs', tabIds));
+                const storedTabs = await readRecordsById(transaction, 'tabs', tabIds);
+                return buildUndoChanges(commit, restoredIds, state.records, storedTabs);
             }),
         );
-        const tabId = removedTabId && (undoChanges?.replacedTabIds?.[removedTabId] ?? removedTabId);
+        const tabId = removedTabId && (restoredIds.get(removedTabId) ?? removedTabId);
         if (tabId && isInSpace(tabId)) {
             dispatch(spaceTabSelected({ spaceId, tabId }));
         }

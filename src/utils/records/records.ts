@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import { RECORD_TABLE_NAMES } from '../../constants/records';
-import type { ChangeOrigin, ChangeSet, RecordMaps, SyncedRecord, Tab } from '../../types/records';
+import type { ChangeSet, RecordMaps, SyncedRecord, Tab } from '../../types/records';
 
 function isHeldInMemory(record: SyncedRecord | Tab): boolean {
     return !record.deleted && !('state' in record && record.state === 'archived');
@@ -34,7 +34,8 @@ export function applyChanges(records: RecordMaps, changes: ChangeSet): RecordMap
 }
 
 /** Stamps each changed record with `time`, or just above its previous stamp if that is later. */
-export function stampChanges(changes: ChangeSet, time: number, changeId: string): ChangeSet {
+export function stampChanges(changes: ChangeSet, time: number): ChangeSet {
+    const changeId = createUuid();
     const stampRecord = (record: SyncedRecord): SyncedRecord => ({
         ...record,
         changeId,
@@ -42,17 +43,4 @@ export function stampChanges(changes: ChangeSet, time: number, changeId: string)
     });
     const stampedTables = RECORD_TABLE_NAMES.map(tableName => [tableName, changes[tableName]?.map(stampRecord)]);
     return { ...changes, ...Object.fromEntries(stampedTables) };
-}
-
-/** Stamps the changes of a commit as its `origin` requires. */
-export function stampCommit(changes: ChangeSet, origin: ChangeOrigin, time: number): ChangeSet {
-    if (origin === 'passive' || origin === 'sync') {
-        return changes;
-    }
-    const stampedChanges = stampChanges(changes, time, createUuid());
-    if (origin === 'user') {
-        // The stamped tabs are copies already.
-        stampedChanges.tabs?.forEach(tab => (tab.filedAt = tab.updatedAt));
-    }
-    return stampedChanges;
 }

@@ -45,7 +45,7 @@ export function createSpaceRecords(
     identity: Pick<Space, 'id' | 'themeId' | 'order'>,
 ): Pick<RecordLists, 'spaces' | 'themes'> {
     return {
-        spaces: [{ ...spaceFields, ...UNSTAMPED_FIELDS, ...identity, dataStoreId: createUuid() }],
+        spaces: [{ ...spaceFields, ...UNSTAMPED_FIELDS, ...identity, syncId: identity.id, dataStoreId: createUuid() }],
         themes: [{ ...theme, ...UNSTAMPED_FIELDS, id: identity.themeId }],
     };
 }

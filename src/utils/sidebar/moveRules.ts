@@ -1,11 +1,9 @@
-import { v4 as createUuid } from 'uuid';
 import { MAX_URL_LENGTH } from '../../constants/pageLimits';
 import type { ChangeSet, RecordMaps, Tab } from '../../types/records';
 import type { Container, ContainerPosition } from '../../types/sidebar';
 import { groupByKey } from '../collections';
 import { insertAtIndex } from '../records/order';
 import { toUngroupedTab } from '../records/tabs';
-import { toTabTombstone } from '../records/tombstones';
 import { RefusalError } from '../refusalError';
 import { isHttpUrl } from '../url/url';
 import { filterTabs, isFolder, isInCycle, listWithDescendants, type FolderTree, type TreeItem } from './folderTree';
@@ -73,26 +71,6 @@ export function assignPositions(
     return assignOrders(tree, assignedItems, position.afterId);
 }
 
-/**
- * Gives a new id to each Today tab that is being saved or sent to another Space. Browsing stamps a Today tab, so a
- * stale copy on another device would otherwise overwrite the change.
- */
-export function renewTabIds(
-    storedTabsById: ReadonlyMap<string, Tab>,
-    changedTabs: readonly Tab[],
-): Required<Pick<ChangeSet, 'tabs' | 'replacedTabIds'>> {
-    const replacedTabIds: Record<string, string> = {};
-    const tabs = changedTabs.flatMap(tab => {
-        const storedTab = storedTabsById.get(tab.id);
-        if (storedTab?.state !== 'today' || (tab.state === 'today' && tab.spaceId === storedTab.spaceId)) {
-            return tab;
-        }
-        replacedTabIds[tab.id] = createUuid();
-        return [{ ...tab, id: replacedTabIds[tab.id] }, toTabTombstone(storedTab)];
-    });
-    return { tabs, replacedTabIds };
-}
-
 export function moveWithinSpace(
     records: RecordMaps,
     tree: FolderTree,
@@ -111,7 +89,7 @@ export function moveWithinSpace(
         .filter(folder => isInCycle(folder, records.folders) && !positionedFolders.some(({ id }) => id === folder.id))
         .map(folder => ({ ...folder, parentId: null }));
     return {
-        ...renewTabIds(records.tabs, filterTabs(positionedItems)),
+        tabs: filterTabs(positionedItems),
         folders: [...positionedFolders, ...repairedFolders],
     };
 }
@@ -132,7 +110,7 @@ export function moveBetweenSpaces(
         return { ...(keepsGroup ? tab : toUngroupedTab(tab)), spaceId };
     });
     return {
-        ...renewTabIds(records.tabs, tabs),
+        tabs,
         folders: changedItems.filter(isFolder).map(folder => ({ ...folder, spaceId })),
         splitGroups: splitGroups.map(group => ({ ...group, spaceId })),
     };

@@ -3,7 +3,6 @@ import type { ChangeSet, Folder, RecordMaps, SyncedRecord, Tab } from '../../typ
 import { applyChanges } from '../records/records';
 import { hasFixedTitle } from '../records/tabs';
 import { isInCycle } from './folderTree';
-import { renewTabIds } from './moveRules';
 
 export interface UndoableCommit {
     previousRecords: RecordMaps;
@@ -11,15 +10,8 @@ export interface UndoableCommit {
 }
 
 /** Maps each id that `changes` deleted to a new one, because a tombstone wins over a same-day edit in sync. */
-function createRestoredIds({
-    tabs = [],
-    folders = [],
-    splitGroups = [],
-    replacedTabIds,
-}: ChangeSet): Map<string, string> {
-    const tombstones = [...tabs, ...folders, ...splitGroups].filter(
-        ({ id, deleted }) => deleted && !replacedTabIds?.[id],
-    );
+export function createRestoredIds({ tabs = [], folders = [], splitGroups = [] }: ChangeSet): Map<string, string> {
+    const tombstones = [...tabs, ...folders, ...splitGroups].filter(({ deleted }) => deleted);
     return new Map(tombstones.map(({ id }) => [id, createUuid()]));
 }
 
@@ -42,10 +34,10 @@ function breakCycles(records: RecordMaps, folders: Folder[]): Folder[] {
  */
 export function buildUndoChanges(
     { previousRecords, changes }: UndoableCommit,
+    restoredIds: ReadonlyMap<string, string>,
     records: RecordMaps,
     storedTabs: readonly Tab[],
 ): ChangeSet {
-    const restoredIds = createRestoredIds(changes);
     const mapReference = (id: string | null): string | null => (id === null ? null : (restoredIds.get(id) ?? id));
 
     function revertTable<Item extends SyncedRecord>(
@@ -60,13 +52,13 @@ export function buildUndoChanges(
             if (restoredId) {
                 return { ...previous, id: restoredId };
             }
-            const current = currentById.get(changes.replacedTabIds?.[previous.id] ?? previous.id);
+            const current = currentById.get(previous.id);
             return current ? revertItem(previous, current) : [];
         });
     }
 
     const tabsById = new Map(storedTabs.filter(tab => !tab.deleted).map(tab => [tab.id, tab]));
-    const revertedTabs = revertTable(changes.tabs, previousRecords.tabs, tabsById, revertTab).map(tab => ({
+    const tabs = revertTable(changes.tabs, previousRecords.tabs, tabsById, revertTab).map(tab => ({
         ...tab,
         folderId: mapReference(tab.folderId),
         splitGroupId: mapReference(tab.splitGroupId),
@@ -83,12 +75,5 @@ export function buildUndoChanges(
         records.splitGroups,
         ({ spaceId }, group) => ({ ...group, spaceId }),
     );
-    const { tabs, replacedTabIds } = renewTabIds(tabsById, revertedTabs);
-    const restoredTabIds = [...restoredIds].filter(([id]) => previousRecords.tabs.has(id));
-    return {
-        tabs,
-        folders: breakCycles(records, folders),
-        splitGroups,
-        replacedTabIds: { ...Object.fromEntries(restoredTabIds), ...replacedTabIds },
-    };
+    return { tabs, folders: breakCycles(records, folders), splitGroups };
 }

@@ -40,7 +40,6 @@ export const PAYLOAD_SCHEMAS = {
         splitGroupId: v.nullable(recordId),
         splitIndex: v.nullable(integer),
         order: integer,
-        filedAt: integer,
         archivedAt: v.nullable(createIntegerSchema(0, Date.UTC(9999, 0))),
     }),
     folders: v.object({ spaceId: recordId, parentId: v.nullable(recordId), name: v.string(), order: integer }),

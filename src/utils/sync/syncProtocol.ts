@@ -1,6 +1,6 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import * as v from 'valibot';
-import type { PullResponse, PushResponse, WireRecord } from '../../types/syncClient';
+import type { PullResponse, PushedRecord, PushResponse, WireRecord } from '../../types/syncClient';
 import { createIntegerSchema } from '../integerSchema';
 
 export const MAX_PAGE_RECORD_COUNT = 500;
@@ -11,12 +11,13 @@ export const MAX_PAYLOAD_LENGTH = 65_536;
 const NUL_OR_LONE_SURROGATE = /[\0\uD800-\uDFFF]/u;
 
 const recordIdSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9-]{1,64}$/));
+const changeIdSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9-]{0,64}$/));
 
-export const wireRecordSchema: v.GenericSchema<unknown, WireRecord> = v.object({
+const wireRecordSchema = v.object({
     type: v.pipe(v.string(), v.regex(/^[A-Za-z]{1,32}$/)),
     id: recordIdSchema,
     updatedAt: createIntegerSchema(0),
-    changeId: v.pipe(v.string(), v.regex(/^[A-Za-z0-9-]{0,64}$/)),
+    changeId: changeIdSchema,
     deleted: v.boolean(),
     payloadVersion: createIntegerSchema(1, 2 ** 31 - 1),
     payload: v.pipe(
@@ -24,6 +25,11 @@ export const wireRecordSchema: v.GenericSchema<unknown, WireRecord> = v.object({
         v.maxLength(MAX_PAYLOAD_LENGTH),
         v.check(payload => !NUL_OR_LONE_SURROGATE.test(payload), 'Contains an unescaped NUL or lone surrogate'),
     ),
+});
+
+export const pushedRecordSchema: v.GenericSchema<unknown, PushedRecord> = v.object({
+    ...wireRecordSchema.entries,
+    baseChangeId: v.nullish(changeIdSchema),
 });
 
 export const pullRequestSchema = v.object({ changeToken: v.nullable(v.pipe(v.string(), v.maxLength(128))) });

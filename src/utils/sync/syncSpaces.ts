@@ -10,22 +10,20 @@ export interface SpaceSnapshot extends Pick<RecordLists, 'themes' | 'tabs' | 'fo
 }
 
 /**
- * Returns the snapshot's records under `spaceId`, with the same data store. Each is stamped just above its previous
- * stamp: it must be pushed, but other devices must not take an old tab for a recently used one.
+ * Makes the Space a new one to the server. `successor` takes its old `syncId` under a new local id, so that the records
+ * which name that id stay out of this Space. Each record is stamped just above its previous stamp: it must be pushed,
+ * but other devices must not take an old tab for a recently used one.
  */
-export function reassignSpaceId(
-    { space, themes, tabs, folders, splitGroups }: SpaceSnapshot,
-    spaceId: string,
-): ChangeSet {
+export function renewSyncId({ space, themes, ...contents }: SpaceSnapshot, successor: Space): ChangeSet {
     const themeId = createUuid();
-    const changes = {
-        spaces: [{ ...space, id: spaceId, themeId }],
+    const records = {
+        ...contents,
+        spaces: [{ ...space, syncId: createUuid(), themeId }],
         themes: themes.map(theme => ({ ...theme, id: themeId })),
-        tabs: tabs.map(tab => ({ ...tab, spaceId })),
-        folders: folders.map(folder => ({ ...folder, spaceId })),
-        splitGroups: splitGroups.map(group => ({ ...group, spaceId })),
     };
-    return stampChanges(changes, 0, createUuid());
+    const { spaces = [], ...otherChanges } = stampChanges(records, 0);
+    // The Space must release its syncId before the successor takes it.
+    return { ...otherChanges, spaces: [...spaces, { ...successor, id: createUuid() }] };
 }
 
 /** Gives each tab, folder and group an id derived from `namespace`, and keeps the references between them. */
@@ -49,10 +47,10 @@ export function reassignContentIds(snapshot: SpaceSnapshot, namespace: string): 
 }
 
 /** Builds the Space that replaces the last one. Its id is the first undeleted one of a sequence common to all devices. */
-export function createReplacementSpace(deletedSpaceIds: readonly string[]): Pick<RecordLists, 'spaces' | 'themes'> {
+export function createReplacementSpace(deletedSyncIds: readonly string[]): Pick<RecordLists, 'spaces' | 'themes'> {
     let id = FIRST_SPACE_ID;
     do {
         id = deriveUuid('space', id);
-    } while (deletedSpaceIds.includes(id));
+    } while (deletedSyncIds.includes(id));
     return createPersonalSpace(id, deriveUuid('theme', id));
 }

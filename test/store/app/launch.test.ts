@@ -33,7 +33,6 @@ describe('launch', () => {
         const tab = {
             ...createTodayTab(FIRST_SPACE_ID, 'https://mail.example/inbox', -(2 ** 52), 1_800_000_000_001),
             updatedAt: 1_800_000_000_002,
-            filedAt: 1_800_000_000_003,
             changeId: 'change',
             zoom: 125,
             title: 'Tab\t"quoted" \\ 🌴 שלום',

@@ -120,19 +120,6 @@ describe('a submitted login', () => {
     });
 });
 
-describe("replacing a Space's id", () => {
-    it('leaves no offer, fill request or open lock for the Space that takes over the old id', async () => {
-        const { app, spaceId, frame } = await startOnLoginPage();
-        await frame.submitForm(BOB_SIGN_IN);
-        await frame.focusField();
-        await app.dispatch(unlockPasswords(spaceId));
-
-        await app.dispatch(commitChanges(() => ({ replacedSpaceIds: { [spaceId]: 'new-id' } })));
-
-        expect(app.getState().logins).toMatchObject({ saveOffers: [], fillRequest: null, lock: { status: 'locked' } });
-    });
-});
-
 describe('deleting a Space', () => {
     it("removes its current and previous passwords, and keeps another Space's", async () => {
         const { app, spaceId, frame } = await startOnLoginPage([ADA]);

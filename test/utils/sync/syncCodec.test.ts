@@ -2,7 +2,8 @@ import { FIRST_SPACE_ID } from '../../../src/constants/recordIds';
 import { DEFAULT_SEARCH_ENGINE } from '../../../src/constants/searchEngines';
 import { createFirstLaunchRecords } from '../../../src/utils/records/spaces';
 import { createTodayTab } from '../../../src/utils/records/tabs';
-import { decodeWireRecords, encodeWireRecords } from '../../../src/utils/sync/syncCodec';
+import { decodeWireRecords } from '../../../src/utils/sync/syncCodec';
+import { encodeWireRecords } from '../../fixtures/wireRecords';
 
 const WIRE_RECORDS = encodeWireRecords({
     ...createFirstLaunchRecords(),

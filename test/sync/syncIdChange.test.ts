@@ -4,8 +4,7 @@ import { importLogins } from '../../src/store/logins/importThunks';
 import { archiveItems } from '../../src/store/sidebar/removalThunks';
 import { selectSpaceTabs } from '../../src/store/tabs/tabSelectors';
 import { buildCredentials, pauseKeystoreWrites, previewEntries, readLoginRows } from '../fixtures/logins';
-import { findSpace, startDeviceBeforeIdReplacement, syncInOrder } from '../fixtures/syncDevices';
-import { captureWarnings } from '../support/expectedWarnings';
+import { findSpace, startDeviceBeforeSyncIdChange, syncInOrder } from '../fixtures/syncDevices';
 import { installFakeClock } from '../support/fakeClock';
 import { waitUntilIdle, type TestApp } from '../support/testApp';
 
@@ -14,14 +13,21 @@ let tabId: string;
 
 installFakeClock();
 beforeEach(async () => {
-    ({ device, tabId } = await startDeviceBeforeIdReplacement());
+    ({ device, tabId } = await startDeviceBeforeSyncIdChange());
 });
 
-const listWorkTabs = () => selectSpaceTabs(device.getState(), findSpace(device, 'Work').id);
+const listTabs = spaceName => selectSpaceTabs(device.getState(), findSpace(device, spaceName).id);
 
-describe("the Space that takes Personal's id", () => {
-    it('gets no login of a running import', async () => {
-        captureWarnings();
+describe("a Space whose syncId goes to the account's Space", () => {
+    it('keeps its id', async () => {
+        const { id } = findSpace(device, 'Personal');
+
+        await syncInOrder(device);
+
+        expect(findSpace(device, 'Personal').id).toBe(id);
+    });
+
+    it('gets every login of a running import', async () => {
         const entries = await previewEntries(device, FIRST_SPACE_ID, buildCredentials(120));
         const resumeKeystoreWrites = pauseKeystoreWrites(device);
         const loginImport = device.dispatch(importLogins(FIRST_SPACE_ID, entries));
@@ -29,17 +35,18 @@ describe("the Space that takes Personal's id", () => {
         const sync = syncInOrder(device);
         await waitUntilIdle();
         resumeKeystoreWrites();
-        const [{ addedCount }] = await Promise.all([loginImport, sync]);
+        await Promise.all([loginImport, sync]);
 
         expect(await readLoginRows(device, findSpace(device, 'Work').id)).toHaveLength(0);
-        expect(await readLoginRows(device, findSpace(device, 'Personal').id)).toHaveLength(addedCount);
+        expect(await readLoginRows(device, findSpace(device, 'Personal').id)).toHaveLength(120);
     });
 
-    it('gets no tab from a commit that was queued behind the replacement', async () => {
+    it('gets the tab of a commit that was queued behind the change', async () => {
         const { sqlConnection } = device.services;
         const { executeSql } = sqlConnection;
         sqlConnection.executeSql = (statement, parameters) => {
-            if (statement.startsWith('update "logins" set spaceId')) {
+            if (statement.startsWith('insert into "spaces"')) {
+                sqlConnection.executeSql = executeSql;
                 device.dispatch(addTab('https://personal.example/', { spaceId: FIRST_SPACE_ID, isPrivate: false }));
             }
             return executeSql(statement, parameters);
@@ -47,16 +54,15 @@ describe("the Space that takes Personal's id", () => {
 
         await syncInOrder(device);
 
-        expect(listWorkTabs()).toEqual([]);
-        expect(device.getState().notice?.message).toMatch(/Try again/);
+        expect([listTabs('Personal').length, listTabs('Work').length]).toEqual([2, 0]);
     });
 
-    it('gets no tab from an Undo that was offered before', async () => {
+    it('gets the tab of an Undo that was offered before', async () => {
         await device.dispatch(archiveItems(FIRST_SPACE_ID, [tabId]));
         await syncInOrder(device);
 
-        await device.getState().notice?.action?.onPress();
+        await device.getState().notice.action.onPress();
 
-        expect(listWorkTabs()).toEqual([]);
+        expect(listTabs('Personal')).toMatchObject([{ id: tabId }]);
     });
 });
