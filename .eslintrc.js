@@ -1,7 +1,33 @@
+const { readdirSync } = require('node:fs');
+
 /** Each directory may import only those after it. */
 const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'context', 'sync', 'store', 'storage', 'utils'];
 const BASE_DIRECTORIES = ['theme', 'constants', 'types'];
 const ISOLATED_DIRECTORIES = ['native', 'contentScripts'];
+
+/** A directory of the store may import only those before it. Those in one list may not import each other. */
+const STORE_LAYERS = [
+    'core',
+    'notice',
+    'settings',
+    'records',
+    'ui',
+    'selection',
+    'spaces',
+    'tabs',
+    'pages',
+    'searchEngines',
+    'browsing',
+    'splitGroups',
+    'sidebar',
+    'permissions',
+    'popups',
+    'downloads',
+    'prompts',
+    ['archive', 'bookmarks', 'history', 'links', 'logins', 'pageTools', 'syncStatus'],
+    'backup',
+    'app',
+];
 
 /** These packages need a device. */
 const NATIVE_PACKAGES = [
@@ -27,7 +53,22 @@ const ROOT_IMPORTS = [
 
 const toSourcePaths = directories => directories.map(directory => `./src/${directory}`);
 
+/** `RootState` comes from the root reducer; `core/types.ts` imports it as a type, which is the one exception. */
+function createStoreZone(directory) {
+    const layerIndex = STORE_LAYERS.findIndex(
+        layer => layer === directory || (Array.isArray(layer) && layer.includes(directory)),
+    );
+    if (layerIndex === -1) {
+        throw new Error(`src/store/${directory} is missing from STORE_LAYERS`);
+    }
+    const allowedDirectories = [...STORE_LAYERS.slice(0, layerIndex).flat(), directory];
+    return { target: `./src/store/${directory}`, from: './src/store', except: allowedDirectories };
+}
+
 const importZones = [
+    ...readdirSync(`${__dirname}/src/store`)
+        .filter(name => !name.startsWith('.'))
+        .map(createStoreZone),
     ...LAYERS.slice(1).map((layer, index) => ({
         target: `./src/${layer}`,
         from: toSourcePaths(LAYERS.slice(0, index + 1)),
