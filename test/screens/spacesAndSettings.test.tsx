@@ -234,7 +234,7 @@ describe("when sync gives a Space's syncId to another Space", () => {
         await pressControl(/^Content blocking/);
         await runAndSettle(() => syncInOrder(device));
 
-        await pressControl(/^Strict/, 'menuitem');
+        await pressControl('Strict', 'radio');
 
         expect(findSpace(device, 'Personal').blockingLevel).toBe('strict');
     });

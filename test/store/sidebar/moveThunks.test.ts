@@ -123,12 +123,12 @@ describe('a move to another Space', () => {
         expect([readOutline(app, spaceId), readOutline(app, workId)]).toEqual([{}, OUTLINE]);
     });
 
-    it('gives a Today tab a new id', async () => {
+    it('keeps the id of a Today tab', async () => {
         const { app, moveToWork } = await startWithTwoSpaces();
 
         await moveToWork(['a']);
 
-        expect(findTab(app, 'a').id).not.toBe('a');
+        expect(findTab(app, 'a').id).toBe('a');
     });
 
     it.each(['a', 'p', 'y'])('replaces the page of tab %s with one in the data store of that Space', async title => {

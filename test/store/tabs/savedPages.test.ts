@@ -26,7 +26,7 @@ import { readStoredText, restartTestApp } from '../../support/testApp';
 const OTHER_URL = getUrl('other');
 
 describe('saving a Today tab', () => {
-    it('gives it a new id and keeps its page on screen', async () => {
+    it('keeps the same tab on screen', async () => {
         const { app, spaceId } = await startAppWithOutline({ folders: [{ F: [] }], today: ['a'] });
         const pageId = await browseInTab(app, 'a');
 
@@ -34,11 +34,11 @@ describe('saving a Today tab', () => {
 
         const { id: tabId, folderId, savedUrl } = findTab(app, 'Mine');
         expect({ folderId, savedUrl }).toEqual({ folderId: 'F', savedUrl: getUrl('a') });
-        expect(tabId).not.toBe('a');
+        expect(tabId).toBe('a');
         expect(selectCurrentPage(app.getState())).toMatchObject({ id: pageId, tabId });
     });
 
-    it('is reverted by Undo without reusing the deleted id or reloading the page', async () => {
+    it('is reverted by Undo without reloading the page', async () => {
         const { app } = await startAppWithOutline({ today: ['a', 'b'] });
         const pageId = await browseInTab(app, 'b');
         await app.dispatch(pinTab('b'));
@@ -46,7 +46,6 @@ describe('saving a Today tab', () => {
         await pressUndo(app);
 
         expect(readOutline(app)).toEqual({ today: ['a', 'b'] });
-        expect(findTab(app, 'b').id).not.toBe('b');
         expect(selectCurrentPage(app.getState())?.id).toBe(pageId);
     });
 
