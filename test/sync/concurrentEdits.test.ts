@@ -6,7 +6,6 @@ import { moveItems } from '../../src/store/sidebar/moveThunks';
 import { archiveItems, closeItems } from '../../src/store/sidebar/removalThunks';
 import { saveLink, saveTab } from '../../src/store/sidebar/savedPageThunks';
 import { selectSidebarRows } from '../../src/store/sidebar/sidebarSelectors';
-import { selectFolderTree } from '../../src/store/tabs/folderSelectors';
 import { selectSpaceContents } from '../../src/store/tabs/spaceContentsSelectors';
 import { groupTabs } from '../../src/utils/records/splitGroupRules';
 import { openLoadedTab } from '../fixtures/browsing';
@@ -24,7 +23,7 @@ beforeEach(async () => {
 });
 
 const syncBothWays = () => syncInOrder(phone, tablet, phone);
-const readFolderTree = () => selectFolderTree(phone.getState(), spaceId);
+const readFolderTree = () => selectSpaceContents(phone.getState(), spaceId);
 const commitGroup = (device, tabIds) => device.dispatch(commitChanges(({ records }) => groupTabs(records, tabIds)));
 
 it('keeps a page saved when another device browses in its stale Today tab a day later', async () => {

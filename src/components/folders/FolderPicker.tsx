@@ -6,7 +6,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useFolderPrompt } from '../../hooks/sidebar/useFolderPrompt';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectScopeName } from '../../store/spaces/spaceSelectors';
-import { selectFolderTree } from '../../store/tabs/folderSelectors';
+import { selectSpaceContents } from '../../store/tabs/spaceContentsSelectors';
 import { SPACING } from '../../theme/tokens';
 import { formatFolderPath, getIndentWidth, listFolderChoices, type FolderChoice } from '../../utils/sidebar/folders';
 import { AppText } from '../AppText';
@@ -33,7 +33,7 @@ interface FolderPickerProps {
 export function FolderPicker(props: FolderPickerProps): ReactNode {
     const { spaceId, selectedFolderId, excludedIds, header, onChooseFolder } = props;
     const askToCreateFolder = useFolderPrompt(spaceId);
-    const tree = useAppSelector(state => selectFolderTree(state, spaceId));
+    const tree = useAppSelector(state => selectSpaceContents(state, spaceId));
     const spaceName = useAppSelector(state => selectScopeName(state, { spaceId, isPrivate: false }));
     const [query, setQuery] = useState('');
     const choices = useMemo(() => listFolderChoices(tree, query, excludedIds), [tree, query, excludedIds]);

@@ -7,7 +7,7 @@ import { saveTextFile } from '../browsing/saveTextFile';
 import type { AppThunk } from '../core/types';
 import { commitChanges, type ChangeRule } from '../records/commitChanges';
 import { requireSpace } from '../spaces/spaceThunks';
-import { selectFolderTree } from '../tabs/folderSelectors';
+import { selectSpaceContents } from '../tabs/spaceContentsSelectors';
 
 export interface BookmarkImportPreview {
     fileName: string;
@@ -28,7 +28,7 @@ export function previewBookmarkImport(
         assertBookmarkFileSize(file.byteCount);
         onProgress?.(0);
         const bookmarks = await parseBookmarkHtml(await file.readText(), onProgress);
-        const { summary } = planBookmarkImport(selectFolderTree(getState(), spaceId), bookmarks);
+        const { summary } = planBookmarkImport(selectSpaceContents(getState(), spaceId), bookmarks);
         return { fileName: file.name, bookmarks, summary };
     };
 }
@@ -46,7 +46,7 @@ export function importBookmarks(
 
         // The Space may have changed since the preview, so the plan is made again inside the commit.
         const buildChanges: ChangeRule = async state => {
-            const tree = selectFolderTree(state, requireSpace(state, spaceId).id);
+            const tree = selectSpaceContents(state, requireSpace(state, spaceId).id);
             const plan = planBookmarkImport(tree, bookmarks);
             const records = await buildImportRecords(tree, spaceId, plan);
             summary = plan.summary;
@@ -66,7 +66,7 @@ export function importBookmarks(
 export function exportBookmarks(spaceId: string): AppThunk<Promise<boolean>> {
     return async (dispatch, getState) => {
         const { name } = requireSpace(getState(), spaceId);
-        const html = formatBookmarkHtml(toBookmarkNodes(selectFolderTree(getState(), spaceId)));
+        const html = formatBookmarkHtml(toBookmarkNodes(selectSpaceContents(getState(), spaceId)));
         return dispatch(saveTextFile(`Atoll Bookmarks - ${name}.html`, 'text/html', html));
     };
 }

@@ -52,7 +52,7 @@ function updateLivePages(maxHiddenCount: number): AppThunk {
  * evicts the least recently used.
  */
 export function reconcilePages(context: EffectContext): void {
-    const { dispatch, getState, onStateChange, onForeground, addCleanup, services } = context;
+    const { dispatch, onStateChange, onForeground, addCleanup, services } = context;
     onStateChange(selectOrphanedPageIds, pageIds => dispatch(destroyPages(pageIds)));
     onStateChange(selectTabsWithoutPage, tabs => tabs.forEach(tab => dispatch(restorePage(tab))));
     onStateChange(selectVisiblePageIds, () => dispatch(updateLivePages(MAX_HIDDEN_LIVE_PAGE_COUNT)));

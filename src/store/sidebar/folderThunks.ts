@@ -5,7 +5,7 @@ import { assignPositions } from '../../utils/sidebar/moveRules';
 import type { AppThunk } from '../core/types';
 import { commitChanges } from '../records/commitChanges';
 import { requireSpace } from '../spaces/spaceThunks';
-import { selectFolderTree } from '../tabs/folderSelectors';
+import { selectSpaceContents } from '../tabs/spaceContentsSelectors';
 
 /** Adds a folder at the end of `parentId`, or of the root if that is null. Resolves its id, or null on failure. */
 export function createFolder(spaceId: string, parentId: string | null, name: string): AppThunk<Promise<string | null>> {
@@ -13,7 +13,7 @@ export function createFolder(spaceId: string, parentId: string | null, name: str
         const folder = createRootFolder(spaceId, name.trim());
         const changes = await dispatch(
             commitChanges((state, now) => {
-                const tree = selectFolderTree(state, requireSpace(state, spaceId).id);
+                const tree = selectSpaceContents(state, requireSpace(state, spaceId).id);
                 const items = assignPositions(tree, [folder], { kind: 'folder', folderId: parentId }, now);
                 return { folders: items.filter(isFolder), tabs: filterTabs(items) };
             }),

@@ -6,7 +6,6 @@ import { resolveItems } from '../../utils/sidebar/spaceContents';
 import type { AppThunk, RootState } from '../core/types';
 import { selectSpace } from '../spaces/spaceSelectors';
 import { requireSpace } from '../spaces/spaceThunks';
-import { selectFolderTree } from '../tabs/folderSelectors';
 import { selectSpaceContents } from '../tabs/spaceContentsSelectors';
 import { commitWithUndo } from './undoThunks';
 
@@ -27,7 +26,7 @@ export function moveItems(spaceId: string, itemIds: readonly string[], target: M
         if (target.kind !== 'space') {
             return moveWithinSpace(state.records, contents, items, target, now);
         }
-        const targetTree = selectFolderTree(state, requireSpace(state, target.spaceId).id);
+        const targetTree = selectSpaceContents(state, requireSpace(state, target.spaceId).id);
         return moveBetweenSpaces(state.records, contents, items, target.spaceId, targetTree);
     };
     return (dispatch, getState) =>

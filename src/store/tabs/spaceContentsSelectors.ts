@@ -7,8 +7,13 @@ import type { SpaceContents, TabTree } from '../../utils/sidebar/spaceContents';
 import { buildTabLists, EMPTY_TAB_LISTS, type TabLists } from '../../utils/sidebar/tabLists';
 import type { RootState } from '../core/types';
 import { selectCurrentSpaceId } from '../spaces/spaceSelectors';
-import { selectSpaceFolders } from './folderSelectors';
 import { selectSpaceTabs } from './tabSelectors';
+
+/** A Space's folders, in no particular order. */
+export const selectSpaceFolders = createSelector(
+    [(state: RootState) => state.records.folders, (_state: RootState, spaceId: string) => spaceId],
+    (folders, spaceId): Folder[] => Array.from(folders.values()).filter(folder => folder.spaceId === spaceId),
+);
 
 function selectSplitGroupsById(state: RootState): RecordMaps['splitGroups'] {
     return state.records.splitGroups;

@@ -2,7 +2,7 @@ import type { Folder, Tab } from '../../types/records';
 import type { TabPlacement } from '../../types/sidebar';
 import { groupByKey } from '../collections';
 import { mergeByOrder } from '../records/order';
-import { buildTabLists, type TabLists } from './tabLists';
+import type { TabLists } from './tabLists';
 
 export type TreeItem<Item extends TabPlacement = Tab> = Item | Folder;
 
@@ -57,10 +57,6 @@ export function assembleFolderTree<Item extends TabPlacement>(
         childrenByFolderId: new Map(folders.map(({ id }) => [id, listChildren(id)])),
         parentByFolderId,
     };
-}
-
-export function buildFolderTree(folders: readonly Folder[], tabs: readonly Tab[]): FolderTree {
-    return assembleFolderTree(folders, buildTabLists(tabs));
 }
 
 export function getChildren<Item extends TabPlacement>(tree: FolderTree<Item>, folderId: string): TreeItem<Item>[] {

@@ -1,5 +1,5 @@
 import { MAX_URL_LENGTH } from '../../constants/pageLimits';
-import type { ChangeSet, RecordMaps, Tab } from '../../types/records';
+import type { ChangeSet, RecordMaps } from '../../types/records';
 import type { Container, ContainerPosition } from '../../types/sidebar';
 import { groupByKey } from '../collections';
 import { insertAtIndex } from '../records/order';

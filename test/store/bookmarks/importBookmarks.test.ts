@@ -3,7 +3,7 @@ import { FIRST_SPACE_ID } from '../../../src/constants/recordIds';
 import { deleteSpace } from '../../../src/store/app/spaceDeletion';
 import { importBookmarks, previewBookmarkImport } from '../../../src/store/bookmarks/bookmarkThunks';
 import { renameFolder } from '../../../src/store/sidebar/folderThunks';
-import { selectFolderTree, selectSpaceFolders } from '../../../src/store/tabs/folderSelectors';
+import { selectSpaceContents, selectSpaceFolders } from '../../../src/store/tabs/spaceContentsSelectors';
 import type { BookmarkNode } from '../../../src/types/bookmarks';
 import { formatBookmarkHtml } from '../../../src/utils/bookmarks/bookmarkHtml';
 import { createLink, createLinks, importBookmarkFile, readSavedNodes } from '../../fixtures/bookmarks';
@@ -158,7 +158,9 @@ describe('a repeated import', () => {
 
     it('adds nothing after the import folder was renamed', async () => {
         const app = await startWithImport(NODES);
-        await app.dispatch(renameFolder(selectFolderTree(app.getState(), FIRST_SPACE_ID).rootFolders[0].id, 'Chrome'));
+        await app.dispatch(
+            renameFolder(selectSpaceContents(app.getState(), FIRST_SPACE_ID).rootFolders[0].id, 'Chrome'),
+        );
 
         await importNodes(app, NODES);
 

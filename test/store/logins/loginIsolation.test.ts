@@ -4,7 +4,6 @@ import { selectVisibleSaveOffer } from '../../../src/store/logins/loginSelectors
 import { addLogin, deleteLogins, readLoginPassword } from '../../../src/store/logins/manageThunks';
 import { unlockPasswords } from '../../../src/store/logins/passwordLock';
 import { acceptSaveOffer, excludeOfferedOrigin } from '../../../src/store/logins/saveThunks';
-import { commitChanges } from '../../../src/store/records/commitChanges';
 import { addSpace } from '../../fixtures/browsing';
 import {
     ADA,

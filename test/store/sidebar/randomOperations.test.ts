@@ -8,8 +8,7 @@ import { dropRow } from '../../../src/store/sidebar/reorderThunks';
 import { selectSidebarRows } from '../../../src/store/sidebar/sidebarSelectors';
 import { multiSelectStarted } from '../../../src/store/sidebar/sidebarSlice';
 import { selectSpaces } from '../../../src/store/spaces/spaceSelectors';
-import { selectFolderTree } from '../../../src/store/tabs/folderSelectors';
-import { selectCurrentTabTree } from '../../../src/store/tabs/spaceContentsSelectors';
+import { selectSpaceContents, selectCurrentTabTree } from '../../../src/store/tabs/spaceContentsSelectors';
 import { filterTabs, isFolder, isInCycle, listTreeItems } from '../../../src/utils/sidebar/folderTree';
 import { addSpace } from '../../fixtures/browsing';
 import { pressUndo, readOutline, startAppWithOutline, toOutline } from '../../fixtures/sidebar';
@@ -57,7 +56,7 @@ async function readStoredTitles(app: TestApp) {
 /** Resolves the titles of the tabs that the operation is expected to delete. */
 async function runOperation(app: TestApp, { kind, spaceIndex, itemIndexes, targetIndex }: Operation) {
     const [spaceId, otherSpaceId] = [getSpaceIds(app)[spaceIndex], getSpaceIds(app)[1 - spaceIndex]];
-    const items = listTreeItems(selectFolderTree(app.getState(), spaceId));
+    const items = listTreeItems(selectSpaceContents(app.getState(), spaceId));
     const itemIds = itemIndexes.flatMap(index => items[index % items.length]?.id ?? []);
     const folderIds = [null, ...items.filter(isFolder).map(({ id }) => id)];
     app.dispatch(noticeDismissed());

@@ -1,5 +1,6 @@
 import { listFolderChoices, validateFolderName } from '../../../src/utils/sidebar/folders';
-import { buildFolderTree } from '../../../src/utils/sidebar/folderTree';
+import { assembleFolderTree } from '../../../src/utils/sidebar/folderTree';
+import { buildTabLists } from '../../../src/utils/sidebar/tabLists';
 import { buildRecords, toOutline } from '../../fixtures/sidebar';
 
 const OUTLINE = { pinned: ['p'], folders: [{ A: ['a', { B: [{ Café: ['c'] }] }, 'z'] }], today: ['t', 'u'] };
@@ -9,7 +10,9 @@ function setParent(folderId: string, parentId: string) {
     return folders.map(folder => (folder.id === folderId ? { ...folder, parentId } : folder));
 }
 
-describe('buildFolderTree', () => {
+const buildFolderTree = (folderList, tabList) => assembleFolderTree(folderList, buildTabLists(tabList));
+
+describe('assembleFolderTree', () => {
     it('sorts pages and subfolders together by order', () => {
         const tree = buildFolderTree([...folders].reverse(), [...tabs].reverse());
 
