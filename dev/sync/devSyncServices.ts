@@ -4,8 +4,12 @@ import type { Services } from '../../src/types/services';
 import { TEST_TOKEN_PATH } from './testTokenPath';
 
 /** `?account=<name>` in the preview's URL selects the test account, and `?account=none` simulates having none. */
+function getSubject(): string {
+    return new URLSearchParams(location.search).get('account') || 'default';
+}
+
 async function requestIdToken(): Promise<IdTokenResult> {
-    const subject = new URLSearchParams(location.search).get('account') || 'default';
+    const subject = getSubject();
     if (subject === 'none') {
         return { status: 'noAccount' };
     }
@@ -13,13 +17,17 @@ async function requestIdToken(): Promise<IdTokenResult> {
     if (!response.ok) {
         throw new Error(`Test token issuer returned HTTP status ${response.status}`);
     }
-    return { status: 'issued', idToken: await response.text() };
+    return { status: 'issued', idToken: await response.text(), userId: subject };
 }
 
 /** The app's real HTTP client, through the proxy of `createDevSyncPlugin`, and a test cloud account. */
 export function createDevSyncServices(): Pick<Services, 'cloudAccount' | 'syncClient'> {
     return {
-        cloudAccount: { providerName: 'Test Account', requestIdToken },
+        cloudAccount: {
+            providerName: 'Test Account',
+            requestIdToken,
+            getCredentialState: async userId => (userId === getSubject() ? 'authorized' : 'revoked'),
+        },
         syncClient: createHttpSyncClient(location.origin),
     };
 }

@@ -3,4 +3,5 @@ import NativePrivacy from './specs/NativePrivacy';
 
 export const screenPrivacy: ScreenPrivacy = {
     setProtected: isProtected => NativePrivacy.setScreenProtected(isProtected),
+    setKeyboardPrivate: isPrivate => NativePrivacy.setKeyboardPrivate(isPrivate),
 };

@@ -31,6 +31,18 @@ export interface Connectivity {
 export interface ScreenPrivacy {
     /** While protected, the app switcher shows no snapshot of the app's content. */
     setProtected(isProtected: boolean): void;
+    /** While private, Android's keyboard learns nothing from the app's own text fields. */
+    setKeyboardPrivate(isPrivate: boolean): void;
+}
+
+export interface LocaleSettings {
+    /** The locale of the device's formats in BCP 47, such as `en-GB`. */
+    languageTag: string;
+    uses24HourClock: boolean;
+}
+
+export interface DeviceLocale {
+    getSettings(): LocaleSettings;
 }
 
 export type HapticKind = 'selection' | 'impact';

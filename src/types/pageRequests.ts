@@ -1,4 +1,5 @@
-export type DevicePermissionKind = 'camera' | 'mic' | 'location';
+/** `protectedMedia` is the device identifier that DRM asks for on Android. It needs no permission of the system's. */
+export type DevicePermissionKind = 'camera' | 'mic' | 'location' | 'protectedMedia';
 
 /** `origin` is always the serialized origin that the engine reports for the requesting frame or server. */
 export interface PermissionRequest {
@@ -11,6 +12,8 @@ export interface HttpAuthRequest {
     kind: 'httpAuth';
     origin: string;
     realm: string;
+    /** True if the server refused the previous answer. */
+    isRetry: boolean;
 }
 
 export interface DialogRequest {
@@ -21,6 +24,7 @@ export interface DialogRequest {
     defaultText: string;
 }
 
+/** Unlike the other requests, it stays open when its page navigates. */
 export interface DownloadRequest {
     kind: 'download';
     origin: string;

@@ -31,21 +31,36 @@ export interface Files {
     /** Shows the system's save sheet. Resolves true once the copy is complete, or false if the user cancels. */
     saveFile(filePath: string, mimeType: string): Promise<boolean>;
     deleteFile(filePath: string): Promise<void>;
-    /** Deletes every temporary file: exports, downloads and photos taken for an upload. */
+    /** Deletes every temporary file: exports, shared copies and photos taken for an upload. */
     deleteTemporaryFiles(): Promise<void>;
+}
+
+export interface AppShortcut {
+    title: string;
+    /** An `atoll:` URL, which also identifies the shortcut. */
+    url: string;
 }
 
 /** Links and text that other apps share with Atoll or ask it to open. */
 export interface IncomingLinks {
-    /** Removes and returns the queued items, oldest first. An item is a URL or text that may contain one. */
+    /** Removes and returns the queued items, oldest first. An item is shared text, or an http(s) or `atoll:` URL. */
     takeQueuedTexts(): Promise<string[]>;
     /** Calls `listener` whenever the queue may have new items. */
     subscribe(listener: () => void): Unsubscribe;
+    /** Replaces the app icon's shortcuts with as many of these as the system shows. Choosing one queues its `url`. */
+    setShortcuts(shortcuts: AppShortcut[]): void;
 }
 
 export interface ExternalApps {
-    /** Opens a non-http URL in another app. Rejects if no app handles it. */
+    /**
+     * Opens a non-http URL in another app, and rejects if none handles it. Android sends it to browsable activities
+     * only, and clears the component, selector and flags of an `intent:` URL.
+     */
     openUrl(url: string): Promise<void>;
+    /** Opens an http(s) URL in the app that claims it, never in a browser. Resolves false if there is none. */
+    openAppLink(url: string): Promise<boolean>;
+    /** Shows a downloaded file: in Quick Look on iOS, in another app on Android. Resolves false if nothing can. */
+    openFile(filePath: string, mimeType: string): Promise<boolean>;
     /** False on iOS, where a default browser needs an entitlement from Apple. */
     canBecomeDefaultBrowser: boolean;
     /** Shows the system's prompt, and resolves whether Atoll is the default browser afterwards. */

@@ -8,6 +8,7 @@ const NOUN_BY_KIND: Record<PermissionKind, string> = {
     camera: 'camera',
     mic: 'microphone',
     location: 'location',
+    protectedMedia: 'protected content ID',
     notifications: 'notifications',
     popups: 'pop-ups',
     blocking: 'ads and trackers',

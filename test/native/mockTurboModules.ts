@@ -6,10 +6,12 @@ function createModuleMock(methodNames) {
 
 /** Mocks of the native side only: importing this first lets the adapters run over the libraries' real JavaScript. */
 const turboModules = {
+    ExternalApps: createModuleMock(['openUrl']),
     FileAccess: {
         ...createModuleMock(['cp', 'exists', 'mkdir', 'readFile', 'unlink', 'writeFile']),
         getConstants: () => ({}),
     },
+    IncomingLinks: {},
     Privacy: { getTemporaryDirectory: async () => '/cache/temporary' },
     RNCWebViewModule: {},
     RNDocumentPicker: createModuleMock(['pick', 'releaseSecureAccess', 'writeDocuments']),
@@ -19,7 +21,15 @@ const turboModules = {
     },
     RNShare: { ...createModuleMock(['isBase64File', 'open']), getConstants: () => ({}) },
     RNViewShot: {},
-    WebEngine: createModuleMock(['answerRequest', 'exportPdf', 'onEngineEvent', 'setBlockingPolicy']),
+    WebEngine: createModuleMock([
+        'answerRequest',
+        'exportPdf',
+        'onEngineEvent',
+        'setBlockingPolicy',
+        'setCertificateExceptions',
+        'setLinkScope',
+        'setPageStateId',
+    ]),
 };
 
 Object.assign(NativeModules, turboModules);

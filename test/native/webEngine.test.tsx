@@ -91,6 +91,25 @@ describe('webEngine', () => {
         expect(WebEngine.setBlockingPolicy).toHaveBeenCalledWith('page-1', 'strict', { 'https://a.example': 'off' });
     });
 
+    it('passes certificate exceptions as a map from host to fingerprints', () => {
+        webEngine.setCertificateExceptions('page-1', [
+            { host: 'nas', fingerprint: 'aa' },
+            { host: 'constructor', fingerprint: 'bb' },
+            { host: 'nas', fingerprint: 'cc' },
+        ]);
+
+        expect(WebEngine.setCertificateExceptions).toHaveBeenCalledWith('page-1', {
+            nas: ['aa', 'cc'],
+            constructor: ['bb'],
+        });
+    });
+
+    it.each(['setLinkScope', 'setPageStateId'])('passes an empty string for null in %s', methodName => {
+        webEngine[methodName]('page-1', null);
+
+        expect(WebEngine[methodName]).toHaveBeenCalledWith('page-1', '');
+    });
+
     it('passes an empty string for each absent field of an answer', () => {
         webEngine.answerRequest('page-1', 'request-1', { isAccepted: true, username: 'ada' });
 

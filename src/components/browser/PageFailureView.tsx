@@ -1,3 +1,4 @@
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -34,6 +35,31 @@ function describePageFailure({ reason, url }: PageFailure): StatusMessageProps {
             icon: ShieldAlert,
             title: "This connection isn't private",
             message: `The certificate of ${host} isn't valid, so someone could be impersonating the site. Atoll won't open it.`,
+        },
+        clientCertificate: {
+            icon: ShieldAlert,
+            title: 'This site needs a certificate',
+            message: `${host} asks for a certificate from your device, which Atoll can't send. Ask its owner for another way to sign in.`,
+        },
+        handshake: {
+            icon: ShieldAlert,
+            title: "Can't connect securely",
+            message: `Atoll and ${host} couldn't agree on a secure connection. Check the address, or tell the site's owner.`,
+        },
+        redirectLoop: {
+            icon: TriangleAlert,
+            title: 'This page keeps redirecting',
+            message: `${host} redirected too many times. Clearing its cookies in Site Settings may help.`,
+        },
+        httpError: {
+            icon: TriangleAlert,
+            title: "This page isn't working",
+            message: `${host} answered with an error. Check the address, or try again later.`,
+        },
+        unsafe: {
+            icon: OctagonAlert,
+            title: 'This site is unsafe',
+            message: `Google Safe Browsing reports that ${host} may steal your information or install harmful software. Atoll won't open it.`,
         },
         storeUnavailable: {
             icon: ShieldAlert,

@@ -5,6 +5,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Mic from 'lucide-react-native/icons/mic';
 import Shield from 'lucide-react-native/icons/shield';
+import Tv from 'lucide-react-native/icons/tv';
 import type { ReactNode } from 'react';
 import type { PermissionKind, PermissionValue } from '../../types/permissions';
 import { ChoiceRow, type Choice } from '../ChoiceRow';
@@ -38,6 +39,12 @@ const CONTENT_BY_KIND: Record<PermissionKind, RowContent> = {
     camera: { title: 'Camera', icon: Camera, choices: STANDARD_CHOICES },
     mic: { title: 'Microphone', icon: Mic, choices: STANDARD_CHOICES },
     location: { title: 'Location', icon: MapPin, choices: STANDARD_CHOICES },
+    protectedMedia: {
+        title: 'Protected content',
+        icon: Tv,
+        choices: STANDARD_CHOICES,
+        note: 'Music and video sites need this. It lets them identify your device.',
+    },
     notifications: {
         title: 'Notifications',
         icon: Bell,

@@ -23,7 +23,8 @@ export function trackPageState({ dispatch, getState, onPageEvent, onScriptMessag
         const documentFields = navigationType === 'sameDocument' ? {} : { ...NEW_DOCUMENT_FIELDS, title: '' };
         dispatch(pageUpdated({ id, url, ...documentFields }));
     });
-    onPageEvent('pageStateChanged', ({ title, canGoBack, canGoForward, isLoading, isCapturing }, { id }) => {
+    onPageEvent('pageStateChanged', ({ title, canGoBack, canGoForward, isLoading, captureKinds }, { id }) => {
+        const isCapturing = captureKinds.length > 0;
         const truncatedTitle = title.slice(0, MAX_TITLE_LENGTH);
         dispatch(pageUpdated({ id, title: truncatedTitle, canGoBack, canGoForward, isLoading, isCapturing }));
     });
