@@ -1,7 +1,6 @@
 // The messages between the preview (in the developer's browser), the Node host, and the pages that the host runs.
 import type { EngineEvent } from '../src/types/engineEvents';
 import type { Size } from '../src/types/layout';
-import type { DevicePermissionKind } from '../src/types/pageRequests';
 import type { KeyValueStore, SecretStore, SqlConnection } from '../src/types/persistence';
 import type { WebEngine } from '../src/types/webEngine';
 
@@ -25,13 +24,26 @@ export type PageInput =
     | { kind: 'key'; shortcut: string }
     | { kind: 'text'; text: string };
 
-export interface EngineCommands extends Omit<WebEngine, 'PageView' | 'subscribe' | 'setBlockingPolicy' | 'exportPdf'> {
+export interface UploadedFile {
+    name: string;
+    mimeType: string;
+    base64: string;
+}
+
+/** The members of `WebEngine` that dev/preview implements itself. */
+type PreviewMemberName = 'PageView' | 'subscribe' | 'exportPdf' | 'printPage' | 'setSystemAutofill';
+
+export interface EngineCommands extends Omit<WebEngine, PreviewMemberName> {
     mountPage(pageId: string, size: Size): void;
     unmountPage(pageId: string): void;
     resizePage(pageId: string, size: Size): void;
     sendInput(pageId: string, input: PageInput): void;
     /** Resolves the PDF in base64. */
     renderPdf(pageId: string): Promise<string>;
+    /** Resolves the content of a downloaded file in base64. */
+    readDownload(filePath: string): Promise<string>;
+    /** Answers the page's latest `fileChooser` message. */
+    chooseFiles(pageId: string, files: UploadedFile[]): void;
 }
 
 export type HostCommands = EngineCommands & SqlConnection & KeyValueStore & SecretStore;
@@ -40,35 +52,24 @@ export type HostMessage =
     | { kind: 'result'; callId: number; value: unknown }
     | { kind: 'error'; callId: number; message: string }
     | { kind: 'event'; event: EngineEvent }
+    | { kind: 'fileChooser'; pageId: string; isMultiple: boolean }
     | { kind: 'frame'; pageId: string; jpegBase64: string };
 
-/** What the page script posts to the host. */
-export type PageMessage =
-    | { kind: 'scriptEvent'; body: string }
-    | { kind: 'scriptRequest'; body: string }
-    | { kind: 'permissionRequest'; callId: number; permissionKinds: DevicePermissionKind[] }
-    | { kind: 'documentState'; changes: Partial<DocumentState> }
-    | { kind: 'linkLongPressed'; url: string; text: string }
-    | { kind: 'externalNavigation'; url: string; hasUserGesture: boolean }
-    | { kind: 'findResult'; matchCount: number; activeMatchIndex: number };
-
-export interface DocumentState {
-    title: string;
-    isCapturing: boolean;
-}
-
-export interface PageSettings {
+/** The settings of a page that dev/pageScript applies. */
+export interface DocumentSettings {
     isActive: boolean;
     isMediaSuspended: boolean;
     zoomPercent: number;
+    linkScope: string | null;
 }
 
 /** What the host calls in a page, through the `atollPageScript` global. */
 export interface PageScript {
-    applySettings(settings: PageSettings): void;
+    applySettings(settings: DocumentSettings): void;
     findText(query: string): void;
     findNextMatch(isForward: boolean): void;
     stopFinding(): void;
+    stopCapture(): void;
     receiveReply(body: string): void;
     receivePermissionAnswer(callId: number, isGranted: boolean): void;
 }

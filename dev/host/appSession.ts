@@ -5,8 +5,7 @@ import { logError } from '../../src/utils/log';
 import type { HostCommands, HostMessage } from '../protocol';
 import type { DevSettings } from '../settings';
 import { createSqliteConnection } from '../sqliteConnection';
-import { DataStores } from './dataStores';
-import { createEngineCommands } from './engineCommands';
+import { startEngine } from './engineCommands';
 import { KeyValueFile } from './keyValueFile';
 
 export interface AppSession {
@@ -28,9 +27,9 @@ export function startAppSession(
     const sqlConnection = createSqliteConnection(path.join(dataDirectory, 'atoll.sqlite'));
     const keyValues = new KeyValueFile(path.join(dataDirectory, 'keyValues.json'));
     const secrets = new KeyValueFile(path.join(dataDirectory, 'secrets.json'));
-    const dataStores = new DataStores(path.join(dataDirectory, 'stores'), chromiumPath);
+    const engine = startEngine(dataDirectory, chromiumPath, sendMessage);
     const commands: HostCommands = {
-        ...createEngineCommands(dataStores, sendMessage),
+        ...engine.commands,
         executeSql: sqlConnection.executeSql,
         getItem: async key => keyValues.getValue(key),
         setItem: async (key, value) => keyValues.setValue(key, value),
@@ -60,7 +59,7 @@ export function startAppSession(
     async function releaseResources(): Promise<void> {
         socket.close();
         sqlConnection.close();
-        await Promise.all([previousSessionClosed, dataStores.closeStores()]);
+        await Promise.all([previousSessionClosed, engine.close()]);
     }
 
     const closeSession = (): Promise<void> => (closePromise ??= releaseResources());

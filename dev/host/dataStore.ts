@@ -2,12 +2,15 @@ import { appendFileSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { BrowserContext } from '@playwright/test';
 import { getHttpOrigin, getSite } from '../../src/utils/url/url';
+import type { Emitter } from '../emitter';
+import { observeDownloadProgress, type DownloadProgress } from './downloadProgress';
 import { launchContext } from './launchContext';
 import { persistSessionCookies } from './sessionCookies';
 import { ignoreTeardownError } from './webView/pageSession';
 
 export interface DataStore {
     context: BrowserContext;
+    downloadProgress: Emitter<DownloadProgress>;
     /** Clears the cookies and storage of `site`, or of every site if it is null, and the whole HTTP cache. */
     clearData(site: string | null): Promise<void>;
     close(): Promise<void>;
@@ -30,19 +33,26 @@ function recordOrigins(context: BrowserContext, profileDirectory: string | null)
     return origins;
 }
 
-/** `initScript` runs in every frame before the page's scripts. */
+export interface StoreOptions {
+    chromiumPath: string;
+    /** Where Chromium writes a download until it is complete. */
+    transferDirectory: string;
+    /** Runs in every frame before the page's scripts. */
+    initScript: string;
+}
+
 export async function openDataStore(
-    chromiumPath: string,
     profileDirectory: string | null,
-    initScript: string,
+    { chromiumPath, transferDirectory, initScript }: StoreOptions,
 ): Promise<DataStore> {
-    const context = await launchContext(chromiumPath, profileDirectory);
+    const context = await launchContext(chromiumPath, profileDirectory, transferDirectory);
     const origins = recordOrigins(context, profileDirectory);
     const saveSessionCookies = profileDirectory ? await persistSessionCookies(context, profileDirectory) : null;
     await context.addInitScript(initScript);
 
     return {
         context,
+        downloadProgress: await observeDownloadProgress(context, transferDirectory),
         async clearData(site) {
             const isIncluded = (hostname: string): boolean => site === null || getSite(hostname) === site;
             for (const { domain } of await context.cookies()) {

@@ -1,7 +1,8 @@
 import { mkdirSync } from 'node:fs';
 import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { openDataStore, type DataStore } from './dataStore';
+import { openDataStore, type DataStore, type StoreOptions } from './dataStore';
+import { PageStates } from './pageStates';
 
 const DATA_STORE_ID_PATTERN = /^(private-)?[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
@@ -13,7 +14,7 @@ export class DataStores {
 
     constructor(
         private readonly rootDirectory: string,
-        private readonly chromiumPath: string,
+        private readonly options: Omit<StoreOptions, 'initScript'>,
     ) {
         mkdirSync(rootDirectory, { recursive: true });
     }
@@ -21,9 +22,14 @@ export class DataStores {
     openStore(dataStoreId: string): Promise<DataStore> {
         const store =
             this.openStores.get(dataStoreId) ??
-            openDataStore(this.chromiumPath, this.getProfileDirectory(dataStoreId), this.initScript);
+            openDataStore(this.getProfileDirectory(dataStoreId), { ...this.options, initScript: this.initScript });
         this.openStores.set(dataStoreId, store);
         return store;
+    }
+
+    getPageStates(dataStoreId: string): PageStates {
+        const profileDirectory = this.getProfileDirectory(dataStoreId);
+        return new PageStates(profileDirectory && path.join(profileDirectory, 'pageStates'));
     }
 
     async listStores(): Promise<string[]> {

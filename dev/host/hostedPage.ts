@@ -2,67 +2,82 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { Size } from '../../src/types/layout';
 import { isHttpUrl } from '../../src/utils/url/url';
-import type { HostMessage, PageSettings } from '../protocol';
+import type { HostMessage } from '../protocol';
 import type { DataStore } from './dataStore';
+import type { DataStores } from './dataStores';
+import type { Downloads, DownloadSource } from './downloads';
+import { PageHistory } from './pageHistory';
 import { attachWebView, type WebView } from './webView/attachWebView';
-import { ignoreTeardownError, type PageEvent } from './webView/pageSession';
+import { ignoreTeardownError, type PageEvent, type PageSettings, type WindowRequest } from './webView/pageSession';
 
 export interface PageRegistry {
     pages: Map<string, HostedPage>;
+    dataStores: DataStores;
+    downloads: Downloads;
     sendMessage(message: HostMessage): void;
 }
 
-/**
- * The lifecycle of one `pageId`. Chromium cannot export a back/forward list, so an unmounted page keeps its Chromium
- * tab, sends no events, and reloads at the next mount.
- */
+const DEFAULT_SETTINGS: PageSettings = {
+    isActive: true,
+    isMediaSuspended: false,
+    zoomPercent: 100,
+    linkScope: null,
+    blockingPolicy: { level: 'off', siteLevels: [] },
+    certificateExceptions: [],
+    contentModes: { defaultMode: 'mobile', modeBySite: {} },
+};
+
+/** The events that a page still sends after its web view has closed. */
+const LATE_EVENT_TYPES: PageEvent['type'][] = ['requestCancelled', 'downloadProgressed', 'downloadEnded'];
+
+/** The lifecycle of one `pageId`. Each mount has a Chromium tab of its own. */
 export class HostedPage {
-    /** Null before the first mount and after a renderer crash. */
+    /** Null while the page is unmounted, and after a renderer crash. */
     webView: Promise<WebView> | null = null;
-    private state: 'unmounted' | 'mounted' | 'pendingPopup' = 'unmounted';
-    private settings: PageSettings = { isActive: true, isMediaSuspended: false, zoomPercent: 100 };
-    private readonly bufferedEvents: PageEvent[] = [];
-    private isUrlCommitted = false;
+    readonly history: PageHistory;
+    private settings = DEFAULT_SETTINGS;
+    /** The events of a pop-up that the app has not mounted yet. Null for any other page. */
+    private bufferedEvents: PageEvent[] | null = null;
+    private readonly popupByWindowName = new Map<string, HostedPage>();
 
     constructor(
         private readonly pageId: string,
-        private readonly dataStore: Promise<DataStore>,
+        readonly dataStoreId: string,
         private readonly registry: PageRegistry,
-        private url: string,
-    ) {}
+        url: string,
+    ) {
+        this.history = new PageHistory(registry.dataStores.getPageStates(dataStoreId), url);
+    }
 
     async mountView(size: Size): Promise<void> {
-        const isPopup = this.state === 'pendingPopup';
-        this.state = 'mounted';
-        this.bufferedEvents.splice(0).forEach(event => this.emitEvent(event));
-        this.webView ??= this.dataStore.then(async ({ context }) => this.attachPage(await context.newPage()));
-        const { navigation, screencast } = await this.webView;
-        const operations = [screencast.startStream(size)];
-        if (!isPopup) {
-            operations.push(this.isUrlCommitted ? navigation.restoreUrl(this.url) : navigation.loadUrl(this.url));
-        }
-        await Promise.all(operations);
+        const { bufferedEvents } = this;
+        this.bufferedEvents = null;
+        bufferedEvents?.forEach(event => this.emitEvent(event));
+        const isNewView = this.webView === null;
+        const { navigation, screencast } = await (this.webView ?? this.openWebView(({ context }) => context.newPage()));
+        await Promise.all([
+            screencast.startStream(size),
+            isNewView && navigation.restoreState(this.history.takeFirstLoad()),
+        ]);
     }
 
-    async unmountView(): Promise<void> {
-        this.state = 'unmounted';
-        const webView = await this.webView;
-        webView?.requests.cancelRequests();
-        await Promise.all([webView?.screencast.stopStream(), webView?.applySettings()]);
-    }
-
-    async destroyPage(): Promise<void> {
-        this.state = 'unmounted';
-        await this.closeWebView();
+    async closeWebView(): Promise<void> {
+        const { webView } = this;
+        this.webView = null;
+        await (await webView)?.close();
     }
 
     async loadUrl(url: string): Promise<void> {
-        if (this.state === 'mounted' && this.webView) {
+        if (this.webView) {
             await (await this.webView).navigation.loadUrl(url);
         } else {
-            this.url = url;
-            this.isUrlCommitted = false;
+            this.history.requestUrl(url);
         }
+    }
+
+    async clearHistory(): Promise<void> {
+        this.history.clearEntries();
+        await (await this.webView)?.list.clearEntries();
     }
 
     async updateSettings(changes: Partial<PageSettings>): Promise<void> {
@@ -70,48 +85,58 @@ export class HostedPage {
         await (await this.webView)?.applySettings();
     }
 
-    private attachPage(page: Page): Promise<WebView> {
-        page.on('crash', () => {
-            this.closeWebView().catch(ignoreTeardownError);
-            this.emitEvent({ type: 'rendererCrashed' });
+    private openWebView(
+        openTab: (dataStore: DataStore) => Promise<Page>,
+        windowRequest: WindowRequest | null = null,
+    ): Promise<WebView> {
+        const { pageId, registry } = this;
+        const isCurrent = (): boolean => this.webView === webView;
+        const webView: Promise<WebView> = registry.dataStores.openStore(this.dataStoreId).then(async dataStore => {
+            const page = await openTab(dataStore);
+            page.on('crash', () => isCurrent() && this.reportCrash());
+            return attachWebView(page, windowRequest, {
+                downloadProgress: dataStore.downloadProgress,
+                initScript: registry.dataStores.initScript,
+                getSettings: () => this.settings,
+                emitEvent: event => (isCurrent() || LATE_EVENT_TYPES.includes(event.type)) && this.emitEvent(event),
+                emitFrame: jpegBase64 => registry.sendMessage({ kind: 'frame', pageId, jpegBase64 }),
+                openPopup: (popupPage, request) =>
+                    isCurrent() ? this.openPopup(popupPage, request) : popupPage.close().catch(ignoreTeardownError),
+                focusPopup: windowName => this.popupByWindowName.get(windowName)?.emitEvent({ type: 'focusRequested' }),
+                runDownload: (requestId, source) => this.runDownload(requestId, source),
+                saveState: changes => isCurrent() && this.history.saveState(changes),
+                showFileChooser: isMultiple => registry.sendMessage({ kind: 'fileChooser', pageId, isMultiple }),
+            });
         });
-        return attachWebView(page, {
-            getSettings: () =>
-                this.state === 'mounted' ? this.settings : { ...this.settings, isMediaSuspended: true },
-            emitEvent: event => this.emitEvent(event),
-            emitFrame: jpegBase64 => this.registry.sendMessage({ kind: 'frame', pageId: this.pageId, jpegBase64 }),
-            openPopup: (popupPage, hasUserGesture) => this.openPopup(popupPage, hasUserGesture),
-        });
+        this.webView = webView;
+        return webView;
     }
 
-    private async closeWebView(): Promise<void> {
-        const { webView } = this;
-        this.webView = null;
-        await (await webView)?.close();
+    private reportCrash(): void {
+        this.closeWebView().catch(ignoreTeardownError);
+        this.emitEvent({ type: 'rendererCrashed' });
     }
 
-    private openPopup(page: Page, hasUserGesture: boolean): void {
-        if (this.state === 'unmounted') {
-            page.close().catch(ignoreTeardownError);
-            return;
-        }
-        const url = isHttpUrl(page.url()) ? page.url() : '';
-        const popup = new HostedPage(randomUUID(), this.dataStore, this.registry, url);
-        popup.state = 'pendingPopup';
-        popup.webView = popup.attachPage(page);
-        popup.webView.catch(ignoreTeardownError);
+    private async runDownload(requestId: string, source: DownloadSource): Promise<void> {
+        this.emitEvent(await this.registry.downloads.runDownload(this.dataStoreId, requestId, source));
+    }
+
+    private openPopup(page: Page, request: WindowRequest): void {
+        const { windowName, hasUserGesture } = request;
+        const url = isHttpUrl(request.url) ? request.url : '';
+        const popup = new HostedPage(randomUUID(), this.dataStoreId, this.registry, url);
+        popup.bufferedEvents = [];
+        popup.settings = { ...this.settings, linkScope: null };
+        popup.openWebView(async () => page, request).catch(ignoreTeardownError);
         this.registry.pages.set(popup.pageId, popup);
+        this.popupByWindowName.set(windowName, popup);
         this.emitEvent({ type: 'popupRequested', popupPageId: popup.pageId, url, hasUserGesture });
     }
 
     private emitEvent(event: PageEvent): void {
-        if (event.type === 'navigationCommitted' && this.state === 'mounted') {
-            this.url = event.url;
-            this.isUrlCommitted = true;
-        }
-        if (this.state === 'pendingPopup') {
+        if (this.bufferedEvents) {
             this.bufferedEvents.push(event);
-        } else if (this.state === 'mounted' || event.type === 'requestCancelled') {
+        } else {
             this.registry.sendMessage({ kind: 'event', event: { ...event, pageId: this.pageId } });
         }
     }

@@ -1,10 +1,5 @@
-import {
-    chromium,
-    devices,
-    type BrowserContext,
-    type BrowserContextOptions,
-    type LaunchOptions,
-} from '@playwright/test';
+import { chromium, type BrowserContext, type BrowserContextOptions, type LaunchOptions } from '@playwright/test';
+import { USER_AGENTS } from './webView/interception';
 
 const LAUNCH_OPTIONS: LaunchOptions = {
     args: [
@@ -23,15 +18,18 @@ const LAUNCH_OPTIONS: LaunchOptions = {
 };
 
 const CONTEXT_OPTIONS: BrowserContextOptions = {
-    acceptDownloads: false,
     geolocation: { latitude: 4.1755, longitude: 73.5093 },
-    userAgent: devices['Pixel 7'].userAgent,
+    userAgent: USER_AGENTS.mobile,
     viewport: null,
 };
 
 /** Starts a Chromium process for one data store. With a null `profileDirectory` the store is in memory only. */
-export async function launchContext(executablePath: string, profileDirectory: string | null): Promise<BrowserContext> {
-    const launchOptions = { ...LAUNCH_OPTIONS, executablePath };
+export async function launchContext(
+    executablePath: string,
+    profileDirectory: string | null,
+    downloadsPath: string,
+): Promise<BrowserContext> {
+    const launchOptions = { ...LAUNCH_OPTIONS, executablePath, downloadsPath };
     if (profileDirectory) {
         return chromium.launchPersistentContext(profileDirectory, { ...launchOptions, ...CONTEXT_OPTIONS });
     }

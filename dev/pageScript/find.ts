@@ -25,7 +25,7 @@ function activateMatch(index: number): void {
     CSS.highlights.set('atoll-match', new Highlight(...matches));
     CSS.highlights.set('atoll-active-match', new Highlight(...matches.slice(index, index + 1)));
     matches[index]?.startContainer.parentElement?.scrollIntoView({ block: 'center' });
-    postToHost({ kind: 'findResult', matchCount: matches.length, activeMatchIndex });
+    postToHost({ kind: 'engineEvent', event: { type: 'findResult', matchCount: matches.length, activeMatchIndex } });
 }
 
 export function findText(query: string): void {

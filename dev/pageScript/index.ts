@@ -3,8 +3,10 @@
 import type { PageScript } from '../protocol';
 import { installChannels, receiveReply } from './channels';
 import { findNextMatch, findText, stopFinding } from './find';
-import { observeLinks } from './links';
-import { interceptPermissions, receivePermissionAnswer } from './permissions';
+import { observeLongPresses } from './longPresses';
+import { observeNamedWindows, observeNavigations } from './navigations';
+import { interceptPermissions, receivePermissionAnswer, stopCapture } from './permissions';
+import { observeScrolling } from './scrolling';
 import { applySettings } from './settings';
 import { observeTitle } from './title';
 
@@ -13,12 +15,19 @@ const atollPageScript: PageScript = {
     findText,
     findNextMatch,
     stopFinding,
+    stopCapture,
     receiveReply,
     receivePermissionAnswer,
 };
 
-Object.assign(globalThis, { atollPageScript });
-installChannels();
-interceptPermissions();
-observeLinks();
+// A same-origin pop-up's first page keeps the window of about:blank, with its globals and listeners.
+if (!('atollPageScript' in globalThis)) {
+    Object.assign(globalThis, { atollPageScript });
+    installChannels();
+    interceptPermissions();
+    observeLongPresses();
+    observeNamedWindows();
+    observeNavigations();
+    observeScrolling();
+}
 observeTitle();

@@ -9,6 +9,8 @@ const LOCATION_DENIED_ERROR: GeolocationPositionError = {
     TIMEOUT: 3,
 };
 
+const tracks: MediaStreamTrack[] = [];
+
 /** Indexed by `callId`. */
 const answerCallbacks: ((isGranted: boolean) => void)[] = [];
 
@@ -23,14 +25,21 @@ export function receivePermissionAnswer(callId: number, isGranted: boolean): voi
     answerCallbacks[callId](isGranted);
 }
 
+function reportCapture(): void {
+    const liveTracks = tracks.filter(track => track.readyState === 'live');
+    const captureKinds = [...new Set(liveTracks.map(track => (track.kind === 'video' ? 'camera' : 'mic')))];
+    postToHost({ kind: 'documentState', changes: { captureKinds } });
+}
+
+export function stopCapture(): void {
+    for (const track of tracks.splice(0)) {
+        track.stop();
+        track.dispatchEvent(new Event('ended'));
+    }
+}
+
 function interceptCapture(mediaDevices: MediaDevices): void {
     const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
-    const tracks: MediaStreamTrack[] = [];
-    const reportCapture = (): void => {
-        const isCapturing = tracks.some(track => track.readyState === 'live');
-        postToHost({ kind: 'documentState', changes: { isCapturing } });
-    };
-
     mediaDevices.getUserMedia = async (constraints = {}) => {
         const constraintByKind = { camera: constraints.video, mic: constraints.audio };
         if (!(await requestPermissions((['camera', 'mic'] as const).filter(kind => constraintByKind[kind])))) {
@@ -68,10 +77,21 @@ function interceptLocation(geolocation: Geolocation): void {
     };
 }
 
-/** Makes each camera, microphone and location call ask the app. Chromium refuses them all in an insecure context. */
+function interceptProtectedMedia(): void {
+    const requestAccess = navigator.requestMediaKeySystemAccess.bind(navigator);
+    navigator.requestMediaKeySystemAccess = async (keySystem, configurations) => {
+        if (!(await requestPermissions(['protectedMedia']))) {
+            throw new DOMException('Permission denied', 'NotSupportedError');
+        }
+        return requestAccess(keySystem, configurations);
+    };
+}
+
+/** Makes each call that needs a permission ask the app. Chromium refuses them all in an insecure context. */
 export function interceptPermissions(): void {
     if (isSecureContext) {
         interceptCapture(navigator.mediaDevices);
         interceptLocation(navigator.geolocation);
+        interceptProtectedMedia();
     }
 }

@@ -1,4 +1,5 @@
-import { BINDING_NAME, type PageMessage } from '../protocol';
+import type { PageMessage } from '../pageMessages';
+import { BINDING_NAME } from '../protocol';
 
 const BINDING_POLL_INTERVAL_MS = 20;
 

@@ -1,4 +1,5 @@
-import type { PageSettings } from '../protocol';
+import type { DocumentSettings } from '../protocol';
+import { setLinkScope } from './navigations';
 
 /** The screencast omits native pop-up menus and drag images, and history swipes belong to the app. */
 const BASE_STYLES = `
@@ -9,13 +10,16 @@ const BASE_STYLES = `
     ::highlight(atoll-active-match) { background: #ff9632; color: #000; }
 `;
 
-const styleSheet = new CSSStyleSheet();
+let styleSheet = new CSSStyleSheet();
 
-export function applySettings({ isActive, isMediaSuspended, zoomPercent }: PageSettings): void {
-    styleSheet.replaceSync(`${BASE_STYLES} html { zoom: ${zoomPercent}%; }`);
+export function applySettings({ isActive, isMediaSuspended, zoomPercent, linkScope }: DocumentSettings): void {
+    setLinkScope(linkScope);
     if (!document.adoptedStyleSheets.includes(styleSheet)) {
+        // Only the document that constructed a sheet can adopt it, and this window may have had another.
+        styleSheet = new CSSStyleSheet();
         document.adoptedStyleSheets.push(styleSheet);
     }
+    styleSheet.replaceSync(`${BASE_STYLES} html { zoom: ${zoomPercent}%; }`);
     if (!isActive && document.activeElement instanceof HTMLElement) {
         document.activeElement.blur();
     }

@@ -1,6 +1,13 @@
 // The parts of a device that a developer sets, with a query parameter or through `atollPreview` in the console.
-import type { AppLifecycle, AuthenticationResult, Fold, FoldMonitor, LifecycleState } from '../../src/types/device';
-import type { IncomingLinks } from '../../src/types/sharing';
+import type {
+    AppLifecycle,
+    AuthenticationResult,
+    DeviceLocale,
+    Fold,
+    FoldMonitor,
+    LifecycleState,
+} from '../../src/types/device';
+import type { AppShortcut, IncomingLinks } from '../../src/types/sharing';
 import { createEmitter } from '../emitter';
 
 const HINGE_WIDTH = 24;
@@ -12,6 +19,7 @@ const linkArrivals = createEmitter();
 const memoryWarnings = createEmitter();
 const lifecycleChanges = createEmitter<LifecycleState>();
 const queuedTexts: string[] = [];
+let appShortcuts: AppShortcut[] = [];
 let foldPosture = queryParameters.get('fold');
 let lifecycleState: LifecycleState = 'active';
 
@@ -19,6 +27,14 @@ export const deviceControls = {
     shareText(text: string): void {
         queuedTexts.push(text);
         linkArrivals.emitValue();
+    },
+    /** Chooses one of the shortcuts that touching and holding the app's icon lists. */
+    chooseShortcut(title: string): void {
+        const shortcut = appShortcuts.find(candidate => candidate.title === title);
+        if (!shortcut) {
+            throw new Error(`No shortcut has title=${title}`);
+        }
+        deviceControls.shareText(shortcut.url);
     },
     setFold(posture: Fold['posture'] | null): void {
         foldPosture = posture;
@@ -50,6 +66,17 @@ export const foldMonitor: FoldMonitor = {
 export const incomingLinks: IncomingLinks = {
     takeQueuedTexts: async () => queuedTexts.splice(0),
     subscribe: linkArrivals.subscribe,
+    setShortcuts(shortcuts) {
+        appShortcuts = shortcuts;
+    },
+};
+
+export const deviceLocale: DeviceLocale = {
+    getSettings() {
+        const languageTag = queryParameters.get('locale') ?? navigator.language;
+        const { hour12 } = new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions();
+        return { languageTag, uses24HourClock: !hour12 };
+    },
 };
 
 export const appLifecycle: AppLifecycle = {

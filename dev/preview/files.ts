@@ -1,5 +1,7 @@
 import type { Files, PickedFile } from '../../src/types/sharing';
+import { bindQuery } from './hostConnection';
 
+const readDownload = bindQuery('readDownload');
 const temporaryFileByPath = new Map<string, File>();
 
 /** Keeps `file` in memory and returns its path. */
@@ -9,26 +11,34 @@ export function addTemporaryFile(file: File): string {
     return filePath;
 }
 
+export async function decodeFile(base64: string, fileName: string): Promise<File> {
+    const response = await fetch(`data:application/octet-stream;base64,${base64}`);
+    return new File([await response.blob()], fileName);
+}
+
+/** Hands a temporary file, or one that the engine has downloaded, to the developer's browser. */
 export async function downloadFile(filePath: string): Promise<void> {
-    const file = temporaryFileByPath.get(filePath);
-    if (!file) {
-        throw new Error(`filePath=${filePath} does not exist`);
-    }
+    const file =
+        temporaryFileByPath.get(filePath) ??
+        (await decodeFile(await readDownload(filePath), filePath.split('/').at(-1)!));
     const link = Object.assign(document.createElement('a'), { href: URL.createObjectURL(file), download: file.name });
     link.click();
     URL.revokeObjectURL(link.href);
 }
 
-function pickFile(): Promise<PickedFile | null> {
+/** Shows the browser's file dialog. Resolves no files if the developer cancels. */
+export function showFileDialog(isMultiple: boolean): Promise<File[]> {
     return new Promise(resolve => {
-        const input = Object.assign(document.createElement('input'), { type: 'file' });
-        input.addEventListener('cancel', () => resolve(null));
-        input.addEventListener('change', () => {
-            const file = input.files?.[0];
-            resolve(file ? { name: file.name, byteCount: file.size, readText: () => file.text() } : null);
-        });
+        const input = Object.assign(document.createElement('input'), { type: 'file', multiple: isMultiple });
+        input.addEventListener('cancel', () => resolve([]));
+        input.addEventListener('change', () => resolve([...(input.files ?? [])]));
         input.click();
     });
+}
+
+async function pickFile(): Promise<PickedFile | null> {
+    const [file] = await showFileDialog(false);
+    return file ? { name: file.name, byteCount: file.size, readText: () => file.text() } : null;
 }
 
 export const files: Files = {

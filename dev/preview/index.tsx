@@ -6,11 +6,13 @@ import { enableMouseGestures } from './mouseGestures';
 import { reportMovedViews } from './movedViews';
 import { previewServices } from './previewServices';
 import { enableTouchDrag } from './touchDrag';
+import { answerFileChoosers } from './uploads';
 
 Object.assign(globalThis, { atollPreview: { ...deviceControls, services: previewServices } });
 initializeDevice();
 enableMouseGestures();
 enableTouchDrag();
 reportMovedViews();
+answerFileChoosers();
 
 createRoot(document.getElementById('root')!).render(<App services={previewServices} />);

@@ -1,7 +1,8 @@
 import type { WebEngine } from '../../src/types/webEngine';
-import { addTemporaryFile } from './files';
+import { addTemporaryFile, decodeFile } from './files';
 import { bindCommand, bindQuery, hostMessages } from './hostConnection';
 import { StreamedPage } from './StreamedPage';
+import { showSystemNotice } from './systemNotice';
 
 const renderPdf = bindQuery('renderPdf');
 
@@ -16,6 +17,10 @@ export const webEngine: WebEngine = {
     deleteStore: bindQuery('deleteStore'),
     clearSiteData: bindQuery('clearSiteData'),
 
+    listPageStates: bindQuery('listPageStates'),
+    deletePageStates: bindQuery('deletePageStates'),
+    clearNavigationHistory: bindQuery('clearNavigationHistory'),
+
     createPage: bindQuery('createPage'),
     destroyPage: bindQuery('destroyPage'),
     loadUrl: bindCommand('loadUrl'),
@@ -23,20 +28,29 @@ export const webEngine: WebEngine = {
     goForward: bindCommand('goForward'),
     reloadPage: bindCommand('reloadPage'),
     stopLoading: bindCommand('stopLoading'),
+    resubmitForm: bindQuery('resubmitForm'),
 
     setPageActive: bindCommand('setPageActive'),
     setZoom: bindCommand('setZoom'),
-    // The preview has no content blocking.
-    setBlockingPolicy: () => {},
+    setBlockingPolicy: bindCommand('setBlockingPolicy'),
+    setLinkScope: bindCommand('setLinkScope'),
+    setContentModes: bindCommand('setContentModes'),
+    setCertificateExceptions: bindCommand('setCertificateExceptions'),
+    setPageStateId: bindCommand('setPageStateId'),
+    // The preview has no system password manager.
+    setSystemAutofill: () => {},
 
     findInPage: bindCommand('findInPage'),
     findNextMatch: bindCommand('findNextMatch'),
     stopFinding: bindCommand('stopFinding'),
-    async exportPdf(pageId, fileName) {
-        const response = await fetch(`data:application/pdf;base64,${await renderPdf(pageId)}`);
-        return addTemporaryFile(new File([await response.blob()], fileName));
-    },
+    exportPdf: async (pageId, fileName) => addTemporaryFile(await decodeFile(await renderPdf(pageId), fileName)),
+    printPage: (_pageId, jobName) => showSystemNotice(`A phone shows the print dialog for ${jobName}.`),
     runContentScript: bindQuery('runContentScript'),
+    stopCapture: bindQuery('stopCapture'),
+
+    downloadUrl: bindCommand('downloadUrl'),
+    listDownloads: bindQuery('listDownloads'),
+    deleteDownload: bindQuery('deleteDownload'),
 
     answerRequest: bindCommand('answerRequest'),
     replyToMessage: bindQuery('replyToMessage'),

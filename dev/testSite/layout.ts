@@ -15,6 +15,9 @@ const LABEL_BY_PATH = {
     '/links': 'Links',
     '/permissions': 'Permissions',
     '/dialogs': 'Dialogs',
+    '/files': 'Files',
+    '/http-auth': 'HTTP authentication',
+    '/blocking': 'Blocking',
 };
 
 const STYLES = `

@@ -3,8 +3,11 @@ import path from 'node:path';
 import { fastify } from 'fastify';
 import { listenOnLoopback } from '../listenOnLoopback';
 import { registerArticlePages } from './pages/article';
+import { registerBlockingPages } from './pages/blocking';
 import { registerDialogsPage } from './pages/dialogs';
 import { registerFavicon } from './pages/favicon';
+import { registerFilePages } from './pages/files';
+import { registerHttpAuthPage } from './pages/httpAuth';
 import { registerLinksPage } from './pages/links';
 import { registerPermissionsPage } from './pages/permissions';
 import { registerPopupSignInPages } from './pages/popupSignIn';
@@ -18,8 +21,11 @@ export async function startTestSite(dataDirectory: string): Promise<string> {
         done(null, Object.fromEntries(new URLSearchParams(String(body)))),
     );
     registerArticlePages(site);
+    registerBlockingPages(site);
     registerDialogsPage(site);
     registerFavicon(site);
+    registerFilePages(site);
+    registerHttpAuthPage(site);
     registerLinksPage(site);
     registerPermissionsPage(site);
     registerPopupSignInPages(site);

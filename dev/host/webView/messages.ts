@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import * as v from 'valibot';
 import { OPAQUE_ORIGIN } from '../../../src/constants/permissions';
 import { MAX_SCRIPT_MESSAGE_LENGTH } from '../../../src/constants/scriptMessageLimits';
 import type { DevicePermissionKind } from '../../../src/types/pageRequests';
 import { logError } from '../../../src/utils/log';
 import { getHttpOrigin } from '../../../src/utils/url/url';
-import type { PageMessage } from '../../protocol';
+import { pageMessageSchema, type PageMessage } from '../../pageMessages';
+import type { NavigationEvents } from './navigationEvents';
 import type { PageSession } from './pageSession';
 import type { PageState } from './pageState';
 import type { Requests } from './requests';
@@ -21,12 +23,17 @@ interface Sender {
     isMainFrame: boolean;
 }
 
-const CHROMIUM_PERMISSIONS = { camera: 'camera', mic: 'microphone', location: 'geolocation' };
+const CHROMIUM_PERMISSIONS = { camera: ['camera'], mic: ['microphone'], location: ['geolocation'], protectedMedia: [] };
 
 /** Receives what dev/pageScript posts. */
 export function routeMessages(
-    { page, cdp, mainFrameId, emitEvent }: PageSession,
-    { pageState, requests, scripts }: { pageState: PageState; requests: Requests; scripts: Scripts },
+    { page, cdp, mainFrameId, emitEvent, focusPopup, saveState }: PageSession,
+    {
+        events,
+        pageState,
+        requests,
+        scripts,
+    }: { events: NavigationEvents; pageState: PageState; requests: Requests; scripts: Scripts },
 ): Messages {
     const senderByContextId = new Map<number, Sender>();
     let pendingRequest: { messageId: string; sender: Sender } | null = null;
@@ -39,7 +46,7 @@ export function routeMessages(
 
     function requestPermissions(sender: Sender, callId: number, permissionKinds: DevicePermissionKind[]): void {
         const { origin, uniqueContextId } = sender;
-        const permissions = permissionKinds.map(kind => CHROMIUM_PERMISSIONS[kind]);
+        const permissions = permissionKinds.flatMap(kind => CHROMIUM_PERMISSIONS[kind]);
         requests.openRequest({ kind: 'permission', origin, permissionKinds }, async ({ isAccepted }) => {
             if (isAccepted) {
                 await page.context().grantPermissions(permissions, { origin });
@@ -59,20 +66,14 @@ export function routeMessages(
                 return requestPermissions(sender, message.callId, message.permissionKinds);
             case 'documentState':
                 return pageState.updateState(message.changes);
-            case 'linkLongPressed':
-                return emitEvent({ type: 'linkLongPressed', url: message.url, text: message.text });
-            case 'externalNavigation':
-                return emitEvent({
-                    type: 'externalNavigation',
-                    url: message.url,
-                    hasUserGesture: message.hasUserGesture,
-                });
-            case 'findResult':
-                return emitEvent({
-                    type: 'findResult',
-                    matchCount: message.matchCount,
-                    activeMatchIndex: message.activeMatchIndex,
-                });
+            case 'navigationStarted':
+                return events.expectNavigation(message.cause);
+            case 'scrollEnded':
+                return saveState({ scrollY: message.scrollY });
+            case 'windowTargeted':
+                return focusPopup(message.windowName);
+            case 'engineEvent':
+                return emitEvent(message.event);
         }
     }
 
@@ -87,7 +88,7 @@ export function routeMessages(
         const sender = senderByContextId.get(executionContextId);
         try {
             if (sender) {
-                handleMessage(JSON.parse(payload), sender);
+                handleMessage(v.parse(pageMessageSchema, JSON.parse(payload)), sender);
             }
         } catch (error) {
             logError('Malformed page message', error);

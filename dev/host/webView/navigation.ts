@@ -1,82 +1,83 @@
-import type { LoadFailureReason, NavigationType } from '../../../src/types/engineEvents';
-import { isHttpUrl } from '../../../src/utils/url/url';
-import type { PageSession } from './pageSession';
+import type { FirstLoad } from '../pageHistory';
+import type { BackForwardEntries, SavedPageState } from '../pageStates';
+import type { BackForwardList } from './backForwardList';
+import { APP_CAUSE, type NavigationEvents } from './navigationEvents';
+import { ignoreTeardownError, type PageSession } from './pageSession';
+import type { Requests } from './requests';
 
+/** The navigations that the app starts. */
 export interface Navigation {
     loadUrl(url: string): Promise<void>;
-    /** Loads `url` without adding a back/forward entry, and reports the commit as a `restore`. */
-    restoreUrl(url: string): Promise<void>;
+    /** Loads the current URL of a state, with its list and scroll position. */
+    restoreState(firstLoad: FirstLoad): Promise<void>;
     reloadPage(): Promise<void>;
+    resubmitForm(): Promise<boolean>;
+    stopLoading(): Promise<void>;
     traverseHistory(offset: -1 | 1): Promise<void>;
 }
 
-function getFailureReason(errorText: string): LoadFailureReason {
-    if (errorText.includes('ERR_INTERNET_DISCONNECTED')) {
-        return 'offline';
-    }
-    if (errorText.includes('ERR_NAME_')) {
-        return 'hostNotFound';
-    }
-    return errorText.includes('ERR_CERT_') ? 'certificate' : 'unreachable';
-}
+export function createNavigation(
+    { page, cdp }: PageSession,
+    { events, list, requests }: { events: NavigationEvents; list: BackForwardList; requests: Requests },
+): Navigation {
+    /** Repeats the last load, for a tab that is still on about:blank because that load was stopped. */
+    let repeatLoad: (() => Promise<void>) | null = null;
+    let pendingScrollY = 0;
 
-/** Emits `navigationCommitted` and `loadFailed` for the main frame. */
-export function observeNavigation({ page, cdp, mainFrameId, emitEvent }: PageSession): Navigation {
-    let pendingType: NavigationType = 'newDocument';
-    let isRestoreRequested = false;
-    let requestedUrl = page.url();
-
-    // Playwright reports a pop-up after its first commit.
-    if (isHttpUrl(page.url())) {
-        emitEvent({ type: 'navigationCommitted', url: page.url(), navigationType: 'newDocument' });
+    function prepareNavigation(entries: BackForwardEntries | null = null, isRestore = false): void {
+        requests.cancelDocumentRequests();
+        events.expectNavigation(APP_CAUSE, isRestore);
+        list.replaceAtNextCommit(entries);
+        pendingScrollY = 0;
     }
 
-    cdp.on('Page.frameStartedNavigating', ({ frameId, navigationType }) => {
-        if (frameId === mainFrameId) {
-            const startedType = navigationType.startsWith('reload') ? 'reload' : 'newDocument';
-            pendingType = isRestoreRequested ? 'restore' : startedType;
-            isRestoreRequested = false;
-        }
-    });
-    cdp.on('Page.frameNavigated', ({ frame }) => {
-        if (frame.id === mainFrameId && !frame.unreachableUrl) {
-            const url = frame.url + (frame.urlFragment ?? '');
-            emitEvent({ type: 'navigationCommitted', url, navigationType: pendingType });
-        }
-    });
-    cdp.on('Page.navigatedWithinDocument', ({ frameId, url }) => {
-        if (frameId === mainFrameId) {
-            emitEvent({ type: 'navigationCommitted', url, navigationType: 'sameDocument' });
-        }
-    });
-    page.on('requestfailed', request => {
-        const errorText = request.failure()?.errorText ?? '';
-        const isMainDocument = request.isNavigationRequest() && request.frame() === page.mainFrame();
-        if (isMainDocument && !errorText.includes('ERR_ABORTED')) {
-            emitEvent({ type: 'loadFailed', url: request.url(), reason: getFailureReason(errorText) });
-        }
-    });
-
-    async function loadUrl(url: string): Promise<void> {
-        requestedUrl = url;
-        await cdp.send('Page.navigate', { url });
+    async function loadUrl(url: string, state: SavedPageState | null = null, isRestore = false): Promise<void> {
+        prepareNavigation(state, isRestore);
+        pendingScrollY = state?.scrollY ?? 0;
+        repeatLoad = () => loadUrl(url, state, isRestore);
+        await cdp.send('Page.navigate', { url }).catch(ignoreTeardownError);
     }
+
+    async function reloadPage(): Promise<void> {
+        prepareNavigation();
+        await (page.url() === 'about:blank' ? repeatLoad?.() : cdp.send('Page.reload'));
+    }
+
+    cdp.on('Page.loadEventFired', () => {
+        if (pendingScrollY > 0) {
+            const expression = `scrollTo({ top: ${pendingScrollY}, behavior: 'instant' })`;
+            cdp.send('Runtime.evaluate', { expression }).catch(ignoreTeardownError);
+            pendingScrollY = 0;
+        }
+    });
 
     return {
-        loadUrl,
-        async restoreUrl(url) {
-            isRestoreRequested = true;
-            await (page.url() === url ? cdp.send('Page.reload') : loadUrl(url));
+        loadUrl: url => loadUrl(url),
+        restoreState: ({ state, isRestore }) => loadUrl(state.urls[state.currentIndex], state, isRestore),
+        reloadPage,
+        async resubmitForm() {
+            const hasFailedForm = events.hasFailedForm();
+            if (hasFailedForm) {
+                // The entry of Chromium's error page keeps the request's body.
+                await reloadPage();
+            }
+            return hasFailedForm;
         },
-        async reloadPage() {
-            // A tab whose first load was stopped is still on about:blank.
-            await (page.url() === 'about:blank' ? loadUrl(requestedUrl) : cdp.send('Page.reload'));
+        async stopLoading() {
+            prepareNavigation();
+            await cdp.send('Page.stopLoading');
         },
         async traverseHistory(offset) {
-            const { currentIndex, entries } = await cdp.send('Page.getNavigationHistory');
-            const entry = entries[currentIndex + offset];
-            if (entry && isHttpUrl(entry.url)) {
-                await cdp.send('Page.navigateToHistoryEntry', { entryId: entry.id });
+            const entryId = await list.findEntryId(offset);
+            if (entryId !== undefined) {
+                prepareNavigation();
+                await cdp.send('Page.navigateToHistoryEntry', { entryId });
+                return;
+            }
+            const { urls, currentIndex } = await list.readEntries();
+            const targetIndex = currentIndex + offset;
+            if (urls[targetIndex]) {
+                await loadUrl(urls[targetIndex], { urls, currentIndex: targetIndex, scrollY: 0 });
             }
         },
     };

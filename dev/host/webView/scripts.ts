@@ -9,9 +9,11 @@ export interface Scripts {
         uniqueContextId?: string,
     ): Promise<void>;
     runContentScript(source: string): Promise<string>;
+    /** Ends the captures of every frame. */
+    stopCapture(): Promise<void>;
 }
 
-export function createScripts({ cdp }: PageSession): Scripts {
+export function createScripts({ page, cdp }: PageSession): Scripts {
     async function evaluateExpression(expression: string, uniqueContextId?: string): Promise<unknown> {
         const options = { expression, uniqueContextId, returnByValue: true };
         const { result, exceptionDetails } = await cdp.send('Runtime.evaluate', options);
@@ -32,6 +34,9 @@ export function createScripts({ cdp }: PageSession): Scripts {
                 throw new Error(`The completion value of source has type ${typeof value}; expected string`);
             }
             return value;
+        },
+        async stopCapture() {
+            await Promise.all(page.frames().map(frame => frame.evaluate('globalThis.atollPageScript?.stopCapture()')));
         },
     };
 }
