@@ -5,6 +5,7 @@ import { createScriptedTranslator } from '../scriptedTranslator';
 import { createDevSyncServices } from '../sync/devSyncServices';
 import {
     appLifecycle,
+    deviceLocale,
     foldMonitor,
     getAuthenticationResult,
     incomingLinks,
@@ -36,8 +37,11 @@ export const previewServices: Services = {
     clipboard: { copyText, copySecret: copyText },
     connectivity,
     deviceAuthenticator: { authenticateUser: getAuthenticationResult },
+    deviceLocale,
     externalApps: {
         openUrl: url => showSystemNotice(`A phone opens ${url} in another app.`),
+        openAppLink: url => showSystemNotice(`A phone opens ${url} in the app that claims it.`).then(() => true),
+        openFile: filePath => downloadFile(filePath).then(() => true),
         canBecomeDefaultBrowser: true,
         requestDefaultBrowserRole: () => showSystemNotice('A phone asks for the default browser.').then(() => true),
     },
@@ -46,7 +50,7 @@ export const previewServices: Services = {
     haptics: { playFeedback: () => {} },
     incomingLinks,
     keyValueStore: { getItem: bindQuery('getItem'), setItem: bindQuery('setItem') },
-    screenPrivacy: { setProtected: () => {} },
+    screenPrivacy: { setProtected: () => {}, setKeyboardPrivate: () => {} },
     secretStore: {
         readSecret: bindQuery('readSecret'),
         writeSecret: bindQuery('writeSecret'),

@@ -4,6 +4,7 @@ import { clipboard } from './clipboard';
 import { cloudAccount } from './cloudAccount';
 import { connectivity } from './connectivity';
 import { deviceAuthenticator } from './deviceAuthenticator';
+import { deviceLocale } from './deviceLocale';
 import { externalApps } from './externalApps';
 import { files } from './files';
 import { foldMonitor } from './foldMonitor';
@@ -24,6 +25,7 @@ export const nativeServices: Omit<Services, 'syncClient'> = {
     cloudAccount,
     connectivity,
     deviceAuthenticator,
+    deviceLocale,
     externalApps,
     files,
     foldMonitor,

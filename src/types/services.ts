@@ -3,6 +3,7 @@ import type {
     AppLifecycle,
     Connectivity,
     DeviceAuthenticator,
+    DeviceLocale,
     FoldMonitor,
     Haptics,
     ScreenPrivacy,
@@ -21,6 +22,7 @@ export interface Services {
     cloudAccount: CloudAccount;
     connectivity: Connectivity;
     deviceAuthenticator: DeviceAuthenticator;
+    deviceLocale: DeviceLocale;
     externalApps: ExternalApps;
     files: Files;
     foldMonitor: FoldMonitor;

@@ -2,7 +2,7 @@ import { createEmitter } from '../../dev/emitter';
 import { createScriptedTranslator } from '../../dev/scriptedTranslator';
 import type { Fold, LifecycleState } from '../../src/types/device';
 import type { Services } from '../../src/types/services';
-import type { Files } from '../../src/types/sharing';
+import type { AppShortcut, Files } from '../../src/types/sharing';
 import { createFakePersistence, createFaultInjector, type FakeDisk } from './fakePersistence';
 import { createFakeWebEngine } from './fakeWebEngine';
 
@@ -49,9 +49,14 @@ function createFakeFiles() {
 function createFakeIncomingLinks() {
     const changes = createEmitter();
     const queuedTexts: string[] = [];
+    let shortcuts: AppShortcut[] = [];
     return {
         takeQueuedTexts: async () => queuedTexts.splice(0),
         subscribe: changes.subscribe,
+        getShortcuts: () => shortcuts,
+        setShortcuts(newShortcuts: AppShortcut[]) {
+            shortcuts = newShortcuts;
+        },
         shareText(text: string) {
             queuedTexts.push(text);
             changes.emitValue();
@@ -65,6 +70,7 @@ function createStatelessServices(): Pick<
     | 'clipboard'
     | 'cloudAccount'
     | 'deviceAuthenticator'
+    | 'deviceLocale'
     | 'externalApps'
     | 'haptics'
     | 'screenPrivacy'
@@ -74,15 +80,22 @@ function createStatelessServices(): Pick<
 > {
     return {
         clipboard: { copyText: () => {}, copySecret: () => {} },
-        cloudAccount: { providerName: 'Test Account', requestIdToken: async () => ({ status: 'noAccount' }) },
+        cloudAccount: {
+            providerName: 'Test Account',
+            requestIdToken: async () => ({ status: 'noAccount' }),
+            getCredentialState: async () => 'unknown',
+        },
         deviceAuthenticator: { authenticateUser: async () => 'authenticated' },
+        deviceLocale: { getSettings: () => ({ languageTag: 'en-US', uses24HourClock: false }) },
         externalApps: {
             openUrl: async () => {},
+            openAppLink: async () => true,
+            openFile: async () => true,
             canBecomeDefaultBrowser: true,
             requestDefaultBrowserRole: async () => true,
         },
         haptics: { playFeedback: () => {} },
-        screenPrivacy: { setProtected: () => {} },
+        screenPrivacy: { setProtected: () => {}, setKeyboardPrivate: () => {} },
         sharing: { shareUrl: async () => {}, shareFile: async () => {}, shareViewImage: async () => {} },
         syncClient: null,
         systemPermissions: { requestPermission: async () => true, openSystemSettings: async () => {} },
