@@ -12,6 +12,7 @@ const TRANSFORMED_PACKAGES = [
     'htmlparser2',
     'immer',
     'jose',
+    'otpauth',
     'react-redux',
     'standard-navigation',
     'uuid',
