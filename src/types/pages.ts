@@ -22,7 +22,10 @@ export interface BrowsingScope {
 
 export interface PageFailure {
     url: string;
-    reason: LoadFailureReason | 'crashed';
+    /** `stopped`: the user stopped the page's first load. */
+    reason: LoadFailureReason | 'crashed' | 'stopped';
+    /** True if the request was a POST, which loading `url` would not repeat. */
+    isFormSubmission?: boolean;
 }
 
 /** A browsing session in the engine. It is never stored, and its scope never changes. */
@@ -40,6 +43,12 @@ export interface Page extends BrowsingScope {
     viewGeneration: number;
     /** The committed URL, or the requested one before the first commit. */
     url: string;
+    /** False until the page shows its first document. */
+    hasCommitted: boolean;
+    /** True from when sync gives the page's tab another URL until the user navigates. */
+    isSuperseded: boolean;
+    /** The URL at which the last load of a saved page's `savedUrl` ended, after any redirects. */
+    savedUrlTarget: { savedUrl: string; url: string } | null;
     title: string;
     canGoBack: boolean;
     canGoForward: boolean;

@@ -5,8 +5,8 @@ export type RouteParams = {
     Browser: undefined;
     SplitViewChooser: undefined;
 
-    /** Saves an open tab, or a link that has no tab. */
-    SaveToFolder: { tabId: string } | { spaceId: string; url: string; title: string };
+    /** Saves a tab as its row lists it or, with `usesShownPage`, as its page shows it; or a link that has no tab. */
+    SaveToFolder: { tabId: string; usesShownPage?: boolean } | { spaceId: string; url: string; title: string };
     MoveItems: { spaceId: string; itemIds: string[] };
 
     PageMenu: undefined;
