@@ -5,14 +5,15 @@ import type { Services } from '../../../src/types/services';
 
 declare const atollPreview: { services: Services };
 
-const POLL_OPTIONS = { intervals: [100], timeout: 30_000 };
+export const POLL_OPTIONS = { intervals: [100], timeout: 30_000 };
 
-/** Returns a content script that scrolls to the link, button or labelled field named `name`, and yields its center. */
-function createLocateScript(name: string) {
+/** Returns a content script that scrolls to the visible link, button or field named `name`, and yields its center. */
+export function createLocateScript(name: string) {
     return `{
-        const candidates = [...document.querySelectorAll('a, button, label')];
-        const match = candidates.find(element => element.innerText.trim() === ${JSON.stringify(name)});
-        if (!match) throw new Error(${JSON.stringify(`The page has no link, button or label with name=${name}`)});
+        const candidates = [...document.querySelectorAll('a, button, label, [type=submit], [placeholder], [aria-label]')];
+        const getName = element => element.ariaLabel || element.innerText?.trim() || element.placeholder || element.value;
+        const match = candidates.find(element => element.checkVisibility() && getName(element) === ${JSON.stringify(name)});
+        if (!match) throw new Error(${JSON.stringify(`The page has no link, button or field with name=${name}`)});
         const target = match.control ?? match;
         target.scrollIntoView({ block: 'nearest' });
         const { x, y, width, height } = target.getBoundingClientRect();
