@@ -1,16 +1,22 @@
+import { existsSync, renameSync, rmSync } from 'node:fs';
 import Database from 'better-sqlite3';
-import type { SqlConnection, SqlValue } from '../src/types/persistence';
+import type { DatabaseQuarantine, SqlFileConnection, SqlValue } from '../src/types/persistence';
+import { createDatabaseQuarantine, type FileOperations } from '../src/utils/databaseQuarantine';
 
-export interface SqliteConnection extends SqlConnection {
-    close(): void;
-}
+export const nodeFileOperations: FileOperations = {
+    hasFile: async filePath => existsSync(filePath),
+    moveFile: async (sourcePath, targetPath) => renameSync(sourcePath, targetPath),
+    deleteFile: async filePath => rmSync(filePath),
+};
 
-/** A `SqlConnection` for Node. `filePath` may be `:memory:`. */
-export function createSqliteConnection(filePath: string): SqliteConnection {
+/** A connection for Node. `filePath` may be `:memory:`. */
+export function createSqliteConnection(filePath: string): SqlFileConnection {
     let database: Database.Database | undefined;
     return {
+        filePath,
         async executeSql(sql, parameters) {
-            database ??= new Database(filePath);
+            // Unsafe mode turns off SQLite's defensive flag, which op-sqlite does not set either.
+            database ??= new Database(filePath).unsafeMode();
             const statement = database.prepare<SqlValue[], Record<string, unknown>>(sql);
             if (!statement.reader) {
                 return { rows: [], affectedRowCount: statement.run(...parameters).changes };
@@ -18,6 +24,17 @@ export function createSqliteConnection(filePath: string): SqliteConnection {
             const rows = statement.all(...parameters);
             return { rows, affectedRowCount: statement.readonly ? 0 : rows.length };
         },
-        close: () => database?.close(),
+        close() {
+            database?.close();
+            database = undefined;
+        },
     };
+}
+
+export function createSqliteQuarantine(
+    connection: SqlFileConnection,
+    fileOperations = nodeFileOperations,
+): DatabaseQuarantine {
+    const quarantineConnection = createSqliteConnection(`${connection.filePath}.damaged`);
+    return createDatabaseQuarantine(connection, quarantineConnection, fileOperations);
 }

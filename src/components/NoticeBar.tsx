@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { noticeDismissed, type Notice } from '../store/notice/noticeSlice';
@@ -34,8 +34,12 @@ export function NoticeBar(): ReactNode {
     const notice = useAppSelector(state => (isFocused ? state.notice : null));
 
     useEffect(() => {
-        if (notice) {
-            const timer = setTimeout(() => dispatch(noticeDismissed()), startNotice(notice) - Date.now());
+        if (!notice) {
+            return;
+        }
+        const expiresAt = startNotice(notice);
+        if (!notice.isInProgress) {
+            const timer = setTimeout(() => dispatch(noticeDismissed()), expiresAt - Date.now());
             return () => clearTimeout(timer);
         }
     }, [dispatch, notice]);
@@ -50,6 +54,7 @@ export function NoticeBar(): ReactNode {
     return (
         <View style={styles.container}>
             <View style={[styles.bar, { backgroundColor: palette.surface, borderColor: palette.border }]}>
+                {notice.isInProgress && <ActivityIndicator color={palette.accent} style={styles.spinner} />}
                 <AppText style={styles.message}>{notice.message}</AppText>
                 {notice.action && (
                     <ActionButton
@@ -91,6 +96,7 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.large,
         boxShadow: '0 4px 16px rgba(0, 0, 0, 0.22)',
     },
+    spinner: { marginRight: SPACING.md },
     message: { flex: 1, paddingVertical: SPACING.md },
     action: { paddingHorizontal: SPACING.sm },
 });

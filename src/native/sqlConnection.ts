@@ -1,21 +1,42 @@
-import { open, type DB } from '@op-engineering/op-sqlite';
-import type { SqlConnection } from '../types/persistence';
+import { ANDROID_DATABASE_PATH, IOS_LIBRARY_PATH, open, type DB } from '@op-engineering/op-sqlite';
+import { Platform } from 'react-native';
+import { Dirs, FileSystem } from 'react-native-file-access';
+import type { SqlFileConnection } from '../types/persistence';
+import { createDatabaseQuarantine } from '../utils/databaseQuarantine';
 
-const DATABASE_FILE_NAME = 'atoll.sqlite';
+/** Where op-sqlite opens a database that has no `location`. Its Android constant ends with a slash. */
+const DIRECTORY_PREFIX: string = Platform.OS === 'ios' ? `${IOS_LIBRARY_PATH}/` : ANDROID_DATABASE_PATH;
 
-let database: DB | undefined;
-
-function openDatabase(): DB {
-    const newDatabase = open({ name: DATABASE_FILE_NAME });
-    // Before Android 13 SQLite has no temporary directory, so a large sort or statement journal would fail.
-    newDatabase.executeSync('pragma temp_store = memory');
-    return newDatabase;
+function openDatabase(fileName: string): DB {
+    const database = open({ name: fileName });
+    if (Platform.OS === 'android') {
+        // Before Android 13 SQLite finds no writable temporary directory, so a vacuum or a large sort would fail.
+        // op-sqlite's `performanceMode` would compile this pragma out.
+        database.executeSync(`pragma temp_store_directory = '${Dirs.CacheDir}'`);
+    }
+    return database;
 }
 
-export const sqlConnection: SqlConnection = {
-    async executeSql(sql, parameters) {
-        database ??= openDatabase();
-        const { rows, rowsAffected } = await database.execute(sql, [...parameters]);
-        return { rows, affectedRowCount: rowsAffected };
-    },
-};
+export function createSqlConnection(fileName: string): SqlFileConnection {
+    let database: DB | undefined;
+    return {
+        filePath: DIRECTORY_PREFIX + fileName,
+        async executeSql(sql, parameters) {
+            database ??= openDatabase(fileName);
+            const { rows, rowsAffected } = await database.execute(sql, [...parameters]);
+            return { rows, affectedRowCount: rowsAffected };
+        },
+        close() {
+            database?.close();
+            database = undefined;
+        },
+    };
+}
+
+export const sqlConnection = createSqlConnection('atoll.sqlite');
+
+export const databaseQuarantine = createDatabaseQuarantine(sqlConnection, createSqlConnection('atoll.sqlite.damaged'), {
+    hasFile: FileSystem.exists,
+    moveFile: FileSystem.mv,
+    deleteFile: FileSystem.unlink,
+});

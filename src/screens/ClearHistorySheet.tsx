@@ -1,8 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Choice } from '../components/ChoiceRow';
 import { FooterButtons } from '../components/FooterButtons';
 import { ItemRow } from '../components/ItemRow';
+import { ProgressMeter } from '../components/ProgressMeter';
 import { RowGroup } from '../components/RowGroup';
 import { ScrollBody } from '../components/ScrollBody';
 import { SheetFrame } from '../components/SheetFrame';
@@ -10,6 +11,7 @@ import { SwitchRow } from '../components/SwitchRow';
 import { useAppDispatch } from '../hooks/storeHooks';
 import { useRouteSpace } from '../hooks/useRouteSpace';
 import { clearHistory } from '../store/history/historyThunks';
+import { SPACING } from '../theme/tokens';
 import type { HistoryTimeRange } from '../types/history';
 import type { ScreenProps } from '../types/routes';
 
@@ -27,11 +29,15 @@ export function ClearHistorySheet({ navigation, route }: ScreenProps<'ClearHisto
     const space = useRouteSpace(spaceId);
     const [timeRange, setTimeRange] = useState<HistoryTimeRange>('hour');
     const [includesWebsiteData, setIncludesWebsiteData] = useState(false);
+    const [progress, setProgress] = useState<number | null>(null);
     // The History screen's search field may still have the focus.
     useEffect(() => Keyboard.dismiss(), []);
 
     const submitChoices = async (): Promise<void> => {
-        if ((await dispatch(clearHistory(spaceId, timeRange, includesWebsiteData))) && navigation.isFocused()) {
+        setProgress(0);
+        const isCleared = await dispatch(clearHistory(spaceId, timeRange, includesWebsiteData, setProgress));
+        setProgress(null);
+        if (isCleared && navigation.isFocused()) {
             navigation.goBack();
         }
     };
@@ -59,7 +65,16 @@ export function ClearHistorySheet({ navigation, route }: ScreenProps<'ClearHisto
                     />
                 </RowGroup>
             </ScrollBody>
+            {progress !== null && (
+                <View style={styles.progress}>
+                    <ProgressMeter label="Clearing history" progress={progress} />
+                </View>
+            )}
             <FooterButtons actions={[{ label: 'Clear History', variant: 'destructive', onPress: submitChoices }]} />
         </SheetFrame>
     );
 }
+
+const styles = StyleSheet.create({
+    progress: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

@@ -15,6 +15,19 @@ export type Database = Kysely<DatabaseSchema>;
 
 export class NewerDatabaseError extends Error {}
 
+/** Includes each pragma whose default differs between op-sqlite and better-sqlite3, so that tests run as a phone does. */
+const CONNECTION_PRAGMAS = [
+    'journal_mode = wal',
+    'secure_delete = on',
+    // The keystore and the data stores are changed on the strength of a commit, so it must survive a power failure.
+    'synchronous = full',
+    'foreign_keys = on',
+    // A vacuum builds a temporary copy of the whole database.
+    'temp_store = file',
+    // A negative size is in KiB.
+    'cache_size = -8000',
+];
+
 export function createDatabase(sqlConnection: SqlConnection): Database {
     return new Kysely({ dialect: createSqliteDialect(sqlConnection) });
 }
@@ -30,8 +43,9 @@ export async function prepareDatabase(database: Database, migrations: readonly M
     if (formatVersion > migrations.length) {
         throw new NewerDatabaseError(`formatVersion=${formatVersion}; the maximum supported is ${migrations.length}`);
     }
-    await sql`pragma journal_mode = wal`.execute(database);
-    await sql`pragma secure_delete = on`.execute(database);
+    for (const pragma of CONNECTION_PRAGMAS) {
+        await sql.raw(`pragma ${pragma}`).execute(database);
+    }
     if (formatVersion === migrations.length) {
         return;
     }

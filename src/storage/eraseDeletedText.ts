@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { truncateWriteAheadLog, type Database } from './database';
 
-/** Call in the transaction of a deletion, so that the next launch erases its text if this process does not. */
+/** Call in the transaction of a deletion, so that its text is erased when the app next leaves the foreground. */
 export async function markErasurePending(transaction: Database): Promise<void> {
     await transaction.updateTable('erasureState').set({ isPending: 1 }).execute();
 }
@@ -22,8 +22,7 @@ export function eraseDeletedText(database: Database): Promise<void> {
     });
 }
 
-/** Erases the deleted text that an earlier process left in the file or its write-ahead log. */
-export async function finishPendingErasure(database: Database): Promise<void> {
+export async function isErasurePending(database: Database): Promise<boolean> {
     const { isPending } = await database.selectFrom('erasureState').select('isPending').executeTakeFirstOrThrow();
-    await (isPending ? eraseDeletedText(database) : truncateWriteAheadLog(database));
+    return isPending === 1;
 }

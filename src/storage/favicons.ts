@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from './database';
+import { buildValueList } from './valueList';
 
 export interface Favicon {
     host: string;
@@ -21,10 +22,14 @@ export async function writeFavicon(database: Database, spaceId: string, { host, 
     return rows.length > 0;
 }
 
-/** Deletes the favicons of the hosts that are no longer in the Space's history, and resolves those hosts. */
-export async function deleteUnvisitedFavicons(database: Database, spaceId: string): Promise<string[]> {
+/** Deletes the favicons of those `hosts` that are no longer in the Space's history, and resolves those hosts. */
+export async function deleteUnvisitedFavicons(
+    database: Database,
+    spaceId: string,
+    hosts: readonly string[],
+): Promise<string[]> {
     const { rows } = await sql<Pick<Favicon, 'host'>>`
-        delete from favicons where spaceId = ${spaceId} and not exists (
+        delete from favicons where spaceId = ${spaceId} and host in ${buildValueList(hosts)} and not exists (
             select 1 from historyEntries where spaceId = favicons.spaceId and host = favicons.host
         ) returning host`.execute(database);
     return rows.map(({ host }) => host);

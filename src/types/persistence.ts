@@ -10,6 +10,22 @@ export interface SqlConnection {
     executeSql(sql: string, parameters: readonly SqlValue[]): Promise<SqlResult>;
 }
 
+export interface SqlFileConnection extends SqlConnection {
+    filePath: string;
+    /** The next statement opens the file again. */
+    close(): void;
+}
+
+/** Holds at most one damaged database, from which the app copies what is still readable. */
+export interface DatabaseQuarantine {
+    /** Moves the app's database here, in place of an earlier one. The app's next statement creates an empty one. */
+    quarantineDatabase(): Promise<void>;
+    hasQuarantinedDatabase(): Promise<boolean>;
+    executeQuarantinedSql: SqlConnection['executeSql'];
+    /** Resolves even if there is none. */
+    deleteQuarantinedDatabase(): Promise<void>;
+}
+
 /** The subset of AsyncStorage that holds settings and small state. */
 export interface KeyValueStore {
     getItem(key: string): Promise<string | null>;

@@ -1,7 +1,7 @@
 import { mkdtempSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createSqliteConnection } from '../../dev/sqliteConnection';
+import { createSqliteConnection, createSqliteQuarantine, nodeFileOperations } from '../../dev/sqliteConnection';
 import type { KeyValueStore, SecretStore, SqlValue } from '../../src/types/persistence';
 import type { FakeDataStores } from './fakeWebEngine';
 
@@ -46,6 +46,11 @@ export function createFakePersistence(disk: FakeDisk, beginStep: () => void) {
         executeSql: (sql: string, parameters: readonly SqlValue[]) => runStep(() => sqlite.executeSql(sql, parameters)),
         close: sqlite.close,
     };
+    const databaseQuarantine = createSqliteQuarantine(sqlite, {
+        hasFile: nodeFileOperations.hasFile,
+        moveFile: (sourcePath, targetPath) => runStep(() => nodeFileOperations.moveFile(sourcePath, targetPath)),
+        deleteFile: filePath => runStep(() => nodeFileOperations.deleteFile(filePath)),
+    });
     const keyValueStore: KeyValueStore = {
         getItem: key => runStep(() => disk.keyValues.get(key) ?? null),
         async setItem(key, value) {
@@ -61,5 +66,5 @@ export function createFakePersistence(disk: FakeDisk, beginStep: () => void) {
             await runStep(() => disk.secrets.delete(secretRef));
         },
     };
-    return { sqlConnection, keyValueStore, secretStore };
+    return { sqlConnection, databaseQuarantine, keyValueStore, secretStore };
 }

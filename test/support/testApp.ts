@@ -49,6 +49,12 @@ export async function restartTestApp(app: TestApp) {
     return startTestApp(app);
 }
 
+/** Leaves the app for another one, and waits for the work that this starts. */
+export async function moveToBackground(app: TestApp) {
+    app.services.appLifecycle.changeState('background');
+    await waitUntilIdle();
+}
+
 /** The raw content of the database, its write-ahead log and the key-value store, for byte searches. */
 export function readStoredText({ disk }: TestApp) {
     const filePaths = [disk.databasePath, `${disk.databasePath}-wal`].filter(existsSync);

@@ -1,6 +1,5 @@
 import { documentStartScript } from '../../generated/documentStartScript';
 import { NewerDatabaseError, prepareDatabase } from '../../storage/database';
-import { finishPendingErasure } from '../../storage/eraseDeletedText';
 import { MIGRATIONS } from '../../storage/migrations';
 import { readLaunchRecords } from '../../storage/records';
 import { readSelection, readSettings } from '../../storage/settings';
@@ -61,12 +60,11 @@ function deleteUnreferencedStores(): AppThunk<Promise<void>> {
 
 /** Removes what an earlier process left behind. A failed step does not stop the launch; the next one retries it. */
 function deleteOrphanedData(): AppThunk<Promise<void>> {
-    return async (dispatch, _getState, { database, services }) => {
+    return async (dispatch, _getState, { services }) => {
         const logFailure = (error: unknown): void => logError('Launch cleanup failed', error);
         await dispatch(deleteUnreferencedStores()).catch(logFailure);
         await dispatch(finishSpaceDeletions()).catch(logFailure);
         await services.files.deleteTemporaryFiles().catch(logFailure);
-        await finishPendingErasure(database).catch(logFailure);
     };
 }
 

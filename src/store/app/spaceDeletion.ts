@@ -1,8 +1,10 @@
-import { truncateWriteAheadLog, type Database } from '../../storage/database';
-import { eraseDeletedText } from '../../storage/eraseDeletedText';
+import type { Database } from '../../storage/database';
+import { markErasurePending } from '../../storage/eraseDeletedText';
 import { readSpaceRecords } from '../../storage/records';
+import type { SpaceDeletionRow } from '../../storage/schema/recordTables';
 import { readSpaceDeletions, removeSpaceDeletion, writeSpaceDeletion } from '../../storage/spaceDeletions';
 import type { ChangeSet, Space } from '../../types/records';
+import { logError } from '../../utils/log';
 import {
     toFolderTombstone,
     toSpaceTombstone,
@@ -12,9 +14,11 @@ import {
 import { RefusalError } from '../../utils/refusalError';
 import { SPACE_DATA_OWNERS } from '../backup/spaceDataOwners';
 import type { AppThunk, RootState } from '../core/types';
-import { reportFailure } from '../notice/reportFailure';
+import { noticeShown } from '../notice/noticeSlice';
 import { wipeDataStore } from '../pages/pageLifecycle';
 import { commitChanges } from '../records/commitChanges';
+import { ERASURE_FAILURE_MESSAGE, finishPendingErasure } from '../records/erasure';
+import { selectSpace } from '../spaces/spaceSelectors';
 import { requireSpace } from '../spaces/spaceThunks';
 
 /** Returns tombstones for a Space and for every synced record that belongs to it. */
@@ -30,27 +34,65 @@ async function buildSpaceTombstones(state: RootState, transaction: Database, spa
     };
 }
 
-/** Wipes the device-local data of every confirmed deletion. Each step is idempotent, and the marker goes last. */
-export function finishSpaceDeletions(): AppThunk<Promise<void>> {
-    return async (dispatch, _getState, { database }) => {
-        const deletions = await readSpaceDeletions(database);
-        for (const { spaceId, dataStoreId } of deletions.filter(({ isConfirmed }) => isConfirmed)) {
-            await dispatch(wipeDataStore(dataStoreId));
-            for (const owner of SPACE_DATA_OWNERS) {
-                if (owner.deleteItems) {
-                    await dispatch(owner.deleteItems(spaceId));
-                }
+/** Runs every step, even after one fails, and resolves whether all of them succeeded. */
+function attemptSteps(steps: readonly AppThunk<Promise<void>>[]): AppThunk<Promise<boolean>> {
+    return async dispatch => {
+        let hasFailed = false;
+        for (const step of steps) {
+            try {
+                await dispatch(step);
+            } catch (error) {
+                logError('A step of a Space deletion failed; the next sync or launch retries it', error);
+                hasFailed = true;
             }
-            await eraseDeletedText(database);
-            await removeSpaceDeletion(database, spaceId);
-            await truncateWriteAheadLog(database);
         }
+        return !hasFailed;
+    };
+}
+
+function listDeletionSteps(state: RootState, { spaceId, dataStoreId }: SpaceDeletionRow): AppThunk<Promise<void>>[] {
+    // Sync can bring a deleted Space back, with a new data store. The rows under its id are then in use again.
+    const owners = selectSpace(state, spaceId) ? [] : SPACE_DATA_OWNERS;
+    return [wipeDataStore(dataStoreId), ...owners.flatMap(owner => owner.deleteItems?.(spaceId) ?? [])];
+}
+
+function removeDeletionMarker(spaceId: string): AppThunk<Promise<void>> {
+    return (_dispatch, _getState, { database }) =>
+        database.transaction().execute(async transaction => {
+            await removeSpaceDeletion(transaction, spaceId);
+            await markErasurePending(transaction);
+        });
+}
+
+/** Wipes the device-local data of every confirmed deletion, and resolves whether all of it is gone. */
+export function finishSpaceDeletions(): AppThunk<Promise<boolean>> {
+    return async (dispatch, getState, { database }) => {
+        const deletions = await readSpaceDeletions(database);
+        const results: boolean[] = [];
+        for (const deletion of deletions.filter(({ isConfirmed }) => isConfirmed)) {
+            const isWiped = await dispatch(attemptSteps(listDeletionSteps(getState(), deletion)));
+            results.push(isWiped && (await dispatch(attemptSteps([removeDeletionMarker(deletion.spaceId)]))));
+        }
+        return results.every(Boolean);
+    };
+}
+
+/** The Space's screens have closed by now, so a notice shows the progress. */
+function eraseWithProgress(spaceName: string): AppThunk<Promise<void>> {
+    return async dispatch => {
+        dispatch(noticeShown({ message: `Erasing ${spaceName}…`, isInProgress: true }));
+        const isWiped = await dispatch(finishSpaceDeletions()).catch(error =>
+            logError('Failed to read spaceDeletions', error),
+        );
+        const isErased = await dispatch(finishPendingErasure());
+        dispatch(noticeShown({ message: isWiped && isErased ? `Deleted ${spaceName}` : ERASURE_FAILURE_MESSAGE }));
     };
 }
 
 /** Deletes a Space with all of its data. Resolves true once the deletion is stored, and so certain to finish. */
 export function deleteSpace(spaceId: string): AppThunk<Promise<boolean>> {
-    return async dispatch => {
+    return async (dispatch, getState) => {
+        const spaceName = selectSpace(getState(), spaceId)?.name ?? '';
         const changes = await dispatch(
             commitChanges(async (state, _now, transaction) => {
                 const space = requireSpace(state, spaceId);
@@ -62,9 +104,7 @@ export function deleteSpace(spaceId: string): AppThunk<Promise<boolean>> {
             }),
         );
         if (changes) {
-            await dispatch(finishSpaceDeletions()).catch(error =>
-                dispatch(reportFailure(error, 'Atoll will finish erasing that Space the next time it opens.')),
-            );
+            await dispatch(eraseWithProgress(spaceName));
         }
         return changes !== null;
     };

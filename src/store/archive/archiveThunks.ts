@@ -1,17 +1,15 @@
 import { readArchivedTabs, readArchivedTabWithGroup, type ArchiveFilter } from '../../storage/archive';
-import { eraseDeletedText, markErasurePending } from '../../storage/eraseDeletedText';
+import { markErasurePending } from '../../storage/eraseDeletedText';
 import type { ChangeSet } from '../../types/records';
 import { buildRestoreChanges } from '../../utils/records/archiveRules';
 import { getOrderBeforeAll } from '../../utils/records/order';
 import { toTabTombstone } from '../../utils/records/tombstones';
 import type { AppThunk } from '../core/types';
-import { reportFailure } from '../notice/reportFailure';
+import { noticeShown } from '../notice/noticeSlice';
 import { commitChanges, type ChangeRule } from '../records/commitChanges';
+import { ERASURE_FAILURE_MESSAGE, finishPendingErasure } from '../records/erasure';
 import { requireSpace } from '../spaces/spaceThunks';
 import { selectSpaceTabs } from '../tabs/tabSelectors';
-
-const ERASURE_FAILURE_MESSAGE =
-    "Deleted, but Atoll couldn't erase every trace. Check that your device has free storage.";
 
 /**
  * Returns an archived tab, with its Split View group, to the top of Today. Resolves false after a failure, which it
@@ -34,30 +32,30 @@ function commitTombstones(spaceId: string, filter: ArchiveFilter): AppThunk<Prom
     return commitChanges(buildChanges, { origin: filter.isAutoArchived ? 'passive' : 'user' });
 }
 
-/** Deletes `tabId`, or every archived tab without it. Resolves true once their text has left the database file. */
-function eraseArchivedTabs(spaceId: string, tabId?: string): AppThunk<Promise<boolean>> {
-    return async (dispatch, _getState, { database }) => {
+/** Deletes `tabId`, or every archived tab without it. */
+function deleteArchivedTabs(spaceId: string, tabId?: string): AppThunk<Promise<boolean>> {
+    return async dispatch => {
         for (const isAutoArchived of [false, true]) {
             if (!(await dispatch(commitTombstones(spaceId, { isAutoArchived, tabId })))) {
                 return false;
             }
         }
-        try {
-            await eraseDeletedText(database);
-            return true;
-        } catch (error) {
-            dispatch(reportFailure(error, ERASURE_FAILURE_MESSAGE));
-            return false;
-        }
+        return true;
     };
 }
 
 /** Leaves the rest of the tab's Split View group archived. Resolves false after a failure, which it has shown. */
 export function deleteArchivedTab(spaceId: string, tabId: string): AppThunk<Promise<boolean>> {
-    return eraseArchivedTabs(spaceId, tabId);
+    return deleteArchivedTabs(spaceId, tabId);
 }
 
-/** Resolves false after a failure, which it has shown. */
+/** Erases at once. Resolves false if tabs remain after a failure, which it has shown. */
 export function clearArchive(spaceId: string): AppThunk<Promise<boolean>> {
-    return eraseArchivedTabs(spaceId);
+    return async dispatch => {
+        const isDeleted = await dispatch(deleteArchivedTabs(spaceId));
+        if (isDeleted && !(await dispatch(finishPendingErasure()))) {
+            dispatch(noticeShown({ message: ERASURE_FAILURE_MESSAGE }));
+        }
+        return isDeleted;
+    };
 }

@@ -1,18 +1,21 @@
-import { eraseDeletedText } from '../../storage/eraseDeletedText';
-import { deleteUnvisitedFavicons } from '../../storage/favicons';
 import { deleteHistoryRows } from '../../storage/historyDeletions';
 import { readRecentHistory } from '../../storage/historyQueries';
 import type { HistoryEntry, HistorySelection, HistoryTimeRange } from '../../types/history';
+import type { ProgressListener } from '../../types/progress';
 import { splitSearchWords } from '../../utils/textSearch';
 import type { AppThunk } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
 import { reportFailure } from '../notice/reportFailure';
 import { selectStorePages } from '../pages/pageSelectors';
 import { runWithPagesDestroyed } from '../pages/runWithPagesDestroyed';
+import { ERASURE_FAILURE_MESSAGE, finishPendingErasure } from '../records/erasure';
 import { requireSpace } from '../spaces/spaceThunks';
 import { getHistoryQueue } from './historyQueue';
 import { historyDeleted } from './historyReducer';
 import { flushAllVisits } from './trackedVisits';
+
+/** The rest of Clear History is the vacuum, which reports no progress. */
+const DELETION_PROGRESS_SHARE = 0.8;
 
 /** Reads the matching entries that follow `lastEntry`, the most recently visited first. */
 export function readHistoryBatch(
@@ -25,31 +28,37 @@ export function readHistoryBatch(
         readRecentHistory(database, spaceId, { words: splitSearchWords(query), limit, lastEntry });
 }
 
-/** Deletes entries and their favicons in one transaction. The caller then erases their text from the file. */
-export function removeHistoryEntries(spaceId: string, selection: HistorySelection): AppThunk<Promise<void>> {
+/** Deletes entries and their favicons. Their text stays in the file until `finishPendingErasure`. */
+export function removeHistoryEntries(
+    spaceId: string,
+    selection: HistorySelection,
+    onProgress?: ProgressListener,
+): AppThunk<Promise<void>> {
     return (dispatch, _getState, { database }) => {
         // A visit that was written after the deletion would bring its entry back.
         dispatch(flushAllVisits());
         const enqueueTask = dispatch(getHistoryQueue());
-        return enqueueTask(async () => {
-            const deletedFaviconHosts = await database.transaction().execute(async transaction => {
-                await deleteHistoryRows(transaction, spaceId, selection, Date.now());
-                return deleteUnvisitedFavicons(transaction, spaceId);
-            });
-            dispatch(historyDeleted({ spaceId, deletedFaviconHosts }));
-        });
+        return enqueueTask(() =>
+            deleteHistoryRows(database, spaceId, selection, ({ deletedFaviconHosts, progress }) => {
+                dispatch(historyDeleted({ spaceId, deletedFaviconHosts }));
+                onProgress?.(progress);
+            }),
+        );
     };
 }
 
-/** Resolves true once the selected history is gone from the file, or false after a failure that it has shown. */
-export function deleteHistory(spaceId: string, selection: HistorySelection): AppThunk<Promise<boolean>> {
-    return async (dispatch, _getState, { database }) => {
+/** Resolves false after a failure, which it has shown. */
+export function deleteHistory(
+    spaceId: string,
+    selection: HistorySelection,
+    onProgress?: ProgressListener,
+): AppThunk<Promise<boolean>> {
+    return async dispatch => {
         try {
-            await dispatch(removeHistoryEntries(spaceId, selection));
-            await eraseDeletedText(database);
+            await dispatch(removeHistoryEntries(spaceId, selection, onProgress));
             return true;
         } catch (error) {
-            dispatch(reportFailure(error, "Couldn't erase that history. Check that your device has free storage."));
+            dispatch(reportFailure(error, "Couldn't delete that history. Check that your device has free storage."));
             return false;
         }
     };
@@ -70,23 +79,25 @@ function clearWebsiteData(spaceId: string): AppThunk<Promise<boolean>> {
     };
 }
 
-/** Resolves whether everything was cleared, and tells the user either way. */
+/** Erases at once. Resolves whether everything was deleted, and tells the user either way. */
 export function clearHistory(
     spaceId: string,
     timeRange: HistoryTimeRange,
     includesWebsiteData: boolean,
+    onProgress?: ProgressListener,
 ): AppThunk<Promise<boolean>> {
+    const reportProgress: ProgressListener = progress => onProgress?.(progress * DELETION_PROGRESS_SHARE);
     return async dispatch => {
-        const isCleared =
-            (await dispatch(deleteHistory(spaceId, { kind: 'timeRange', timeRange }))) &&
-            (!includesWebsiteData || (await dispatch(clearWebsiteData(spaceId))));
-        if (isCleared) {
-            dispatch(
-                noticeShown({
-                    message: includesWebsiteData ? 'History and website data cleared.' : 'History cleared.',
-                }),
-            );
+        const isWebsiteDataCleared = !includesWebsiteData || (await dispatch(clearWebsiteData(spaceId)));
+        const isHistoryDeleted = await dispatch(
+            deleteHistory(spaceId, { kind: 'timeRange', timeRange }, reportProgress),
+        );
+        const isErased = await dispatch(finishPendingErasure());
+        if (!isWebsiteDataCleared || !isHistoryDeleted) {
+            return false;
         }
-        return isCleared;
+        const successMessage = includesWebsiteData ? 'History and website data cleared.' : 'History cleared.';
+        dispatch(noticeShown({ message: isErased ? successMessage : ERASURE_FAILURE_MESSAGE }));
+        return true;
     };
 }

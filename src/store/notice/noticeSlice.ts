@@ -3,6 +3,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 /** A short message at the bottom of the screen. A new one replaces the current one. */
 export interface Notice {
     message: string;
+    /** Shows a spinner, and keeps the notice until the operation replaces it with its result. */
+    isInProgress?: boolean;
     action?: { label: string; onPress: () => unknown };
 }
 

@@ -57,3 +57,11 @@ export function commitChanges(rule: ChangeRule, options: CommitOptions = {}): Ap
 export function attemptCommit(rule: ChangeRule, options?: CommitOptions): AppThunk<Promise<boolean>> {
     return async dispatch => (await dispatch(commitChanges(rule, options))) !== null;
 }
+
+/** Resolves once the commits that are queued now have ended. */
+export function waitForCommits(): AppThunk<Promise<void>> {
+    return dispatch => {
+        const enqueueTask = dispatch(getCommitQueue());
+        return enqueueTask(async () => {});
+    };
+}

@@ -7,7 +7,13 @@ import { addSpace } from '../../fixtures/browsing';
 import { readOutline, startAppWithOutline } from '../../fixtures/sidebar';
 import { insertTab, startSyncedDevices, syncInOrder } from '../../fixtures/syncDevices';
 import { captureWarnings } from '../../support/expectedWarnings';
-import { interruptAtEveryStep, readStoredText, restartTestApp, type TestApp } from '../../support/testApp';
+import {
+    interruptAtEveryStep,
+    moveToBackground,
+    readStoredText,
+    restartTestApp,
+    type TestApp,
+} from '../../support/testApp';
 
 function archiveManually(app: TestApp, tabIds: string[]) {
     return app.dispatch(archiveItems(FIRST_SPACE_ID, tabIds));
@@ -61,6 +67,7 @@ describe.each([
         const app = await startWithArchive();
 
         await app.dispatch(deleteArchivedTab(FIRST_SPACE_ID, 'News'));
+        await moveToBackground(app);
 
         expect(readStoredText(app).includes('news.example')).toBe(false);
         expect(readStoredText(app).includes('mail.example')).toBe(true);

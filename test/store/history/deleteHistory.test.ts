@@ -4,7 +4,7 @@ import { clearHistory, deleteHistory } from '../../../src/store/history/historyT
 import { addSpace, openLoadedTab } from '../../fixtures/browsing';
 import { addVisits, listHistory, listHistoryUrls } from '../../fixtures/history';
 import { captureWarnings } from '../../support/expectedWarnings';
-import { interruptAtEveryStep, readStoredText, startTestApp } from '../../support/testApp';
+import { interruptAtEveryStep, moveToBackground, readStoredText, startTestApp } from '../../support/testApp';
 
 const MAIL_URL = 'https://mail.example.com/';
 
@@ -100,6 +100,7 @@ describe('the text of deleted history', () => {
         expect(readStoredText(app).includes('confidential')).toBe(true);
 
         await app.dispatch(deleteHistory(FIRST_SPACE_ID, { kind: 'site', site: 'confidential.com' }));
+        await moveToBackground(app);
 
         expect(readStoredText(app).includes('confidential')).toBe(false);
     });

@@ -3,7 +3,14 @@ import { loadFavicon, selectFavicon } from '../../../src/store/history/faviconCa
 import { deleteHistory } from '../../../src/store/history/historyThunks';
 import { openLoadedTab } from '../../fixtures/browsing';
 import { createFaviconUri, listHistory, sendFavicon } from '../../fixtures/history';
-import { readStoredText, restartTestApp, startTestApp, waitUntilIdle, type TestApp } from '../../support/testApp';
+import {
+    moveToBackground,
+    readStoredText,
+    restartTestApp,
+    startTestApp,
+    waitUntilIdle,
+    type TestApp,
+} from '../../support/testApp';
 
 const HOST = 'site.example';
 const ORIGIN = `https://${HOST}`;
@@ -76,6 +83,7 @@ describe('removing a favicon', () => {
         expect(readStoredText(app).includes(FAVICON_URI)).toBe(true);
 
         await deleteSite(app);
+        await moveToBackground(app);
 
         expect(await readFavicon(app)).toBeUndefined();
         expect(readStoredText(app).includes(FAVICON_URI)).toBe(false);
