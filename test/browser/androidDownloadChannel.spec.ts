@@ -26,8 +26,9 @@ async function requestChunk(page, url, offset) {
     const chunkId = `chunk-${offset}`;
     await page.evaluate(data => window.atollDownload.onmessage({ data }), `${chunkId}\n${url}\n${offset}`);
     const reply = await page.waitForFunction(id => window.messages.find(fields => fields[1] === id), chunkId);
-    const [type, , base64] = await reply.jsonValue();
-    return { type, bytes: Buffer.from(base64, 'base64') };
+    const [type, , dataUrl] = await reply.jsonValue();
+    const [header, base64 = ''] = dataUrl.split(',');
+    return { type, header, bytes: Buffer.from(base64, 'base64') };
 }
 
 async function readBlob(page, url, offset = 0) {
@@ -61,6 +62,12 @@ test('supplies every byte of a revoked blob that spans several chunks', async ({
     const receivedContent = await readBlob(page, url);
 
     expect(receivedContent.equals(content)).toBe(true);
+});
+
+test('reports the MIME type of a blob without its parameters', async ({ page }) => {
+    const url = await page.evaluate(() => URL.createObjectURL(new Blob(['a'], { type: 'video/webm;codecs=vp8,opus' })));
+
+    expect((await requestChunk(page, url, 0)).header).toBe('data:video/webm;base64');
 });
 
 test('releases a revoked blob that was never downloaded', async ({ page }) => {

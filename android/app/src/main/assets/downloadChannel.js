@@ -23,7 +23,7 @@
 
     function postChunk(chunkId, chunk) {
         const reader = new FileReader();
-        reader.onload = () => postFields('chunk', chunkId, reader.result.split(',')[1]);
+        reader.onload = () => postFields('chunk', chunkId, reader.result);
         reader.onerror = () => postFields('error', chunkId, '');
         reader.readAsDataURL(chunk);
     }
@@ -72,6 +72,8 @@
         } else {
             retainedBlobByUrl.delete(url);
         }
-        postChunk(chunkId, blob.slice(offset, offset + CHUNK_BYTE_COUNT));
+        // A comma in the type, as in a list of codecs, would end the header of the data: URL.
+        const [mimeType] = blob.type.split(/[;,]/);
+        postChunk(chunkId, blob.slice(offset, offset + CHUNK_BYTE_COUNT, mimeType));
     };
 })();
