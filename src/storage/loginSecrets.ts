@@ -1,5 +1,5 @@
-// SQLite and the keystore share no transaction. Two rules make a crash at any point safe: an item is listed in
-// `unreferencedSecrets` before it is written, and a row refers to an item only after it is written.
+// The database and the `SecretStore` share no transaction. Two rules make a crash at any point safe: a secret is listed
+// in `unreferencedSecrets` before it is written, and a row refers to a secret only after it is written.
 import { v4 as createUuid } from 'uuid';
 import type { LoginCredentials, SavedLogin } from '../types/logins';
 import type { SecretStore } from '../types/persistence';
@@ -8,50 +8,86 @@ import { logError } from '../utils/log';
 import type { Database } from './database';
 import { writeLoginRows } from './logins';
 
-/** A row whose `secretRef` is unused so far, and the password to store under it. */
-export interface PasswordWrite {
+/** A row, and the secrets to store under those of its references that are unused so far. */
+export interface LoginWrite {
     login: SavedLogin;
-    password: string;
+    secretsByRef: ReadonlyMap<string, string>;
 }
+
+/** An absent field keeps the stored secret. An empty `note` or `totpUri` removes it. */
+export type SecretChanges = Partial<Pick<LoginCredentials, 'password' | 'note' | 'totpUri'>>;
 
 const DELETIONS_PER_CHUNK = 100;
 
-export function prepareNewLogin(spaceId: string, credentials: LoginCredentials, isDraft = false): PasswordWrite {
-    const { origin, username, password } = credentials;
-    const secretFields = { secretRef: createUuid(), previousSecretRef: null, passwordChangedAt: Date.now() };
-    return {
-        login: { id: createUuid(), spaceId, origin, username, isDraft, lastUsedAt: null, ...secretFields },
-        password,
+/** A new password makes the current one the previous one. Every other replaced secret is released for deletion. */
+export function prepareLoginUpdate(savedLogin: SavedLogin, { password, note, totpUri }: SecretChanges): LoginWrite {
+    const login = { ...savedLogin };
+    const secretsByRef = new Map<string, string>();
+    const addSecret = (secret: string): string => {
+        const secretRef = createUuid();
+        secretsByRef.set(secretRef, secret);
+        return secretRef;
     };
+    if (password !== undefined) {
+        login.previousSecretRef = login.secretRef;
+        login.secretRef = addSecret(password);
+        login.passwordChangedAt = Date.now();
+    }
+    if (note !== undefined) {
+        login.noteSecretRef = note ? addSecret(note) : null;
+    }
+    if (totpUri !== undefined) {
+        login.totpSecretRef = totpUri ? addSecret(totpUri) : null;
+    }
+    return { login, secretsByRef };
 }
 
-/** The current password becomes the previous one, and the one before that is released for deletion. */
-export function preparePasswordUpdate(login: SavedLogin, password: string): PasswordWrite {
-    const secretFields = { secretRef: createUuid(), previousSecretRef: login.secretRef, passwordChangedAt: Date.now() };
-    return { login: { ...login, ...secretFields }, password };
+export function preparePasswordUpdate(login: SavedLogin, password: string): LoginWrite {
+    return prepareLoginUpdate(login, { password });
+}
+
+export function prepareNewLogin(spaceId: string, credentials: LoginCredentials, isDraft = false): LoginWrite {
+    const { origin, username, password, note, totpUri } = credentials;
+    const newLogin: SavedLogin = {
+        id: createUuid(),
+        spaceId,
+        origin,
+        username,
+        secretRef: createUuid(),
+        previousSecretRef: null,
+        noteSecretRef: null,
+        totpSecretRef: null,
+        isDraft,
+        passwordChangedAt: Date.now(),
+        lastUsedAt: null,
+    };
+    const { login, secretsByRef } = prepareLoginUpdate(newLogin, { note, totpUri });
+    return { login, secretsByRef: new Map([[login.secretRef, password], ...secretsByRef]) };
 }
 
 /** Stores all of `writes` or none. Must not run concurrently with `deleteUnreferencedSecrets`. */
 export async function writePasswords(
     database: Database,
     secretStore: SecretStore,
-    writes: readonly PasswordWrite[],
+    writes: readonly LoginWrite[],
 ): Promise<void> {
-    if (writes.length === 0) {
-        return;
+    const secrets = writes.flatMap(write => [...write.secretsByRef]);
+    if (secrets.length > 0) {
+        await database
+            .insertInto('unreferencedSecrets')
+            .values(secrets.map(([secretRef]) => ({ secretRef })))
+            .execute();
     }
-    const logins = writes.map(write => write.login);
-    await database
-        .insertInto('unreferencedSecrets')
-        .values(logins.map(({ secretRef }) => ({ secretRef })))
-        .execute();
-    for (const { login, password } of writes) {
-        await secretStore.writeSecret(login.secretRef, password);
+    for (const [secretRef, secret] of secrets) {
+        await secretStore.writeSecret(secretRef, secret);
     }
-    await writeLoginRows(database, logins);
+    await writeLoginRows(
+        database,
+        writes.map(write => write.login),
+    );
 }
 
-/** Resolves null if the item is missing or unreadable. The caller must keep the login's row. */
+/** Resolves null if the secret is missing or unreadable. The caller must keep the login's row. */
 export async function readPassword(secretStore: SecretStore, secretRef: string): Promise<string | null> {
     try {
         return await secretStore.readSecret(secretRef);
@@ -61,7 +97,12 @@ export async function readPassword(secretStore: SecretStore, secretRef: string):
     }
 }
 
-/** Tries every item, and rejects if any remains. Those stay listed for the next call. */
+/** Resolves an empty string if `secretRef` is null, and null if its secret is missing or unreadable. */
+export async function readOptionalSecret(secretStore: SecretStore, secretRef: string | null): Promise<string | null> {
+    return secretRef === null ? '' : readPassword(secretStore, secretRef);
+}
+
+/** Tries every secret, and rejects if any remains. Those stay listed for the next call. */
 export async function deleteUnreferencedSecrets(database: Database, secretStore: SecretStore): Promise<void> {
     const rows = await database.selectFrom('unreferencedSecrets').select('secretRef').execute();
     let failureCount = 0;

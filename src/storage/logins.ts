@@ -21,6 +21,8 @@ const LOGIN_COLUMNS = [
     'username',
     'secretRef',
     'previousSecretRef',
+    'noteSecretRef',
+    'totpSecretRef',
     'isDraft',
     'passwordChangedAt',
     'lastUsedAt',
@@ -96,6 +98,9 @@ export async function countLogins(database: Database, spaceId: string): Promise<
 
 /** Inserts or updates `logins` in one statement. It is plain SQL text because the query builder slows an import. */
 export async function writeLoginRows(database: Database, logins: readonly SavedLogin[]): Promise<void> {
+    if (logins.length === 0) {
+        return;
+    }
     const valueList = logins.map(() => `(${ROW_COLUMNS.map(() => '?')})`);
     const assignments = ROW_COLUMNS.map(column => `${column} = excluded.${column}`);
     await database.executeQuery(

@@ -8,6 +8,15 @@ export interface LoginAccount {
 /** Never stored in SQLite, Redux or navigation params, and never logged. */
 export interface LoginCredentials extends LoginAccount {
     password: string;
+    note?: string;
+    /** A result of `parseTotpSecret`. */
+    totpUri?: string;
+}
+
+export interface OneTimeCode {
+    code: string;
+    expiresAt: number;
+    periodMs: number;
 }
 
 export interface SavedLogin extends LoginAccount {
@@ -17,6 +26,9 @@ export interface SavedLogin extends LoginAccount {
     secretRef: string;
     /** The key of the password that the last update replaced. */
     previousSecretRef: string | null;
+    /** The keys of the note and of the TOTP URI. Null if the login has none. */
+    noteSecretRef: string | null;
+    totpSecretRef: string | null;
     /** True for a generated password that has been filled but not yet saved to an account. */
     isDraft: boolean;
     passwordChangedAt: number;

@@ -12,6 +12,6 @@ export interface LoginTables {
     logins: LoginRow;
     /** The origins for which the user chose "Never for this site". */
     loginExclusions: { spaceId: string; origin: string };
-    /** Keystore items that may exist but that no login refers to. Triggers on `logins` keep this table current. */
+    /** Secrets that may exist but that no login refers to. Triggers on `logins` keep this table current. */
     unreferencedSecrets: { secretRef: string };
 }

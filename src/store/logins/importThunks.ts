@@ -1,6 +1,6 @@
 import { readLoginsByAccount } from '../../storage/logins';
 import {
-    type PasswordWrite,
+    type LoginWrite,
     prepareNewLogin,
     preparePasswordUpdate,
     readPassword,
@@ -77,11 +77,11 @@ export function previewLoginImport(spaceId: string): AppThunk<Promise<ImportPrev
 }
 
 /** Replaces a password only for an entry that the preview showed as a conflict. */
-function importChunk(spaceId: string, entries: ImportEntry[]): AppThunk<Promise<PasswordWrite[]>> {
+function importChunk(spaceId: string, entries: ImportEntry[]): AppThunk<Promise<LoginWrite[]>> {
     return enqueueLoginWrite(async (_dispatch, getState, { database, services }) => {
         requireSpace(getState(), spaceId);
         const savedLogins = await readLoginsByAccount(database, spaceId, entries);
-        const writes: PasswordWrite[] = [];
+        const writes: LoginWrite[] = [];
         for (const entry of entries) {
             const savedLogin = savedLogins.get(getAccountKey(entry));
             if (!savedLogin || entry.status === 'conflict') {

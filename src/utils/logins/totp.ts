@@ -1,0 +1,63 @@
+import { TOTP, URI } from 'otpauth';
+import { MAX_TOTP_URI_LENGTH } from '../../constants/loginLimits';
+import type { OneTimeCode } from '../../types/logins';
+
+/** Captures the label, which is optional here but not in `URI.parse`, and the query. */
+const TOTP_URI_PATTERN = /^(?:apple-)?otpauth:\/\/totp\/?([^?]*)\?(.+)$/i;
+
+/** 80 bits, the shortest key in common use. Any shorter word would also be valid base32. */
+const SETUP_KEY_PATTERN = /^[a-z2-7]{16,}=*$/i;
+
+/** KeePassXC marks Steam Guard secrets with this parameter. Their codes are not decimal. */
+const STEAM_PARAMETER = 'encoder=steam';
+
+export function isOtpAuthUrl(url: string): boolean {
+    return /^(apple-)?otpauth:/i.test(url);
+}
+
+function removeKeySeparators(key: string): string {
+    return key.replace(/[\s+-]|%20/g, '');
+}
+
+/** Rewrites a setup key, or a link as sites and password managers write it, into the form that `URI.parse` accepts. */
+function toStrictUri(text: string): string | null {
+    const match = TOTP_URI_PATTERN.exec(text);
+    if (!match) {
+        const key = removeKeySeparators(text);
+        return SETUP_KEY_PATTERN.test(key) ? `otpauth://totp/${TOTP.defaults.label}?secret=${key}` : null;
+    }
+    const [, label, query] = match;
+    const parameters = query
+        .split('&')
+        .filter(parameter => /[=]./.test(parameter))
+        .map(parameter => (/^secret=/i.test(parameter) ? removeKeySeparators(parameter) : parameter));
+    return parameters.includes(STEAM_PARAMETER)
+        ? null
+        : `otpauth://totp/${label || TOTP.defaults.label}?${parameters.join('&')}`;
+}
+
+/** Returns the normalized `otpauth:` URI of a setup key or link, or null if it is not a TOTP secret. */
+export function parseTotpSecret(text: string): string | null {
+    const uri = text.length <= MAX_TOTP_URI_LENGTH ? toStrictUri(text.trim()) : null;
+    try {
+        return uri && URI.parse(uri).toString();
+    } catch {
+        return null;
+    }
+}
+
+/** Returns the account that the site named in `totpUri`, or an empty string. */
+export function getTotpAccountName(totpUri: string): string {
+    const { label } = URI.parse(totpUri);
+    return label === TOTP.defaults.label ? '' : label;
+}
+
+/** `totpUri` is a result of `parseTotpSecret`. */
+export function generateOneTimeCode(totpUri: string, timestamp: number): OneTimeCode {
+    const totp = URI.parse(totpUri) as TOTP;
+    return {
+        code: totp.generate({ timestamp }),
+        expiresAt: timestamp + totp.remaining({ timestamp }),
+        periodMs: totp.period * 1000,
+    };
+}
