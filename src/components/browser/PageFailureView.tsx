@@ -1,3 +1,4 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -17,7 +18,7 @@ interface PageFailureViewProps {
     onRetry: () => void;
 }
 
-function describePageFailure({ reason, url }: PageFailure): StatusMessageProps {
+function describePageFailure({ reason, url, isFormSubmission }: PageFailure): StatusMessageProps {
     const host = formatHost(url);
     const messages: Record<PageFailure['reason'], StatusMessageProps> = {
         offline: { icon: WifiOff, title: "You're offline", message: `Connect to the internet to open ${host}.` },
@@ -66,13 +67,15 @@ function describePageFailure({ reason, url }: PageFailure): StatusMessageProps {
             title: "This page wasn't opened",
             message: "Atoll couldn't reach this Space's own storage, and never loads a page outside it.",
         },
+        stopped: { icon: CircleStop, title: 'Loading was stopped', message: `Retry to open ${host}.` },
         crashed: {
             icon: TriangleAlert,
             title: 'This page stopped working',
             message: `${host} crashed or ran out of memory.`,
         },
     };
-    return messages[reason];
+    const status = messages[reason];
+    return isFormSubmission ? { ...status, message: `Your form may not have been sent. ${status.message}` } : status;
 }
 
 /** Covers a page that failed to load or crashed. */

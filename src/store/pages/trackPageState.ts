@@ -21,7 +21,7 @@ const CRASHED_VIEW_FIELDS = {
 export function trackPageState({ dispatch, getState, onPageEvent, onScriptMessage, services }: EffectContext): void {
     onPageEvent('navigationCommitted', ({ url, navigationType }, { id }) => {
         const documentFields = navigationType === 'sameDocument' ? {} : { ...NEW_DOCUMENT_FIELDS, title: '' };
-        dispatch(pageUpdated({ id, url, ...documentFields }));
+        dispatch(pageUpdated({ id, url, hasCommitted: true, ...documentFields }));
     });
     onPageEvent('pageStateChanged', ({ title, canGoBack, canGoForward, isLoading, captureKinds }, { id }) => {
         const isCapturing = captureKinds.length > 0;
@@ -29,9 +29,10 @@ export function trackPageState({ dispatch, getState, onPageEvent, onScriptMessag
         dispatch(pageUpdated({ id, title: truncatedTitle, canGoBack, canGoForward, isLoading, isCapturing }));
     });
     onPageEvent('loadProgressed', ({ pageId, progress }) => dispatch(loadProgressed({ pageId, progress })));
-    onPageEvent('loadFailed', ({ url, reason }, page) =>
-        dispatch(pageUpdated({ id: page.id, isLoading: false, failure: { url: url || page.url, reason } })),
-    );
+    onPageEvent('loadFailed', ({ url, reason, isFormSubmission }, page) => {
+        const failure = { url: url || page.url, reason, isFormSubmission };
+        dispatch(pageUpdated({ id: page.id, isLoading: false, failure }));
+    });
     onPageEvent('rendererCrashed', (_event, { id, url }) => {
         const isOnScreen = selectIsPageVisible(getState(), id) && services.appLifecycle.getState() === 'active';
         dispatch(pageUpdated({ ...CRASHED_VIEW_FIELDS, id }));
