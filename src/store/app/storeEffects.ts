@@ -27,6 +27,7 @@ import { handlePopups } from '../popups/handlePopups';
 import { grantPermissions } from '../prompts/grantPermissions';
 import { queuePrompts } from '../prompts/queuePrompts';
 import { revokePermissions } from '../prompts/revokePermissions';
+import { eraseInBackground } from '../records/erasure';
 import { persistSettings } from '../settings/persistSettings';
 import { recordActiveIndex } from '../splitGroups/recordActiveIndex';
 import { recordTabVisits } from '../tabs/recordTabVisits';
@@ -66,4 +67,5 @@ export const storeEffects: Effect[] = [
     revokePermissions,
     handleDownloads,
     closeExternalLinkPopups,
+    eraseInBackground,
 ];
