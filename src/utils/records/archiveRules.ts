@@ -12,6 +12,7 @@ const DURATION_MS_BY_LIMIT: Record<AutoArchiveLimit, number> = {
     '24h': millisecondsInDay,
     '7d': millisecondsInWeek,
     never: Infinity,
+    paused: Infinity,
 };
 
 /**
