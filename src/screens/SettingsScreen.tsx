@@ -26,6 +26,11 @@ const AUTO_ARCHIVE_CHOICES: Choice<AutoArchiveLimit>[] = [
     { value: 'never', label: 'Never' },
 ];
 
+const PAUSED_CHOICES: Choice<AutoArchiveLimit>[] = [
+    { value: 'paused', label: 'Paused until you choose again' },
+    ...AUTO_ARCHIVE_CHOICES,
+];
+
 /** Leads to every setting in the app. */
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
     const dispatch = useAppDispatch();
@@ -64,7 +69,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
                     <ChoiceRow
                         title="Archive unused tabs"
                         icon={Archive}
-                        choices={AUTO_ARCHIVE_CHOICES}
+                        choices={autoArchiveLimit === 'paused' ? PAUSED_CHOICES : AUTO_ARCHIVE_CHOICES}
                         value={autoArchiveLimit}
                         onValueChange={limit => dispatch(settingsChanged({ autoArchiveLimit: limit }))}
                     />

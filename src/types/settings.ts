@@ -6,7 +6,8 @@ export interface Appearance {
     defaultZoom: number;
 }
 
-export type AutoArchiveLimit = '12h' | '24h' | '7d' | 'never';
+/** `paused` replaces a stored limit that could not be read, until the user chooses again. */
+export type AutoArchiveLimit = '12h' | '24h' | '7d' | 'never' | 'paused';
 
 export interface Settings extends Appearance {
     autoArchiveLimit: AutoArchiveLimit;
