@@ -1,5 +1,5 @@
 import type { Database } from '../../storage/database';
-import { eraseDeletedText, markErasurePending } from '../../storage/eraseDeletedText';
+import { markErasurePending } from '../../storage/eraseDeletedText';
 import {
     deleteLoginRows,
     readLoginsByAccount,
@@ -10,7 +10,6 @@ import {
 import { prepareNewLogin, preparePasswordUpdate, readPassword, writePasswords } from '../../storage/loginSecrets';
 import type { LoginCredentials, SavedLogin } from '../../types/logins';
 import type { SecretStore } from '../../types/persistence';
-import { logError } from '../../utils/log';
 import { getAccountKey } from '../../utils/logins/loginMatching';
 import { RefusalError } from '../../utils/refusalError';
 import type { AppThunk } from '../core/types';
@@ -108,7 +107,6 @@ export function deleteLogins(spaceId: string, loginIds: readonly string[]): AppT
             await deleteLoginRows(transaction, spaceId, loginIds);
             await markErasurePending(transaction);
         });
-        await eraseDeletedText(database).catch(error => logError('Erasure failed; the next launch retries it', error));
     });
 }
 
