@@ -91,9 +91,22 @@ export async function readLoginsByAccount(
     return new Map(logins.filter(login => !login.isDraft).map(login => [getAccountKey(login), login]));
 }
 
-export async function countLogins(database: Database, spaceId: string): Promise<number> {
-    const query = buildLoginQuery(database, spaceId).select(({ fn }) => fn.countAll<number>().as('loginCount'));
-    return (await query.executeTakeFirstOrThrow()).loginCount;
+async function countQueryRows(query: LoginQuery): Promise<number> {
+    const countQuery = query.select(({ fn }) => fn.countAll<number>().as('rowCount'));
+    return (await countQuery.executeTakeFirstOrThrow()).rowCount;
+}
+
+export function countLogins(database: Database, spaceId: string): Promise<number> {
+    return countQueryRows(buildLoginQuery(database, spaceId));
+}
+
+/** Counts the logins whose current password is one of `secretRefs`. */
+export function countLoginsBySecretRef(
+    database: Database,
+    spaceId: string,
+    secretRefs: readonly string[],
+): Promise<number> {
+    return countQueryRows(buildLoginQuery(database, spaceId).where('secretRef', 'in', buildValueList(secretRefs)));
 }
 
 /** Inserts or updates `logins` in one statement. It is plain SQL text because the query builder slows an import. */
