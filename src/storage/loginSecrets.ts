@@ -1,12 +1,14 @@
 // The database and the `SecretStore` share no transaction. Two rules make a crash at any point safe: a secret is listed
 // in `unreferencedSecrets` before it is written, and a row refers to a secret only after it is written.
-import { v4 as createUuid } from 'uuid';
+import { sql } from 'kysely';
+import { v4 as createUuid, validate as isUuid } from 'uuid';
 import type { LoginCredentials, SavedLogin } from '../types/logins';
 import type { SecretStore } from '../types/persistence';
 import { splitIntoChunks } from '../utils/collections';
 import { logError } from '../utils/log';
 import type { Database } from './database';
 import { writeLoginRows } from './logins';
+import { buildValueList } from './valueList';
 
 /** A row, and the secrets to store under those of its references that are unused so far. */
 export interface LoginWrite {
@@ -100,6 +102,17 @@ export async function readPassword(secretStore: SecretStore, secretRef: string):
 /** Resolves an empty string if `secretRef` is null, and null if its secret is missing or unreadable. */
 export async function readOptionalSecret(secretStore: SecretStore, secretRef: string | null): Promise<string | null> {
     return secretRef === null ? '' : readPassword(secretStore, secretRef);
+}
+
+/** Lists for deletion those of `secretRefs` that were a login's and that no row refers to. Other secrets have names. */
+export async function releaseOrphanedSecrets(database: Database, secretRefs: readonly string[]): Promise<void> {
+    await sql`
+        insert or ignore into unreferencedSecrets
+        select * from ${buildValueList(secretRefs.filter(isUuid))}
+        except select secretRef from logins
+        except select previousSecretRef from logins
+        except select noteSecretRef from logins
+        except select totpSecretRef from logins`.execute(database);
 }
 
 /** Tries every secret, and rejects if any remains. Those stay listed for the next call. */

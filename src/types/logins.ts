@@ -19,6 +19,12 @@ export interface OneTimeCode {
     periodMs: number;
 }
 
+/** An `otpauth:` link that the user tapped in a page on `origin`. Its URL holds the secret, so it is kept apart. */
+export interface TotpLink extends LoginAccount {
+    pageId: string;
+    spaceId: string;
+}
+
 export interface SavedLogin extends LoginAccount {
     id: string;
     spaceId: string;

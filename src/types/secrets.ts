@@ -21,6 +21,8 @@ export interface SecretStoreMaintenance {
      * An item that fails stays for the next call. It is safe to interrupt and to repeat.
      */
     migrateKeystoreItems(): Promise<void>;
+    /** Lists every encrypted secret, readable or not. */
+    listSecretRefs(): Promise<string[]>;
     readKeyStatus(): Promise<KeyStatus>;
     /** Encrypts later secrets under a new key. The old key and its ciphertexts stay, in case it becomes readable. */
     addKey(): Promise<void>;

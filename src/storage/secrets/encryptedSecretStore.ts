@@ -95,6 +95,10 @@ export function createSecretServices(
         secretStoreMaintenance: {
             markNewInstallation: database.markNewInstallation,
             migrateKeystoreItems,
+            async listSecretRefs() {
+                const keyRefs = await database.listKeyRefs();
+                return (await Promise.all(keyRefs.map(database.listSecretRefs))).flat();
+            },
             readKeyStatus: keyManager.readKeyStatus,
             addKey: keyManager.addKey,
         },

@@ -1,4 +1,5 @@
 import { countLoginsBySecretRef } from '../../storage/logins';
+import { releaseOrphanedSecrets } from '../../storage/loginSecrets';
 import { logError } from '../../utils/log';
 import type { EffectContext } from '../core/effectContext';
 import type { AppThunk } from '../core/types';
@@ -15,6 +16,13 @@ export function migrateKeystoreItems({ services }: EffectContext): void {
     services.secretStoreMaintenance
         .migrateKeystoreItems()
         .catch(error => logError('Failed to list the keystore items; the next launch retries it', error));
+}
+
+/** Deletes the secrets whose login rows were lost with a damaged database. Dispatch it only at the user's request. */
+export function deleteOrphanedSecrets(): AppThunk<Promise<void>> {
+    return enqueueLoginWrite(async (_dispatch, _getState, { database, services }) =>
+        releaseOrphanedSecrets(database, await services.secretStoreMaintenance.listSecretRefs()),
+    );
 }
 
 export function readPasswordKeyStatus(spaceId: string): AppThunk<Promise<PasswordKeyStatus>> {
