@@ -1,4 +1,4 @@
-import type { LoadFailureReason } from './engineEvents';
+import type { CaptureKind, LoadFailureReason } from './engineEvents';
 import type { Tab } from './records';
 
 /** Exists in memory only. */
@@ -54,7 +54,7 @@ export interface Page extends BrowsingScope {
     canGoForward: boolean;
     isLoading: boolean;
     failure: PageFailure | null;
-    isCapturing: boolean;
+    captureKinds: CaptureKind[];
     isPlayingAudio: boolean;
     hasEditedFields: boolean;
 }
