@@ -23,7 +23,7 @@ export function revokePermissions({ dispatch, onStateChange }: EffectContext): v
     onStateChange(selectPageWithRevokedGrant, page => {
         if (page) {
             dispatch(grantsEnded(page.id));
-            dispatch(pageUpdated({ id: page.id, isCapturing: false, viewGeneration: page.viewGeneration + 1 }));
+            dispatch(pageUpdated({ id: page.id, captureKinds: [], viewGeneration: page.viewGeneration + 1 }));
         }
     });
 }
