@@ -36,6 +36,12 @@ export const previewServices: Services = {
     appLifecycle,
     clipboard: { copyText, copySecret: copyText },
     connectivity,
+    databaseQuarantine: {
+        quarantineDatabase: bindQuery('quarantineDatabase'),
+        hasQuarantinedDatabase: bindQuery('hasQuarantinedDatabase'),
+        executeQuarantinedSql: bindQuery('executeQuarantinedSql'),
+        deleteQuarantinedDatabase: bindQuery('deleteQuarantinedDatabase'),
+    },
     deviceAuthenticator: { authenticateUser: getAuthenticationResult },
     deviceLocale,
     externalApps: {

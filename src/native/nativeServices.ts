@@ -14,7 +14,7 @@ import { keyValueStore } from './keyValueStore';
 import { screenPrivacy } from './screenPrivacy';
 import { secretStore } from './secretStore';
 import { sharing } from './sharing';
-import { sqlConnection } from './sqlConnection';
+import { databaseQuarantine, sqlConnection } from './sqlConnection';
 import { systemPermissions } from './systemPermissions';
 import { translator } from './translator';
 import { webEngine } from './webEngine';
@@ -24,6 +24,7 @@ export const nativeServices: Omit<Services, 'syncClient'> = {
     clipboard,
     cloudAccount,
     connectivity,
+    databaseQuarantine,
     deviceAuthenticator,
     deviceLocale,
     externalApps,

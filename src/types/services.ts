@@ -9,7 +9,7 @@ import type {
     ScreenPrivacy,
     SystemPermissions,
 } from './device';
-import type { KeyValueStore, SecretStore, SqlConnection } from './persistence';
+import type { DatabaseQuarantine, KeyValueStore, SecretStore, SqlConnection } from './persistence';
 import type { Clipboard, ExternalApps, Files, IncomingLinks, Sharing } from './sharing';
 import type { SyncClient } from './syncClient';
 import type { Translator } from './translator';
@@ -21,6 +21,7 @@ export interface Services {
     clipboard: Clipboard;
     cloudAccount: CloudAccount;
     connectivity: Connectivity;
+    databaseQuarantine: DatabaseQuarantine;
     deviceAuthenticator: DeviceAuthenticator;
     deviceLocale: DeviceLocale;
     externalApps: ExternalApps;
