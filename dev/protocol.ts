@@ -1,7 +1,7 @@
 // The messages between the preview (in the developer's browser), the Node host, and the pages that the host runs.
 import type { EngineEvent } from '../src/types/engineEvents';
 import type { Size } from '../src/types/layout';
-import type { KeyValueStore, SecretStore, SqlConnection } from '../src/types/persistence';
+import type { DatabaseQuarantine, KeyValueStore, SecretStore, SqlConnection } from '../src/types/persistence';
 import type { WebEngine } from '../src/types/webEngine';
 
 export const SOCKET_PATH = '/host';
@@ -46,7 +46,7 @@ export interface EngineCommands extends Omit<WebEngine, PreviewMemberName> {
     chooseFiles(pageId: string, files: UploadedFile[]): void;
 }
 
-export type HostCommands = EngineCommands & SqlConnection & KeyValueStore & SecretStore;
+export type HostCommands = EngineCommands & SqlConnection & DatabaseQuarantine & KeyValueStore & SecretStore;
 
 export type HostMessage =
     | { kind: 'result'; callId: number; value: unknown }

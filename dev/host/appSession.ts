@@ -4,7 +4,7 @@ import type { WebSocket } from 'ws';
 import { logError } from '../../src/utils/log';
 import type { HostCommands, HostMessage } from '../protocol';
 import type { DevSettings } from '../settings';
-import { createSqliteConnection } from '../sqliteConnection';
+import { createSqliteConnection, createSqliteQuarantine } from '../sqliteConnection';
 import { startEngine } from './engineCommands';
 import { KeyValueFile } from './keyValueFile';
 
@@ -30,6 +30,7 @@ export function startAppSession(
     const engine = startEngine(dataDirectory, chromiumPath, sendMessage);
     const commands: HostCommands = {
         ...engine.commands,
+        ...createSqliteQuarantine(sqlConnection),
         executeSql: sqlConnection.executeSql,
         getItem: async key => keyValues.getValue(key),
         setItem: async (key, value) => keyValues.setValue(key, value),
