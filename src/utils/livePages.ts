@@ -1,16 +1,21 @@
 import type { Page } from '../types/pages';
 
 export const MAX_HIDDEN_LIVE_PAGE_COUNT = 6;
+export const MAX_LIVE_PAGE_COUNT = 12;
 
-/** True if unloading `page` would lose input, media or a pop-up. It is exempt from eviction and auto-archive. */
+/** True if unloading `page` would end a capture, audio or the link to its pop-up. */
+function isPageInUse(page: Page, allPages: readonly Page[]): boolean {
+    return page.isCapturing || page.isPlayingAudio || allPages.some(({ openerPageId }) => openerPageId === page.id);
+}
+
+/** True if unloading `page` would lose input, media or a pop-up. */
 export function isPageBusy(page: Page, allPages: readonly Page[]): boolean {
-    const isOpener = allPages.some(({ openerPageId }) => openerPageId === page.id);
-    return isOpener || page.isCapturing || page.isPlayingAudio || page.hasEditedFields;
+    return page.hasEditedFields || isPageInUse(page, allPages);
 }
 
 /**
- * Returns the ids of the pages that keep a web view, most recently used first: the visible ones, the first
- * `maxHiddenCount` hidden ones of `livePageIds`, and every busy one.
+ * Returns the ids of the pages that keep a web view, most recently used first. The visible ones and those in use
+ * always do. Within `MAX_LIVE_PAGE_COUNT`, so do the first `maxHiddenCount` hidden ones and those with edited fields.
  */
 export function chooseLivePageIds(
     allPages: readonly Page[],
@@ -20,9 +25,15 @@ export function chooseLivePageIds(
 ): string[] {
     // An evicted pop-up has lost `window.opener`, so it no longer keeps its opener alive.
     const livePages = allPages.filter(({ id }) => livePageIds.includes(id));
-    const busyPageIds = livePages.filter(page => isPageBusy(page, livePages)).map(({ id }) => id);
-    const hiddenPageIds = livePageIds
-        .filter(pageId => !visiblePageIds.includes(pageId))
-        .filter((pageId, index) => index < maxHiddenCount || busyPageIds.includes(pageId));
-    return [...visiblePageIds, ...hiddenPageIds];
+    const usedPageIds = livePages.filter(page => isPageInUse(page, livePages)).map(({ id }) => id);
+    const editedPageIds = livePages.filter(page => page.hasEditedFields).map(({ id }) => id);
+    const hiddenPageIds = livePageIds.filter(pageId => !visiblePageIds.includes(pageId));
+
+    const keptPageIds = new Set([...visiblePageIds, ...usedPageIds]);
+    hiddenPageIds.forEach((pageId, index) => {
+        if (keptPageIds.size < MAX_LIVE_PAGE_COUNT && (index < maxHiddenCount || editedPageIds.includes(pageId))) {
+            keptPageIds.add(pageId);
+        }
+    });
+    return [...visiblePageIds, ...hiddenPageIds.filter(pageId => keptPageIds.has(pageId))];
 }

@@ -17,6 +17,16 @@ async function openMoreTabs(app: TestApp, tabCount: number) {
     }
 }
 
+async function openEditedTabs(app: TestApp, tabCount: number) {
+    const pageIds: string[] = [];
+    for (let index = 0; index < tabCount; index++) {
+        const { pageId } = await openLoadedTab(app, `${ORIGIN}/${index}`);
+        app.engine.postScriptMessage(pageId, ORIGIN, { type: 'fieldEdited' });
+        pageIds.push(pageId);
+    }
+    return pageIds;
+}
+
 describe('eviction', () => {
     it('keeps the visible page and the six most recently used', async () => {
         const { app, pageId } = await startWithPage();
@@ -46,6 +56,24 @@ describe('eviction', () => {
             expect(app.getState().pages.livePageIds).toContain(pageId);
         },
     );
+
+    it('keeps the 12 most recently used pages when more have an edited field', async () => {
+        const app = await startTestApp();
+
+        const pageIds = await openEditedTabs(app, 14);
+
+        expect(app.getState().pages.livePageIds).toEqual(pageIds.slice(2).reverse());
+    });
+
+    it('keeps a page that plays audio when the cap is reached', async () => {
+        const { app, pageId } = await startWithPage();
+        app.engine.postScriptMessage(pageId, ORIGIN, { type: 'audioChanged', isPlaying: true });
+
+        await openEditedTabs(app, 14);
+
+        expect(app.getState().pages.livePageIds).toHaveLength(12);
+        expect(app.getState().pages.livePageIds).toContain(pageId);
+    });
 
     it('keeps only the visible page after a memory warning', async () => {
         const { app } = await startWithPage();
