@@ -8,6 +8,7 @@ import type { AppThunk } from '../core/types';
 import { commitChanges, type ChangeRule } from '../records/commitChanges';
 import { requireSpace } from '../spaces/spaceThunks';
 import { selectSpaceContents } from '../tabs/spaceContentsSelectors';
+import { runWithSheetsHeld } from '../ui/runWithSheetsHeld';
 
 export interface BookmarkImportPreview {
     fileName: string;
@@ -20,8 +21,8 @@ export function previewBookmarkImport(
     spaceId: string,
     onProgress?: ProgressListener,
 ): AppThunk<Promise<BookmarkImportPreview | null>> {
-    return async (_dispatch, getState, { services }) => {
-        const file = await services.files.pickFile();
+    return async (dispatch, getState, { services }) => {
+        const file = await dispatch(runWithSheetsHeld(() => services.files.pickFile()));
         if (!file) {
             return null;
         }

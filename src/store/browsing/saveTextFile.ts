@@ -1,12 +1,13 @@
 import { logError } from '../../utils/log';
 import type { AppThunk } from '../core/types';
+import { runWithSheetsHeld } from '../ui/runWithSheetsHeld';
 
 /** Offers `text` in the system's save sheet, and deletes the temporary copy. Resolves false if the user cancels. */
 export function saveTextFile(fileName: string, mimeType: string, text: string): AppThunk<Promise<boolean>> {
-    return async (_dispatch, _getState, { services: { files } }) => {
+    return async (dispatch, _getState, { services: { files } }) => {
         const filePath = await files.writeTemporaryFile(fileName, text);
         try {
-            return await files.saveFile(filePath, mimeType);
+            return await dispatch(runWithSheetsHeld(() => files.saveFile(filePath, mimeType)));
         } finally {
             await files
                 .deleteFile(filePath)

@@ -5,6 +5,7 @@ import type { EffectContext } from '../core/effectContext';
 import type { AppThunk } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
 import { closeBlankPopup } from '../popups/popupThunks';
+import { runWithSheetsHeld } from '../ui/runWithSheetsHeld';
 import { selectDownloadLabel, selectOrphanedDownload } from './downloadSelectors';
 import { downloadCompleted, downloadRemoved } from './downloadsSlice';
 
@@ -28,7 +29,8 @@ function saveNextDownload(): AppThunk<Promise<void>> {
             return;
         }
         const getLabel = (): string => selectDownloadLabel(getState(), download);
-        const message = await services.files.saveFile(download.filePath, download.mimeType).then(
+        const { filePath, mimeType } = download;
+        const message = await dispatch(runWithSheetsHeld(() => services.files.saveFile(filePath, mimeType))).then(
             isSaved => (isSaved ? `Saved ${getLabel()}` : `Didn't save ${getLabel()}`),
             () => `Couldn't save ${getLabel()}. Check that your device has free storage.`,
         );

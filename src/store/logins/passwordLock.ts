@@ -3,13 +3,15 @@ import { RefusalError } from '../../utils/refusalError';
 import type { EffectContext } from '../core/effectContext';
 import { definePerStoreValue } from '../core/perStoreValue';
 import type { AppThunk, RootState } from '../core/types';
+import { runWithSheetsHeld } from '../ui/runWithSheetsHeld';
 import { selectIsUnlocked, selectLockStatus, selectLoginSpaceName } from './loginSelectors';
 import { lockChanged } from './loginsSlice';
 
 /** A file picker that stays open for longer than this is treated as the user having left the app. */
 export const FILE_PICKER_TIMEOUT_MS = 120_000;
 
-const getFilePickerState = definePerStoreValue(() => ({ isOpen: false }));
+/** The time until which an open file picker exempts the app from locking in the background; 0 without a picker. */
+const getLockExemption = definePerStoreValue(() => ({ expiresAt: 0 }));
 
 export function requireUnlocked(state: RootState, spaceId: string): void {
     if (!selectIsUnlocked(state, spaceId)) {
@@ -44,24 +46,37 @@ function lockPasswords(): AppThunk {
 /** Android's file picker is another activity, so it sends the app to the background although the user has not left. */
 export function runFilePicker<Result>(showPicker: () => Promise<Result>): AppThunk<Promise<Result>> {
     return async dispatch => {
-        const pickerState = dispatch(getFilePickerState());
-        const openedAt = Date.now();
-        pickerState.isOpen = true;
+        const exemption = dispatch(getLockExemption());
+        const expiresAt = Date.now() + FILE_PICKER_TIMEOUT_MS;
+        exemption.expiresAt = expiresAt;
         try {
-            return await showPicker();
+            return await dispatch(runWithSheetsHeld(showPicker));
         } finally {
-            pickerState.isOpen = false;
-            if (Date.now() - openedAt > FILE_PICKER_TIMEOUT_MS) {
+            exemption.expiresAt = 0;
+            if (Date.now() > expiresAt) {
                 dispatch(lockPasswords());
             }
         }
     };
 }
 
-export function lockPasswordsInBackground({ dispatch, onBackground }: EffectContext): void {
+/** The exemption ends by time, because a picker that the system dismisses never settles its promise. */
+export function lockPasswordsInBackground({ dispatch, onBackground, onForeground }: EffectContext): void {
+    /** The expiry of the exemption under which the app went to the background, or null. */
+    let lockDeadline: number | null = null;
+
     onBackground(() => {
-        if (!dispatch(getFilePickerState()).isOpen) {
+        const { expiresAt } = dispatch(getLockExemption());
+        if (Date.now() > expiresAt) {
+            dispatch(lockPasswords());
+        } else {
+            lockDeadline = expiresAt;
+        }
+    });
+    onForeground(() => {
+        if (lockDeadline !== null && Date.now() > lockDeadline) {
             dispatch(lockPasswords());
         }
+        lockDeadline = null;
     });
 }

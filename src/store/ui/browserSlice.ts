@@ -7,9 +7,16 @@ interface BrowserState {
     pendingExternalUrl: string | null;
     /** The number of mounted screens that must not appear in the app switcher. */
     protectedScreenCount: number;
+    /** While true, no sheet may open by itself. */
+    isFilePickerOpen: boolean;
 }
 
-const initialState: BrowserState = { isSidebarOpen: false, pendingExternalUrl: null, protectedScreenCount: 0 };
+const initialState: BrowserState = {
+    isSidebarOpen: false,
+    pendingExternalUrl: null,
+    protectedScreenCount: 0,
+    isFilePickerOpen: false,
+};
 
 const browserSlice = createSlice({
     name: 'browser',
@@ -34,6 +41,9 @@ const browserSlice = createSlice({
         protectedScreenUnmounted(state) {
             state.protectedScreenCount -= 1;
         },
+        filePickerToggled(state, action: PayloadAction<boolean>) {
+            state.isFilePickerOpen = action.payload;
+        },
     },
 });
 
@@ -44,5 +54,6 @@ export const {
     externalUrlAnswered,
     protectedScreenMounted,
     protectedScreenUnmounted,
+    filePickerToggled,
 } = browserSlice.actions;
 export const browserReducer = browserSlice.reducer;

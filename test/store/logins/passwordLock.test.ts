@@ -53,6 +53,21 @@ describe('the Passwords lock', () => {
     });
 
     it.each([
+        ['the app leaves after the timeout', 'active', 'background'],
+        ['the app returns after the timeout', 'background', 'active'],
+    ])('closes although a file picker never settles, if %s', async (_description, firstState, lastState) => {
+        const { app, spaceId } = await startUnlocked();
+        app.dispatch(runFilePicker(() => new Promise(() => {})));
+        app.services.appLifecycle.changeState(firstState);
+        const expiredAt = Date.now() + FILE_PICKER_TIMEOUT_MS + 1;
+        jest.spyOn(Date, 'now').mockReturnValue(expiredAt);
+
+        app.services.appLifecycle.changeState(lastState);
+
+        expect(selectIsUnlocked(app.getState(), spaceId)).toBe(false);
+    });
+
+    it.each([
         ['read', (spaceId, loginIds) => readLoginPassword(spaceId, loginIds[0])],
         ['edit', (spaceId, loginIds) => editLogin(spaceId, loginIds[0], ADA)],
         ['move', (spaceId, loginIds) => moveLogins(spaceId, loginIds, spaceId)],
