@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { openInExternalApp } from '../../store/browsing/openAddress';
+import { openInExternalApp, openIntentFallback } from '../../store/links/externalAppThunks';
 import { externalUrlAnswered } from '../../store/ui/browserSlice';
+import { findIntentFallbackUrl } from '../../utils/url/navigationPolicy';
 import { AlertDialog } from '../AlertDialog';
 import { AppText } from '../AppText';
 
@@ -13,6 +14,7 @@ export function ExternalAppPrompt(): ReactNode {
         return null;
     }
     const cancelRequest = (): unknown => dispatch(externalUrlAnswered());
+    const fallbackUrl = findIntentFallbackUrl(url);
     return (
         <AlertDialog
             title="Open in another app?"
@@ -20,6 +22,9 @@ export function ExternalAppPrompt(): ReactNode {
             onCancel={cancelRequest}
             actions={[
                 { label: 'Cancel', onPress: cancelRequest },
+                ...(fallbackUrl
+                    ? [{ label: 'Open Web Page', onPress: () => dispatch(openIntentFallback(fallbackUrl)) }]
+                    : []),
                 { label: 'Open', onPress: () => dispatch(openInExternalApp(url)) },
             ]}>
             <AppText variant="label" numberOfLines={3}>

@@ -1,5 +1,6 @@
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Languages from 'lucide-react-native/icons/languages';
 import Link from 'lucide-react-native/icons/link';
@@ -14,6 +15,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSheetDispatch } from '../../hooks/useSheetDispatch';
 import { copyUrl, shareCurrentPage } from '../../store/browsing/shareUrl';
 import type { AppThunk } from '../../store/core/types';
+import { openAppLink } from '../../store/links/externalAppThunks';
 import { exportPdf } from '../../store/pageTools/exportPdf';
 import { closeReader, openReader, selectIsReaderOpen } from '../../store/pageTools/readerThunks';
 import { openToolPanel } from '../../store/pageTools/toolPanelThunks';
@@ -79,6 +81,7 @@ export function PageToolGrid({ page }: PageToolGridProps): ReactNode {
             isPending: pendingSheet === 'export',
             onPress: () => presentSystemSheet('export', exportPdf(page)),
         },
+        { title: 'Open in App', icon: ExternalLink, onPress: () => closeAndDispatch(openAppLink(url)) },
     ];
     const readerAction: GridAction = {
         title: isReaderOpen ? 'Hide Reader' : 'Reader',

@@ -1,4 +1,3 @@
-import { decideNavigation } from '../../utils/url/navigationPolicy';
 import type { EffectContext } from '../core/effectContext';
 import { closeBlankPopup } from './popupThunks';
 
@@ -7,8 +6,5 @@ import { closeBlankPopup } from './popupThunks';
  * which asks only on behalf of a visible page.
  */
 export function closeExternalLinkPopups({ dispatch, onPageEvent }: EffectContext): void {
-    onPageEvent(
-        'externalNavigation',
-        ({ pageId, url }) => decideNavigation(url).kind !== 'load' && dispatch(closeBlankPopup(pageId)),
-    );
+    onPageEvent('externalNavigation', ({ pageId }) => dispatch(closeBlankPopup(pageId)));
 }

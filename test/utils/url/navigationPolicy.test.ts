@@ -1,4 +1,4 @@
-import { decideNavigation } from '../../../src/utils/url/navigationPolicy';
+import { decideNavigation, findIntentFallbackUrl } from '../../../src/utils/url/navigationPolicy';
 
 describe('decideNavigation', () => {
     it('loads an https URL', () => {
@@ -14,18 +14,29 @@ describe('decideNavigation', () => {
         'content://media/1',
         ' Java\nScript:print()',
         'data:text/html,hi',
-        'intent://scan#Intent;end',
+        'FIDO:/0123',
+        'intent:/0123#Intent;scheme=%46ido;end',
+        'intent:fido:/0123#Intent;end',
+        'intent://media/1#Intent;scheme=shop;scheme=content;end',
     ])('refuses %j', url => {
         expect(decideNavigation(url)).toEqual({ kind: 'refuse' });
     });
 
-    it('loads the web fallback of an intent URL', () => {
-        const url = 'intent://scan#Intent;S.browser_fallback_url=https%3A%2F%2Fexample.org%2Fapp;end';
+    it('asks before an intent URL', () => {
+        const url = 'intent://scan#Intent;scheme=shop;end';
 
-        expect(decideNavigation(url)).toEqual({ kind: 'load', url: 'https://example.org/app' });
+        expect(decideNavigation(url)).toEqual({ kind: 'askToOpenApp', url });
     });
+});
 
-    it('refuses an intent URL whose fallback is not http(s)', () => {
-        expect(decideNavigation('intent://scan#Intent;S.browser_fallback_url=tel%3A1;end')).toEqual({ kind: 'refuse' });
+describe('findIntentFallbackUrl', () => {
+    it.each([
+        ['intent://scan#Intent;S.browser_fallback_url=https%3A%2F%2Fexample.org%2Fapp;end', 'https://example.org/app'],
+        ['intent://scan#Intent;S.browser_fallback_url=tel%3A1;end', null],
+        ['intent://scan#Intent;S.browser_fallback_url=%;end', null],
+        ['intent://scan#Intent;end', null],
+        ['shop://scan;S.browser_fallback_url=https%3A%2F%2Fexample.org', null],
+    ])('reads %j as %j', (url, expectedUrl) => {
+        expect(findIntentFallbackUrl(url)).toBe(expectedUrl);
     });
 });
