@@ -1,8 +1,10 @@
 // The messages between the preview (in the developer's browser), the Node host, and the pages that the host runs.
 import type { EngineEvent } from '../src/types/engineEvents';
 import type { Size } from '../src/types/layout';
-import type { DatabaseQuarantine, KeyValueStore, SecretStore, SqlConnection } from '../src/types/persistence';
+import type { DatabaseQuarantine, KeyValueStore, SqlConnection } from '../src/types/persistence';
+import type { Keystore } from '../src/types/secrets';
 import type { WebEngine } from '../src/types/webEngine';
+import type { CryptographyCommand } from './cryptography/previewCryptography';
 
 export const SOCKET_PATH = '/host';
 export const TOKEN_META_NAME = 'atoll-host-token';
@@ -46,7 +48,12 @@ export interface EngineCommands extends Omit<WebEngine, PreviewMemberName> {
     chooseFiles(pageId: string, files: UploadedFile[]): void;
 }
 
-export type HostCommands = EngineCommands & SqlConnection & DatabaseQuarantine & KeyValueStore & SecretStore;
+export interface SecretCommands extends Keystore {
+    executeSecretSql: SqlConnection['executeSql'];
+    runCryptography: CryptographyCommand;
+}
+
+export type HostCommands = EngineCommands & SqlConnection & DatabaseQuarantine & KeyValueStore & SecretCommands;
 
 export type HostMessage =
     | { kind: 'result'; callId: number; value: unknown }

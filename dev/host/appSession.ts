@@ -1,7 +1,9 @@
 import path from 'node:path';
 import * as v from 'valibot';
 import type { WebSocket } from 'ws';
+import { SECRET_DATABASE_FILE_NAME } from '../../src/storage/secrets/secretDatabase';
 import { logError } from '../../src/utils/log';
+import { runCryptography } from '../cryptography/nodeCryptography';
 import type { HostCommands, HostMessage } from '../protocol';
 import type { DevSettings } from '../settings';
 import { createSqliteConnection, createSqliteQuarantine } from '../sqliteConnection';
@@ -25,6 +27,7 @@ export function startAppSession(
 ): AppSession {
     const sendMessage = (message: HostMessage): void => socket.send(JSON.stringify(message));
     const sqlConnection = createSqliteConnection(path.join(dataDirectory, 'atoll.sqlite'));
+    const secretSqlConnection = createSqliteConnection(path.join(dataDirectory, SECRET_DATABASE_FILE_NAME));
     const keyValues = new KeyValueFile(path.join(dataDirectory, 'keyValues.json'));
     const secrets = new KeyValueFile(path.join(dataDirectory, 'secrets.json'));
     const engine = startEngine(dataDirectory, chromiumPath, sendMessage);
@@ -37,6 +40,9 @@ export function startAppSession(
         readSecret: async secretRef => secrets.getValue(secretRef),
         writeSecret: async (secretRef, secret) => secrets.setValue(secretRef, secret),
         deleteSecret: async secretRef => secrets.deleteValue(secretRef),
+        listSecretRefs: async () => secrets.listKeys(),
+        executeSecretSql: secretSqlConnection.executeSql,
+        runCryptography,
     };
     let closePromise: Promise<void> | undefined;
 
@@ -60,6 +66,7 @@ export function startAppSession(
     async function releaseResources(): Promise<void> {
         socket.close();
         sqlConnection.close();
+        secretSqlConnection.close();
         await Promise.all([previousSessionClosed, engine.close()]);
     }
 

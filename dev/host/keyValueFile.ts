@@ -18,6 +18,10 @@ export class KeyValueFile {
         this.writeEntries(entries);
     }
 
+    listKeys(): string[] {
+        return [...this.readEntries().keys()];
+    }
+
     private readEntries(): Map<string, string> {
         return new Map(readJsonFile<[string, string][]>(this.filePath));
     }
