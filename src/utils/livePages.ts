@@ -5,7 +5,11 @@ export const MAX_LIVE_PAGE_COUNT = 12;
 
 /** True if unloading `page` would end a capture, audio or the link to its pop-up. */
 function isPageInUse(page: Page, allPages: readonly Page[]): boolean {
-    return page.isCapturing || page.isPlayingAudio || allPages.some(({ openerPageId }) => openerPageId === page.id);
+    return (
+        page.captureKinds.length > 0 ||
+        page.isPlayingAudio ||
+        allPages.some(({ openerPageId }) => openerPageId === page.id)
+    );
 }
 
 /** True if unloading `page` would lose input, media or a pop-up. */

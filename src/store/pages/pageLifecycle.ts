@@ -21,10 +21,10 @@ export const INITIAL_PAGE_FIELDS = {
     canGoForward: false,
     isLoading: true,
     failure: null,
-    isCapturing: false,
+    captureKinds: [],
     isPlayingAudio: false,
     hasEditedFields: false,
-} as const;
+} satisfies Partial<Page>;
 
 const getPendingDestructions = definePerStoreValue(() => new Set<Promise<void>>());
 

@@ -14,7 +14,7 @@ const CRASHED_VIEW_FIELDS = {
     canGoBack: false,
     canGoForward: false,
     isLoading: false,
-    isCapturing: false,
+    captureKinds: [],
 };
 
 /** Keeps each page's state in step with the engine. */
@@ -24,9 +24,8 @@ export function trackPageState({ dispatch, getState, onPageEvent, onScriptMessag
         dispatch(pageUpdated({ id, url, hasCommitted: true, ...documentFields }));
     });
     onPageEvent('pageStateChanged', ({ title, canGoBack, canGoForward, isLoading, captureKinds }, { id }) => {
-        const isCapturing = captureKinds.length > 0;
         const truncatedTitle = title.slice(0, MAX_TITLE_LENGTH);
-        dispatch(pageUpdated({ id, title: truncatedTitle, canGoBack, canGoForward, isLoading, isCapturing }));
+        dispatch(pageUpdated({ id, title: truncatedTitle, canGoBack, canGoForward, isLoading, captureKinds }));
     });
     onPageEvent('loadProgressed', ({ pageId, progress }) => dispatch(loadProgressed({ pageId, progress })));
     onPageEvent('loadFailed', ({ url, reason, isFormSubmission }, page) => {
