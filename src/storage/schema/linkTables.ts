@@ -1,0 +1,6 @@
+import type { LinkRule } from '../../types/links';
+
+export interface LinkTables {
+    linkRules: LinkRule;
+    waitingLinks: { position: number; url: string };
+}
