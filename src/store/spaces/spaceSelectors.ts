@@ -3,6 +3,7 @@ import { PRIVATE_COLOR, THEME_TEMPLATES, type ThemeColors } from '../../constant
 import type { BrowsingScope } from '../../types/pages';
 import type { Space } from '../../types/records';
 import { compareByOrder } from '../../utils/records/order';
+import { buildDistinctNames } from '../../utils/records/spaceNames';
 import { createSpaceDraft, type SpaceDraft } from '../../utils/records/spaces';
 import type { RootState } from '../core/types';
 
@@ -48,9 +49,16 @@ export function selectCurrentColor(state: RootState): string {
         : selectSpaceTheme(state, selectCurrentSpaceId(state)).sidebarColor;
 }
 
+const selectNameBySpaceId = createSelector([selectSpaces], buildDistinctNames);
+
+/** The name to show for a Space. Unlike `Space.name`, no other Space has it. Empty if the Space is deleted. */
+export function selectSpaceName(state: RootState, spaceId: string): string {
+    return selectNameBySpaceId(state).get(spaceId) ?? '';
+}
+
 /** The user-facing name of a scope. */
 export function selectScopeName(state: RootState, { spaceId, isPrivate }: BrowsingScope): string {
-    return isPrivate ? 'Private Browsing' : (selectSpace(state, spaceId)?.name ?? '');
+    return isPrivate ? 'Private Browsing' : selectSpaceName(state, spaceId);
 }
 
 /** What the Space Editor starts from: the Space's own fields, or a new draft if there is no such Space. */

@@ -7,7 +7,7 @@ import { THEME_TEMPLATES, type ThemeColors } from '../../constants/themeTemplate
 import type { ChangeSet, RecordLists, Space, Theme } from '../../types/records';
 import { validateName } from '../validateName';
 
-const MAX_SPACE_NAME_LENGTH = 40;
+export const MAX_SPACE_NAME_LENGTH = 40;
 
 /** The fields of a Space that the user edits. */
 export interface SpaceDraft extends Pick<
