@@ -1,6 +1,9 @@
+import { createSecretServices } from '../../src/storage/secrets/encryptedSecretStore';
 import type { Connectivity } from '../../src/types/device';
+import type { Keystore } from '../../src/types/secrets';
 import type { Services } from '../../src/types/services';
 import { logError } from '../../src/utils/log';
+import { createPreviewCryptography } from '../cryptography/previewCryptography';
 import { createScriptedTranslator } from '../scriptedTranslator';
 import { createDevSyncServices } from '../sync/devSyncServices';
 import {
@@ -27,12 +30,22 @@ const connectivity: Connectivity = {
     },
 };
 
+const cryptography = createPreviewCryptography(bindQuery('runCryptography'));
+
+const keystore: Keystore = {
+    readSecret: bindQuery('readSecret'),
+    writeSecret: bindQuery('writeSecret'),
+    deleteSecret: bindQuery('deleteSecret'),
+    listSecretRefs: bindQuery('listSecretRefs'),
+};
+
 function copyText(text: string): void {
     navigator.clipboard.writeText(text).catch(error => logError('Clipboard write failed', error));
 }
 
 export const previewServices: Services = {
     ...createDevSyncServices(),
+    ...createSecretServices({ executeSql: bindQuery('executeSecretSql') }, keystore, cryptography),
     appLifecycle,
     clipboard: { copyText, copySecret: copyText },
     connectivity,
@@ -42,6 +55,7 @@ export const previewServices: Services = {
         executeQuarantinedSql: bindQuery('executeQuarantinedSql'),
         deleteQuarantinedDatabase: bindQuery('deleteQuarantinedDatabase'),
     },
+    cryptography,
     deviceAuthenticator: { authenticateUser: getAuthenticationResult },
     deviceLocale,
     externalApps: {
@@ -57,11 +71,6 @@ export const previewServices: Services = {
     incomingLinks,
     keyValueStore: { getItem: bindQuery('getItem'), setItem: bindQuery('setItem') },
     screenPrivacy: { setProtected: () => {}, setKeyboardPrivate: () => {} },
-    secretStore: {
-        readSecret: bindQuery('readSecret'),
-        writeSecret: bindQuery('writeSecret'),
-        deleteSecret: bindQuery('deleteSecret'),
-    },
     sharing: {
         shareUrl: url => showSystemNotice(`A phone shows the share sheet for ${url}`),
         shareFile: downloadFile,

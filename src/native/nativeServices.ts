@@ -3,6 +3,7 @@ import { appLifecycle } from './appLifecycle';
 import { clipboard } from './clipboard';
 import { cloudAccount } from './cloudAccount';
 import { connectivity } from './connectivity';
+import { cryptography } from './cryptography';
 import { deviceAuthenticator } from './deviceAuthenticator';
 import { deviceLocale } from './deviceLocale';
 import { externalApps } from './externalApps';
@@ -12,19 +13,19 @@ import { haptics } from './haptics';
 import { incomingLinks } from './incomingLinks';
 import { keyValueStore } from './keyValueStore';
 import { screenPrivacy } from './screenPrivacy';
-import { secretStore } from './secretStore';
 import { sharing } from './sharing';
 import { databaseQuarantine, sqlConnection } from './sqlConnection';
 import { systemPermissions } from './systemPermissions';
 import { translator } from './translator';
 import { webEngine } from './webEngine';
 
-export const nativeServices: Omit<Services, 'syncClient'> = {
+export const nativeServices: Omit<Services, 'secretStore' | 'secretStoreMaintenance' | 'syncClient'> = {
     appLifecycle,
     clipboard,
     cloudAccount,
     connectivity,
     databaseQuarantine,
+    cryptography,
     deviceAuthenticator,
     deviceLocale,
     externalApps,
@@ -34,7 +35,6 @@ export const nativeServices: Omit<Services, 'syncClient'> = {
     incomingLinks,
     keyValueStore,
     screenPrivacy,
-    secretStore,
     sharing,
     sqlConnection,
     systemPermissions,

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { SavedLogin } from './logins';
+import type { SavedLogin, TotpLink } from './logins';
 
 export type RouteParams = {
     Browser: undefined;
@@ -24,9 +24,9 @@ export type RouteParams = {
     Bookmarks: { spaceId: string };
 
     /** The only entry point of the login screens: it owns the lock that they depend on. */
-    Passwords: { spaceId: string; startsExport?: boolean };
+    Passwords: { spaceId: string; startsExport?: boolean; totpLink?: TotpLink };
     LoginDetails: { spaceId: string; loginId: string };
-    LoginEditor: { spaceId: string; login?: Pick<SavedLogin, 'id' | 'origin' | 'username'> };
+    LoginEditor: { spaceId: string; login?: Pick<SavedLogin, 'id' | 'origin' | 'username'>; totpLink?: TotpLink };
     LoginImport: { spaceId: string };
     LoginExclusions: { spaceId: string };
 

@@ -1,4 +1,5 @@
 import type { CloudAccount } from './cloudAccount';
+import type { Cryptography } from './cryptography';
 import type {
     AppLifecycle,
     Connectivity,
@@ -10,6 +11,7 @@ import type {
     SystemPermissions,
 } from './device';
 import type { DatabaseQuarantine, KeyValueStore, SecretStore, SqlConnection } from './persistence';
+import type { SecretStoreMaintenance } from './secrets';
 import type { Clipboard, ExternalApps, Files, IncomingLinks, Sharing } from './sharing';
 import type { SyncClient } from './syncClient';
 import type { Translator } from './translator';
@@ -22,6 +24,7 @@ export interface Services {
     cloudAccount: CloudAccount;
     connectivity: Connectivity;
     databaseQuarantine: DatabaseQuarantine;
+    cryptography: Cryptography;
     deviceAuthenticator: DeviceAuthenticator;
     deviceLocale: DeviceLocale;
     externalApps: ExternalApps;
@@ -32,6 +35,7 @@ export interface Services {
     keyValueStore: KeyValueStore;
     screenPrivacy: ScreenPrivacy;
     secretStore: SecretStore;
+    secretStoreMaintenance: SecretStoreMaintenance;
     sharing: Sharing;
     sqlConnection: SqlConnection;
     /** Null in a build that has no sync server address. */

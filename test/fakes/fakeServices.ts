@@ -1,3 +1,4 @@
+import { nodeCryptography } from '../../dev/cryptography/nodeCryptography';
 import { createEmitter } from '../../dev/emitter';
 import { createScriptedTranslator } from '../../dev/scriptedTranslator';
 import type { Fold, LifecycleState } from '../../src/types/device';
@@ -74,6 +75,7 @@ function createStatelessServices(): Pick<
     | 'externalApps'
     | 'haptics'
     | 'screenPrivacy'
+    | 'secretStoreMaintenance'
     | 'sharing'
     | 'syncClient'
     | 'systemPermissions'
@@ -96,6 +98,13 @@ function createStatelessServices(): Pick<
         },
         haptics: { playFeedback: () => {} },
         screenPrivacy: { setProtected: () => {}, setKeyboardPrivate: () => {} },
+        secretStoreMaintenance: {
+            markNewInstallation: async () => {},
+            migrateKeystoreItems: async () => {},
+            listSecretRefs: async () => [],
+            readKeyStatus: async () => ({ canWrite: true, unreadableSecretRefs: [] }),
+            addKey: async () => {},
+        },
         sharing: { shareUrl: async () => {}, shareFile: async () => {}, shareViewImage: async () => {} },
         syncClient: null,
         systemPermissions: { requestPermission: async () => true, openSystemSettings: async () => {} },
@@ -111,6 +120,7 @@ export function createFakeServices(disk: FakeDisk) {
         faults,
         appLifecycle: createFakeLifecycle(),
         connectivity: createEmitter<boolean>(),
+        cryptography: nodeCryptography,
         files: createFakeFiles(),
         foldMonitor: createEmitter<Fold | null>(),
         incomingLinks: createFakeIncomingLinks(),

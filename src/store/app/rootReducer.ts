@@ -4,6 +4,7 @@ import { downloadsReducer } from '../downloads/downloadsSlice';
 import { reduceHistory } from '../history/historyReducer';
 import { sharedLinksReducer } from '../links/sharedLinksSlice';
 import { loginsReducer } from '../logins/loginsSlice';
+import { totpLinkReducer } from '../logins/totpLinkSlice';
 import { noticeReducer } from '../notice/noticeSlice';
 import { pagesReducer } from '../pages/pagesSlice';
 import { readerReducer } from '../pageTools/readerSlice';
@@ -44,5 +45,6 @@ export const rootReducer = combineReducers({
     sharedLinks: sharedLinksReducer,
     sidebar: sidebarReducer,
     sync: syncReducer,
+    totpLink: totpLinkReducer,
     translations: translationsReducer,
 });

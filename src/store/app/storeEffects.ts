@@ -13,6 +13,7 @@ import { receiveSharedLinks } from '../links/receiveSharedLinks';
 import { handleLoginMessages } from '../logins/handleLoginMessages';
 import { recoverInterruptedLoginWrites } from '../logins/loginQueue';
 import { lockPasswordsInBackground } from '../logins/passwordLock';
+import { migrateKeystoreItems } from '../logins/secretMaintenance';
 import { activateVisiblePages } from '../pages/activateVisiblePages';
 import { reconcilePages } from '../pages/reconcilePages';
 import { trackPageState } from '../pages/trackPageState';
@@ -53,6 +54,7 @@ export const storeEffects: Effect[] = [
     recordActiveIndex,
     handleLinkPresses,
     recoverInterruptedLoginWrites,
+    migrateKeystoreItems,
     handleLoginMessages,
     lockPasswordsInBackground,
     applyZoom,
