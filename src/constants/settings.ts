@@ -13,6 +13,7 @@ export const DEFAULT_SETTINGS: Settings = {
     autoArchiveLimit: '12h',
     isSidebarCollapsed: false,
     lastFolderIdBySpaceId: {},
+    systemAutofillSpaceIds: [],
     serverClockOffsetMs: 0,
 };
 

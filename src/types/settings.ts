@@ -14,6 +14,8 @@ export interface Settings extends Appearance {
     /** Applies where the window is wide enough to dock the sidebar. */
     isSidebarCollapsed: boolean;
     lastFolderIdBySpaceId: Record<string, string>;
+    /** The Spaces whose pages the system's password manager can see. */
+    systemAutofillSpaceIds: string[];
     /** The sync server's clock minus this device's. */
     serverClockOffsetMs: number;
 }
