@@ -23,7 +23,7 @@ for (const listName of ['ads', 'trackers']) {
     });
 
     test(`compiles ${listName}.txt and blocks its hosts`, async ({ view, site }) => {
-        await addRuleList(view, encodeRules(listedHosts));
+        await addRuleList(view, encodeRules(listedHosts, readBlocklist('exceptions')));
 
         expect(await listReachedHosts({ view, site }, 'site.test', imageHosts)).toEqual(['unlisted.test']);
     });

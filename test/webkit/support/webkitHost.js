@@ -17,6 +17,7 @@ Gtk.init(null);
 const webView = new WebKit.WebView({ web_context: WebKit.WebContext.new_ephemeral() });
 const contentManager = webView.get_user_content_manager();
 let pendingRequest = null;
+let isFormSubmission = false;
 
 function writeMessage(message) {
     print(JSON.stringify(message));
@@ -54,12 +55,21 @@ addChannel('atollRequest', (body, message) => {
     writeMessage({ event: { type: 'scriptMessage', messageId: pendingRequest.messageId, body } });
 });
 
+webView.connect('decide-policy', (_view, decision, decisionType) => {
+    if (decisionType === WebKit.PolicyDecisionType.NAVIGATION_ACTION) {
+        isFormSubmission = decision.get_navigation_action().get_request().get_http_method() === 'POST';
+    }
+    return false;
+});
+
 webView.connect('load-changed', (_view, loadEvent) => {
     if (loadEvent === WebKit.LoadEvent.COMMITTED) {
         settlePendingRequest(null);
-        writeMessage({ event: { type: 'navigationCommitted', url: webView.uri, navigationType: 'newDocument' } });
+        const httpStatus = webView.get_main_resource().get_response().get_status_code();
+        const commit = { url: webView.uri, navigationType: 'newDocument', isFormSubmission, httpStatus };
+        writeMessage({ event: { type: 'navigationCommitted', ...commit } });
     }
-    const flags = { canGoBack: webView.can_go_back(), canGoForward: webView.can_go_forward(), isCapturing: false };
+    const flags = { canGoBack: webView.can_go_back(), canGoForward: webView.can_go_forward() };
     const isLoading = loadEvent !== WebKit.LoadEvent.FINISHED;
     writeMessage({ event: { type: 'pageStateChanged', title: webView.title ?? '', isLoading, ...flags } });
 });

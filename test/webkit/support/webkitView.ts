@@ -4,6 +4,7 @@ import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { expect } from '@playwright/test';
 import { createEmitter } from '../../../dev/emitter';
+import { POLL_OPTIONS } from '../../browser/support/webPageDriver';
 
 /** Stops GTK and WebKit from using a GPU, an accessibility bus or a settings service. */
 const HEADLESS_ENVIRONMENT = {
@@ -69,7 +70,7 @@ export class WebKitView {
     async waitForUrl(url: string) {
         await expect(async () => {
             expect(await this.runPageScript('[location.href, document.readyState]')).toEqual([url, 'complete']);
-        }).toPass({ intervals: [50], timeout: 30_000 });
+        }).toPass(POLL_OPTIONS);
     }
 
     async clickElement(selector: string) {
