@@ -11,6 +11,7 @@ import { openUrl } from '../../store/browsing/openAddress';
 import { openPeek } from '../../store/browsing/peekThunks';
 import { copyUrl, shareUrl } from '../../store/browsing/shareUrl';
 import { openUrlInNewTab } from '../../store/browsing/tabThunks';
+import { openAppLink } from '../../store/links/externalAppThunks';
 import { selectSpaces } from '../../store/spaces/spaceSelectors';
 import { linkMenuOpened, type PressedLink } from '../../store/ui/layoutSlice';
 import { decideNavigation } from '../../utils/url/navigationPolicy';
@@ -41,8 +42,9 @@ export function useLinkMenuItems(link: PressedLink): MenuItem[] {
     const openTab = (isPrivate: boolean): unknown => dispatch(openUrlInNewTab(url, { spaceId, isPrivate }));
     const peekItem = { label: 'Peek', icon: Eye, onPress: () => dispatch(openPeek(url, link)) };
     const privateTabItem = { label: 'Open in Private Tab', icon: VenetianMask, onPress: () => openTab(true) };
+    const appLinkItem = { label: 'Open in App', icon: ExternalLink, onPress: () => dispatch(openAppLink(url)) };
     if (link.isPrivate) {
-        return [peekItem, privateTabItem, ...sharingItems];
+        return [peekItem, privateTabItem, appLinkItem, ...sharingItems];
     }
 
     const listSpaces = (): unknown => dispatch(linkMenuOpened({ link, step: 'spaces' }));
@@ -53,6 +55,7 @@ export function useLinkMenuItems(link: PressedLink): MenuItem[] {
         { label: 'Open in New Tab', icon: SquarePlus, onPress: () => openTab(false) },
         privateTabItem,
         ...(hasOtherSpaces ? [{ label: 'Open in Another Space', icon: Layers, onPress: listSpaces }] : []),
+        appLinkItem,
         { label: 'Save to Folder', icon: FolderPlus, onPress: saveLink },
         ...sharingItems,
     ];

@@ -7,7 +7,7 @@ import { loadUrlInPage } from '../pages/pageNavigation';
 import { selectCurrentPage } from '../pages/pageSelectors';
 import { selectSearchEngine } from '../searchEngines/searchEngineSelectors';
 import { selectCurrentScope } from '../spaces/spaceSelectors';
-import { externalUrlAnswered, externalUrlRequested } from '../ui/browserSlice';
+import { externalUrlRequested } from '../ui/browserSlice';
 import { openUrlInNewTab } from './tabThunks';
 
 /** `currentTab` opens a new tab when the new-tab page is on screen. */
@@ -46,15 +46,5 @@ export function submitAddressInput(text: string, target: OpenTarget): AppThunk<P
         } else if (input.query !== '') {
             await dispatch(searchWeb(input.query, target));
         }
-    };
-}
-
-export function openInExternalApp(url: string): AppThunk<Promise<void>> {
-    return async (dispatch, _getState, { services }) => {
-        dispatch(externalUrlAnswered());
-        // The error is not logged, because its message contains the URL.
-        await services.externalApps
-            .openUrl(url)
-            .catch(() => dispatch(noticeShown({ message: 'No app on this device can open that link.' })));
     };
 }
