@@ -24,8 +24,18 @@ function getItemLabels() {
 
 describe('the items', () => {
     it.each([
-        [{}, ['Peek', 'Open in New Tab', 'Open in Private Tab', 'Open in Another Space', 'Save to Folder']],
-        [{ isPrivate: true }, ['Peek', 'Open in Private Tab']],
+        [
+            {},
+            [
+                'Peek',
+                'Open in New Tab',
+                'Open in Private Tab',
+                'Open in Another Space',
+                'Open in App',
+                'Save to Folder',
+            ],
+        ],
+        [{ isPrivate: true }, ['Peek', 'Open in Private Tab', 'Open in App']],
         [{ url: 'mailto:alice@example.com' }, ['Open in Another App']],
         [{ url: 'data:text/plain,note' }, []],
     ])('for %j are %j, copy and share', async (options, expectedLabels) => {
