@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import { RenderErrorBoundary } from './src/components/RenderErrorBoundary';
 import { createAppRuntime, type AppRuntime } from './src/context/appRuntime';
 import { ServicesContext } from './src/context/ServicesContext';
 import { SpacePaletteProvider } from './src/context/SpacePaletteProvider';
@@ -26,7 +27,9 @@ export function AppViews({ runtime }: AppViewsProps): ReactNode {
                     <GestureHandlerRootView>
                         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                             <KeyboardProvider>
-                                <AppNavigator onRetryLaunch={runtime.startApp} />
+                                <RenderErrorBoundary>
+                                    <AppNavigator onRetryLaunch={runtime.startApp} />
+                                </RenderErrorBoundary>
                             </KeyboardProvider>
                         </SafeAreaProvider>
                     </GestureHandlerRootView>
