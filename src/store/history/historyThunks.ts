@@ -6,6 +6,7 @@ import { splitSearchWords } from '../../utils/textSearch';
 import type { AppThunk } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
 import { reportFailure } from '../notice/reportFailure';
+import { clearBackForwardLists } from '../pages/clearBackForwardLists';
 import { selectStorePages } from '../pages/pageSelectors';
 import { runWithPagesDestroyed } from '../pages/runWithPagesDestroyed';
 import { ERASURE_FAILURE_MESSAGE, finishPendingErasure } from '../records/erasure';
@@ -89,11 +90,12 @@ export function clearHistory(
     const reportProgress: ProgressListener = progress => onProgress?.(progress * DELETION_PROGRESS_SHARE);
     return async dispatch => {
         const isWebsiteDataCleared = !includesWebsiteData || (await dispatch(clearWebsiteData(spaceId)));
+        const areListsCleared = await dispatch(clearBackForwardLists(spaceId));
         const isHistoryDeleted = await dispatch(
             deleteHistory(spaceId, { kind: 'timeRange', timeRange }, reportProgress),
         );
         const isErased = await dispatch(finishPendingErasure());
-        if (!isWebsiteDataCleared || !isHistoryDeleted) {
+        if (!isWebsiteDataCleared || !areListsCleared || !isHistoryDeleted) {
             return false;
         }
         const successMessage = includesWebsiteData ? 'History and website data cleared.' : 'History cleared.';
