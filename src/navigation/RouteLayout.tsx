@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { OverlayHost } from '../components/OverlayHost';
+import { RenderErrorBoundary } from '../components/RenderErrorBoundary';
 import { AccentProvider } from '../context/AccentProvider';
 import { useAppSelector } from '../hooks/storeHooks';
+import { useBrowserReset } from '../hooks/useBrowserReset';
 import { selectCurrentColor, selectSpaceTheme } from '../store/spaces/spaceSelectors';
 import type { BrowsingScope } from '../types/pages';
 
@@ -16,9 +18,12 @@ export function RouteLayout({ routeParams, children }: RouteLayoutProps): ReactN
     const color = useAppSelector(state =>
         spaceId ? selectSpaceTheme(state, spaceId).sidebarColor : selectCurrentColor(state),
     );
+    const resetBrowser = useBrowserReset();
     return (
         <AccentProvider color={color}>
-            <OverlayHost>{children}</OverlayHost>
+            <RenderErrorBoundary onReturn={resetBrowser}>
+                <OverlayHost>{children}</OverlayHost>
+            </RenderErrorBoundary>
         </AccentProvider>
     );
 }
