@@ -15,10 +15,18 @@ interface ScreenFrameProps extends TitleBarProps {
     children: ReactNode;
     /** Stays below the content and above the keyboard. */
     footer?: ReactNode;
+    /** Pass false if `children` has a `NoticeBar` of its own. */
+    showsNotices?: boolean;
 }
 
 /** A full screen: safe areas, a header with Back, and content at a readable width that ends above the keyboard. */
-export function ScreenFrame({ children, footer, leading, ...titleBarProps }: ScreenFrameProps): ReactNode {
+export function ScreenFrame({
+    children,
+    footer,
+    leading,
+    showsNotices = true,
+    ...titleBarProps
+}: ScreenFrameProps): ReactNode {
     const navigation = useAppNavigation();
     const palette = usePalette();
     const { overlay } = useWindowLayout();
@@ -32,7 +40,7 @@ export function ScreenFrame({ children, footer, leading, ...titleBarProps }: Scr
                     />
                     <View style={styles.fill}>
                         {children}
-                        <NoticeBar />
+                        {showsNotices && <NoticeBar />}
                     </View>
                     {footer}
                 </View>

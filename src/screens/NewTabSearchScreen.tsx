@@ -33,6 +33,7 @@ export function NewTabSearchScreen({ navigation }: ScreenProps<'NewTabSearch'>):
         <ScreenFrame
             title="New Tab"
             subtitle={scopeName}
+            showsNotices={false}
             trailing={
                 <View style={styles.spaceIcon}>
                     <SpaceIcon {...scope} size={32} />

@@ -6,10 +6,11 @@ import { ADDRESS_INPUT_PROPS, NEXT_FIELD_INPUT_PROPS } from '../components/input
 import { SaveAction } from '../components/SaveAction';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { ScrollBody } from '../components/ScrollBody';
+import { DEFAULT_SEARCH_ENGINE } from '../constants/searchEngines';
 import { useDialogs } from '../context/DialogsContext';
 import { useAppStore } from '../hooks/storeHooks';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
-import { selectSearchEngines } from '../store/searchEngines/searchEngineSelectors';
+import { selectDefaultSearchEngine, selectSearchEngines } from '../store/searchEngines/searchEngineSelectors';
 import { deleteSearchEngine, saveSearchEngine } from '../store/searchEngines/searchEngineThunks';
 import type { ScreenProps } from '../types/routes';
 import { validateSearchEngine, type SearchEngineDraft } from '../utils/searchEngines';
@@ -44,9 +45,13 @@ export function SearchEngineEditorScreen({ navigation, route }: ScreenProps<'Sea
     };
 
     const deleteEngine = async (deletedId: string): Promise<void> => {
+        const defaultEngine = selectDefaultSearchEngine(getState(), false);
         const isConfirmed = await dialogs.askConfirmation({
             title: `Delete ${initialDraft.name}?`,
-            message: 'Wherever it is in use, searches go to your default engine instead.',
+            message:
+                defaultEngine.id === deletedId
+                    ? `${DEFAULT_SEARCH_ENGINE.name} becomes your default engine.`
+                    : `Wherever it is in use, searches go to ${defaultEngine.name} instead.`,
             confirmLabel: 'Delete',
             isDestructive: true,
         });

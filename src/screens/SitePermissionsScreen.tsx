@@ -14,8 +14,7 @@ import { useDialogs } from '../context/DialogsContext';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useRouteSpace } from '../hooks/useRouteSpace';
 import { selectSiteEntries } from '../store/permissions/permissionSelectors';
-import { resetAllChoices } from '../store/permissions/permissionThunks';
-import { resetSiteSettings } from '../store/permissions/siteSettingsThunks';
+import { resetAllSiteSettings, resetSiteSettings } from '../store/permissions/siteSettingsThunks';
 import type { ScreenProps } from '../types/routes';
 import { formatCount } from '../utils/formatCount';
 import { formatRequester, summarizeChoices } from '../utils/permissionLabels';
@@ -57,7 +56,7 @@ export function SitePermissionsScreen({ navigation, route }: ScreenProps<'SitePe
             isDestructive: true,
         });
         if (isConfirmed) {
-            await dispatch(resetAllChoices(scope));
+            await dispatch(resetAllSiteSettings(scope));
         }
     };
     const renderEntry = ({ origin, choices }: SiteEntry): ReactNode => (

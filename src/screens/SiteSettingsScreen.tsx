@@ -1,6 +1,8 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { ItemRow } from '../components/ItemRow';
 import { PermissionRow } from '../components/permissions/PermissionRow';
 import { RowGroup } from '../components/RowGroup';
@@ -14,12 +16,13 @@ import { useReportedAction } from '../hooks/useReportedAction';
 import { useRouteSpace } from '../hooks/useRouteSpace';
 import { selectScopeChoices } from '../store/permissions/permissionSelectors';
 import { changeSiteSetting, clearSiteData, resetSiteSettings } from '../store/permissions/siteSettingsThunks';
+import { selectOneTimeAnswers } from '../store/prompts/oneTimeAnswerSelectors';
 import { selectCurrentSpaceId, selectScopeName } from '../store/spaces/spaceSelectors';
 import type { ScreenProps } from '../types/routes';
 import { formatRequester } from '../utils/permissionLabels';
 import { extractSite } from '../utils/url/urlHost';
 
-/** The six settings and the website data of one origin, in one Space or in Private Browsing. */
+/** The settings and the website data of one origin, in one Space or in Private Browsing. */
 export function SiteSettingsScreen({ route }: ScreenProps<'SiteSettings'>): ReactNode {
     const { origin, ...scope } = route.params;
     const dispatch = useAppDispatch();
@@ -27,6 +30,7 @@ export function SiteSettingsScreen({ route }: ScreenProps<'SiteSettings'>): Reac
     const runAction = useReportedAction();
     const scopeName = useAppSelector(state => selectScopeName(state, scope));
     const choices = useAppSelector(state => selectScopeChoices(state, scope).get(origin));
+    const oneTimeAnswers = useAppSelector(state => selectOneTimeAnswers(state, scope, origin), shallowEqual);
     const currentSpaceId = useAppSelector(selectCurrentSpaceId);
     // A private tab outlives the Space that it was opened from.
     if (!useRouteSpace(scope.isPrivate ? currentSpaceId : scope.spaceId)) {
@@ -46,6 +50,9 @@ export function SiteSettingsScreen({ route }: ScreenProps<'SiteSettings'>): Reac
             return `Cleared ${site} in ${scopeName}`;
         }
     };
+    // iOS plays protected media without asking, and a private tab never does on Android.
+    const hasMediaChoice = Platform.OS !== 'ios' && !scope.isPrivate;
+    const kinds = PERMISSION_KINDS.filter(kind => kind !== 'protectedMedia' || hasMediaChoice);
     const footnote = scope.isPrivate
         ? 'These settings last until you close your last private tab.'
         : 'Your other Spaces keep their own settings for this site.';
@@ -61,11 +68,12 @@ export function SiteSettingsScreen({ route }: ScreenProps<'SiteSettings'>): Reac
                     />
                 </RowGroup>
                 <RowGroup title="Permissions" footnote={footnote}>
-                    {PERMISSION_KINDS.map(kind => (
+                    {kinds.map(kind => (
                         <PermissionRow
                             key={kind}
                             kind={kind}
                             value={choices?.[kind] ?? 'ask'}
+                            oneTimeAnswer={oneTimeAnswers[kind]}
                             onValueChange={value => dispatch(changeSiteSetting(scope, origin, kind, value))}
                         />
                     ))}
@@ -74,7 +82,7 @@ export function SiteSettingsScreen({ route }: ScreenProps<'SiteSettings'>): Reac
                     <ItemRow
                         title="Reset Permissions"
                         icon={RotateCcw}
-                        isDisabled={!choices}
+                        isDisabled={!choices && Object.keys(oneTimeAnswers).length === 0}
                         onPress={() => dispatch(resetSiteSettings(scope, origin))}
                     />
                     <ItemRow

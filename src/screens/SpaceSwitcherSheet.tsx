@@ -2,6 +2,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
+import { CaptureBadge } from '../components/capture/CaptureBadge';
+import { describeCapture } from '../components/capture/captureLabels';
 import { IconBadge } from '../components/IconBadge';
 import { ItemRow } from '../components/ItemRow';
 import { RowGroup } from '../components/RowGroup';
@@ -12,6 +14,7 @@ import { SpaceSwitcherRow } from '../components/spaces/SpaceSwitcherRow';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { openUrlInNewTab } from '../store/browsing/tabThunks';
 import { selectCurrentUrl } from '../store/pages/pageSelectors';
+import { selectScopeCaptureStatus } from '../store/prompts/captureSelectors';
 import { privateBrowsingShown } from '../store/selection/privateTabsSlice';
 import { selectCurrentScope, selectSpaces } from '../store/spaces/spaceSelectors';
 import { moveSpace } from '../store/spaces/spaceThunks';
@@ -25,6 +28,9 @@ export function SpaceSwitcherSheet({ navigation }: ScreenProps<'SpaceSwitcher'>)
     const spaces = useAppSelector(selectSpaces);
     const scope = useAppSelector(selectCurrentScope);
     const url = useAppSelector(selectCurrentUrl) ?? '';
+    const privateCaptureStatus = useAppSelector(state =>
+        selectScopeCaptureStatus(state, { ...scope, isPrivate: true }),
+    );
 
     const showPrivateBrowsing = (): void => {
         dispatch(privateBrowsingShown());
@@ -40,9 +46,14 @@ export function SpaceSwitcherSheet({ navigation }: ScreenProps<'SpaceSwitcher'>)
             <RowGroup>
                 <ItemRow
                     title="Private Browsing"
+                    description={describeCapture(privateCaptureStatus)}
                     kind="radio"
                     isChecked={scope.isPrivate}
-                    leading={<SpaceIcon spaceId={scope.spaceId} isPrivate size={38} />}
+                    leading={
+                        <CaptureBadge status={privateCaptureStatus}>
+                            <SpaceIcon spaceId={scope.spaceId} isPrivate size={38} />
+                        </CaptureBadge>
+                    }
                     onPress={showPrivateBrowsing}
                 />
                 <ItemRow

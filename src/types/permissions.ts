@@ -4,6 +4,9 @@ export type PermissionKind = DevicePermissionKind | 'notifications' | 'popups' |
 
 export type PermissionValue = 'ask' | 'allow' | 'deny';
 
+/** An answer that applies to one page, and is not stored. */
+export type OneTimeAnswer = 'allow' | 'deny';
+
 /** `ask` is the default, and has no row. */
 export interface SitePermission {
     spaceId: string;

@@ -1,8 +1,10 @@
+import { screen } from '@testing-library/react-native';
 import { deleteSearchEngine, saveSearchEngine } from '../../src/store/searchEngines/searchEngineThunks';
 import { privateBrowsingShown } from '../../src/store/selection/privateTabsSlice';
-import { addSpace } from '../fixtures/browsing';
+import { spaceShown } from '../../src/store/selection/selectionSlice';
+import { addSpace, openLoadedTab } from '../fixtures/browsing';
 import { getRequestedUrl, openSearchEnginesScreen } from '../support/historyScreens';
-import { pressControl, renderApp, runAndSettle, submitAddress } from '../support/renderApp';
+import { pressControl, renderApp, runAndSettle, submitAddress, typeInAddressBar } from '../support/renderApp';
 import { startTestApp } from '../support/testApp';
 
 const DOCS_URL = 'https://docs.example/?q=coral%20reef';
@@ -76,4 +78,43 @@ describe('the engine of a typed query', () => {
 
         expect(getRequestedUrl(app)).toBe(expectedUrl);
     });
+});
+
+describe('a private tab, after another Space was on screen', () => {
+    it('searches with the override of the Space that it was opened from', async () => {
+        const app = await renderWithEngines({ 'Private Browsing': 'Ecosia', Personal: 'Docs' }, true);
+        await runAndSettle(() => openLoadedTab(app, 'https://example.com/'));
+        await runAndSettle(() => addSpace(app, 'Work'));
+        await runAndSettle(() => app.dispatch(privateBrowsingShown()));
+
+        await submitAddress('coral reef');
+
+        expect(getRequestedUrl(app)).toBe(DOCS_URL);
+    });
+
+    it('offers the private default if the Space that it was opened from has no override', async () => {
+        const app = await renderWithEngines({ 'Private Browsing': 'Ecosia', Personal: 'Docs' });
+        const [personalId] = app.getState().records.spaces.keys();
+        await runAndSettle(() => addSpace(app, 'Work'));
+        await runAndSettle(() => openLoadedTab(app, 'https://example.com/', '', { isPrivate: true }));
+        await runAndSettle(() => app.dispatch(spaceShown(personalId)));
+        await runAndSettle(() => app.dispatch(privateBrowsingShown()));
+
+        await typeInAddressBar('coral reef');
+
+        expect(screen.getByText('Search with Ecosia')).toBeOnTheScreen();
+    });
+});
+
+it.each([
+    [{ 'All Spaces': 'Docs' }, 'DuckDuckGo becomes your default engine.'],
+    [{ 'All Spaces': 'Bing', 'Private Browsing': 'Docs' }, 'Wherever it is in use, searches go to Bing instead.'],
+])('names the engine that takes over before Docs is deleted from %j', async (engineNameByRow, expectedText) => {
+    await renderWithEngines(engineNameByRow);
+    await openSearchEnginesScreen();
+    await pressControl(/^(Edit )?Docs/);
+
+    await pressControl('Delete Engine');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import type { PermissionRequest } from '../../src/types/pageRequests';
 import {
     ACCEPTED,
     ALERT_REQUEST,
+    answerVisiblePermission,
     DENIED,
     DOWNLOAD_REQUEST,
     HTTP_AUTH_REQUEST,
@@ -189,4 +190,74 @@ describe("a Space's list of sites", () => {
 
         expect(getSiteChoices()).toEqual({ camera: 'allow', blocking: 'allow' });
     });
+});
+
+it('opens both of two blocked pop-ups, and shows the first', async () => {
+    const popupPageIds = await runAndSettle(() =>
+        ['/invoice', '/receipt'].map(path => app.engine.requestPopup(site.pageId, SITE_ORIGIN + path, false)),
+    );
+    await screen.findByText('2 pop-ups blocked');
+
+    await pressPromptButton('Allow');
+
+    expect(Object.keys(app.getState().pages.pagesById)).toEqual([site.pageId, ...popupPageIds]);
+    expect(selectCurrentPage(app.getState())?.id).toBe(popupPageIds[0]);
+});
+
+it('says that protected media identifies the device', async () => {
+    await runAndSettle(() => site.requestPermission(['protectedMedia']));
+
+    expect(screen.getByText('meet.example.com wants to play protected content')).toBeOnTheScreen();
+    expect(screen.getByText(/identify your device/)).toBeOnTheScreen();
+});
+
+describe('Site Settings after an answer that was not remembered', () => {
+    async function answerOnceAndOpenSettings(value: 'allow' | 'deny') {
+        await runAndSettle(() => site.requestPermission(['camera']));
+        await runAndSettle(() => answerVisiblePermission(app, value));
+        await pressControl('Page menu');
+        await pressControl('Site Settings');
+    }
+
+    it.each([
+        { value: 'allow', expectedText: 'Allowed for now' },
+        { value: 'deny', expectedText: 'Denied for now' },
+    ] as const)('shows $expectedText', async ({ value, expectedText }) => {
+        await answerOnceAndOpenSettings(value);
+
+        expect(screen.getByRole('button', { name: 'Camera' })).toHaveAccessibilityValue({ text: expectedText });
+        expect(screen.getByRole('button', { name: 'Microphone' })).toHaveAccessibilityValue({ text: 'Ask' });
+    });
+
+    it('lets a denied site ask again after Ask is chosen', async () => {
+        await answerOnceAndOpenSettings('deny');
+
+        await pressControl('Camera');
+        await pressControl('Ask', 'radio');
+
+        const request = await runAndSettle(() => site.requestPermission(['camera']));
+        expect(request.getAnswers()).toEqual([]);
+    });
+
+    it('lets a denied site ask again after a reset', async () => {
+        await answerOnceAndOpenSettings('deny');
+
+        await pressControl('Reset Permissions');
+
+        const request = await runAndSettle(() => site.requestPermission(['camera']));
+        expect(request.getAnswers()).toEqual([]);
+    });
+});
+
+it('keeps a Deny that was chosen between a reset and its Undo', async () => {
+    await runAndSettle(() => site.storeChoices({ camera: 'allow', mic: 'allow' }));
+    await pressControl('Page menu');
+    await pressControl('Site Settings');
+    await pressControl('Reset Permissions');
+    await pressControl('Camera');
+    await pressControl('Deny', 'radio');
+
+    await pressControl('Undo');
+
+    expect(getSiteChoices()).toEqual({ camera: 'deny', mic: 'allow' });
 });

@@ -15,6 +15,7 @@ import { selectCurrentPage } from '../../store/pages/pageSelectors';
 import { selectCurrentScope, selectScopeName } from '../../store/spaces/spaceSelectors';
 import { RADIUS } from '../../theme/tokens';
 import { ActionButton } from '../ActionButton';
+import { CaptureButton } from '../capture/CaptureButton';
 import { IconAction } from '../IconAction';
 import { SpaceIcon } from '../spaces/SpaceIcon';
 import { TapTarget } from '../TapTarget';
@@ -72,6 +73,7 @@ export function AddressBar({ editor, swipeOffset }: AddressBarProps): ReactNode 
                         <SpaceIcon {...scope} size={30} />
                     </TapTarget>
                     <AddressField editor={editor} />
+                    {!editor.isEditing && <CaptureButton />}
                     {!editor.isEditing && <ReloadButton />}
                     {editor.text !== '' && (
                         <IconAction

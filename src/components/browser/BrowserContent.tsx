@@ -39,7 +39,7 @@ export function BrowserContent({ layout, editor, motion, showsNotices }: Browser
                     {editor.isEditing && (
                         <AddressSuggestions query={editor.query} onResultOpened={editor.stopEditing} />
                     )}
-                    {showsNotices && <NoticeBar />}
+                    {showsNotices && !editor.isEditing && <NoticeBar />}
                 </View>
             </View>
             <View style={[sideStyle, { paddingBottom: content.insets.bottom, backgroundColor: palette.chrome }]}>

@@ -7,7 +7,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import Shield from 'lucide-react-native/icons/shield';
 import Tv from 'lucide-react-native/icons/tv';
 import type { ReactNode } from 'react';
-import type { PermissionKind, PermissionValue } from '../../types/permissions';
+import type { OneTimeAnswer, PermissionKind, PermissionValue } from '../../types/permissions';
 import { ChoiceRow, type Choice } from '../ChoiceRow';
 
 const STANDARD_CHOICES: Choice<PermissionValue>[] = [
@@ -27,6 +27,12 @@ const BLOCKING_CHOICES: Choice<PermissionValue>[] = [
     { value: 'allow', label: 'Allow ads and trackers' },
     { value: 'deny', label: 'Block', description: 'Blocks ads and trackers, whatever the Space setting is.' },
 ];
+
+/** Its value is null, because choosing it again changes nothing. */
+const CHOICE_BY_ONE_TIME_ANSWER: Record<OneTimeAnswer, Choice<null>> = {
+    allow: { value: null, label: 'Allowed for now', description: 'Until you leave the page.' },
+    deny: { value: null, label: 'Denied for now', description: 'Until you reload or close the tab.' },
+};
 
 interface RowContent {
     title: string;
@@ -58,10 +64,23 @@ const CONTENT_BY_KIND: Record<PermissionKind, RowContent> = {
 interface PermissionRowProps {
     kind: PermissionKind;
     value: PermissionValue;
+    /** Shown in place of `ask`. */
+    oneTimeAnswer?: OneTimeAnswer;
     onValueChange: (value: PermissionValue) => unknown;
 }
 
-/** One of a site's six settings. */
-export function PermissionRow({ kind, value, onValueChange }: PermissionRowProps): ReactNode {
-    return <ChoiceRow {...CONTENT_BY_KIND[kind]} value={value} onValueChange={onValueChange} />;
+/** One of a site's settings. */
+export function PermissionRow({ kind, value, oneTimeAnswer, onValueChange }: PermissionRowProps): ReactNode {
+    const content = CONTENT_BY_KIND[kind];
+    if (value !== 'ask' || !oneTimeAnswer) {
+        return <ChoiceRow {...content} value={value} onValueChange={onValueChange} />;
+    }
+    return (
+        <ChoiceRow
+            {...content}
+            choices={[CHOICE_BY_ONE_TIME_ANSWER[oneTimeAnswer], ...content.choices]}
+            value={null}
+            onValueChange={newValue => newValue && onValueChange(newValue)}
+        />
+    );
 }

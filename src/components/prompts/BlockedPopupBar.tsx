@@ -12,23 +12,24 @@ import { IconBadge } from '../IconBadge';
 import { PromptBar } from './PromptBar';
 
 interface BlockedPopupBarProps {
-    popup: PendingPopup;
+    /** At least one, all from the same page. */
+    popups: PendingPopup[];
 }
 
-/** Offers a window that a page opened without a tap. */
-export function BlockedPopupBar({ popup: { popupPageId, openerOrigin } }: BlockedPopupBarProps): ReactNode {
+/** Offers the windows that a page opened without a tap. */
+export function BlockedPopupBar({ popups }: BlockedPopupBarProps): ReactNode {
     const dispatch = useAppDispatch();
     const isGuarded = useTapGuard();
     return (
         <PromptBar
-            title="Pop-up blocked"
-            detail={formatRequester(openerOrigin)}
+            title={popups.length === 1 ? 'Pop-up blocked' : `${popups.length} pop-ups blocked`}
+            detail={formatRequester(popups[0].openerOrigin)}
             leading={<IconBadge icon={AppWindow} />}>
             <ActionButton
                 label="Allow"
                 variant="plain"
                 isDisabled={isGuarded}
-                onPress={() => dispatch(acceptPopup(popupPageId))}
+                onPress={() => popups.forEach(({ popupPageId }) => dispatch(acceptPopup(popupPageId)))}
             />
             <IconAction
                 icon={X}
@@ -36,7 +37,7 @@ export function BlockedPopupBar({ popup: { popupPageId, openerOrigin } }: Blocke
                 size={18}
                 tone="secondaryText"
                 isDisabled={isGuarded}
-                onPress={() => dispatch(refusePopup(popupPageId))}
+                onPress={() => popups.forEach(({ popupPageId }) => dispatch(refusePopup(popupPageId)))}
             />
         </PromptBar>
     );

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { selectPage } from '../../store/pages/pageSelectors';
 import { selectUndecidedKinds } from '../../store/prompts/promptSelectors';
@@ -15,23 +16,31 @@ interface PermissionPromptProps {
     prompt: Prompt<PermissionRequest>;
 }
 
-/** Asks whether a site may use the camera, the microphone or the location. */
+/** Asks whether a site may use the camera, the microphone, the location or protected media. */
 export function PermissionPrompt({ prompt }: PermissionPromptProps): ReactNode {
     const { origin } = prompt.request;
     const dispatch = useAppDispatch();
-    const deviceNames = useAppSelector(state => formatDeviceKinds(selectUndecidedKinds(state, prompt)));
+    const kinds = useAppSelector(state => selectUndecidedKinds(state, prompt), shallowEqual);
     const isPrivate = useAppSelector(state => selectPage(state, prompt.pageId)?.isPrivate);
     const [shouldRemember, setShouldRemember] = useState(false);
+    const includesMedia = kinds.includes('protectedMedia');
+    const purpose =
+        includesMedia && kinds.length === 1 ? 'play protected content' : `use your ${formatDeviceKinds(kinds)}`;
 
     return (
         <PromptFrame
             prompt={prompt}
-            title={`${formatRequester(origin)} wants to use your ${deviceNames}`}
+            title={`${formatRequester(origin)} wants to ${purpose}`}
             onCancel={() => dispatch(answerPermissionPrompt(prompt, 'deny', false))}
             actions={[
                 { label: 'Deny', onPress: () => dispatch(answerPermissionPrompt(prompt, 'deny', shouldRemember)) },
                 { label: 'Allow', onPress: () => dispatch(answerPermissionPrompt(prompt, 'allow', shouldRemember)) },
             ]}>
+            {includesMedia && (
+                <AppText tone="secondaryText">
+                    This lets the site identify your device, and recognize it in any other Space where you allow it.
+                </AppText>
+            )}
             {origin !== prompt.topOrigin && (
                 <AppText tone="secondaryText">{`${formatRequester(prompt.topOrigin)} has embedded this site.`}</AppText>
             )}

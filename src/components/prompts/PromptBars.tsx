@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectVisibleDownloads } from '../../store/downloads/downloadSelectors';
-import { selectVisibleBlockedPopup } from '../../store/popups/popupSelectors';
+import { selectVisibleBlockedPopups } from '../../store/popups/popupSelectors';
 import { formatCount } from '../../utils/formatCount';
 import { BlockedPopupBar } from './BlockedPopupBar';
 import { PromptBar } from './PromptBar';
@@ -11,11 +11,11 @@ import { PromptBar } from './PromptBar';
 /** The blocked pop-up and running download bars, above the address bar. */
 export function PromptBars(): ReactNode {
     const palette = usePalette();
-    const popup = useAppSelector(selectVisibleBlockedPopup);
+    const popups = useAppSelector(selectVisibleBlockedPopups);
     const downloads = useAppSelector(selectVisibleDownloads);
     return (
         <>
-            {popup && <BlockedPopupBar key={popup.openerPageId} popup={popup} />}
+            {popups.length > 0 && <BlockedPopupBar key={popups[0].openerPageId} popups={popups} />}
             {downloads.length > 0 && (
                 <PromptBar
                     title={`Downloading ${formatCount(downloads.length, 'file')}`}

@@ -2,15 +2,12 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Globe from 'lucide-react-native/icons/globe';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, type ReactNode } from 'react';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { selectSearchEngine } from '../../store/searchEngines/searchEngineSelectors';
-import type { BrowsingScope } from '../../types/pages';
 import { classifyAddressInput } from '../../utils/url/addressInput';
 import { ItemRow } from '../ItemRow';
 import { RowGroup } from '../RowGroup';
 
 interface SearchRowsProps {
-    scope: BrowsingScope;
+    engineName: string;
     /** Trimmed, and not empty. */
     text: string;
     onOpenUrl: (url: string) => void;
@@ -18,8 +15,7 @@ interface SearchRowsProps {
 }
 
 /** The rows that open typed text as an address or a search. The first row does what the keyboard's Go key does. */
-export function SearchRows({ scope, text, onOpenUrl, onSearch }: SearchRowsProps): ReactNode {
-    const engineName = useAppSelector(state => selectSearchEngine(state, scope).name);
+export function SearchRows({ engineName, text, onOpenUrl, onSearch }: SearchRowsProps): ReactNode {
     const input = useMemo(() => classifyAddressInput(text), [text]);
     const isExternal = input.kind === 'externalUrl';
 

@@ -7,11 +7,14 @@ import { usePalette } from '../../context/PaletteContext';
 import { useSidebar } from '../../hooks/sidebar/useSidebar';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { selectScopeCaptureStatus } from '../../store/prompts/captureSelectors';
 import { privateBrowsingShown } from '../../store/selection/privateTabsSlice';
 import { spaceShown } from '../../store/selection/selectionSlice';
 import { selectCurrentScope, selectScopeName, selectSpaces } from '../../store/spaces/spaceSelectors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 import type { BrowsingScope } from '../../types/pages';
+import { CaptureBadge } from '../capture/CaptureBadge';
+import { describeCapture } from '../capture/captureLabels';
 import { IconAction } from '../IconAction';
 import { SpaceIcon } from '../spaces/SpaceIcon';
 import { TapTarget } from '../TapTarget';
@@ -24,13 +27,17 @@ function ScopeButton({ isSelected, ...scope }: ScopeButtonProps): ReactNode {
     const dispatch = useAppDispatch();
     const palette = usePalette();
     const name = useAppSelector(state => selectScopeName(state, scope));
+    const captureStatus = useAppSelector(state => selectScopeCaptureStatus(state, scope));
     return (
         <TapTarget
             label={`Switch to ${name}`}
             aria-selected={isSelected}
+            aria-valuetext={describeCapture(captureStatus)}
             onPress={() => dispatch(scope.isPrivate ? privateBrowsingShown() : spaceShown(scope.spaceId))}
             style={[styles.scopeButton, isSelected && { borderColor: palette.text }]}>
-            <SpaceIcon {...scope} size={36} />
+            <CaptureBadge status={captureStatus}>
+                <SpaceIcon {...scope} size={36} />
+            </CaptureBadge>
         </TapTarget>
     );
 }

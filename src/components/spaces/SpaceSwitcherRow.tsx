@@ -3,12 +3,15 @@ import type { ReactNode } from 'react';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { selectScopeCaptureStatus } from '../../store/prompts/captureSelectors';
 import { spaceShown } from '../../store/selection/selectionSlice';
 import { selectCurrentScope } from '../../store/spaces/spaceSelectors';
 import { moveSpace } from '../../store/spaces/spaceThunks';
 import { selectTab } from '../../store/tabs/tabSelectors';
 import type { Space } from '../../types/records';
 import { formatPageTitle } from '../../utils/records/tabs';
+import { CaptureBadge } from '../capture/CaptureBadge';
+import { describeCapture } from '../capture/captureLabels';
 import { GroupCell } from '../GroupCell';
 import { IconAction } from '../IconAction';
 import { ItemRow } from '../ItemRow';
@@ -28,6 +31,10 @@ export function SpaceSwitcherRow({ space, index, isLast }: SpaceSwitcherRowProps
     const startDrag = useReorderableDrag();
     const scope = useAppSelector(selectCurrentScope);
     const selectedTab = useAppSelector(state => selectTab(state, state.selection.tabIdBySpaceId[space.id]));
+    const captureStatus = useAppSelector(state =>
+        selectScopeCaptureStatus(state, { spaceId: space.id, isPrivate: false }),
+    );
+    const pageTitle = selectedTab ? formatPageTitle(selectedTab) : 'No page open';
 
     const switchToSpace = (): void => {
         dispatch(spaceShown(space.id));
@@ -46,11 +53,15 @@ export function SpaceSwitcherRow({ space, index, isLast }: SpaceSwitcherRowProps
         <GroupCell isFirst={index === 0} isLast={isLast}>
             <ItemRow
                 title={space.name}
-                description={selectedTab ? formatPageTitle(selectedTab) : 'No page open'}
+                description={describeCapture(captureStatus) ?? pageTitle}
                 isSingleLine
                 kind="radio"
                 isChecked={!scope.isPrivate && scope.spaceId === space.id}
-                leading={<SpaceIcon spaceId={space.id} size={38} />}
+                leading={
+                    <CaptureBadge status={captureStatus}>
+                        <SpaceIcon spaceId={space.id} size={38} />
+                    </CaptureBadge>
+                }
                 trailing={
                     <IconAction
                         icon={Settings2}

@@ -16,9 +16,13 @@ export function selectScopeChoices(state: RootState, scope: BrowsingScope): Choi
     return selectStoreChoices(state, selectDataStoreId(state, scope));
 }
 
-/** Decides `query` from the choices of the page's own data store. */
+/** Decides `query` from the choices of the page's own data store. A private page never gets the device's media id. */
 export function selectPageDecision(state: RootState, pageId: string, query: PermissionQuery): PermissionValue {
-    return decidePermission(query, selectStoreChoices(state, selectPage(state, pageId)?.dataStoreId));
+    const page = selectPage(state, pageId);
+    if (page?.isPrivate && query.kinds.includes('protectedMedia')) {
+        return 'deny';
+    }
+    return decidePermission(query, selectStoreChoices(state, page?.dataStoreId));
 }
 
 /** Every site with a stored choice in a Space. */

@@ -83,6 +83,15 @@ export function updateSiteChoices(
     return replaceSiteChoices(scope, origin, currentChoices => ({ ...currentChoices, ...changes }));
 }
 
+/** Sets the kinds in `previousChoices`, except those that have been chosen since. */
+export function restoreSiteChoices(
+    scope: BrowsingScope,
+    origin: string,
+    previousChoices: SiteChoices,
+): AppThunk<Promise<boolean>> {
+    return replaceSiteChoices(scope, origin, currentChoices => ({ ...previousChoices, ...currentChoices }));
+}
+
 export function resetSiteChoices(scope: BrowsingScope, origin: string): AppThunk<Promise<boolean>> {
     return replaceSiteChoices(scope, origin, () => ({}));
 }

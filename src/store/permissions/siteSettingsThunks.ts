@@ -10,7 +10,8 @@ import { reloadPage } from '../pages/pageNavigation';
 import { selectDataStoreId, selectIsPageVisible, selectStorePages } from '../pages/pageSelectors';
 import { runWithPagesDestroyed } from '../pages/runWithPagesDestroyed';
 import { selectScopeChoices } from './permissionSelectors';
-import { resetSiteChoices, updateSiteChoices } from './permissionThunks';
+import { oneTimeAnswersCleared } from './permissionsReducer';
+import { resetAllChoices, resetSiteChoices, restoreSiteChoices, updateSiteChoices } from './permissionThunks';
 
 /** Reloads the visible pages of `origin` in `scope`, except the busy ones. */
 function reloadIdlePages(scope: BrowsingScope, origin: string): AppThunk {
@@ -24,6 +25,14 @@ function reloadIdlePages(scope: BrowsingScope, origin: string): AppThunk {
     };
 }
 
+function clearOneTimeAnswers(scope: BrowsingScope, origin?: string, kind?: PermissionKind): AppThunk {
+    return (dispatch, getState) => {
+        const pageIds = selectStorePages(getState(), selectDataStoreId(getState(), scope)).map(({ id }) => id);
+        dispatch(oneTimeAnswersCleared({ pageIds, origin, kind }));
+    };
+}
+
+/** Stores `value`, which also replaces any one-time answer for `kind`. */
 export function changeSiteSetting(
     scope: BrowsingScope,
     origin: string,
@@ -31,8 +40,11 @@ export function changeSiteSetting(
     value: PermissionValue,
 ): AppThunk<Promise<void>> {
     return async dispatch => {
-        const isSaved = await dispatch(updateSiteChoices(scope, origin, { [kind]: value }));
-        if (isSaved && kind === 'blocking') {
+        if (!(await dispatch(updateSiteChoices(scope, origin, { [kind]: value })))) {
+            return;
+        }
+        dispatch(clearOneTimeAnswers(scope, origin, kind));
+        if (kind === 'blocking') {
             dispatch(reloadIdlePages(scope, origin));
         }
     };
@@ -43,11 +55,20 @@ export function resetSiteSettings(scope: BrowsingScope, origin: string): AppThun
     return async (dispatch, getState) => {
         const previousChoices = selectScopeChoices(getState(), scope).get(origin) ?? {};
         if (await dispatch(resetSiteChoices(scope, origin))) {
+            dispatch(clearOneTimeAnswers(scope, origin));
             const action = {
                 label: 'Undo',
-                onPress: () => dispatch(updateSiteChoices(scope, origin, previousChoices)),
+                onPress: () => dispatch(restoreSiteChoices(scope, origin, previousChoices)),
             };
             dispatch(noticeShown({ message: `${formatRequester(origin)} was reset`, action }));
+        }
+    };
+}
+
+export function resetAllSiteSettings(scope: BrowsingScope): AppThunk<Promise<void>> {
+    return async dispatch => {
+        if (await dispatch(resetAllChoices(scope))) {
+            dispatch(clearOneTimeAnswers(scope));
         }
     };
 }

@@ -1,4 +1,9 @@
-import { AUTOMATIC_POPUP_WINDOW_MS, MAX_AUTOMATIC_POPUP_COUNT } from '../../constants/permissions';
+import {
+    AUTOMATIC_POPUP_WINDOW_MS,
+    MAX_AUTOMATIC_POPUP_COUNT,
+    MAX_BLOCKED_POPUP_COUNT,
+    MAX_TOTAL_BLOCKED_POPUP_COUNT,
+} from '../../constants/permissions';
 import type { PermissionValue } from '../../types/permissions';
 import type { PendingPopup } from '../../types/prompts';
 import { getDocumentOrigin } from '../../utils/permissions';
@@ -8,7 +13,7 @@ import type { RootState } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
 import { selectPageDecision } from '../permissions/permissionSelectors';
 import { pendingPopupSet } from './pendingPopupsSlice';
-import { selectPendingPopup } from './popupSelectors';
+import { selectBlockedPopups, selectPendingPopup } from './popupSelectors';
 import { acceptPopup, closePopup, refusePopup } from './popupThunks';
 
 function selectPopupDecision(state: RootState, popup: PendingPopup, hasUserGesture: boolean): PermissionValue {
@@ -21,32 +26,32 @@ function selectPopupDecision(state: RootState, popup: PendingPopup, hasUserGestu
     });
 }
 
-/** The first blocked pop-up whose opener has lost its web view, or has been denied pop-ups since. */
+/** The first blocked pop-up that is over the total limit, or whose opener has lost its web view or its permission. */
 function selectExpiredPopupId(state: RootState): string | undefined {
     const isExpired = (popup: PendingPopup): boolean =>
         !state.pages.livePageIds.includes(popup.openerPageId) || selectPopupDecision(state, popup, false) === 'deny';
-    return state.pendingPopups.find(popup => popup.isBlocked && isExpired(popup))?.popupPageId;
+    const blockedPopups = state.pendingPopups.filter(popup => popup.isBlocked);
+    const isOverLimit = blockedPopups.length > MAX_TOTAL_BLOCKED_POPUP_COUNT;
+    return (isOverLimit ? blockedPopups[0] : blockedPopups.find(isExpired))?.popupPageId;
 }
 
 /**
  * Opens, blocks and closes the windows that pages request. A blocked window stays pending in the engine, so that it
- * keeps `window.opener` if the user allows it. Each opener has at most one.
+ * keeps `window.opener` if the user allows it.
  */
 export function handlePopups(context: EffectContext): void {
     const { dispatch, getState, services, addCleanup, onDocumentEnded, onPageEvent, onStateChange } = context;
     const acquirePermit = createRateLimiter(MAX_AUTOMATIC_POPUP_COUNT, AUTOMATIC_POPUP_WINDOW_MS);
 
-    function refuseBlockedPopup(openerPageId: string): void {
-        const blockedPopup = getState().pendingPopups.find(
-            popup => popup.isBlocked && popup.openerPageId === openerPageId,
-        );
-        if (blockedPopup) {
-            dispatch(refusePopup(blockedPopup.popupPageId));
-        }
+    function refuseBlockedPopups(openerPageId: string): void {
+        selectBlockedPopups(getState(), openerPageId).forEach(({ popupPageId }) => dispatch(refusePopup(popupPageId)));
     }
 
     onPageEvent('popupRequested', async ({ popupPageId, url, hasUserGesture }, opener) => {
-        refuseBlockedPopup(opener.id);
+        if (hasUserGesture) {
+            // Android has already discarded the window that it held for this opener.
+            refuseBlockedPopups(opener.id);
+        }
         const openerOrigin = getDocumentOrigin(opener.url);
         const popup = { popupPageId, openerPageId: opener.id, openerOrigin, url, isBlocked: true };
         const decision = selectPopupDecision(getState(), popup, hasUserGesture);
@@ -63,9 +68,11 @@ export function handlePopups(context: EffectContext): void {
         dispatch(pendingPopupSet(popup));
         if (decision === 'allow' && (hasUserGesture || acquirePermit(rateLimitKey, Date.now()))) {
             await dispatch(acceptPopup(popupPageId));
+        } else if (selectBlockedPopups(getState(), opener.id).length > MAX_BLOCKED_POPUP_COUNT) {
+            dispatch(refusePopup(popupPageId));
         }
     });
-    onDocumentEnded(refuseBlockedPopup);
+    onDocumentEnded(refuseBlockedPopups);
     onPageEvent('windowClosed', (_event, page) => page.openerPageId && dispatch(closePopup(page)));
     onStateChange(selectExpiredPopupId, popupPageId => popupPageId && dispatch(refusePopup(popupPageId)));
 

@@ -12,11 +12,15 @@ import { isPermissionPrompt, selectPrompt, selectPromptDecision } from './prompt
 import { grantRecorded, systemPermissionRequested } from './promptsSlice';
 import { sendAnswer } from './promptThunks';
 
-/** A hidden page waits: it must neither raise the system's prompt nor start a capture unseen. */
+/** A hidden page must neither raise the system's prompt nor start a capture unseen, but it can play its next track. */
+function selectCanGrantNow(state: RootState, { pageId, request }: Prompt<PermissionRequest>): boolean {
+    return selectIsPageVisible(state, pageId) || request.permissionKinds.every(kind => kind === 'protectedMedia');
+}
+
 function selectAllowedPrompt(state: RootState): Prompt<PermissionRequest> | undefined {
     return state.prompts.queue
         .filter(isPermissionPrompt)
-        .filter(({ pageId, isAwaitingSystem }) => !isAwaitingSystem && selectIsPageVisible(state, pageId))
+        .filter(prompt => !prompt.isAwaitingSystem && selectCanGrantNow(state, prompt))
         .find(prompt => selectPromptDecision(state, prompt) === 'allow');
 }
 

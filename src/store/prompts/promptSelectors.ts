@@ -15,14 +15,25 @@ export function selectPrompt(state: RootState, requestId: string): Prompt | unde
     return state.prompts.queue.find(prompt => prompt.requestId === requestId);
 }
 
-/** The requested kinds that have neither a stored choice nor a one-time grant. */
+export function selectHasOneTimeGrant(
+    state: RootState,
+    pageId: string,
+    kind: DevicePermissionKind,
+    origin: string,
+): boolean {
+    const grants = state.prompts.grantsByPageId[pageId] ?? [];
+    return grants.some(grant => grant.isOneTime && grant.kind === kind && grant.origin === origin);
+}
+
+/** The requested kinds that the user has stopped, or that have neither a stored choice nor a one-time grant. */
 export function selectUndecidedKinds(state: RootState, prompt: Prompt<PermissionRequest>): DevicePermissionKind[] {
     const { pageId, topOrigin } = prompt;
     const { origin, permissionKinds } = prompt.request;
-    const grants = state.prompts.grantsByPageId[pageId] ?? [];
-    return permissionKinds
-        .filter(kind => selectPageDecision(state, pageId, { kinds: [kind], origin, topOrigin }) === 'ask')
-        .filter(kind => !grants.some(grant => grant.isOneTime && grant.kind === kind && grant.origin === origin));
+    const stoppedKinds = findPromptHistory(state.prompts, prompt)?.stoppedKinds;
+    const isUnanswered = (kind: DevicePermissionKind): boolean =>
+        selectPageDecision(state, pageId, { kinds: [kind], origin, topOrigin }) === 'ask' &&
+        !selectHasOneTimeGrant(state, pageId, kind, origin);
+    return permissionKinds.filter(kind => stoppedKinds?.[kind] || isUnanswered(kind));
 }
 
 function selectIsSuppressed(state: RootState, prompt: Prompt): boolean {

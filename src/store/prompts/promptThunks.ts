@@ -7,7 +7,7 @@ import { selectPage } from '../pages/pageSelectors';
 import { updateSiteChoices } from '../permissions/permissionThunks';
 import { closeBlankPopup } from '../popups/popupThunks';
 import { selectPrompt, selectUndecidedKinds } from './promptSelectors';
-import { answerRecorded, grantRecorded, promptRemoved, refusalRecorded } from './promptsSlice';
+import { answerRecorded, captureResumed, grantRecorded, promptRemoved, refusalRecorded } from './promptsSlice';
 
 /** Answers a request that is still queued, so that each gets one answer. `answer` is never part of an action. */
 export function sendAnswer({ pageId, requestId }: Prompt, answer: RequestAnswer): AppThunk {
@@ -60,12 +60,18 @@ export function answerPermissionPrompt(
         const changes = Object.fromEntries(kinds.map(kind => [kind, value]));
         const isStored =
             page && shouldRemember && (await dispatch(updateSiteChoices(page, prompt.request.origin, changes)));
-        if (!isStored && selectPrompt(getState(), prompt.requestId)) {
+        if (!selectPrompt(getState(), prompt.requestId)) {
+            return;
+        }
+        if (!isStored) {
             dispatch(
                 value === 'allow'
                     ? grantRecorded({ prompt, kinds, isOneTime: true })
                     : refusalRecorded({ prompt, kinds }),
             );
+        }
+        if (value === 'allow') {
+            dispatch(captureResumed({ prompt, kinds }));
         }
     };
 }

@@ -1,16 +1,24 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
+import { DEVICE_PERMISSION_KINDS } from '../../constants/permissions';
 import type { DevicePermissionKind, PageRequest } from '../../types/pageRequests';
+import type { PermissionKind } from '../../types/permissions';
 import type { DocumentGrant, Prompt } from '../../types/prompts';
+import { extractSite } from '../../utils/url/urlHost';
 import { reloadRequested, pagesRemoved } from '../pages/pagesSlice';
+import { oneTimeAnswersCleared } from '../permissions/permissionsReducer';
 
 /** What a site can be refused: one device permission, or a whole kind of request. */
 type RefusableKind = DevicePermissionKind | PageRequest['kind'];
+
+type PageSite = Pick<Prompt, 'pageId' | 'site'>;
 
 /** How the prompts of one site have ended in one page. It survives navigation, so a reload by script resets nothing. */
 interface PromptHistory {
     answeredKinds: Partial<Record<PageRequest['kind'], true>>;
     refusedKinds: Partial<Record<RefusableKind, true>>;
+    /** The user stopped these captures, so even a stored `allow` needs an answer. */
+    stoppedKinds: Partial<Record<DevicePermissionKind, true>>;
     withdrawalCounts: Partial<Record<PageRequest['kind'], number>>;
 }
 
@@ -25,17 +33,46 @@ interface PromptsState {
 const initialState: PromptsState = { queue: [], historyByPageId: {}, grantsByPageId: {} };
 
 /** The prefix keeps a host such as `constructor` from naming a property of `Object.prototype`. */
-function getSiteKey({ site }: Prompt): string {
+function getSiteKey(site: string): string {
     return `site:${site}`;
 }
 
-export function findPromptHistory(state: PromptsState, prompt: Prompt): PromptHistory | undefined {
-    return state.historyByPageId[prompt.pageId]?.[getSiteKey(prompt)];
+/** True for a grant to `origin`, or to a frame that it embeds. */
+export function isGrantOfOrigin(grant: DocumentGrant, origin: string): boolean {
+    return grant.origin === origin || grant.topOrigin === origin;
 }
 
-function getOrCreateHistory(state: PromptsState, prompt: Prompt): PromptHistory {
-    const historyBySite = (state.historyByPageId[prompt.pageId] ??= {});
-    return (historyBySite[getSiteKey(prompt)] ??= { answeredKinds: {}, refusedKinds: {}, withdrawalCounts: {} });
+export function findPromptHistory(state: PromptsState, { pageId, site }: PageSite): PromptHistory | undefined {
+    return state.historyByPageId[pageId]?.[getSiteKey(site)];
+}
+
+function getOrCreateHistory(state: PromptsState, { pageId, site }: PageSite): PromptHistory {
+    const historyBySite = (state.historyByPageId[pageId] ??= {});
+    return (historyBySite[getSiteKey(site)] ??= {
+        answeredKinds: {},
+        refusedKinds: {},
+        stoppedKinds: {},
+        withdrawalCounts: {},
+    });
+}
+
+function clearRefusals(history: PromptHistory, selectedKind: PermissionKind | undefined): void {
+    for (const kind of DEVICE_PERMISSION_KINDS.filter(candidate => !selectedKind || candidate === selectedKind)) {
+        delete history.refusedKinds[kind];
+        delete history.stoppedKinds[kind];
+        delete history.withdrawalCounts.permission;
+    }
+}
+
+function clearPageAnswers(state: PromptsState, pageId: string, origin?: string, kind?: PermissionKind): void {
+    const histories = origin
+        ? [findPromptHistory(state, { pageId, site: extractSite(origin) })]
+        : Object.values(state.historyByPageId[pageId] ?? {});
+    histories.forEach(history => history && clearRefusals(history, kind));
+
+    const isCleared = (grant: DocumentGrant): boolean =>
+        grant.isOneTime && (!kind || grant.kind === kind) && (!origin || isGrantOfOrigin(grant, origin));
+    state.grantsByPageId[pageId] = state.grantsByPageId[pageId]?.filter(grant => !isCleared(grant));
 }
 
 const promptsSlice = createSlice({
@@ -80,12 +117,22 @@ const promptsSlice = createSlice({
                 }
             }
         },
+        captureStopped(state, { payload }: PayloadAction<PageSite>) {
+            getOrCreateHistory(state, payload).stoppedKinds = { camera: true, mic: true };
+        },
+        captureResumed(state, { payload }: PayloadAction<{ prompt: Prompt; kinds: DevicePermissionKind[] }>) {
+            const { stoppedKinds } = getOrCreateHistory(state, payload.prompt);
+            payload.kinds.forEach(kind => delete stoppedKinds[kind]);
+        },
         grantsEnded(state, { payload: pageId }: PayloadAction<string>) {
             delete state.grantsByPageId[pageId];
         },
     },
     extraReducers: builder =>
         builder
+            .addCase(oneTimeAnswersCleared, (state, { payload: { pageIds, origin, kind } }) =>
+                pageIds.forEach(pageId => clearPageAnswers(state, pageId, origin, kind)),
+            )
             .addCase(reloadRequested, (state, { payload: pageId }) => {
                 delete state.historyByPageId[pageId];
             })
@@ -105,6 +152,8 @@ export const {
     withdrawalRecorded,
     refusalRecorded,
     grantRecorded,
+    captureStopped,
+    captureResumed,
     grantsEnded,
 } = promptsSlice.actions;
 export const promptsReducer = promptsSlice.reducer;

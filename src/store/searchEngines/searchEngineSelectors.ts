@@ -5,6 +5,8 @@ import type { BrowsingScope } from '../../types/pages';
 import type { SearchEngine } from '../../types/records';
 import { resolveSearchEngine } from '../../utils/searchEngines';
 import type { RootState } from '../core/types';
+import { selectCurrentPage } from '../pages/pageSelectors';
+import { selectCurrentScope } from '../spaces/spaceSelectors';
 
 /** The built-in engines, then the user's own by name. */
 export const selectSearchEngines = createSelector(
@@ -19,6 +21,12 @@ export function selectSearchEngine(state: RootState, { spaceId, isPrivate }: Bro
     const defaults = state.records.searchDefaults.get(SEARCH_DEFAULTS_ID);
     const overrideId = state.records.spaces.get(spaceId)?.searchEngineId ?? null;
     return resolveSearchEngine(selectSearchEngines(state), defaults, overrideId, isPrivate);
+}
+
+/** A private tab keeps the Space that it was opened from, whichever Space has been on screen since. */
+export function selectTargetSearchEngine(state: RootState, target: 'currentTab' | 'newTab'): SearchEngine {
+    const page = target === 'currentTab' ? selectCurrentPage(state) : undefined;
+    return selectSearchEngine(state, page ?? selectCurrentScope(state));
 }
 
 /** The engine of a Space that has no override. */

@@ -1,6 +1,6 @@
 import { selectCurrentPage } from '../../../src/store/pages/pageSelectors';
 import { selectPageDecision } from '../../../src/store/permissions/permissionSelectors';
-import { selectVisibleBlockedPopup } from '../../../src/store/popups/popupSelectors';
+import { selectVisibleBlockedPopups } from '../../../src/store/popups/popupSelectors';
 import {
     ACCEPTED,
     DENIED,
@@ -61,7 +61,7 @@ describe.each([
 
         expect({
             opened: selectCurrentPage(app.getState())?.id === popupPageId,
-            blocked: selectVisibleBlockedPopup(app.getState())?.popupPageId === popupPageId,
+            blocked: selectVisibleBlockedPopups(app.getState())[0]?.popupPageId === popupPageId,
             destroyed: !app.engine.pages.has(popupPageId),
         }).toEqual({ opened: false, blocked: false, destroyed: false, [row.outcome]: true });
     });

@@ -1,8 +1,8 @@
 import { MAX_URL_LENGTH } from '../../../src/constants/pageLimits';
-import { MAX_AUTOMATIC_POPUP_COUNT } from '../../../src/constants/permissions';
+import { MAX_AUTOMATIC_POPUP_COUNT, MAX_BLOCKED_POPUP_COUNT } from '../../../src/constants/permissions';
 import { discardTab } from '../../../src/store/browsing/tabThunks';
 import { selectCurrentPage } from '../../../src/store/pages/pageSelectors';
-import { selectVisibleBlockedPopup } from '../../../src/store/popups/popupSelectors';
+import { selectVisibleBlockedPopups } from '../../../src/store/popups/popupSelectors';
 import { acceptPopup } from '../../../src/store/popups/popupThunks';
 import { addSpace } from '../../fixtures/browsing';
 import {
@@ -47,14 +47,15 @@ describe('a blocked pop-up', () => {
         expect(app.engine.getPage(popupPageId).requestedUrls).toEqual([]);
     });
 
-    it('replaces the previous one of its opener', () => {
+    it('is refused once its opener has MAX_BLOCKED_POPUP_COUNT', () => {
         const popupPageIds = Array.from({ length: 20 }, requestAutomaticPopup);
 
-        expect([...app.engine.pages.keys()]).toEqual([site.pageId, popupPageIds[19]]);
+        expect([...app.engine.pages.keys()]).toEqual([site.pageId, ...popupPageIds.slice(0, MAX_BLOCKED_POPUP_COUNT)]);
     });
 
     it.each([
         { cause: 'navigates', changeOpener: () => site.reloadFromScript() },
+        { cause: 'opens another after a tap', changeOpener: openBlankPopup },
         { cause: 'closes', changeOpener: () => app.dispatch(discardTab(site.tabId)) },
         { cause: 'is denied pop-ups', changeOpener: () => site.storeChoices({ popups: 'deny' }) },
     ])('is destroyed when its opener $cause', async ({ changeOpener }) => {
@@ -65,12 +66,23 @@ describe('a blocked pop-up', () => {
         expect(app.engine.pages.has(popupPageId)).toBe(false);
     });
 
+    it('is destroyed once newer ones reach MAX_TOTAL_BLOCKED_POPUP_COUNT', async () => {
+        const oldestPopupPageId = requestAutomaticPopup();
+        const otherSites = [await openSite(app), await openSite(app)];
+
+        for (const { pageId } of otherSites) {
+            Array.from({ length: MAX_BLOCKED_POPUP_COUNT }, () => app.engine.requestPopup(pageId, OTHER_ORIGIN, false));
+        }
+
+        expect(app.engine.pages.has(oldestPopupPageId)).toBe(false);
+    });
+
     it('is not offered over another Space', async () => {
         requestAutomaticPopup();
 
         await addSpace(app, 'Work');
 
-        expect(selectVisibleBlockedPopup(app.getState())).toBeUndefined();
+        expect(selectVisibleBlockedPopups(app.getState())).toEqual([]);
     });
 });
 

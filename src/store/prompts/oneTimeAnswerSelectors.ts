@@ -1,0 +1,39 @@
+import { DEVICE_PERMISSION_KINDS, MAX_PROMPT_WITHDRAWAL_COUNT } from '../../constants/permissions';
+import type { DevicePermissionKind } from '../../types/pageRequests';
+import type { BrowsingScope } from '../../types/pages';
+import type { OneTimeAnswer, PermissionKind } from '../../types/permissions';
+import { extractSite } from '../../utils/url/urlHost';
+import type { RootState } from '../core/types';
+import { selectDataStoreId, selectStorePages } from '../pages/pageSelectors';
+import { findPromptHistory, isGrantOfOrigin } from './promptsSlice';
+
+function selectPageAnswer(
+    state: RootState,
+    pageId: string,
+    origin: string,
+    kind: DevicePermissionKind,
+): OneTimeAnswer | undefined {
+    const history = findPromptHistory(state.prompts, { pageId, site: extractSite(origin) });
+    if (history?.refusedKinds[kind]) {
+        return 'deny';
+    }
+    const grants = state.prompts.grantsByPageId[pageId] ?? [];
+    const isGranted = grants.some(grant => grant.isOneTime && grant.kind === kind && isGrantOfOrigin(grant, origin));
+    if (isGranted && !history?.stoppedKinds[kind]) {
+        return 'allow';
+    }
+    return (history?.withdrawalCounts.permission ?? 0) >= MAX_PROMPT_WITHDRAWAL_COUNT ? 'deny' : undefined;
+}
+
+/** The answers that `origin` gets without a prompt in any open page of `scope`, where its stored choice is `ask`. */
+export function selectOneTimeAnswers(
+    state: RootState,
+    scope: BrowsingScope,
+    origin: string,
+): Partial<Record<PermissionKind, OneTimeAnswer>> {
+    const pages = selectStorePages(state, selectDataStoreId(state, scope));
+    const entries = pages.flatMap(({ id }) =>
+        DEVICE_PERMISSION_KINDS.map(kind => [kind, selectPageAnswer(state, id, origin, kind)]),
+    );
+    return Object.fromEntries(entries.filter(([, answer]) => answer));
+}
