@@ -1,93 +1,62 @@
-import type { LoginFieldRole, LoginSubmittedMessage } from '../types/loginMessages';
 import { postEvent } from './appBridge';
-import { findOwnerForm, isButton, isVisible, readButtonLabel } from './loginDom';
-import { findRelatedLoginFields, type LoginField } from './loginFields';
+import { findOwnerForm, isButton, readButtonLabel } from './loginDom';
+import { findLoginForm } from './loginFields';
+import { finishPolling, observeResponse, postSignal } from './loginOutcome';
 import { isSubmitLabel } from './loginSections';
+import { readSubmission } from './loginValues';
+import { isVisible } from './loginVisibility';
 import { SIDE_ACTION_PATTERN } from './loginVocabulary';
 
 const PAGE_LINK_SELECTOR = 'a[href]:not([href=""], [href^="#"], [href^="javascript"])';
 
-/** How long after a possible submission the form's disappearance confirms it. */
-const DISAPPEARANCE_TIMEOUT_MS = 10_000;
-const DISAPPEARANCE_POLL_INTERVAL_MS = 200;
-
-/** The login field that was last typed into or filled. Null once reported, so that a submission is reported once. */
+/** The login field that was last typed into or filled. */
 let editedInput: HTMLInputElement | null = null;
 
-/** The values at a possible submission, such as a click on an unlabelled control. */
-let unconfirmedSubmission: LoginSubmittedMessage | null = null;
-let pollTimer: ReturnType<typeof setInterval> | undefined;
+/** True from the report of a submission until the attempt ends, so that a submission is reported once. */
+let isAttemptOpen = false;
 
-/** Returns the value of the last field with `role`, which for a username is the one next to the password. */
-export function readFieldValue(fields: LoginField[], role: LoginFieldRole): string {
-    const inputs = fields.filter(field => field.role === role && field.element.value).map(field => field.element);
-    return (inputs.filter(isVisible).at(-1) ?? inputs.at(-1))?.value ?? '';
-}
-
-function readSubmission(input: HTMLInputElement): LoginSubmittedMessage {
-    const fields = findRelatedLoginFields(input);
-    return {
-        type: 'loginSubmitted',
-        username: readFieldValue(fields, 'username'),
-        currentPassword: readFieldValue(fields, 'currentPassword'),
-        newPassword: readFieldValue(fields, 'newPassword'),
-    };
-}
-
-function discardUnconfirmedSubmission(): void {
-    clearInterval(pollTimer);
-    unconfirmedSubmission = null;
-}
-
-function reportSubmission(submission: LoginSubmittedMessage): void {
-    discardUnconfirmedSubmission();
-    if (submission.username || submission.currentPassword || submission.newPassword) {
-        editedInput = null;
-        postEvent(submission);
+function endAttempt(): void {
+    finishPolling();
+    if (isAttemptOpen) {
+        isAttemptOpen = false;
+        postSignal('loginAttemptEnded');
     }
 }
 
-function reportOnDisappearance(input: HTMLInputElement): void {
-    const submission = readSubmission(input);
-    const deadline = Date.now() + DISAPPEARANCE_TIMEOUT_MS;
-    unconfirmedSubmission = submission;
-    pollTimer = setInterval(() => {
-        if (!isVisible(input)) {
-            reportSubmission(submission);
-        } else if (Date.now() > deadline) {
-            discardUnconfirmedSubmission();
-        }
-    }, DISAPPEARANCE_POLL_INTERVAL_MS);
+/** `isCertain` is false for what may be no submission, such as a click on an unlabelled control. */
+function reportSubmission(isCertain: boolean): void {
+    if (!editedInput) {
+        return;
+    }
+    if (!isAttemptOpen) {
+        isAttemptOpen = true;
+        postEvent(readSubmission(findLoginForm(editedInput), editedInput));
+    }
+    observeResponse(editedInput, isCertain, endAttempt);
 }
 
 export function markEdited(input: HTMLInputElement): void {
-    discardUnconfirmedSubmission();
+    endAttempt();
     editedInput = input;
 }
 
-export function captureFormSubmission(form: EventTarget): void {
-    if (editedInput && findOwnerForm(editedInput) === form) {
-        reportSubmission(unconfirmedSubmission ?? readSubmission(editedInput));
-    }
-}
-
 /** `formdata` is the only event of `form.submit()`, but a page that validates with `new FormData(form)` fires it too. */
-export function captureFormData(form: EventTarget): void {
-    if (editedInput && findOwnerForm(editedInput) === form && !unconfirmedSubmission) {
-        reportOnDisappearance(editedInput);
+export function captureFormEvent(form: EventTarget, event: Event): void {
+    const isCertain = event.type === 'submit';
+    if (editedInput && findOwnerForm(editedInput) === form && (isCertain || !isAttemptOpen)) {
+        reportSubmission(isCertain);
     }
 }
 
 /** Handles the Enter key in a login field. */
 export function captureEnterKey(): void {
-    if (editedInput) {
-        reportSubmission(readSubmission(editedInput));
-    }
+    reportSubmission(true);
 }
 
-/** Handles a click before the page does, since the page may clear or hash the password. */
+/** Handles a click before the page does, since the page may clear the fields. */
 export function captureClick(eventPath: EventTarget[]): void {
-    if (!editedInput) {
+    if (!editedInput || !isVisible(editedInput)) {
+        endAttempt();
         return;
     }
     const elements = eventPath.filter(target => target instanceof Element);
@@ -95,19 +64,15 @@ export function captureClick(eventPath: EventTarget[]): void {
     const label = readButtonLabel(control);
     const isField = !isButton(control) && control.matches('input, label');
 
-    discardUnconfirmedSubmission();
-    if (isField || control.matches(PAGE_LINK_SELECTOR) || SIDE_ACTION_PATTERN.test(label)) {
-        return;
-    }
-    if ((isButton(control) || control.matches('a')) && isSubmitLabel(label)) {
-        reportSubmission(readSubmission(editedInput));
-    } else {
-        reportOnDisappearance(editedInput);
+    if (control.matches(PAGE_LINK_SELECTOR) || SIDE_ACTION_PATTERN.test(label)) {
+        endAttempt();
+    } else if (!isField) {
+        reportSubmission((isButton(control) || control.matches('a')) && isSubmitLabel(label));
     }
 }
 
 export function capturePageUnload(): void {
-    if (unconfirmedSubmission) {
-        reportSubmission(unconfirmedSubmission);
+    if (isAttemptOpen) {
+        postSignal('loginDocumentUnloaded');
     }
 }

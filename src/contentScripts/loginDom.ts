@@ -1,4 +1,8 @@
+import { groupByKey } from '../utils/collections';
+
 const TEXT_INPUT_TYPES = new Set(['text', 'email', 'tel', 'number', 'password']);
+
+const SEARCH_USERNAME_SELECTOR = '[type=search][autocomplete~=username]';
 
 const BUTTON_SELECTOR = 'button, input[type=submit], input[type=image], input[type=button], [role=button]';
 
@@ -16,33 +20,49 @@ const MAX_LABEL_DISTANCE = 10;
 
 export function isTextInput(target: EventTarget | null): target is HTMLInputElement {
     const input = target as HTMLInputElement | null;
-    return input?.localName === 'input' && TEXT_INPUT_TYPES.has(input.type);
+    return (
+        input?.localName === 'input' && (TEXT_INPUT_TYPES.has(input.type) || input.matches(SEARCH_USERNAME_SELECTOR))
+    );
 }
 
 export function isButton(element: Element): boolean {
     return element.matches(BUTTON_SELECTOR);
 }
 
-export function isVisible(element: Element): boolean {
-    return element.checkVisibility({ checkVisibilityCSS: true });
-}
-
-/** Lists the text inputs and buttons under `root` in document order, descending into open shadow roots. */
-export function listControls(root: Document | ShadowRoot): Element[] {
-    const controls: Element[] = [];
-    for (const element of root.querySelectorAll('*')) {
-        if (isButton(element) || isTextInput(element)) {
-            controls.push(element);
+/** Lists the matches of `selector` under `root` in document order, descending into open shadow roots. */
+export function listElements<Match extends Element>(root: Document | ShadowRoot, selector: string): Match[] {
+    const matches: Match[] = [];
+    for (const element of root.querySelectorAll<Match>('*')) {
+        if (element.matches(selector)) {
+            matches.push(element);
         }
         if (element.shadowRoot) {
-            controls.push(...listControls(element.shadowRoot));
+            matches.push(...listElements<Match>(element.shadowRoot, selector));
         }
     }
-    return controls;
+    return matches;
+}
+
+/** Lists the text inputs and buttons. */
+export function listControls(document: Document): Element[] {
+    return listElements(document, `input, ${BUTTON_SELECTOR}`).filter(
+        element => isTextInput(element) || isButton(element),
+    );
+}
+
+export type LabelIndex = Map<Element | null, HTMLLabelElement[]>;
+
+/** Groups the labels by their control in one pass, whereas each read of `input.labels` scans the document. */
+export function indexLabels(document: Document): LabelIndex {
+    return groupByKey(listElements<HTMLLabelElement>(document, 'label'), label => label.control);
 }
 
 function getShadowHost(element: Element): Element | undefined {
     return (element.getRootNode() as Partial<ShadowRoot>).host;
+}
+
+export function getParentElement(element: Element): Element | null {
+    return element.assignedSlot ?? element.parentElement ?? getShadowHost(element) ?? null;
 }
 
 /** Returns the enclosing form, also across shadow boundaries, or null. */
@@ -86,11 +106,27 @@ export function readPrecedingText(input: HTMLInputElement): string {
     return '';
 }
 
+/** Returns the words of the input's form, or of its largest ancestor that is no longer than a form. */
+export function readSurroundingText(input: HTMLInputElement): string {
+    let text = '';
+    for (
+        let node = getParentElement(input);
+        node && node.textContent.length <= MAX_NORMALIZED_LENGTH;
+        node = getParentElement(node)
+    ) {
+        text = node.textContent;
+        if (node === input.form) {
+            break;
+        }
+    }
+    return normalizeWords(text);
+}
+
 /** Returns each text that describes `input`, as words: its name, id, placeholder and labels. */
-export function readInputHints(input: HTMLInputElement): string[] {
+export function readInputHints(input: HTMLInputElement, labelIndex: LabelIndex): string[] {
     return [
         ...readAttributeWords(input, ['name', 'id', 'formcontrolname', 'placeholder', 'aria-label']),
-        ...Array.from(input.labels ?? [], label => normalizeWords(label.textContent).slice(0, MAX_LABEL_LENGTH)),
+        ...(labelIndex.get(input) ?? []).map(label => normalizeWords(label.textContent).slice(0, MAX_LABEL_LENGTH)),
     ];
 }
 

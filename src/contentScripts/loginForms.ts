@@ -1,32 +1,48 @@
-import type { LoginFieldBlurredMessage } from '../types/loginMessages';
-import { postEvent } from './appBridge';
-import {
-    captureClick,
-    captureEnterKey,
-    captureFormData,
-    captureFormSubmission,
-    capturePageUnload,
-    markEdited,
-} from './loginCapture';
+import { captureClick, captureEnterKey, captureFormEvent, capturePageUnload, markEdited } from './loginCapture';
 import { isTextInput } from './loginDom';
-import { findRelatedLoginFields } from './loginFields';
+import { findLoginForm } from './loginFields';
 import { requestFill } from './loginFill';
 import { observePasswordReveals } from './loginInputKinds';
+import { observeNewDocument, postSignal } from './loginOutcome';
+import { recordEditStart, recordValue } from './loginValues';
 
 type EventHandler = (target: EventTarget, event: Event) => void;
 
-/** The login field that has focus, if any. */
-let focusedInput: HTMLInputElement | null = null;
+/** The login field or one-time-code field that has focus, if any. */
+let focusedField: { input: HTMLInputElement; isCode: boolean } | null = null;
 
 /** An event in a shadow tree can reach both the window's listener and the shadow root's. */
 const handledEvents = new WeakSet<Event>();
 
 function handleFocus(target: EventTarget): void {
-    const fields = isTextInput(target) ? findRelatedLoginFields(target) : [];
-    const field = fields.find(({ element }) => element === target);
-    focusedInput = field?.element ?? null;
-    if (field) {
-        requestFill(field, fields);
+    focusedField = null;
+    if (!isTextInput(target)) {
+        return;
+    }
+    const form = findLoginForm(target);
+    const loginRole = form.fields.find(({ element }) => element === target)?.role;
+    const role = form.codeInputs.includes(target) ? 'oneTimeCode' : loginRole;
+    if (role) {
+        focusedField = { input: target, isCode: role === 'oneTimeCode' };
+        requestFill(target, role, form);
+    }
+}
+
+function reportBlur(): void {
+    if (focusedField) {
+        focusedField = null;
+        postSignal('loginFieldBlurred');
+    }
+}
+
+function isFocusedLoginField(target: EventTarget): boolean {
+    return target === focusedField?.input && !focusedField.isCode;
+}
+
+function handleInput(input: HTMLInputElement): void {
+    recordValue(input);
+    if (isFocusedLoginField(input)) {
+        markEdited(input);
     }
 }
 
@@ -39,22 +55,22 @@ const HANDLER_BY_EVENT_TYPE: Record<string, EventHandler> = {
             .forEach(addListeners);
         handleFocus(target);
     },
-    focusout: target => {
-        if (target === focusedInput) {
-            focusedInput = null;
-            postEvent<LoginFieldBlurredMessage>({ type: 'loginFieldBlurred' });
-        }
-    },
+    focusout: target => target === focusedField?.input && reportBlur(),
     // A reply uses up its request, so a tap on the field that already has focus sends another.
-    pointerdown: target => target === focusedInput && handleFocus(target),
-    input: target => isTextInput(target) && target === focusedInput && markEdited(target),
+    pointerdown: target => target === focusedField?.input && handleFocus(target),
+    beforeinput: target => isTextInput(target) && recordEditStart(target),
+    input: target => isTextInput(target) && handleInput(target),
     keydown: (target, event) =>
-        target === focusedInput && (event as KeyboardEvent).key === 'Enter' && captureEnterKey(),
+        isFocusedLoginField(target) && (event as KeyboardEvent).key === 'Enter' && captureEnterKey(),
     click: (_target, event) => captureClick(event.composedPath()),
-    submit: captureFormSubmission,
-    formdata: captureFormData,
-    beforeunload: capturePageUnload,
-    pagehide: capturePageUnload,
+    submit: captureFormEvent,
+    formdata: captureFormEvent,
+    // A frame with no area or no address of its own shows no answer to a sign-in.
+    DOMContentLoaded: () => innerWidth > 1 && location.protocol.startsWith('http') && observeNewDocument(),
+    pagehide: () => {
+        reportBlur();
+        capturePageUnload();
+    },
 };
 
 function dispatchToHandler(event: Event): void {
@@ -70,7 +86,7 @@ function addListeners(root: EventTarget): void {
     }
 }
 
-/** Starts login capture and fill. The document is read only when an input gets focus, so late fields need no scan. */
+/** Starts login capture and fill. A field is classified when it gets focus, so late fields need no scan. */
 export function observeLoginForms(): void {
     observePasswordReveals();
     addListeners(window);

@@ -1,14 +1,19 @@
-import { isVisible, readAttributeWords, readInputHints, readPrecedingText } from './loginDom';
+import { type LabelIndex, readAttributeWords, readInputHints, readPrecedingText } from './loginDom';
+import { isVisible } from './loginVisibility';
 import {
+    CODE_PATTERN,
     EMAIL_PATTERN,
+    ONE_TIME_CODE_PATTERN,
     OTHER_SECRET_PATTERN,
     PASSWORD_PATTERN,
+    PERSONAL_DETAIL_PATTERN,
     PHONE_PATTERN,
     UNRELATED_FIELD_PATTERN,
     USERNAME_PATTERN,
 } from './loginVocabulary';
 
-export type InputKind = 'password' | 'username' | 'email' | 'phone' | 'unknown' | 'unrelated';
+/** A `pin` is a masked code, which is a password only beside the account that it signs in. */
+export type InputKind = 'password' | 'pin' | 'username' | 'email' | 'phone' | 'unknown' | 'unrelated';
 
 /** What an input says about itself, before the rest of its form is considered. */
 export interface DescribedInput {
@@ -23,12 +28,16 @@ export interface DescribedInput {
 /** In order of precedence. */
 const PATTERN_BY_TEXT_KIND: [InputKind, RegExp][] = [
     ['unrelated', UNRELATED_FIELD_PATTERN],
+    ['unrelated', PERSONAL_DETAIL_PATTERN],
     ['username', USERNAME_PATTERN],
     ['email', EMAIL_PATTERN],
     ['phone', PHONE_PATTERN],
 ];
 
-/** Inputs that have had `type=password`. A "show password" button changes their type to text. */
+/** The whole name or id of a password field that the page renders revealed. */
+const PASSWORD_NAME_PATTERN = /^((user|login|current|new|confirm) )*(pass ?word|passwd|pwd)$/;
+
+/** Inputs that have been masked. A "show password" button changes their type to text. */
 const maskedInputs = new WeakSet<Node>();
 
 /** Records passwords that are revealed before they first get focus. */
@@ -43,16 +52,28 @@ export function matchesAny(texts: string[], pattern: RegExp): boolean {
     return texts.some(text => pattern.test(text));
 }
 
+function isNumeric(element: HTMLInputElement): boolean {
+    return element.inputMode === 'numeric' || element.type === 'tel';
+}
+
 function isPasswordHint(hint: string): boolean {
     return PASSWORD_PATTERN.test(hint) && !OTHER_SECRET_PATTERN.test(hint);
 }
 
 function classifyMaskedInput(element: HTMLInputElement, hints: string[], autocomplete: string): InputKind {
-    const isOtherSecret =
-        element.maxLength === 1 ||
-        OTHER_SECRET_PATTERN.test(autocomplete) ||
-        (matchesAny(hints, OTHER_SECRET_PATTERN) && !hints.some(isPasswordHint));
-    return isOtherSecret ? 'unrelated' : 'password';
+    const texts = [...hints, readPrecedingText(element)];
+    if (element.maxLength === 1 || matchesAny(hints, ONE_TIME_CODE_PATTERN)) {
+        return 'unrelated';
+    }
+    // Pages put autocomplete="one-time-code" on a password to turn autofill off, so its own name comes first.
+    if (texts.some(isPasswordHint) && !(isNumeric(element) && matchesAny([...texts, autocomplete], CODE_PATTERN))) {
+        return 'password';
+    }
+    if (matchesAny([...texts, autocomplete], OTHER_SECRET_PATTERN)) {
+        return 'unrelated';
+    }
+    const isCode = isNumeric(element) || matchesAny(texts, CODE_PATTERN);
+    return isCode && !autocomplete.includes('current password') ? 'pin' : 'password';
 }
 
 function findTextKind(texts: string[]): InputKind | undefined {
@@ -65,17 +86,20 @@ function classifyTextInput(element: HTMLInputElement, hints: string[], autocompl
     }
     const declaredKind = findTextKind([...hints, autocomplete, element.type]);
     // Pages put autocomplete="new-password" on any field to turn autofill off, so it does not make one a password.
-    if (!declaredKind && hints.some(isPasswordHint) && !matchesAny(hints, OTHER_SECRET_PATTERN)) {
+    const isDeclaredPassword =
+        matchesAny(readAttributeWords(element, ['name', 'id']), PASSWORD_NAME_PATTERN) ||
+        (autocomplete.includes('password') && hints.some(isPasswordHint));
+    if (!declaredKind && isDeclaredPassword && !matchesAny(hints, OTHER_SECRET_PATTERN)) {
         return 'password';
     }
     return declaredKind ?? findTextKind([readPrecedingText(element)]) ?? 'unknown';
 }
 
-export function describeInput(element: HTMLInputElement): DescribedInput {
-    if (element.type === 'password') {
+export function describeInput(element: HTMLInputElement, labelIndex: LabelIndex): DescribedInput {
+    if (element.type === 'password' || getComputedStyle(element).getPropertyValue('-webkit-text-security') === 'disc') {
         maskedInputs.add(element);
     }
-    const hints = readInputHints(element);
+    const hints = readInputHints(element, labelIndex);
     const [autocomplete = ''] = readAttributeWords(element, ['autocomplete']);
     const classifyInput = maskedInputs.has(element) ? classifyMaskedInput : classifyTextInput;
     const kind = classifyInput(element, hints, autocomplete);

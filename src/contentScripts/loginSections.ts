@@ -1,5 +1,5 @@
-import { findOwnerForm, isTextInput, normalizeWords, readAttributeWords, readButtonLabel } from './loginDom';
-import { type DescribedInput, describeInput } from './loginInputKinds';
+import { isTextInput, type LabelIndex, normalizeWords, readAttributeWords, readButtonLabel } from './loginDom';
+import { type DescribedInput, describeInput, type InputKind } from './loginInputKinds';
 import {
     ACCOUNT_STEP_PATTERN,
     SIDE_ACTION_PATTERN,
@@ -31,25 +31,13 @@ export function isSubmitLabel(label: string): boolean {
     return !SIDE_ACTION_PATTERN.test(label) && patterns.some(pattern => pattern.test(label));
 }
 
-/** Groups `controls` by owner form. The key of the controls outside any form is null. */
-export function groupControlsByForm(controls: Element[]): Map<HTMLFormElement | null, Element[]> {
-    const controlsByForm = new Map<HTMLFormElement | null, Element[]>();
-    for (const control of controls) {
-        const form = findOwnerForm(control);
-        const formControls = controlsByForm.get(form) ?? [];
-        formControls.push(control);
-        controlsByForm.set(form, formControls);
-    }
-    return controlsByForm;
-}
-
-function hasPassword(section: FormSection): boolean {
-    return section.inputs.some(input => input.kind === 'password');
+function isSecret({ kind }: DescribedInput): boolean {
+    return kind === 'password' || kind === 'pin';
 }
 
 function addInput(section: FormSection, input: DescribedInput): void {
     // Buttons above a password, or after nothing but a search box, belong to another part of the page.
-    if (input.kind === 'password' || section.inputs.every(({ kind }) => kind === 'unrelated')) {
+    if (isSecret(input) || section.inputs.every(({ kind }) => kind === 'unrelated')) {
         section.buttons = [];
     }
     section.inputs.push(input);
@@ -58,35 +46,70 @@ function addInput(section: FormSection, input: DescribedInput): void {
     }
 }
 
+/** A PIN is the password of a form that names an account and has no other. Elsewhere it is a second factor or a card's. */
+function resolvePins(section: FormSection): void {
+    const hasKind = (...kinds: InputKind[]): boolean =>
+        section.inputs.some(({ kind, element }) => kinds.includes(kind) && element.matches(':read-write'));
+    const pins = section.inputs.filter(({ kind }) => kind === 'pin');
+    const isPassword =
+        pins.length > 0 &&
+        !hasKind('password') &&
+        (hasKind('username') ||
+            (hasKind('email', 'phone', 'unknown') && findPurpose(readSectionHints(section)) !== null));
+    for (const pin of pins) {
+        pin.kind = isPassword ? 'password' : 'unrelated';
+    }
+}
+
 /** Splits the controls of one form. A section ends with the submit buttons that follow a password. */
-export function splitIntoSections(form: HTMLFormElement | null, controls: Element[]): FormSection[] {
+export function splitIntoSections(
+    form: HTMLFormElement | null,
+    controls: Element[],
+    labelIndex: LabelIndex,
+): FormSection[] {
     let section: FormSection = { form, inputs: [], buttons: [], firstStepInputs: [] };
     const sections = [section];
     for (const control of controls) {
         if (isTextInput(control)) {
-            if (section.buttons.length > 0 && hasPassword(section)) {
+            if (section.buttons.length > 0 && section.inputs.some(isSecret)) {
                 section = { form, inputs: [], buttons: [], firstStepInputs: [] };
                 sections.push(section);
             }
-            addInput(section, describeInput(control));
+            addInput(section, describeInput(control, labelIndex));
         } else if (hasSubmitType(control) || isSubmitLabel(readButtonLabel(control))) {
             section.buttons.push(control);
         }
     }
+    sections.forEach(resolvePins);
     return sections;
+}
+
+/** Lists the inputs that are shown or hidden along with `input`, which leaves out decoys and other steps. */
+export function listPeers(input: DescribedInput, section: FormSection): DescribedInput[] {
+    return section.inputs.filter(peer => peer.isVisible === input.isVisible);
+}
+
+export function findPeer(input: DescribedInput, section: FormSection, offset: number): DescribedInput | undefined {
+    const peers = listPeers(input, section);
+    return peers[peers.indexOf(input) + offset];
 }
 
 function readFirstHeading(root: ParentNode): string {
     return normalizeWords(root.querySelector('h1, h2, h3, legend')?.textContent);
 }
 
-/** Returns the texts that say what a section is for, most reliable first: its buttons, then its form's own. */
-export function readSectionHints({ form, buttons }: FormSection): string[] {
-    const buttonLabels = [...buttons.filter(hasSubmitType), ...buttons].map(readButtonLabel);
-    if (!form) {
-        return buttonLabels;
-    }
-    return [...buttonLabels, readFirstHeading(form), ...readAttributeWords(form, FORM_HINT_ATTRIBUTES)];
+/** Those with `type=submit` come first. */
+export function readButtonLabels({ buttons }: FormSection): string[] {
+    return [...buttons.filter(hasSubmitType), ...buttons].map(readButtonLabel);
+}
+
+export function readFormHints({ form }: FormSection): string[] {
+    return form ? [readFirstHeading(form), ...readAttributeWords(form, FORM_HINT_ATTRIBUTES)] : [];
+}
+
+/** Returns the texts that say what a section is for, most reliable first. */
+export function readSectionHints(section: FormSection): string[] {
+    return [...readButtonLabels(section), ...readFormHints(section)];
 }
 
 /** Returns the page's first heading, title and path, as words. */

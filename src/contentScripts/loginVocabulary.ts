@@ -1,7 +1,7 @@
 // Patterns over the output of `normalizeWords`: English terms first, then those of other widely used languages.
 
 export const PASSWORD_PATTERN =
-    /pass ?(word|wd|phrase)|\bpwd\b|passwort|kennwort|wachtwoord|mot de passe|contraseña|senha|lösenord|hasło|heslo|şifre|парол|密码|密碼|パスワード|비밀번호/;
+    /pass ?(word|wd|phrase)|\bpwd\b|passwort|kennwort|wachtwoord|mot de passe|contraseña|senha|lösenord|passord|adgangskode|salasana|jelszó|parola|hasło|heslo|şifre|парол|密码|密碼|パスワード|비밀번호/;
 
 export const CURRENT_PASSWORD_PATTERN =
     /\b(old|current|existing|previous|altes|aktuell|huidig|ancien|actuel|actual\b|atual\b|attuale)|стар|текущ|旧|現在/;
@@ -14,27 +14,44 @@ export const CONFIRMATION_PATTERN =
 
 /** Secrets and codes that pages mask like a password. */
 export const OTHER_SECRET_PATTERN =
-    /\b(cvv|cvc|csc|ssn|otp|totp|cc)\b|one time|(security|verification|sms|auth\w*) code|social security|(card|account|routing) ?n(um|o\b)|answer|question|captcha|\bhint\b/;
+    /\b(cvv|cvc|csc|ssn|otp|totp|cc)\b|one time|(security|verification|validation|sms|auth\w*) code|gift|voucher|social security|(card|account|routing) ?n(um|o\b)|answer|question|captcha|\bhint\b/;
 
 export const USERNAME_PATTERN =
-    /(user|usr|log ?in|log ?on|account|member|screen) ?(name|id\b)|\b(user|login|uid|uname)$|benutzer|gebruiker|utilisateur|pseudo|identifiant|usu[aá]rio|utente|användarnamn|użytkownik|kullanıcı|логин|пользовател|用户名|账号|帳號|ユーザー|아이디/;
+    /(user|usr|log ?in|log ?on|account|member|screen) ?(name|id\b)|\b(user|login|uid|uname|nick|user account)$|benutzer|gebruiker|utilisateur|pseudo|identifiant|usu[aá]rio|utente|användarnamn|bru[gk]ernavn|käyttäjä|felhasználó|uživatel|użytkownik|kullanıcı|логин|пользовател|用户名|账号|帳號|ユーザー|아이디/;
 
 export const EMAIL_PATTERN = /mail(?!ing)|courriel|correo|e post|почт|邮箱|メール|이메일/;
 
 export const PHONE_PATTERN = /phone|mobile|\btel\b|tel[eé]fon|celular|телефон|手机/;
 
-/** Fields that are never a username: search, codes, decoys, personal names, addresses, dates and payment details. */
+export const PERSONAL_DETAIL_PATTERN =
+    /(first|last|full|middle|given|family|real|display|sur) ?name|\b[fl]name|vorname|nachname|prénom|^(nom|nome|nombre)$|apellido|cognome|birth/;
+
+/** Other fields that are never a username: search, codes, decoys, addresses, dates and payment details. */
 export const UNRELATED_FIELD_PATTERN =
-    /search|filter|query|^q$|captcha|\botp\b|one time|verification|promo|coupon|referr|invit|answer|(first|last|full|middle|given|family|real|display|sur) ?name|\b[fl]name|vorname|nachname|prénom|apellido|cognome|street|address (line|level)|\bcity|\b(title|subject|message)$|\b(fake|dummy)|optional|newsletter|subscri(be\b|ption)|\bzip|post(al)? ?code|country|birth|\b(day|month|year)\b|company$|company name|\b(cvv|cvc|cc)\b/;
+    /search|filter|query|^q$|captcha|\botp\b|one time|verification|promo|coupon|referr|invit|answer|street|address (line|level)|\bcity|\b(title|subject|message)$|\b(fake|dummy)|optional|newsletter|subscri(be\b|ption)|\bzip|postal|post ?code|gift|voucher|country|\b(day|month|year)\b|company$|company name|\b(cvv|cvc|cc)\b/;
 
 /** Unlike the fields above, a "customer code" can be a username, but only next to a password. */
 export const CODE_PATTERN = /code|token|\bpin\b|código|код|验证码/;
 
+export const ONE_TIME_CODE_PATTERN = /\b(t?otp|[mt]?fa)\b|one time|(two|second) (factor|step)|authenticator/;
+
+/** Codes that no authenticator computes. */
+export const OTHER_CODE_PATTERN =
+    /promo|coupon|discount|gift|voucher|referr|invit|zip|post|country|area|captcha|\b(cvv|cvc|cc|card)\b|recovery|backup|scratch|search/;
+
 export const SIGN_IN_PATTERN =
-    /\b(log|sign)(g?ing)? ?(in|on)(to)?\b|login|logon|signin|anmelden|einloggen|inloggen|logga in|connexion|connecter|inicia\w* sesi|entrar|ingresar|acce(der|di)|acessar|zaloguj|přihl|giriş|войти|вход|登录|登入|ログイン|로그인/;
+    /\b(log|sign)(g?ing)? ?(in|on)(to)?\b|login|logon|signin|anmelden|einloggen|inloggen|logga in|connexion|connecter|inicia\w* sesi|entrar|ingresar|acce(der|di)|acessar|zaloguj|p[rř]ihl|giriş|войти|вход|登录|登入|ログイン|로그인/;
 
 export const SIGN_UP_PATTERN =
     /sign ?up|regist|\bcrea(te|r)?\b|\bjoin\b|get started|erstellen|inscri|créer|cadastr|criar|iscriv|zarejestruj|kayıt|регистр|注册|註冊|登録|가입/;
+
+/** Text that surrounds only one kind of form, such as "Forgot password?" or "Already have an account?". */
+export const SIGN_IN_TEXT_PATTERN =
+    /forgot|remember me|(keep me|stay) (sign|logg)ed|t have an|vergessen|oublié|olvid|esquec|забыли|忘/;
+
+export const SIGN_UP_TEXT_PATTERN = /already|i (agree|accept)|by (creating|signing up|registering|joining)/;
+
+export const PASSWORD_REQUIREMENT_PATTERN = /(least|min\w*) char|characters min|upper ?case|strength/;
 
 /** Buttons and forms that take an account name by itself: step one of a sign-in, or an account recovery. */
 export const ACCOUNT_STEP_PATTERN =

@@ -1,26 +1,65 @@
 export type LoginFieldRole = 'username' | 'currentPassword' | 'newPassword';
 
+export type FocusedFieldRole = LoginFieldRole | 'oneTimeCode';
+
+/** What a field declares about the passwords that it accepts. */
+export interface PasswordConstraints {
+    minLength: number | null;
+    maxLength: number | null;
+    /** The `passwordrules` attribute, or empty. */
+    rules: string;
+    /** The characters that the `pattern` attribute accepts, or empty for any. */
+    patternCharacters: string;
+}
+
 /** A request: the app may answer it with a `LoginFillReply` after a tap in its own UI. */
 export interface LoginFieldFocusedMessage {
     type: 'loginFieldFocused';
-    role: LoginFieldRole;
+    role: FocusedFieldRole;
     /** The value of the form's username field, or empty. */
     username: string;
-    /** The field's `maxlength`, or null if it has none. */
-    maxLength: number | null;
+    constraints: PasswordConstraints;
 }
 
-export interface LoginFieldBlurredMessage {
-    type: 'loginFieldBlurred';
+/** Enough of a form to recognize it in the document that answers its submission. */
+export interface LoginFormSummary {
+    kind: 'signIn' | 'signUp' | 'passwordChange';
+    hasUsernameField: boolean;
+    /** The name of the form's first password field, or empty. */
+    passwordFieldName: string;
 }
 
 /** A value is empty if the form has no such field. Step one of a two-step sign-in has only `username`. */
 export interface LoginSubmittedMessage {
     type: 'loginSubmitted';
+    form: LoginFormSummary;
     username: string;
+    /** The email address of a sign-up that also has a username. */
+    email: string;
     currentPassword: string;
     newPassword: string;
+    /** True if the submitted password contains a saved one that the app filled. */
+    isPasswordFilled: boolean;
+}
+
+/** Sent after a document loads, and after a submission that loads none. */
+export interface LoginFormsShownMessage {
+    type: 'loginFormsShown';
+    /** The visible forms that have a password field. */
+    forms: LoginFormSummary[];
+    hasPasswordError: boolean;
+    isNewDocument: boolean;
+}
+
+/**
+ * `loginAttemptEnded`: the user has left the last submission, or it timed out, so later events say nothing about it.
+ * `loginDocumentUnloaded`: the document of the last submission was unloaded.
+ */
+export interface LoginSignalMessage {
+    type: 'loginFieldBlurred' | 'loginAttemptEnded' | 'loginDocumentUnloaded';
 }
 
 export type LoginFillReply =
-    { type: 'fillLogin'; username: string; password: string } | { type: 'fillGeneratedPassword'; password: string };
+    | { type: 'fillLogin'; username: string; password: string }
+    | { type: 'fillGeneratedPassword'; password: string }
+    | { type: 'fillOneTimeCode'; code: string };

@@ -8,7 +8,7 @@ const PAGES = {
     'takes the nearest input before a password as its username': `
         <input name="q"><input name="a" class="username"><input type="password" class="currentPassword">`,
     'prefers a named username to an email address': `
-        <input name="userName" class="username"><input type="email"><input type="password" class="currentPassword">`,
+        <input name="userName" class="username"><input type="email"><input type="password" class="newPassword">`,
     'reads a label from the previous table cell': `<table>
         <tr><td>Email</td><td><input class="username"></td></tr><tr><td>Branch</td><td><input></td></tr>
         <tr><td>Password</td><td><input type="password" class="currentPassword"></td></tr></table>`,
@@ -29,6 +29,14 @@ const PAGES = {
         <input type="email" class="username"><button>Continue</button><input><input><input><button>Submit</button>`,
     'takes the later of two adjacent usernames': `
         <input name="accountId"><input name="user" class="username"><input type="password" class="currentPassword">`,
+    'reads a declared new password as new beside a link to the sign-in': `<form class="login">
+        <input type="password" autocomplete="new-password" class="newPassword"><button>Continue</button><button>Log in</button></form>`,
+    'reads the only password of a form that asks for a name as new': `
+        <input name="firstName"><input type="email" class="username"><input type="password" class="newPassword">`,
+    'reads a password with stated requirements as new': `
+        <form><input type="password" class="newPassword"> At least 8 characters <button>Continue</button></form>`,
+    'ignores a masked PIN beside a password': `
+        <input type="password" class="currentPassword"><input type="password" name="pin">`,
     'ignores a newsletter form': '<form><input type="email"><button>Sign up</button></form>',
     'ignores a one-time code': '<form><input name="code"><button>Sign in</button></form>',
     'ignores a masked card code': '<input name="cardNumber"><input type="password" name="cvv">',

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { buildSync } from 'esbuild';
-import { test } from './support/loginScriptPage';
+import { readInputValues, test } from './support/loginScriptPage';
 
 const FIELDS = '<input id="first" name="email"> <input id="second" type="password">';
 const LOGIN_REPLY = { type: 'fillLogin', username: 'ada', password: 'pw-"1"</script>' };
@@ -18,8 +18,6 @@ const REACT_FORM_SOURCE = `
         </>;
     }
     createRoot(document.querySelector('main')).render(<Form />);`;
-
-const readValues = page => page.locator('input').evaluateAll(inputs => inputs.map(input => input.value));
 
 test('requests a fill with the role of the focused field and the typed username', async ({ page, loginScript }) => {
     await loginScript.loadHtml(FIELDS);
@@ -60,7 +58,7 @@ test('fills fields in an open shadow root after focus moves inside it', async ({
     await page.locator('#second').focus();
     await loginScript.sendReply(LOGIN_REPLY);
 
-    expect(await readValues(page)).toEqual(['', 'ada', LOGIN_REPLY.password]);
+    expect(await readInputValues(page)).toEqual(['', 'ada', LOGIN_REPLY.password]);
 });
 
 test('fills React-controlled inputs', async ({ page, loginScript }) => {
@@ -81,7 +79,7 @@ test('does not fill a hidden password field', async ({ page, loginScript }) => {
     await page.locator('#first').focus();
     await loginScript.sendReply(LOGIN_REPLY);
 
-    expect(await readValues(page)).toEqual(['ada', '']);
+    expect(await readInputValues(page)).toEqual(['ada', '']);
 });
 
 test('fills only the username next to the password when a form has two', async ({ page, loginScript }) => {
@@ -92,7 +90,7 @@ test('fills only the username next to the password when a form has two', async (
     await page.locator('#second').focus();
     await loginScript.sendReply(LOGIN_REPLY);
 
-    expect(await readValues(page)).toEqual(['', '', 'ada', LOGIN_REPLY.password]);
+    expect(await readInputValues(page)).toEqual(['', '', 'ada', LOGIN_REPLY.password]);
 });
 
 test('does not fill another form on the page', async ({ page, loginScript }) => {
@@ -101,7 +99,7 @@ test('does not fill another form on the page', async ({ page, loginScript }) => 
     await page.locator('#first').focus();
     await loginScript.sendReply(LOGIN_REPLY);
 
-    expect(await readValues(page)).toEqual(['ada', LOGIN_REPLY.password, '', '']);
+    expect(await readInputValues(page)).toEqual(['ada', LOGIN_REPLY.password, '', '']);
 });
 
 test('fills a generated password into the new password and its confirmation only', async ({ page, loginScript }) => {
@@ -110,7 +108,7 @@ test('fills a generated password into the new password and its confirmation only
     await page.locator('input').nth(1).focus();
     await loginScript.sendReply({ type: 'fillGeneratedPassword', password: 'generated' });
 
-    expect(await readValues(page)).toEqual(['', 'generated', 'generated']);
+    expect(await readInputValues(page)).toEqual(['', 'generated', 'generated']);
 });
 
 test('reports the submission of a form that was only filled', async ({ page, loginScript }) => {

@@ -3,17 +3,21 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectVisibleFillRequest, selectVisibleSaveOffer } from '../../store/logins/loginSelectors';
 import { FillBar } from './FillBar';
+import { FillCodeBar } from './FillCodeBar';
 import { SaveBar } from './SaveBar';
 
-/** The offers to save and to fill a login, above the address bar. The offer to save waits for the keyboard to close. */
+/** One bar above the address bar. The offer to save waits while there is something to fill or the keyboard is open. */
 export function LoginBars(): ReactNode {
     const saveOffer = useAppSelector(selectVisibleSaveOffer);
     const fillRequest = useAppSelector(selectVisibleFillRequest);
     const isKeyboardVisible = useKeyboardState(state => state.isVisible);
-    return (
-        <>
-            {saveOffer && !isKeyboardVisible && <SaveBar offer={saveOffer} />}
-            {fillRequest && <FillBar key={`${fillRequest.pageId} ${fillRequest.origin}`} request={fillRequest} />}
-        </>
-    );
+    const saveBar = saveOffer && !isKeyboardVisible && <SaveBar offer={saveOffer} />;
+
+    if (!fillRequest) {
+        return saveBar;
+    }
+    if (fillRequest.role === 'oneTimeCode') {
+        return <FillCodeBar request={fillRequest} fallback={saveBar} />;
+    }
+    return <FillBar key={`${fillRequest.pageId} ${fillRequest.origin}`} request={fillRequest} />;
 }

@@ -12,11 +12,12 @@ import { VERBATIM_INPUT_PROPS } from '../inputProps';
 const REVEALED_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 interface PasswordFieldProps extends ComponentProps<typeof FormField> {
+    canGenerate?: boolean;
     onChangeText: (password: string) => void;
 }
 
 /** A masked field with buttons that generate and reveal its value. */
-export function PasswordField(fieldProps: PasswordFieldProps): ReactNode {
+export function PasswordField({ canGenerate = true, ...fieldProps }: PasswordFieldProps): ReactNode {
     const [isRevealed, setIsRevealed] = useState(false);
     const insertGeneratedPassword = (): void => {
         fieldProps.onChangeText(generatePassword());
@@ -30,7 +31,14 @@ export function PasswordField(fieldProps: PasswordFieldProps): ReactNode {
             keyboardType={isRevealed ? REVEALED_KEYBOARD_TYPE : 'default'}
             trailing={
                 <>
-                    <IconAction icon={Sparkles} size={20} label="Generate password" onPress={insertGeneratedPassword} />
+                    {canGenerate && (
+                        <IconAction
+                            icon={Sparkles}
+                            size={20}
+                            label="Generate password"
+                            onPress={insertGeneratedPassword}
+                        />
+                    )}
                     <IconAction
                         icon={isRevealed ? EyeOff : Eye}
                         size={20}

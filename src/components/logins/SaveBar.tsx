@@ -1,4 +1,7 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
+import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useDialogs } from '../../context/DialogsContext';
@@ -7,23 +10,21 @@ import { useReportedAction } from '../../hooks/useReportedAction';
 import { selectLoginSpaceName } from '../../store/logins/loginSelectors';
 import {
     acceptSaveOffer,
-    changeOfferedUsername,
     declineSaveOffer,
     excludeOfferedOrigin,
+    getOfferedPassword,
     removeExclusion,
 } from '../../store/logins/saveThunks';
 import { noticeShown } from '../../store/notice/noticeSlice';
 import { MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
-import type { SaveOffer } from '../../types/logins';
-import { validateUsername } from '../../utils/logins/loginForm';
+import type { SaveOffer } from '../../types/loginOffers';
 import { formatUsername } from '../../utils/logins/loginLabels';
 import { formatOrigin } from '../../utils/url/formatOrigin';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { PageBar } from '../browser/PageBar';
-import { ButtonRow } from '../ButtonRow';
 import { IconAction } from '../IconAction';
-import { SpaceIcon } from '../spaces/SpaceIcon';
+import { SaveBarEditor } from './SaveBarEditor';
 
 const DETAIL_PROPS = {
     variant: 'caption',
@@ -38,90 +39,115 @@ interface SaveBarProps {
 
 /** Asks whether to save or update a submitted password, naming the Space. */
 export function SaveBar({ offer }: SaveBarProps): ReactNode {
-    const { spaceId, origin, username, updatedLoginId } = offer;
+    const { spaceId, origin, username, updatedLoginId, accountChoices } = offer;
     const dispatch = useAppDispatch();
     const dialogs = useDialogs();
     const runAction = useReportedAction();
     const spaceName = useAppSelector(state => selectLoginSpaceName(state, spaceId));
     const verb = updatedLoginId ? 'Update' : 'Save';
+    const needsAccount = accountChoices.length > 0;
     const question = `${verb} password in ${spaceName}?`;
 
     useEffect(() => {
         AccessibilityInfo.announceForAccessibility(question);
     }, [question]);
 
-    const editUsername = async (): Promise<void> => {
-        const text = await dialogs.askForText({
+    const saveLogin = (edits?: Parameters<typeof acceptSaveOffer>[1]): unknown =>
+        runAction(() => dispatch(acceptSaveOffer(offer, edits)), "Couldn't save that password. Try again.");
+    const showEditor = (): void =>
+        dialogs.showDialog(closeDialog => (
+            <SaveBarEditor
+                offer={offer}
+                title={question}
+                confirmLabel={verb}
+                initialPassword={dispatch(getOfferedPassword(offer))}
+                onConfirm={saveLogin}
+                onClose={closeDialog}
+            />
+        ));
+    const showAccounts = (): void =>
+        dialogs.showMenu({
             title: 'Which account is this for?',
-            fieldLabel: 'Username',
-            confirmLabel: 'Done',
-            initialText: username,
-            isUsername: true,
-            validateText: validateUsername,
+            subtitle: formatOrigin(origin),
+            items: [
+                ...accountChoices.map(choice => ({
+                    label: formatUsername(choice.username),
+                    description: choice.updatedLoginId ? 'Updates its saved password' : undefined,
+                    onPress: () => saveLogin(choice),
+                })),
+                { label: 'Another Account', onPress: showEditor },
+            ],
         });
-        if (text !== null) {
-            await dispatch(changeOfferedUsername(offer, text.trim()));
-        }
-    };
     const excludeSite = async (): Promise<void> => {
         await dispatch(excludeOfferedOrigin(offer));
         const action = { label: 'Undo', onPress: () => runAction(() => dispatch(removeExclusion(spaceId, origin))) };
-        dispatch(noticeShown({ message: `${spaceName} won't ask again on this site`, action }));
+        dispatch(noticeShown({ message: `${spaceName} won't save new logins on this site`, action }));
+    };
+    const showOptions = (): void => {
+        const editItem = { label: 'Show or Edit', icon: Pencil, onPress: showEditor };
+        const excludeItem = { label: 'Never for this site', icon: Ban, onPress: () => runAction(excludeSite) };
+        const items = updatedLoginId ? [editItem] : [editItem, excludeItem];
+        dialogs.showMenu({ title: question, subtitle: formatOrigin(origin), items });
     };
 
     return (
         <PageBar>
             <View style={styles.content}>
-                <View style={styles.header}>
-                    <SpaceIcon spaceId={spaceId} />
-                    <View style={styles.texts}>
-                        <AppText role="heading" variant="button" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-                            {question}
-                        </AppText>
-                        <AppText {...DETAIL_PROPS} tone="text">
-                            {formatUsername(username)}
-                        </AppText>
-                        <AppText {...DETAIL_PROPS} ellipsizeMode="head">
-                            {formatOrigin(origin)}
-                        </AppText>
-                    </View>
+                <View style={styles.texts}>
+                    <AppText
+                        role="heading"
+                        variant="label"
+                        numberOfLines={2}
+                        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                        {question}
+                    </AppText>
+                    <AppText {...DETAIL_PROPS} tone="text" ellipsizeMode="middle">
+                        {needsAccount ? 'You choose the account' : formatUsername(username)}
+                    </AppText>
+                    <AppText {...DETAIL_PROPS} ellipsizeMode="head">
+                        {formatOrigin(origin)}
+                    </AppText>
+                </View>
+                <View style={styles.actions}>
+                    <ActionButton
+                        label={needsAccount ? 'Save…' : verb}
+                        onPress={needsAccount ? showAccounts : saveLogin}
+                    />
                     <IconAction
-                        icon={Pencil}
-                        size={18}
+                        icon={Ellipsis}
+                        size={20}
                         tone="secondaryText"
-                        label="Edit username"
-                        onPress={() => runAction(editUsername)}
+                        label="Password options"
+                        onPress={showOptions}
+                    />
+                    <IconAction
+                        icon={X}
+                        size={20}
+                        tone="secondaryText"
+                        label="Not now"
+                        onPress={() => dispatch(declineSaveOffer(offer))}
                     />
                 </View>
-                <ButtonRow
-                    actions={[
-                        { label: 'Not now', onPress: () => dispatch(declineSaveOffer(offer)) },
-                        {
-                            label: verb,
-                            onPress: () =>
-                                runAction(
-                                    () => dispatch(acceptSaveOffer(offer)),
-                                    "Couldn't save that password. Try again.",
-                                ),
-                        },
-                    ]}
-                />
-                {!updatedLoginId && (
-                    <ActionButton
-                        label="Never for this site"
-                        variant="plain"
-                        onPress={() => runAction(excludeSite)}
-                        style={styles.neverButton}
-                    />
-                )}
             </View>
         </PageBar>
     );
 }
 
 const styles = StyleSheet.create({
-    content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', gap: SPACING.sm, padding: SPACING.md },
-    header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingLeft: SPACING.xs },
-    texts: { flex: 1 },
-    neverButton: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
+    // With large text the actions wrap onto a second line.
+    content: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        alignSelf: 'center',
+        columnGap: SPACING.sm,
+        width: '100%',
+        maxWidth: MAX_CONTENT_WIDTH,
+        paddingVertical: SPACING.sm,
+        paddingLeft: SPACING.lg,
+        paddingRight: SPACING.xs,
+    },
+    texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+    actions: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { useAppDispatch } from '../../hooks/storeHooks';
+import { submitHttpAuth } from '../../store/logins/httpAuthLogins';
 import { answerPrompt } from '../../store/prompts/promptThunks';
 import type { HttpAuthRequest } from '../../types/pageRequests';
 import type { Prompt } from '../../types/prompts';
@@ -8,6 +9,7 @@ import { formatRequester } from '../../utils/permissionLabels';
 import { AppText } from '../AppText';
 import { FormField } from '../FormField';
 import { NEXT_FIELD_INPUT_PROPS, USERNAME_INPUT_PROPS, VERBATIM_INPUT_PROPS } from '../inputProps';
+import { HttpAuthLogins } from './HttpAuthLogins';
 import { PromptFrame } from './PromptFrame';
 
 interface HttpAuthPromptProps {
@@ -16,14 +18,14 @@ interface HttpAuthPromptProps {
 
 /** Asks for the credentials of an HTTP authentication challenge. They stay in this component until they are sent. */
 export function HttpAuthPrompt({ prompt }: HttpAuthPromptProps): ReactNode {
-    const { origin, realm } = prompt.request;
+    const { origin, realm, isRetry } = prompt.request;
     const dispatch = useAppDispatch();
     const passwordInputRef = useRef<TextInput>(null);
     const [username, setUsername] = useState('');
     const [password, setPassword] = useState('');
 
     const cancelSignIn = (): void => dispatch(answerPrompt(prompt, { isAccepted: false }));
-    const submitCredentials = (): void => dispatch(answerPrompt(prompt, { isAccepted: true, username, password }));
+    const submitCredentials = (): void => dispatch(submitHttpAuth(prompt, username, password));
 
     return (
         <PromptFrame
@@ -43,13 +45,14 @@ export function HttpAuthPrompt({ prompt }: HttpAuthPromptProps): ReactNode {
             {!origin.startsWith('https://') && (
                 <AppText tone="danger">This connection isn't encrypted. Others could read your password.</AppText>
             )}
+            {isRetry && <AppText tone="danger">The site didn't accept that username and password.</AppText>}
+            <HttpAuthLogins prompt={prompt} />
             <FormField
                 {...USERNAME_INPUT_PROPS}
                 {...NEXT_FIELD_INPUT_PROPS}
                 label="Username"
                 value={username}
                 autoFocus
-
                 onChangeText={setUsername}
                 onSubmitEditing={() => passwordInputRef.current?.focus()}
             />

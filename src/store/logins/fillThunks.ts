@@ -1,20 +1,23 @@
 import { deleteLoginRows, readSiteLogins, updateLoginRows } from '../../storage/logins';
 import { prepareNewLogin, readPassword, writePasswords } from '../../storage/loginSecrets';
 import type { LoginFillReply } from '../../types/loginMessages';
-import type { FillRequest, SavedLogin } from '../../types/logins';
+import type { FillRequest, LoginTarget } from '../../types/loginOffers';
+import type { SavedLogin } from '../../types/logins';
 import { logError } from '../../utils/log';
 import { generatePassword } from '../../utils/logins/generatePassword';
-import { rankLogins } from '../../utils/logins/loginMatching';
+import { isSameUsername, rankLogins } from '../../utils/logins/loginMatching';
 import { RefusalError } from '../../utils/refusalError';
 import type { AppThunk } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
-import { getAccountHint, setAccountHint } from './accountHints';
+import { getAccountHint, getRecentSignIn, setAccountHint } from './accountHints';
 import { enqueueLoginWrite } from './loginQueue';
 import { selectLoginSpaceName, selectVisibleFillRequest } from './loginSelectors';
 import { fillRequestEnded } from './loginsSlice';
+import { computeOneTimeCode } from './oneTimeCodes';
+import { readPageDraft, setPageDraft } from './pageDrafts';
 
-/** Lists the logins that `request` may be answered with, best match first. Reads no secret. */
-export function listOfferedLogins({ pageId, spaceId, origin }: FillRequest): AppThunk<Promise<SavedLogin[]>> {
+/** Lists the logins that a target may be given, best match first. Reads no secret. */
+export function listOfferedLogins({ pageId, spaceId, origin }: LoginTarget): AppThunk<Promise<SavedLogin[]>> {
     return async (dispatch, _getState, { database }) =>
         rankLogins(await readSiteLogins(database, spaceId, [origin]), origin, dispatch(getAccountHint(pageId, origin)));
 }
@@ -38,9 +41,13 @@ function sendReply(request: FillRequest, reply: LoginFillReply): AppThunk<Promis
     };
 }
 
-export function fillLogin(request: FillRequest, loginId: string): AppThunk<Promise<void>> {
+/** Refuses a login that is not offered to `target`. */
+export function readOfferedLogin(
+    target: LoginTarget,
+    loginId: string,
+): AppThunk<Promise<{ login: SavedLogin; password: string }>> {
     return async (dispatch, _getState, { services }) => {
-        const login = (await dispatch(listOfferedLogins(request))).find(({ id }) => id === loginId);
+        const login = (await dispatch(listOfferedLogins(target))).find(({ id }) => id === loginId);
         if (!login) {
             throw new RefusalError('That login is no longer saved for this site.');
         }
@@ -48,6 +55,13 @@ export function fillLogin(request: FillRequest, loginId: string): AppThunk<Promi
         if (password === null) {
             throw new RefusalError("That password can't be read. Type it in, and Atoll will offer to update it.");
         }
+        return { login, password };
+    };
+}
+
+export function fillLogin(request: FillRequest, loginId: string): AppThunk<Promise<void>> {
+    return async dispatch => {
+        const { login, password } = await dispatch(readOfferedLogin(request, loginId));
         if (await dispatch(sendReply(request, { type: 'fillLogin', username: login.username, password }))) {
             dispatch(setAccountHint(request.pageId, request.origin, { username: login.username, loginId }));
             await dispatch(recordLoginUse(login));
@@ -57,19 +71,49 @@ export function fillLogin(request: FillRequest, loginId: string): AppThunk<Promi
 
 /** Stores the password as a draft before the page gets it, so that it is kept even if no submission is seen. */
 export function fillGeneratedPassword(request: FillRequest): AppThunk<Promise<void>> {
-    const { pageId, spaceId, origin, maxLength } = request;
+    const { pageId, spaceId, origin, constraints } = request;
     return enqueueLoginWrite(async (dispatch, getState, { database, services }) => {
         if (selectVisibleFillRequest(getState()) !== request) {
             return;
         }
-        const password = generatePassword(maxLength);
+        const draftPassword = await dispatch(readPageDraft(request));
+        if (draftPassword !== null) {
+            await dispatch(sendReply(request, { type: 'fillGeneratedPassword', password: draftPassword }));
+            return;
+        }
+
+        const password = generatePassword(constraints);
         const username = dispatch(getAccountHint(pageId, origin))?.username ?? '';
         const draft = prepareNewLogin(spaceId, { origin, username, password }, true);
         await writePasswords(database, services.secretStore, [draft]);
         if (await dispatch(sendReply(request, { type: 'fillGeneratedPassword', password }))) {
+            dispatch(setPageDraft(request, draft.login.id));
             dispatch(noticeShown({ message: `Strong password saved in ${selectLoginSpaceName(getState(), spaceId)}` }));
         } else {
             await deleteLoginRows(database, spaceId, [draft.login.id]);
         }
     });
+}
+
+/** Lists the logins whose code may be filled: those of the account that is signing in, or all if the page named none. */
+export function listCodeLogins(target: LoginTarget): AppThunk<Promise<SavedLogin[]>> {
+    const { pageId, origin } = target;
+    return async dispatch => {
+        const account = dispatch(getAccountHint(pageId, origin)) ?? dispatch(getRecentSignIn(pageId, origin));
+        return (await dispatch(listOfferedLogins(target)))
+            .filter(login => login.totpSecretRef !== null)
+            .filter(login => !account?.username || isSameUsername(login.username, account.username));
+    };
+}
+
+/** Computes the code at the time of the tap. */
+export function fillOneTimeCode(request: FillRequest, loginId: string): AppThunk<Promise<void>> {
+    return async dispatch => {
+        const isOffered = (await dispatch(listCodeLogins(request))).some(({ id }) => id === loginId);
+        const oneTimeCode = isOffered ? await dispatch(computeOneTimeCode(request.spaceId, loginId)) : null;
+        if (!oneTimeCode) {
+            throw new RefusalError("That code can't be read. Add its setup key again in Passwords.");
+        }
+        await dispatch(sendReply(request, { type: 'fillOneTimeCode', code: oneTimeCode.code }));
+    };
 }

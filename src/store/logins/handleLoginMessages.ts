@@ -1,54 +1,52 @@
-import * as v from 'valibot';
-import { MAX_PASSWORD_LENGTH, MAX_USERNAME_LENGTH } from '../../constants/loginLimits';
-import type {
-    LoginFieldBlurredMessage,
-    LoginFieldFocusedMessage,
-    LoginSubmittedMessage,
-} from '../../types/loginMessages';
-import { createIntegerSchema } from '../../utils/integerSchema';
+import type { LoginFieldFocusedMessage, LoginSubmittedMessage } from '../../types/loginMessages';
+import { isSameUsername } from '../../utils/logins/loginMatching';
+import {
+    createSignalSchema,
+    focusSchema,
+    shownFormsSchema,
+    submissionSchema,
+} from '../../utils/logins/loginMessageSchemas';
+import type { LoginSubmission } from '../../utils/logins/loginSubmission';
 import { getHttpOrigin } from '../../utils/url/url';
+import { extractSite } from '../../utils/url/urlHost';
 import type { EffectContext } from '../core/effectContext';
 import type { ScriptMessageSender } from '../core/pageEventRouter';
 import type { AppThunk, RootState } from '../core/types';
 import { selectIsPageVisible } from '../pages/pageSelectors';
 import { pagesRemoved } from '../pages/pagesSlice';
-import { clearAccountHint, getAccountHint, setAccountHint } from './accountHints';
+import {
+    clearAccountHint,
+    clearRecentSignIn,
+    getAccountHint,
+    getRecentSignIn,
+    type RecentSignIn,
+    setAccountHint,
+} from './accountHints';
+import { receiveHttpAuthRequest } from './httpAuthLogins';
 import { fillRequested, fillRequestEnded } from './loginsSlice';
+import { releasePageDraft } from './pageDrafts';
 import { discardCandidates } from './saveCandidates';
-import { offerToSave } from './saveThunks';
+import {
+    acceptAttempt,
+    acceptAttemptLater,
+    endAllAttempts,
+    endAttempt,
+    getSenderAttempt,
+    receiveCommit,
+    receiveShownForms,
+    startAttempt,
+} from './submissionAttempts';
 
-const usernameSchema = v.pipe(v.string(), v.trim(), v.maxLength(MAX_USERNAME_LENGTH));
-const passwordSchema = v.pipe(v.string(), v.maxLength(MAX_PASSWORD_LENGTH));
-
-const focusSchema: v.GenericSchema<unknown, LoginFieldFocusedMessage> = v.object({
-    type: v.literal('loginFieldFocused'),
-    role: v.picklist(['username', 'currentPassword', 'newPassword']),
-    username: usernameSchema,
-    maxLength: v.nullable(createIntegerSchema(1)),
-});
-
-const blurSchema: v.GenericSchema<unknown, LoginFieldBlurredMessage> = v.object({
-    type: v.literal('loginFieldBlurred'),
-});
-
-const submissionSchema: v.GenericSchema<unknown, LoginSubmittedMessage> = v.object({
-    type: v.literal('loginSubmitted'),
-    username: usernameSchema,
-    currentPassword: passwordSchema,
-    newPassword: passwordSchema,
-});
-
-/** Returns the sender's http(s) origin, or null for a private page, a hidden page or a cross-origin frame. */
-function getEligibleOrigin(state: RootState, { page, origin, isMainFrame }: ScriptMessageSender): string | null {
-    if (page.isPrivate || !selectIsPageVisible(state, page.id)) {
-        return null;
-    }
-    const httpOrigin = getHttpOrigin(origin);
-    return isMainFrame || httpOrigin === getHttpOrigin(page.url) ? httpOrigin : null;
+/** Returns the http(s) origin of the sender's own frame, or null for a private page or a hidden page. */
+function getEligibleOrigin(state: RootState, { page, origin }: ScriptMessageSender): string | null {
+    return page.isPrivate || !selectIsPageVisible(state, page.id) ? null : getHttpOrigin(origin);
 }
 
-function receiveFocus({ role, username, maxLength }: LoginFieldFocusedMessage, sender: ScriptMessageSender): AppThunk {
-    const { page, messageId } = sender;
+function receiveFocus(
+    { role, username, constraints }: LoginFieldFocusedMessage,
+    sender: ScriptMessageSender,
+): AppThunk {
+    const { page, messageId, isMainFrame } = sender;
     return (dispatch, getState) => {
         const origin = getEligibleOrigin(getState(), sender);
         if (!origin || !messageId) {
@@ -58,26 +56,72 @@ function receiveFocus({ role, username, maxLength }: LoginFieldFocusedMessage, s
         if (username) {
             dispatch(setAccountHint(page.id, origin, { username }));
         }
-        dispatch(fillRequested({ pageId: page.id, spaceId: page.spaceId, messageId, origin, role, maxLength }));
+        const isCrossSite = !isMainFrame && extractSite(origin) !== extractSite(page.url);
+        dispatch(
+            fillRequested({
+                pageId: page.id,
+                spaceId: page.spaceId,
+                messageId,
+                origin,
+                isCrossSite,
+                role,
+                constraints,
+            }),
+        );
     };
 }
 
-function receiveSubmission(message: LoginSubmittedMessage, sender: ScriptMessageSender): AppThunk<Promise<void>> {
+/** Frames run in separate processes, so one's blur can arrive after another's focus. */
+function receiveBlur({ page, origin }: ScriptMessageSender): AppThunk {
+    return (dispatch, getState) => {
+        if (getState().logins.fillRequest?.origin === getHttpOrigin(origin)) {
+            dispatch(fillRequestEnded(page.id));
+        }
+    };
+}
+
+/** True if the account that just gave its password is asked for something else, such as a memorable word. */
+function isSecondSecret({ form }: LoginSubmittedMessage, submission: LoginSubmission, signIn: RecentSignIn): boolean {
+    const isSameAccount = !submission.username || isSameUsername(submission.username, signIn.username);
+    const isOtherField = !form.hasUsernameField && form.passwordFieldName !== signIn.passwordFieldName;
+    return isSameAccount && isOtherField && !submission.isNewPassword;
+}
+
+function receiveSubmission(message: LoginSubmittedMessage, sender: ScriptMessageSender): AppThunk {
+    const { form, email, currentPassword, newPassword, isPasswordFilled } = message;
     const { id: pageId, spaceId } = sender.page;
-    return async (dispatch, getState) => {
+    const formUsername = message.username || email;
+    return (dispatch, getState) => {
         const origin = getEligibleOrigin(getState(), sender);
         if (!origin) {
             return;
         }
-        if (message.username) {
-            dispatch(setAccountHint(pageId, origin, { username: message.username }));
+        if (formUsername) {
+            dispatch(setAccountHint(pageId, origin, { username: formUsername }));
         }
-        const username = dispatch(getAccountHint(pageId, origin))?.username ?? '';
-        const password = message.newPassword || message.currentPassword;
-        const oldPassword = message.newPassword ? message.currentPassword : '';
-        if (password) {
-            dispatch(fillRequestEnded(pageId));
-            await dispatch(offerToSave(pageId, spaceId, { origin, username, password, oldPassword }));
+        const submission: LoginSubmission = {
+            origin,
+            username: dispatch(getAccountHint(pageId, origin))?.username ?? '',
+            isUsernameCertain: formUsername !== '',
+            email,
+            password: newPassword || currentPassword,
+            isNewPassword: newPassword !== '',
+            isPasswordFilled,
+            oldPassword: newPassword ? currentPassword : '',
+        };
+        const signIn = dispatch(getRecentSignIn(pageId, origin));
+        if (submission.password && !(signIn && isSecondSecret(message, submission, signIn))) {
+            dispatch(startAttempt({ pageId, spaceId, isMainFrame: sender.isMainFrame, submission, form }));
+        }
+    };
+}
+
+/** The engine reports no navigation of a subframe, and one that its page removes loads no further document. */
+function receiveUnload(sender: ScriptMessageSender): AppThunk {
+    return dispatch => {
+        const attempt = dispatch(getSenderAttempt(sender));
+        if (attempt && !attempt.isAccepted && !sender.isMainFrame) {
+            dispatch(acceptAttemptLater(attempt));
         }
     };
 }
@@ -94,16 +138,37 @@ function releaseDocumentState(pageId: string): AppThunk {
 export function handleLoginMessages(context: EffectContext): void {
     const { dispatch, onScriptMessage, onDocumentEnded, onPageEvent, onAction, addCleanup } = context;
     onScriptMessage(focusSchema, (message, sender) => dispatch(receiveFocus(message, sender)));
-    onScriptMessage(blurSchema, (_message, { page }) => dispatch(fillRequestEnded(page.id)));
     onScriptMessage(submissionSchema, (message, sender) => dispatch(receiveSubmission(message, sender)));
+    onScriptMessage(shownFormsSchema, (message, sender) => dispatch(receiveShownForms(message, sender)));
+    onScriptMessage(createSignalSchema('loginFieldBlurred'), (_message, sender) => dispatch(receiveBlur(sender)));
+    onScriptMessage(createSignalSchema('loginDocumentUnloaded'), (_message, sender) => dispatch(receiveUnload(sender)));
+    onScriptMessage(
+        createSignalSchema('loginAttemptEnded'),
+        (_message, sender) => dispatch(getSenderAttempt(sender))?.form && dispatch(endAttempt(sender.page.id)),
+    );
 
     onDocumentEnded(pageId => dispatch(releaseDocumentState(pageId)));
-    onPageEvent('loadFailed', (_event, page) => dispatch(releaseDocumentState(page.id)));
+    onPageEvent('navigationCommitted', event => dispatch(receiveCommit(event)));
+    onPageEvent('loadFailed', ({ pageId }) => {
+        dispatch(releaseDocumentState(pageId));
+        dispatch(endAttempt(pageId));
+    });
+    // A sign-in pop-up closes itself on success. Its attempt therefore outlives the page.
+    onPageEvent('windowClosed', ({ pageId }) => dispatch(acceptAttempt(pageId)));
+    onPageEvent(
+        'requestOpened',
+        ({ pageId, request }) => request.kind === 'httpAuth' && dispatch(receiveHttpAuthRequest(pageId, request)),
+    );
     onAction(pagesRemoved, pageIds => {
         for (const pageId of pageIds) {
             dispatch(releaseDocumentState(pageId));
+            dispatch(releasePageDraft(pageId));
             dispatch(clearAccountHint(pageId));
+            dispatch(clearRecentSignIn(pageId));
         }
     });
-    addCleanup(() => dispatch(discardCandidates(() => true)));
+    addCleanup(() => {
+        dispatch(endAllAttempts());
+        dispatch(discardCandidates(() => true));
+    });
 }

@@ -1,4 +1,4 @@
-import type { FillRequest, SaveOffer } from '../../types/logins';
+import type { FillRequest, SaveOffer } from '../../types/loginOffers';
 import type { RootState } from '../core/types';
 import { selectIsPageVisible } from '../pages/pageSelectors';
 import { selectCurrentScope, selectSpace } from '../spaces/spaceSelectors';

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AuthenticationResult } from '../../types/device';
-import type { FillRequest, SaveOffer } from '../../types/logins';
+import type { FillRequest, SaveOffer } from '../../types/loginOffers';
 
 /** Only `authenticated` is unlocked. */
 export type LockStatus = AuthenticationResult | 'authenticating' | 'locked';
@@ -8,7 +8,7 @@ export type LockStatus = AuthenticationResult | 'authenticating' | 'locked';
 /** Holds no password. */
 interface LoginsState {
     fillRequest: FillRequest | null;
-    /** At most one for each page, oldest first. An offer outlives its page, since a sign-in pop-up closes itself. */
+    /** Oldest first. An offer outlives its page, since a sign-in pop-up closes itself. */
     saveOffers: SaveOffer[];
     /** Null while no Passwords screen is open. */
     lock: { spaceId: string; status: LockStatus } | null;
@@ -31,10 +31,10 @@ const loginsSlice = createSlice({
             }
         },
         saveOffered(state, { payload: offer }: PayloadAction<SaveOffer>) {
-            state.saveOffers = [...state.saveOffers.filter(({ pageId }) => pageId !== offer.pageId), offer];
+            state.saveOffers = [...state.saveOffers.filter(other => other.candidateId !== offer.candidateId), offer];
         },
-        saveOfferEnded(state, { payload: pageId }: PayloadAction<string>) {
-            state.saveOffers = state.saveOffers.filter(offer => offer.pageId !== pageId);
+        saveOfferEnded(state, { payload: candidateId }: PayloadAction<string>) {
+            state.saveOffers = state.saveOffers.filter(offer => offer.candidateId !== candidateId);
         },
         lockChanged(state, action: PayloadAction<LoginsState['lock']>) {
             state.lock = action.payload;

@@ -1,38 +1,35 @@
 import { readSiteLogins } from '../../storage/logins';
 import { readPassword } from '../../storage/loginSecrets';
-import { isSameUsername, rankLogins } from '../../utils/logins/loginMatching';
-import {
-    type ComparedLogin,
-    decideSubmission,
-    type LoginSubmission,
-    type SubmissionDecision,
-} from '../../utils/logins/loginSubmission';
+import { rankLogins } from '../../utils/logins/loginMatching';
+import { type ComparedLogin, decideSubmission, type SubmissionDecision } from '../../utils/logins/loginSubmission';
 import type { AppThunk } from '../core/types';
+import { getPageDraftId } from './pageDrafts';
+import type { SaveCandidate } from './saveCandidates';
 
 export type SubmissionReview = SubmissionDecision & {
-    /** The drafts that hold the submitted password. There are some only if Atoll generated it. */
+    /** True if Atoll generated the submitted password. */
+    isGenerated: boolean;
+    /** The drafts that saving makes obsolete: those with the password, and the one that the user typed over. */
     draftIds: string[];
 };
 
-/** Compares `submission` with the Space's logins for its site, reading their passwords one at a time. */
-export function reviewSubmission(spaceId: string, submission: LoginSubmission): AppThunk<Promise<SubmissionReview>> {
-    const { origin, username, password, oldPassword } = submission;
-    return async (_dispatch, _getState, { database, services }) => {
-        const logins = rankLogins(await readSiteLogins(database, spaceId, [origin]), origin, { username });
-        const candidates: ComparedLogin[] = [];
-        const draftIds: string[] = [];
-        for (const login of logins) {
-            if (username && !login.isDraft && !isSameUsername(login.username, username)) {
-                continue;
-            }
-            const savedPassword = await readPassword(services.secretStore, login.secretRef);
-            const hasSubmittedPassword = savedPassword === password;
-            if (!login.isDraft) {
-                candidates.push({ login, hasSubmittedPassword, hasOldPassword: savedPassword === oldPassword });
-            } else if (hasSubmittedPassword) {
-                draftIds.push(login.id);
-            }
+/** Compares a candidate's submission with the Space's logins for its site. */
+export function reviewSubmission({ pageId, spaceId, submission }: SaveCandidate): AppThunk<Promise<SubmissionReview>> {
+    const { origin, username, isNewPassword } = submission;
+    return async (dispatch, _getState, { database, services }) => {
+        const compared: ComparedLogin[] = [];
+        for (const login of rankLogins(await readSiteLogins(database, spaceId, [origin]), origin, { username })) {
+            compared.push({ login, password: await readPassword(services.secretStore, login.secretRef) });
         }
-        return { ...decideSubmission(submission, candidates), draftIds };
+        const candidates = compared.filter(({ login }) => !login.isDraft);
+        const drafts = compared.filter(({ login }) => login.isDraft);
+        const replacedDraftId = isNewPassword ? dispatch(getPageDraftId(pageId)) : undefined;
+        return {
+            ...decideSubmission(submission, candidates),
+            isGenerated: drafts.some(({ password }) => password === submission.password),
+            draftIds: drafts
+                .filter(({ login, password }) => password === submission.password || login.id === replacedDraftId)
+                .map(({ login }) => login.id),
+        };
     };
 }

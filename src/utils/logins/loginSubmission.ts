@@ -1,33 +1,105 @@
-import type { LoginCredentials, SavedLogin } from '../../types/logins';
+import type { LoginFormsShownMessage, LoginFormSummary } from '../../types/loginMessages';
+import type { AccountChoice } from '../../types/loginOffers';
+import type { LoginAccount, SavedLogin } from '../../types/logins';
+import { isSameUsername } from './loginMatching';
 
-export interface LoginSubmission extends LoginCredentials {
+export interface LoginSubmission extends LoginAccount {
+    /** True if the form or the user named the account. Otherwise `username` is a hint from an earlier step, or empty. */
+    isUsernameCertain: boolean;
+    /** The email address of a sign-up that also has a username, or empty. */
+    email: string;
+    password: string;
+    isNewPassword: boolean;
+    /** True if `password` contains a saved one that the app filled. */
+    isPasswordFilled: boolean;
     /** The current password of a password-change form, or empty. */
     oldPassword: string;
 }
 
-/** A saved login that a submission may belong to, and how its password compares with the submitted ones. */
+/** A saved login that a submission may belong to. `password` is null if it is unreadable. */
 export interface ComparedLogin {
     login: SavedLogin;
-    hasSubmittedPassword: boolean;
-    hasOldPassword: boolean;
+    password: string | null;
 }
 
-export type SubmissionDecision = { kind: 'save'; login: null } | { kind: 'update' | 'unchanged'; login: SavedLogin };
+export type SubmissionDecision =
+    | { kind: 'save'; username: string }
+    | { kind: 'choose'; accountChoices: AccountChoice[] }
+    | { kind: 'update'; login: SavedLogin }
+    | { kind: 'unchanged'; login: SavedLogin };
 
-/**
- * Decides which saved login a submission belongs to. `candidates` are the site's logins with the submitted username,
- * or all of them if the form had none, best match first.
- */
-export function decideSubmission(submission: LoginSubmission, candidates: ComparedLogin[]): SubmissionDecision {
-    const sameOrigin = candidates.filter(({ login }) => login.origin === submission.origin);
-    const byPassword =
-        candidates.find(candidate => candidate.hasOldPassword) ??
-        candidates.find(candidate => candidate.hasSubmittedPassword);
-    const unnamedAccount = sameOrigin.length === 1 ? sameOrigin[0] : sameOrigin.find(({ login }) => !login.username);
-    const match = submission.username ? (sameOrigin.at(0) ?? byPassword) : (byPassword ?? unnamedAccount);
+function decideForLogin(submission: LoginSubmission, { login, password }: ComparedLogin): SubmissionDecision {
+    return { kind: password === submission.password ? 'unchanged' : 'update', login };
+}
 
-    if (!match) {
-        return { kind: 'save', login: null };
+function filterByUsername(candidates: ComparedLogin[], username: string): ComparedLogin[] {
+    return candidates.filter(({ login }) => isSameUsername(login.username, username));
+}
+
+/** Lists the candidates that hold the password with which the user proved who they are. */
+function filterByPassword(candidates: ComparedLogin[], submission: LoginSubmission): ComparedLogin[] {
+    return candidates.filter(({ password }) => password === (submission.oldPassword || submission.password));
+}
+
+function decideNamedAccount(submission: LoginSubmission, candidates: ComparedLogin[]): SubmissionDecision {
+    const { origin, username, email } = submission;
+    const usernames = email && !isSameUsername(email, username) ? [username, email] : [username];
+    const named = usernames.flatMap(name => filterByUsername(candidates, name));
+    const match = named.find(({ login }) => login.origin === origin) ?? filterByPassword(named, submission).at(0);
+    if (match) {
+        return decideForLogin(submission, match);
     }
-    return { kind: match.hasSubmittedPassword ? 'unchanged' : 'update', login: match.login };
+    const accountChoices = usernames.map(name => ({ username: name, updatedLoginId: null }));
+    return usernames.length > 1 ? { kind: 'choose', accountChoices } : { kind: 'save', username };
+}
+
+function askForAccount(candidates: ComparedLogin[]): SubmissionDecision {
+    const accountChoices = candidates.map(({ login }) => ({ username: login.username, updatedLoginId: login.id }));
+    return { kind: 'choose', accountChoices };
+}
+
+/** A matching password outranks the hint, and an old password that differs rules an account out. */
+function decideUnnamedAccount(submission: LoginSubmission, candidates: ComparedLogin[]): SubmissionDecision {
+    const { origin, username: hint, oldPassword, isNewPassword } = submission;
+    // Step two of a sign-in belongs to the account of step one, even if another has the same password.
+    if (hint && !isNewPassword) {
+        return decideNamedAccount(submission, candidates);
+    }
+
+    const matches = filterByPassword(candidates, submission);
+    if (matches.length > 0 && (oldPassword || !hint)) {
+        const isOneAccount = filterByUsername(matches, matches[0].login.username).length === matches.length;
+        return isOneAccount || !oldPassword ? decideForLogin(submission, matches[0]) : askForAccount(matches);
+    }
+
+    if (hint && filterByUsername(candidates, hint).length === 0) {
+        return { kind: 'save', username: hint };
+    }
+    const possible = candidates.filter(
+        ({ login, password }) => login.origin === origin && (!oldPassword || password === null),
+    );
+    if (possible.length === 0) {
+        return { kind: 'save', username: oldPassword ? '' : hint };
+    }
+    // A reset is taken to be for the site's only account. A sign-in with another password may be someone else's.
+    const isOnlyAccount = possible.length === 1 && (isNewPassword || !possible[0].login.username);
+    return isOnlyAccount ? decideForLogin(submission, possible[0]) : askForAccount(possible);
+}
+
+/** Decides which account a submission belongs to. `candidates` are the site's logins, best match first. */
+export function decideSubmission(submission: LoginSubmission, candidates: ComparedLogin[]): SubmissionDecision {
+    return (submission.isUsernameCertain ? decideNamedAccount : decideUnnamedAccount)(submission, candidates);
+}
+
+/** A site rejects a form by showing it again. A password change usually stays either way, so that takes an error too. */
+export function isFormRejected(
+    submitted: LoginFormSummary,
+    { forms, hasPasswordError }: LoginFormsShownMessage,
+): boolean {
+    // A sign-in form with no username and another password field is the next step.
+    const isShownAgain = forms.some(
+        ({ kind, hasUsernameField, passwordFieldName }) =>
+            kind === submitted.kind && (hasUsernameField || passwordFieldName === submitted.passwordFieldName),
+    );
+    return isShownAgain && (submitted.kind !== 'passwordChange' || hasPasswordError);
 }

@@ -65,19 +65,29 @@ describe('offered logins', () => {
 
 describe('frames', () => {
     it.each([
-        ['https://other.org', ORIGIN],
-        [ORIGIN, 'https://ads.example.com'],
-        [ORIGIN, 'null'],
-    ])('on a page at %s, offers nothing to a frame from %s', async (pageOrigin, frameOrigin) => {
+        [ORIGIN, ORIGIN, 1],
+        [ORIGIN, 'https://login.example.com', 1],
+        ['https://other.org', ORIGIN, 1],
+        [ORIGIN, 'https://other.org', 0],
+    ])('on a page at %s, a frame from %s is offered %i logins', async (pageOrigin, frameOrigin, loginCount) => {
         const { app, frame } = await startOnLoginPage([ADA], pageOrigin);
 
-        expect(await createLoginFrame(app, frame.pageId, frameOrigin, false).focusField()).toBeNull();
+        expect(await createLoginFrame(app, frame.pageId, frameOrigin, false).listOffers()).toHaveLength(loginCount);
     });
 
-    it('offers logins to a same-origin frame', async () => {
+    it('offers nothing to a frame with an opaque origin', async () => {
         const { app, frame } = await startOnLoginPage([ADA]);
 
-        expect(await createLoginFrame(app, frame.pageId, ORIGIN, false).listOffers()).toHaveLength(1);
+        expect(await createLoginFrame(app, frame.pageId, 'null', false).focusField()).toBeNull();
+    });
+
+    it("keeps a frame's request when another frame reports its blur late", async () => {
+        const { app, frame } = await startOnLoginPage([ADA]);
+        const request = await createLoginFrame(app, frame.pageId, 'https://other.org', false).focusField();
+
+        await frame.postSignal('loginFieldBlurred');
+
+        expect(selectVisibleFillRequest(app.getState())).toBe(request);
     });
 });
 

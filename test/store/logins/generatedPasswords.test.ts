@@ -41,6 +41,32 @@ describe('a generated password', () => {
         expect(await readCredentials(app, spaceId)).toEqual([{ ...ADA, password }]);
     });
 
+    it('is used again when the site shows the form again', async () => {
+        const { app, frame, password } = await startWithGeneratedPassword([]);
+        app.engine.finishLoad(frame.pageId, `${ADA.origin}/join`);
+
+        await app.dispatch(fillGeneratedPassword(await frame.focusField({ role: 'newPassword' })));
+
+        expect(frame.listReplies()).toMatchObject([{ password }, { password }]);
+    });
+
+    it('is not used again once the site has accepted it', async () => {
+        const { app, frame, password } = await startWithGeneratedPassword([ADA]);
+        await frame.submitForm({ newPassword: password });
+
+        await app.dispatch(fillGeneratedPassword(await frame.focusField({ role: 'newPassword' })));
+
+        expect(frame.listReplies()[1].password).not.toBe(password);
+    });
+
+    it('is deleted when the user saves another password for its form', async () => {
+        const { app, frame } = await startWithGeneratedPassword([]);
+
+        await app.dispatch(acceptSaveOffer(await frame.submitForm({ username: 'ada', newPassword: 'typed' })));
+
+        expect(listKeystoreValues(app)).toEqual(['typed']);
+    });
+
     it('is not filled if it cannot be stored', async () => {
         const { app, frame } = await startOnLoginPage();
         jest.spyOn(app.services.secretStore, 'writeSecret').mockRejectedValue(new Error('Keystore failure'));

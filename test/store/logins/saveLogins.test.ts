@@ -3,14 +3,21 @@ import { selectVisibleSaveOffer } from '../../../src/store/logins/loginSelectors
 import { addLogin } from '../../../src/store/logins/manageThunks';
 import {
     acceptSaveOffer,
-    changeOfferedUsername,
     declineSaveOffer,
     excludeOfferedOrigin,
     removeExclusion,
 } from '../../../src/store/logins/saveThunks';
 import { destroyPages } from '../../../src/store/pages/pageLifecycle';
 import { openLoadedTab } from '../../fixtures/browsing';
-import { ADA, BOB, createLoginFrame, ORIGIN, readCredentials, startOnLoginPage } from '../../fixtures/logins';
+import {
+    ADA,
+    BOB,
+    createLoginFrame,
+    ORIGIN,
+    readCredentials,
+    SIGN_IN_FORM,
+    startOnLoginPage,
+} from '../../fixtures/logins';
 
 const SIGN_IN = { username: ADA.username, currentPassword: ADA.password };
 const ADA_ON_WWW = { ...ADA, origin: 'https://www.example.com' };
@@ -67,12 +74,31 @@ describe('the offer after a submission', () => {
         expect(await frame.submitForm(SIGN_IN)).toMatchObject({ updatedLoginId: loginIds[0] });
     });
 
-    it('is absent for a cross-origin frame', async () => {
+    it("names a frame's own origin", async () => {
         const { app, frame } = await startOnLoginPage();
 
-        expect(
-            await createLoginFrame(app, frame.pageId, 'https://other.org', false).submitForm(SIGN_IN),
-        ).toBeUndefined();
+        const offer = await createLoginFrame(app, frame.pageId, 'https://other.org', false).submitForm(SIGN_IN);
+
+        expect(offer.origin).toBe('https://other.org');
+    });
+
+    it('is absent for a second secret after a saved password', async () => {
+        const { frame } = await startOnLoginPage([ADA]);
+        await frame.submitForm(SIGN_IN);
+        const form = { ...SIGN_IN_FORM, hasUsernameField: false, passwordFieldName: 'word' };
+
+        expect(await frame.submitForm({ form, currentPassword: 'otter' })).toBeUndefined();
+    });
+
+    it('still waits after the page signs in to another site', async () => {
+        const { app, frame } = await startOnLoginPage();
+        const offer = await frame.submitForm(SIGN_IN);
+
+        app.dispatch(
+            declineSaveOffer(await createLoginFrame(app, frame.pageId, 'https://other.org').submitForm(SIGN_IN)),
+        );
+
+        expect(getOffer(app)).toBe(offer);
     });
 
     it('is absent for a hidden page', async () => {
@@ -124,6 +150,33 @@ describe('the offer after a submission', () => {
     });
 });
 
+describe('the account of a form with no username', () => {
+    const CHANGE = { currentPassword: BOB.password, newPassword: 'new' };
+    const BOTH_CHOICES = { accountChoices: [{ username: 'ada' }, { username: 'bob' }] };
+    const NEW_LOGIN = { username: '', updatedLoginId: null, accountChoices: [] };
+
+    it.each([
+        ['has the old password, despite a hint', [ADA, BOB], 'ada', CHANGE, { username: 'bob' }],
+        ['is not the only saved one if its old password differs', [ADA], '', CHANGE, NEW_LOGIN],
+        ['is not the hinted one if its old password differs', [ADA], 'ada', CHANGE, NEW_LOGIN],
+        ['is a hinted one that is not saved', [ADA], 'carol', CHANGE, { ...NEW_LOGIN, username: 'carol' }],
+        [
+            'is a choice if two have the old password',
+            [{ ...ADA, password: BOB.password }, BOB],
+            '',
+            CHANGE,
+            BOTH_CHOICES,
+        ],
+        ['is a choice in a reset, despite a hint', [ADA, BOB], 'ada', { newPassword: 'new' }, BOTH_CHOICES],
+        ['is a choice in a sign-in with an unknown password', [ADA, BOB], '', { currentPassword: 'new' }, BOTH_CHOICES],
+    ])('%s', async (_case, savedLogins, hintedUsername, submission, expectedOffer) => {
+        const { frame } = await startOnLoginPage(savedLogins);
+        await frame.submitForm({ username: hintedUsername });
+
+        expect(await frame.submitForm(submission)).toMatchObject(expectedOffer);
+    });
+});
+
 describe('answering an offer', () => {
     it.each([
         ['navigates', (app, pageId) => app.engine.finishLoad(pageId, 'https://app.other.org/')],
@@ -142,7 +195,7 @@ describe('answering an offer', () => {
     it('updates the account that the user names when the form had no username', async () => {
         const { app, spaceId, frame } = await startOnLoginPage([ADA, BOB]);
 
-        await app.dispatch(changeOfferedUsername(await frame.submitForm({ newPassword: 'new' }), 'bob'));
+        await app.dispatch(acceptSaveOffer(await frame.submitForm({ newPassword: 'new' }), { username: 'bob' }));
         await app.dispatch(acceptSaveOffer(getOffer(app)));
 
         expect(await readCredentials(app, spaceId)).toEqual([ADA, { ...BOB, password: 'new' }]);
@@ -192,6 +245,14 @@ describe('answering an offer', () => {
         await app.dispatch(excludeOfferedOrigin(await frame.submitForm(SIGN_IN)));
 
         expect(await frame.submitForm({ ...SIGN_IN, username: 'bob' })).toBeUndefined();
+    });
+
+    it('still offers an update after "Never for this site"', async () => {
+        const { app, frame, loginIds } = await startOnLoginPage([BOB]);
+
+        await app.dispatch(excludeOfferedOrigin(await frame.submitForm(SIGN_IN)));
+
+        expect(await frame.submitForm({ ...SIGN_IN, username: 'bob' })).toMatchObject({ updatedLoginId: loginIds[0] });
     });
 
     it('asks again once "Never for this site" is undone', async () => {
