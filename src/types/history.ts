@@ -19,4 +19,20 @@ export type HistoryTimeRange = 'hour' | 'day' | 'week' | 'all';
 export type HistorySelection =
     | { kind: 'entry'; entryId: number }
     | { kind: 'site'; site: string }
+    | { kind: 'expired'; cutoffTime: number }
     | { kind: 'timeRange'; timeRange: HistoryTimeRange };
+
+/** How long a Space keeps its history and archived tabs. */
+export type RetentionPeriod = 'month' | 'year' | 'forever';
+
+/** A Space that keeps everything has none. */
+export interface RetentionPolicy {
+    spaceId: string;
+    period: Exclude<RetentionPeriod, 'forever'>;
+    /** The clock's reading at the last check. */
+    checkedAt: number;
+    /** The sum of the gaps between checks that were too long to trust. Nothing ages during them. */
+    uncountedMs: number;
+    /** When the latest such gap ended. */
+    gapEndedAt: number;
+}

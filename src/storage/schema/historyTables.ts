@@ -1,4 +1,5 @@
 import type { Generated } from 'kysely';
+import type { RetentionPolicy } from '../../types/history';
 
 /** The columns that a visit changes. */
 interface VisitColumns {
@@ -15,4 +16,5 @@ export interface HistoryTables {
     historySnapshots: VisitColumns & { entryId: number };
     /** A favicon exists only while its Space has an entry with the same `host`. */
     favicons: { spaceId: string; host: string; dataUri: string };
+    retentionPolicies: RetentionPolicy;
 }
