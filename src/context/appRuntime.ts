@@ -1,4 +1,5 @@
 import { createDatabase } from '../storage/database';
+import { createMonitoredConnection } from '../storage/recovery/openDatabase';
 import { createAppStore } from '../store/app/createAppStore';
 import { prepareLaunch } from '../store/app/prepareLaunch';
 import { storeEffects } from '../store/app/storeEffects';
@@ -12,13 +13,13 @@ import type { Unsubscribe } from '../types/subscription';
 /** The app without its views: the store and the effects that run on it. */
 export interface AppRuntime extends ThunkDependencies {
     store: AppStore;
-    /** Ends with `launch.status` ready or failed. May be called again after a failure. */
+    /** Sets `launch.status`. May be called again unless that is `ready`. */
     startApp(): Promise<void>;
     stopApp(): void;
 }
 
 export function createAppRuntime(services: Services): AppRuntime {
-    const dependencies = { services, database: createDatabase(services.sqlConnection) };
+    const dependencies = { services, database: createDatabase(createMonitoredConnection(services)) };
     const store = createAppStore(dependencies);
     let stopEffects: Unsubscribe | undefined;
 
@@ -27,11 +28,11 @@ export function createAppRuntime(services: Services): AppRuntime {
         store,
         async startApp() {
             store.dispatch(launchStatusChanged('loading'));
-            const failure = await store.dispatch(prepareLaunch());
-            if (!failure) {
+            const status = await store.dispatch(prepareLaunch());
+            if (status === 'ready') {
                 stopEffects = startEffects(store, dependencies, [...storeEffects, ...syncEffects]);
             }
-            store.dispatch(launchStatusChanged(failure ?? 'ready'));
+            store.dispatch(launchStatusChanged(status));
         },
         stopApp: () => stopEffects?.(),
     };

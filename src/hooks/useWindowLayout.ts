@@ -11,7 +11,10 @@ export function useWindowLayout(): WindowLayout {
     const size = useSafeAreaFrame();
     const insets = useSafeAreaInsets();
     const fold = useAppSelector(state => state.layout.fold);
-    const hasSplitView = useAppSelector(state => selectCurrentSplitGroup(state) !== undefined);
+    // A dialog of the launch screen has no current Space.
+    const hasSplitView = useAppSelector(
+        state => state.launch.status === 'ready' && selectCurrentSplitGroup(state) !== undefined,
+    );
     const isSidebarOpen = useAppSelector(state => state.browser.isSidebarOpen);
     const isSidebarCollapsed = useAppSelector(state => state.settings.isSidebarCollapsed);
     return useMemo(

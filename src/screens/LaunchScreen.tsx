@@ -1,13 +1,20 @@
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { BareScreen } from '../components/BareScreen';
+import { OverlayHost } from '../components/OverlayHost';
+import { DamagedDataView } from '../components/recovery/DamagedDataView';
+import { RecoveryReportView } from '../components/recovery/RecoveryReportView';
 import { StatusBody } from '../components/StatusBody';
 import { type StatusMessageProps } from '../components/StatusMessage';
 import { usePalette } from '../context/PaletteContext';
-import { useSafeAreaPadding } from '../hooks/useSafeAreaPadding';
-import type { LaunchFailure } from '../store/ui/launchSlice';
+import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { dismissRecoveryReport, quarantineDatabase } from '../store/app/recoveryThunks';
+import type { LaunchFailure, LaunchStatus } from '../store/ui/launchSlice';
+import { SPACING } from '../theme/tokens';
 
 const ENGINE_NAME = Platform.OS === 'ios' ? 'iOS' : 'Android System WebView';
 
@@ -31,23 +38,64 @@ const FAILURE_MESSAGES: Record<LaunchFailure, StatusMessageProps> = {
 };
 
 interface LaunchScreenProps {
-    status: 'loading' | LaunchFailure;
+    status: Exclude<LaunchStatus, 'ready'>;
     onRetry: () => Promise<void>;
 }
 
-/** Continues the native launch screen's background while the app loads, and explains a failed launch. */
-export function LaunchScreen({ status, onRetry }: LaunchScreenProps): ReactNode {
+function RecoveryProgress(): ReactNode {
     const palette = usePalette();
-    const safeAreaPadding = useSafeAreaPadding();
     return (
-        <View style={[styles.screen, safeAreaPadding, { backgroundColor: palette.background }]}>
-            {status !== 'loading' && (
-                <StatusBody {...FAILURE_MESSAGES[status]} action={{ label: 'Try Again', onPress: onRetry }} />
-            )}
+        <View style={styles.progress}>
+            <ActivityIndicator size="large" color={palette.accent} />
+            <AppText variant="heading" isCentered>
+                Recovering your data…
+            </AppText>
         </View>
     );
 }
 
+function LaunchContent({ status, onRetry }: LaunchScreenProps): ReactNode {
+    const dispatch = useAppDispatch();
+    const report = useAppSelector(state => state.launch.recoveryReport);
+    const [isRecovering, setIsRecovering] = useState(false);
+
+    const recoverData = async (): Promise<void> => {
+        setIsRecovering(true);
+        await dispatch(quarantineDatabase());
+        await onRetry();
+        setIsRecovering(false);
+    };
+    const continueLaunch = async (): Promise<void> => {
+        await dispatch(dismissRecoveryReport());
+        await onRetry();
+    };
+
+    if (isRecovering) {
+        return <RecoveryProgress />;
+    }
+    switch (status) {
+        case 'loading':
+            return null;
+        case 'damagedData':
+            return <DamagedDataView onRetry={onRetry} onRecover={recoverData} />;
+        case 'recovered':
+            return report && <RecoveryReportView report={report} onContinue={continueLaunch} />;
+        default:
+            return <StatusBody {...FAILURE_MESSAGES[status]} action={{ label: 'Try Again', onPress: onRetry }} />;
+    }
+}
+
+/** Continues the native launch screen's background while the app loads, and explains a launch that stops. */
+export function LaunchScreen(props: LaunchScreenProps): ReactNode {
+    return (
+        <OverlayHost>
+            <BareScreen>
+                <LaunchContent {...props} />
+            </BareScreen>
+        </OverlayHost>
+    );
+}
+
 const styles = StyleSheet.create({
-    screen: { flex: 1 },
+    progress: { flex: 1, justifyContent: 'center', gap: SPACING.lg, padding: SPACING.xl },
 });

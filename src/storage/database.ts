@@ -2,13 +2,16 @@ import { Kysely, sql } from 'kysely';
 import type { SqlConnection } from '../types/persistence';
 import type { Migration } from './migrations';
 import type { HistoryTables } from './schema/historyTables';
+import type { LinkTables } from './schema/linkTables';
 import type { LoginTables } from './schema/loginTables';
 import type { PermissionTables } from './schema/permissionTables';
 import type { RecordTables } from './schema/recordTables';
+import type { RecoveryTables } from './schema/recoveryTables';
 import type { SyncTables } from './schema/syncTables';
 import { createSqliteDialect } from './sqliteDialect';
 
-export interface DatabaseSchema extends RecordTables, HistoryTables, LoginTables, PermissionTables, SyncTables {}
+export interface DatabaseSchema
+    extends RecordTables, HistoryTables, LinkTables, LoginTables, PermissionTables, RecoveryTables, SyncTables {}
 
 /** The database, or a transaction on it. Inside a transaction use only its handle: the other one waits forever. */
 export type Database = Kysely<DatabaseSchema>;
@@ -32,9 +35,17 @@ export function createDatabase(sqlConnection: SqlConnection): Database {
     return new Kysely({ dialect: createSqliteDialect(sqlConnection) });
 }
 
-async function readFormatVersion(database: Database): Promise<number> {
+export async function readFormatVersion(database: Database): Promise<number> {
     const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(database);
     return rows[0].user_version;
+}
+
+/** Applies those of `migrations` that the database lacks. */
+export async function applyMigrations(transaction: Database, migrations: readonly Migration[]): Promise<void> {
+    for (const statement of migrations.slice(await readFormatVersion(transaction)).flat()) {
+        await sql.raw(statement).execute(transaction);
+    }
+    await sql`pragma user_version = ${sql.lit(migrations.length)}`.execute(transaction);
 }
 
 /** Configures the connection and applies the missing migrations. Writes nothing to an unreadable or newer file. */
@@ -46,15 +57,9 @@ export async function prepareDatabase(database: Database, migrations: readonly M
     for (const pragma of CONNECTION_PRAGMAS) {
         await sql.raw(`pragma ${pragma}`).execute(database);
     }
-    if (formatVersion === migrations.length) {
-        return;
+    if (formatVersion < migrations.length) {
+        await database.transaction().execute(transaction => applyMigrations(transaction, migrations));
     }
-    await database.transaction().execute(async transaction => {
-        for (const statement of migrations.slice(formatVersion).flat()) {
-            await sql.raw(statement).execute(transaction);
-        }
-        await sql`pragma user_version = ${sql.lit(migrations.length)}`.execute(transaction);
-    });
 }
 
 /** Call after deleting sensitive rows, outside any transaction: the log keeps their text until it is truncated. */

@@ -55,9 +55,9 @@ export async function moveToBackground(app: TestApp) {
     await waitUntilIdle();
 }
 
-/** The raw content of the database, its write-ahead log and the key-value store, for byte searches. */
+/** The raw content of the database, its write-ahead log, a quarantined one and the key-value store, for byte searches. */
 export function readStoredText({ disk }: TestApp) {
-    const filePaths = [disk.databasePath, `${disk.databasePath}-wal`].filter(existsSync);
+    const filePaths = ['', '-wal', '.damaged'].map(suffix => disk.databasePath + suffix).filter(existsSync);
     return [...filePaths.map(filePath => readFileSync(filePath, 'utf8')), ...disk.keyValues.values()].join('\n');
 }
 

@@ -1,33 +1,33 @@
 import { documentStartScript } from '../../generated/documentStartScript';
-import { NewerDatabaseError, prepareDatabase } from '../../storage/database';
-import { MIGRATIONS } from '../../storage/migrations';
+import { NewerDatabaseError } from '../../storage/database';
 import { readLaunchRecords } from '../../storage/records';
-import { readSelection, readSettings } from '../../storage/settings';
+import { isDatabaseDamaged, openDatabase } from '../../storage/recovery/openDatabase';
+import { readRecoveryReport } from '../../storage/recovery/recoveryReport';
+import { hasStoredItems, readSelection, readSettings } from '../../storage/settings';
 import { readUnconfirmedDeletions } from '../../storage/spaceDeletions';
 import { logError } from '../../utils/log';
 import { createFirstLaunchRecords } from '../../utils/records/spaces';
 import type { AppThunk } from '../core/types';
+import { noticeShown } from '../notice/noticeSlice';
 import { loadSitePermissions } from '../permissions/loadSitePermissions';
 import { commitChanges } from '../records/commitChanges';
 import { recordsLoaded } from '../records/recordsReducer';
 import { selectionLoaded, spaceShown } from '../selection/selectionSlice';
 import { settingsChanged } from '../settings/settingsSlice';
 import { selectCurrentSpaceId, selectSpaces } from '../spaces/spaceSelectors';
-import { engineInitialized, type LaunchFailure } from '../ui/launchSlice';
+import { engineInitialized, recoveryReportLoaded, type LaunchStatus } from '../ui/launchSlice';
+import { recoverLostSpaces } from './recoverSpaces';
 import { finishSpaceDeletions } from './spaceDeletion';
 
+const AUTO_ARCHIVE_PAUSED_MESSAGE =
+    "Atoll couldn't read your settings. It won't archive unused tabs until you choose a time in Settings.";
+
 function loadStoredData(): AppThunk<Promise<void>> {
-    return async (dispatch, getState, { database, services }) => {
-        await prepareDatabase(database, MIGRATIONS);
+    return async (dispatch, _getState, { database, services }) => {
+        await openDatabase(database, services);
         dispatch(recordsLoaded(await readLaunchRecords(database)));
         dispatch(settingsChanged(await readSettings(services.keyValueStore)));
         dispatch(selectionLoaded(await readSelection(services.keyValueStore)));
-        await dispatch(loadSitePermissions());
-        const isFirstLaunch = getState().records.spaces.size === 0;
-        if (isFirstLaunch && !(await dispatch(commitChanges(createFirstLaunchRecords, { origin: 'passive' })))) {
-            throw new Error('Failed to store the first-launch records');
-        }
-        dispatch(spaceShown(selectCurrentSpaceId(getState())));
     };
 }
 
@@ -35,13 +35,40 @@ function loadStoredData(): AppThunk<Promise<void>> {
 function initializeEngine(): AppThunk<Promise<boolean>> {
     return async (dispatch, _getState, { services }) => {
         try {
-            const { missingFeatures, hasSystemFindBar } = await services.webEngine.initialize(documentStartScript);
-            dispatch(engineInitialized({ hasSystemFindBar }));
-            return missingFeatures.length === 0;
+            const { missingFeatures, ...capabilities } = await services.webEngine.initialize(documentStartScript);
+            if (missingFeatures.length > 0) {
+                return false;
+            }
+            dispatch(engineInitialized(capabilities));
+            return true;
         } catch (error) {
             logError('Failed to initialize the web engine', error);
             return false;
         }
+    };
+}
+
+function prepareFirstLaunch(): AppThunk<Promise<void>> {
+    return async (dispatch, _getState, { services }) => {
+        if (!(await hasStoredItems(services.keyValueStore))) {
+            await services.secretStoreMaintenance.markNewInstallation();
+        }
+        if (!(await dispatch(commitChanges(createFirstLaunchRecords, { origin: 'passive' })))) {
+            throw new Error('Failed to store the first-launch records');
+        }
+    };
+}
+
+/** Needs the engine: a database with no Space is a first launch only if there is no data store either. */
+function prepareSpaces(): AppThunk<Promise<void>> {
+    return async (dispatch, getState, { database }) => {
+        await dispatch(recoverLostSpaces());
+        if (getState().records.spaces.size === 0) {
+            await dispatch(prepareFirstLaunch());
+        }
+        await dispatch(loadSitePermissions());
+        dispatch(spaceShown(selectCurrentSpaceId(getState())));
+        dispatch(recoveryReportLoaded(await readRecoveryReport(database)));
     };
 }
 
@@ -68,19 +95,35 @@ function deleteOrphanedData(): AppThunk<Promise<void>> {
     };
 }
 
-/** Loads the stored data and readies the engine. Resolves null on success. Cleans up only after a successful read. */
-export function prepareLaunch(): AppThunk<Promise<LaunchFailure | null>> {
-    return async dispatch => {
-        try {
-            await dispatch(loadStoredData());
-        } catch (error) {
-            logError('Failed to load the stored data', error);
-            return error instanceof NewerDatabaseError ? 'newerData' : 'unreadableData';
-        }
-        if (!(await dispatch(initializeEngine()))) {
+function runLaunchSteps(): AppThunk<Promise<LaunchStatus>> {
+    return async (dispatch, getState) => {
+        await dispatch(loadStoredData());
+        if (!getState().launch.isEngineInitialized && !(await dispatch(initializeEngine()))) {
             return 'unsupportedEngine';
         }
+        await dispatch(prepareSpaces());
+        if (getState().launch.recoveryReport) {
+            return 'recovered';
+        }
         await dispatch(deleteOrphanedData());
-        return null;
+        if (getState().settings.autoArchiveLimit === 'paused') {
+            dispatch(noticeShown({ message: AUTO_ARCHIVE_PAUSED_MESSAGE }));
+        }
+        return 'ready';
+    };
+}
+
+/** Loads the stored data and readies the engine. Cleans up only after a successful read. */
+export function prepareLaunch(): AppThunk<Promise<LaunchStatus>> {
+    return async (dispatch, _getState, { database }) => {
+        try {
+            return await dispatch(runLaunchSteps());
+        } catch (error) {
+            logError('Failed to load the stored data', error);
+            if (error instanceof NewerDatabaseError) {
+                return 'newerData';
+            }
+            return (await isDatabaseDamaged(database)) ? 'damagedData' : 'unreadableData';
+        }
     };
 }

@@ -14,6 +14,7 @@ import {
 import { RefusalError } from '../../utils/refusalError';
 import { SPACE_DATA_OWNERS } from '../backup/spaceDataOwners';
 import type { AppThunk, RootState } from '../core/types';
+import { deleteOrphanedSecrets } from '../logins/secretMaintenance';
 import { noticeShown } from '../notice/noticeSlice';
 import { wipeDataStore } from '../pages/pageLifecycle';
 import { commitChanges } from '../records/commitChanges';
@@ -53,7 +54,12 @@ function attemptSteps(steps: readonly AppThunk<Promise<void>>[]): AppThunk<Promi
 function listDeletionSteps(state: RootState, { spaceId, dataStoreId }: SpaceDeletionRow): AppThunk<Promise<void>>[] {
     // Sync can bring a deleted Space back, with a new data store. The rows under its id are then in use again.
     const owners = selectSpace(state, spaceId) ? [] : SPACE_DATA_OWNERS;
-    return [wipeDataStore(dataStoreId), ...owners.flatMap(owner => owner.deleteItems?.(spaceId) ?? [])];
+    return [
+        wipeDataStore(dataStoreId),
+        ...owners.flatMap(owner => owner.deleteItems?.(spaceId) ?? []),
+        // A password whose row a recovery lost may have been this Space's.
+        deleteOrphanedSecrets(),
+    ];
 }
 
 function removeDeletionMarker(spaceId: string): AppThunk<Promise<void>> {

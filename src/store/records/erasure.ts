@@ -13,9 +13,11 @@ export const ERASURE_FAILURE_MESSAGE =
  * Resolves false after a failure, which leaves the erasure pending.
  */
 export function finishPendingErasure(): AppThunk<Promise<boolean>> {
-    return async (_dispatch, _getState, { database }) => {
+    return async (_dispatch, _getState, { database, services }) => {
         try {
             if (await isErasurePending(database)) {
+                // A damaged database that a recovery set aside has the deleted text too.
+                await services.databaseQuarantine.deleteQuarantinedDatabase();
                 await eraseDeletedText(database);
             } else {
                 await truncateWriteAheadLog(database);

@@ -1,26 +1,45 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { RecoveryReport } from '../../types/recovery';
+import type { EngineCapabilities } from '../../types/webEngine';
 
 export type LaunchFailure = 'unreadableData' | 'newerData' | 'unsupportedEngine';
 
-interface LaunchState {
-    status: 'loading' | 'ready' | LaunchFailure;
-    hasSystemFindBar: boolean;
+/** With `damagedData` the user can start a recovery, and with `recovered` its report waits to be read. */
+export type LaunchStatus = 'loading' | 'ready' | 'damagedData' | 'recovered' | LaunchFailure;
+
+type EngineFeatures = Omit<EngineCapabilities, 'missingFeatures'>;
+
+interface LaunchState extends EngineFeatures {
+    status: LaunchStatus;
+    isEngineInitialized: boolean;
+    recoveryReport: RecoveryReport | null;
 }
 
-const initialState: LaunchState = { status: 'loading', hasSystemFindBar: false };
+const initialState: LaunchState = {
+    status: 'loading',
+    isEngineInitialized: false,
+    hasSystemFindBar: false,
+    canToggleSystemAutofill: false,
+    recoveryReport: null,
+};
 
 const launchSlice = createSlice({
     name: 'launch',
     initialState,
     reducers: {
-        launchStatusChanged(state, action: PayloadAction<LaunchState['status']>) {
+        launchStatusChanged(state, action: PayloadAction<LaunchStatus>) {
             state.status = action.payload;
         },
-        engineInitialized(state, action: PayloadAction<{ hasSystemFindBar: boolean }>) {
-            state.hasSystemFindBar = action.payload.hasSystemFindBar;
+        engineInitialized: (state, action: PayloadAction<EngineFeatures>) => ({
+            ...state,
+            ...action.payload,
+            isEngineInitialized: true,
+        }),
+        recoveryReportLoaded(state, action: PayloadAction<RecoveryReport | null>) {
+            state.recoveryReport = action.payload;
         },
     },
 });
 
-export const { launchStatusChanged, engineInitialized } = launchSlice.actions;
+export const { launchStatusChanged, engineInitialized, recoveryReportLoaded } = launchSlice.actions;
 export const launchReducer = launchSlice.reducer;

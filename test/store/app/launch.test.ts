@@ -31,7 +31,7 @@ describe('launch', () => {
     it('restores every field of a tab', async () => {
         const app = await startTestApp();
         const tab = {
-            ...createTodayTab(FIRST_SPACE_ID, 'https://mail.example/inbox', -(2 ** 52), 1_800_000_000_001),
+            ...createTodayTab(FIRST_SPACE_ID, 'https://mail.example/inbox', -(2 ** 52), 1_700_000_000_001),
             updatedAt: 1_800_000_000_002,
             changeId: 'change',
             zoom: 125,
@@ -90,7 +90,7 @@ describe('launch', () => {
 });
 
 describe.each([
-    ['is damaged', 'unreadableData', (bytes: Buffer) => bytes.fill(0xff, 0, 100)],
+    ['is damaged', 'damagedData', (bytes: Buffer) => bytes.fill(0xff, 0, 100)],
     // Bytes 60 to 63 of the file header hold `user_version`.
     ['comes from a newer version', 'newerData', (bytes: Buffer) => bytes.writeUInt32BE(99, 60)],
 ])('launch with a database that %s', (_description, expectedStatus, editFile) => {
