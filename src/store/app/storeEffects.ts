@@ -28,11 +28,13 @@ import { handlePopups } from '../popups/handlePopups';
 import { grantPermissions } from '../prompts/grantPermissions';
 import { queuePrompts } from '../prompts/queuePrompts';
 import { revokePermissions } from '../prompts/revokePermissions';
+import { clampFutureTimes } from '../records/clampFutureTimes';
 import { eraseInBackground } from '../records/erasure';
 import { persistSettings } from '../settings/persistSettings';
 import { recordActiveIndex } from '../splitGroups/recordActiveIndex';
 import { recordTabVisits } from '../tabs/recordTabVisits';
 import { trackFold } from '../ui/trackFold';
+import { copySpaces } from './recoverSpaces';
 
 /** Handlers run in this order. `trackPageState` is first, so that the others find an event's result in the state. */
 export const storeEffects: Effect[] = [
@@ -47,6 +49,8 @@ export const storeEffects: Effect[] = [
     wipePrivateStore,
     protectScreen,
     persistSettings,
+    copySpaces,
+    clampFutureTimes,
     autoArchiveTabs,
     recordHistory,
     recordFavicons,
