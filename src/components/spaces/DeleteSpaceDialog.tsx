@@ -14,6 +14,7 @@ const CONTENT_NOUNS: [keyof SpaceContentCounts, string][] = [
     ['historyEntryCount', 'visited page'],
     ['loginCount', 'saved login'],
     ['permissionCount', 'site setting'],
+    ['linkRuleCount', 'link rule'],
 ];
 
 interface DeleteSpaceDialogProps {

@@ -1,5 +1,6 @@
 import type { AppThunk } from '../core/types';
 import { historySpaceData } from '../history/historySpaceData';
+import { linkSpaceData } from '../links/linkSpaceData';
 import { loginSpaceData } from '../logins/loginSpaceData';
 import { permissionSpaceData } from '../permissions/permissionSpaceData';
 import type { SpaceContentCounts, SpaceDataOwner } from '../spaces/spaceDataOwner';
@@ -9,6 +10,7 @@ import { recordSpaceData } from '../tabs/recordSpaceData';
 export const SPACE_DATA_OWNERS: readonly SpaceDataOwner[] = [
     loginSpaceData,
     permissionSpaceData,
+    linkSpaceData,
     historySpaceData,
     recordSpaceData,
 ];

@@ -9,6 +9,7 @@ export interface SpaceContentCounts {
     historyEntryCount: number;
     loginCount: number;
     permissionCount: number;
+    linkRuleCount: number;
 }
 
 /** A domain that keeps data for each Space. */

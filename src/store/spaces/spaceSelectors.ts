@@ -49,11 +49,19 @@ export function selectCurrentColor(state: RootState): string {
         : selectSpaceTheme(state, selectCurrentSpaceId(state)).sidebarColor;
 }
 
-const selectNameBySpaceId = createSelector([selectSpaces], buildDistinctNames);
+/** The Spaces with equal names numbered, for display only: never commit one. */
+export const selectDisplayedSpaces = createSelector([selectSpaces], (spaces): Space[] => {
+    const nameById = buildDistinctNames(spaces);
+    return spaces.map(space => ({ ...space, name: nameById.get(space.id) ?? space.name }));
+});
+
+export function selectDisplayedSpace(state: RootState, spaceId: string | undefined): Space | undefined {
+    return selectDisplayedSpaces(state).find(({ id }) => id === spaceId);
+}
 
 /** The name to show for a Space. Unlike `Space.name`, no other Space has it. Empty if the Space is deleted. */
 export function selectSpaceName(state: RootState, spaceId: string): string {
-    return selectNameBySpaceId(state).get(spaceId) ?? '';
+    return selectDisplayedSpace(state, spaceId)?.name ?? '';
 }
 
 /** The user-facing name of a scope. */
