@@ -13,6 +13,7 @@ import { ClearHistorySheet } from '../screens/ClearHistorySheet';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { LaunchScreen } from '../screens/LaunchScreen';
 import { LicenseNoticeScreen } from '../screens/LicenseNoticeScreen';
+import { LinkRulesScreen } from '../screens/LinkRulesScreen';
 import { LoginDetailsScreen } from '../screens/LoginDetailsScreen';
 import { LoginEditorScreen } from '../screens/LoginEditorScreen';
 import { LoginExclusionsScreen } from '../screens/LoginExclusionsScreen';
@@ -70,6 +71,7 @@ function ScreenStack(): ReactNode {
             <Stack.Screen name="Browser" component={BrowserScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="LicenseNotice" component={LicenseNoticeScreen} />
+            <Stack.Screen name="LinkRules" component={LinkRulesScreen} />
             <Stack.Screen name="LoginDetails" component={LoginDetailsScreen} />
             <Stack.Screen name="LoginEditor" component={LoginEditorScreen} />
             <Stack.Screen name="LoginExclusions" component={LoginExclusionsScreen} />

@@ -15,7 +15,7 @@ import { useServices } from '../context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { requestDefaultBrowserRole } from '../store/links/defaultBrowser';
 import { settingsChanged } from '../store/settings/settingsSlice';
-import { selectSpaces } from '../store/spaces/spaceSelectors';
+import { selectDisplayedSpaces } from '../store/spaces/spaceSelectors';
 import type { ScreenProps } from '../types/routes';
 import type { AutoArchiveLimit } from '../types/settings';
 
@@ -35,7 +35,7 @@ const PAUSED_CHOICES: Choice<AutoArchiveLimit>[] = [
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
     const dispatch = useAppDispatch();
     const { externalApps } = useServices();
-    const spaces = useAppSelector(selectSpaces);
+    const spaces = useAppSelector(selectDisplayedSpaces);
     const autoArchiveLimit = useAppSelector(state => state.settings.autoArchiveLimit);
 
     return (

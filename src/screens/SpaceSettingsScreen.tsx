@@ -2,6 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Clock from 'lucide-react-native/icons/clock';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Link from 'lucide-react-native/icons/link';
 import Palette from 'lucide-react-native/icons/palette';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode } from 'react';
@@ -20,6 +21,7 @@ import type { ScreenProps } from '../types/routes';
 const DATA_LINKS = [
     { routeName: 'Passwords', title: 'Passwords', icon: KeyRound },
     { routeName: 'SitePermissions', title: 'Site Settings', icon: SlidersHorizontal },
+    { routeName: 'LinkRules', title: 'Link Rules', icon: Link },
     { routeName: 'History', title: 'History', icon: Clock },
     { routeName: 'Archive', title: 'Archive', icon: Archive },
     { routeName: 'Bookmarks', title: 'Import or Export Bookmarks', icon: Bookmark },

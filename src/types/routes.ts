@@ -37,6 +37,7 @@ export type RouteParams = {
     /** Creates a Space when `spaceId` is absent. */
     SpaceEditor: { spaceId?: string };
     SpaceSettings: { spaceId: string };
+    LinkRules: { spaceId: string };
     ThemeStudio: { spaceId: string };
     Appearance: undefined;
     Settings: undefined;

@@ -7,6 +7,7 @@ import { loginsReducer } from '../logins/loginsSlice';
 import { totpLinkReducer } from '../logins/totpLinkSlice';
 import { noticeReducer } from '../notice/noticeSlice';
 import { pagesReducer } from '../pages/pagesSlice';
+import { redirectChainsReducer } from '../pages/redirectChains';
 import { readerReducer } from '../pageTools/readerSlice';
 import { toolPanelReducer } from '../pageTools/toolPanelSlice';
 import { translationsReducer } from '../pageTools/translationsSlice';
@@ -19,6 +20,7 @@ import { selectionReducer } from '../selection/selectionSlice';
 import { settingsReducer } from '../settings/settingsSlice';
 import { sidebarReducer } from '../sidebar/sidebarSlice';
 import { syncReducer } from '../syncStatus/syncSlice';
+import { browserRevealReducer } from '../ui/browserRevealSlice';
 import { browserReducer } from '../ui/browserSlice';
 import { launchReducer } from '../ui/launchSlice';
 import { layoutReducer } from '../ui/layoutSlice';
@@ -28,6 +30,7 @@ export const rootReducer = combineReducers({
     browser: browserReducer,
     downloads: downloadsReducer,
     history: reduceHistory,
+    isBrowserRevealPending: browserRevealReducer,
     launch: launchReducer,
     layout: layoutReducer,
     logins: loginsReducer,
@@ -40,6 +43,7 @@ export const rootReducer = combineReducers({
     prompts: promptsReducer,
     readerPageIds: readerReducer,
     records: reduceRecords,
+    redirectChains: redirectChainsReducer,
     selection: selectionReducer,
     settings: settingsReducer,
     sharedLinks: sharedLinksReducer,

@@ -10,12 +10,14 @@ import { recordHistory } from '../history/recordHistory';
 import { handleExternalNavigations } from '../links/handleExternalNavigations';
 import { handleLinkPresses } from '../links/handleLinkPresses';
 import { receiveSharedLinks } from '../links/receiveSharedLinks';
+import { publishSpaceShortcuts } from '../links/spaceShortcuts';
 import { handleLoginMessages } from '../logins/handleLoginMessages';
 import { recoverInterruptedLoginWrites } from '../logins/loginQueue';
 import { lockPasswordsInBackground } from '../logins/passwordLock';
 import { migrateKeystoreItems } from '../logins/secretMaintenance';
 import { activateVisiblePages } from '../pages/activateVisiblePages';
 import { reconcilePages } from '../pages/reconcilePages';
+import { trackRedirectChains } from '../pages/redirectChains';
 import { trackPageState } from '../pages/trackPageState';
 import { endDocumentTools } from '../pageTools/endDocumentTools';
 import { pollLanguageDownloads } from '../pageTools/pollLanguageDownloads';
@@ -39,6 +41,7 @@ import { copySpaces } from './recoverSpaces';
 /** Handlers run in this order. `trackPageState` is first, so that the others find an event's result in the state. */
 export const storeEffects: Effect[] = [
     trackPageState,
+    trackRedirectChains,
     repairSelection,
     reconcilePages,
     activateVisiblePages,
@@ -66,6 +69,7 @@ export const storeEffects: Effect[] = [
     endDocumentTools,
     pollLanguageDownloads,
     receiveSharedLinks,
+    publishSpaceShortcuts,
     applyBlockingPolicy,
     discardPrivateChoices,
     queuePrompts,
