@@ -11,6 +11,7 @@ import { registerHttpAuthPage } from './pages/httpAuth';
 import { registerLinksPage } from './pages/links';
 import { registerPermissionsPage } from './pages/permissions';
 import { registerPopupSignInPages } from './pages/popupSignIn';
+import { registerSelfSignedSite } from './pages/selfSigned';
 import { registerSignInPage } from './pages/signIn';
 import { registerStoragePage } from './pages/storage';
 
@@ -31,6 +32,7 @@ export async function startTestSite(dataDirectory: string): Promise<string> {
     registerPopupSignInPages(site);
     registerSignInPage(site);
     registerStoragePage(site);
+    await registerSelfSignedSite(site);
     await site.ready();
 
     const portFilePath = path.join(dataDirectory, 'testSitePort.txt');

@@ -24,6 +24,7 @@ export function registerLinksPage(site: FastifyInstance): void {
                 <li><a href="/links/redirect">Redirect</a></li>
                 <li><a href="/links/loop">Redirect loop</a></li>
                 <li><a href="/links/error">Server error</a></li>
+                <li><a href="/self-signed">Self-signed certificate</a></li>
                 <li><a href="http://${TEST_UNSAFE_HOST}:${request.socket.localPort}/">Unsafe site</a></li>
             </ul>
             <form method="post" action="/links/form">
