@@ -13,6 +13,7 @@ import { ScrollBody } from '../components/ScrollBody';
 import { DeleteSpaceRow } from '../components/spaces/DeleteSpaceRow';
 import { SpaceBrowsingRows } from '../components/spaces/SpaceBrowsingRows';
 import { SpaceIcon } from '../components/spaces/SpaceIcon';
+import { SystemAutofillRow } from '../components/spaces/SystemAutofillRow';
 import { useAppDispatch } from '../hooks/storeHooks';
 import { useRouteSpace } from '../hooks/useRouteSpace';
 import { updateSpace } from '../store/spaces/spaceThunks';
@@ -66,6 +67,7 @@ export function SpaceSettingsScreen({ navigation, route }: ScreenProps<'SpaceSet
                     ))}
                 </RowGroup>
                 <SpaceBrowsingRows fields={space} onChangeFields={fields => dispatch(updateSpace(spaceId, fields))} />
+                <SystemAutofillRow spaceId={spaceId} />
                 <DeleteSpaceRow spaceId={spaceId} spaceName={space.name} />
             </ScrollBody>
         </ScreenFrame>

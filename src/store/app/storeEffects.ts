@@ -16,8 +16,10 @@ import { recoverInterruptedLoginWrites } from '../logins/loginQueue';
 import { lockPasswordsInBackground } from '../logins/passwordLock';
 import { migrateKeystoreItems } from '../logins/secretMaintenance';
 import { activateVisiblePages } from '../pages/activateVisiblePages';
+import { keepPageStates } from '../pages/keepPageStates';
 import { reconcilePages } from '../pages/reconcilePages';
 import { trackRedirectChains } from '../pages/redirectChains';
+import { applySystemAutofill } from '../pages/systemAutofill';
 import { trackPageState } from '../pages/trackPageState';
 import { endDocumentTools } from '../pageTools/endDocumentTools';
 import { pollLanguageDownloads } from '../pageTools/pollLanguageDownloads';
@@ -45,6 +47,8 @@ export const storeEffects: Effect[] = [
     repairSelection,
     reconcilePages,
     activateVisiblePages,
+    keepPageStates,
+    applySystemAutofill,
     mirrorPagesToTabs,
     recordTabVisits,
     handlePopups,
