@@ -19,6 +19,8 @@ export interface SkippedBookmark extends BookmarkLink {
 export interface ParsedBookmarks {
     nodes: BookmarkNode[];
     skippedEntries: SkippedBookmark[];
+    /** True if Atoll wrote the file, whose top-level links are then pins. */
+    isAtollExport: boolean;
 }
 
 /** What an import adds to a Space, and what it omits. */
@@ -27,4 +29,5 @@ export interface BookmarkImportSummary {
     /** Excludes the folder that receives the import. */
     folderCount: number;
     skippedEntries: SkippedBookmark[];
+    isAtollExport: boolean;
 }

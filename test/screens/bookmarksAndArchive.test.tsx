@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { FIRST_SPACE_ID } from '../../src/constants/recordIds';
 import { selectVisibleTabIds } from '../../src/store/tabs/tabSelectors';
-import { formatBookmarkHtml } from '../../src/utils/bookmarks/bookmarkHtml';
 import { expireTabs } from '../fixtures/archive';
-import { createLink, readSavedNodes } from '../fixtures/bookmarks';
+import { createLink, formatBrowserExport, readSavedNodes } from '../fixtures/bookmarks';
 import { addSpace } from '../fixtures/browsing';
 import { readOutline, startAppWithOutline } from '../fixtures/sidebar';
 import { captureWarnings } from '../support/expectedWarnings';
@@ -72,7 +71,7 @@ describe('the Archive screen', () => {
 });
 
 describe('the Bookmarks screen', () => {
-    const BOOKMARKS_HTML = formatBookmarkHtml([
+    const BOOKMARKS_HTML = formatBrowserExport([
         { name: 'Reading', children: [createLink('Mail'), createLink('News')] },
         { title: 'Print', url: 'javascript:print()' },
     ]);

@@ -38,13 +38,15 @@ function describeImport({ summary, spaceName, isImported }: BookmarkImportReport
     }
     const bookmarks = formatCount(linkCount, 'bookmark');
     const contents = folderCount === 0 ? bookmarks : `${bookmarks} and ${formatCount(folderCount, 'folder')}`;
+    const [readyMessage, importedMessage] = summary.isAtollExport
+        ? [`Ready to restore these pins and folders in ${spaceName}.`, `They are in the sidebar of ${spaceName}.`]
+        : [
+              `Ready to import into “${IMPORT_FOLDER_NAME}” in ${spaceName}.`,
+              `Open “${IMPORT_FOLDER_NAME}” in the sidebar of ${spaceName}.`,
+          ];
     return isImported
-        ? {
-              icon: CircleCheck,
-              title: `Imported ${contents}`,
-              message: `Open “${IMPORT_FOLDER_NAME}” in the sidebar of ${spaceName}.`,
-          }
-        : { icon: Bookmark, title: contents, message: `Ready to import into “${IMPORT_FOLDER_NAME}” in ${spaceName}.` };
+        ? { icon: CircleCheck, title: `Imported ${contents}`, message: importedMessage }
+        : { icon: Bookmark, title: contents, message: readyMessage };
 }
 
 function renderSkippedEntry({ title, url, reason }: SkippedBookmark): ReactNode {

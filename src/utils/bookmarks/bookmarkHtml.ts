@@ -11,6 +11,7 @@ const CHARACTERS_PER_CHUNK = 2 ** 17;
 /** Icons are most of a browser's export. Removing them is much faster than letting the parser scan them. */
 const ICON_ATTRIBUTE = / ICON="data:[^"]*"/g;
 
+/** An import recognizes Atoll's own files by this header, so it must not change. */
 const FILE_HEADER = `<!DOCTYPE NETSCAPE-Bookmark-file-1>
 <META HTTP-EQUIV="Content-Type" CONTENT="text/html; charset=UTF-8">
 <TITLE>Bookmarks</TITLE>
@@ -33,6 +34,12 @@ function describeWrongFormat(text: string): string {
 /** One title may hold U+FFFD, but in a file from another encoding it has replaced every non-ASCII character. */
 function hasLostNonAsciiText(text: string): boolean {
     return text.includes('\uFFFD') && !/[\u0080-\uFFFC]/.test(text);
+}
+
+/** Ignores whitespace, which an editor or a file transfer can change. */
+function hasAtollHeader(text: string): boolean {
+    const removeWhitespace = (html: string): string => html.replace(/\s/g, '');
+    return removeWhitespace(text.slice(0, 4 * FILE_HEADER.length)).startsWith(removeWhitespace(FILE_HEADER));
 }
 
 export function assertBookmarkFileSize(byteCount: number): void {
@@ -72,7 +79,8 @@ export async function parseBookmarkHtml(text: string, onProgress?: ProgressListe
     if (isTruncated) {
         skippedEntries.unshift({ title: 'The rest of the file', url: '', reason: 'truncatedFile' });
     }
-    return { nodes, skippedEntries };
+    // Other programs that write the same header also write a date on each entry.
+    return { nodes, skippedEntries, isAtollExport: hasAtollHeader(text) && !builder.hasMetadata };
 }
 
 /** U+FFFD is escaped so that an export never looks like a file from another encoding. */

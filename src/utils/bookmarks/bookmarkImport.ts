@@ -1,5 +1,11 @@
 import { IMPORT_FOLDER_NAME } from '../../constants/bookmarks';
-import type { BookmarkFolder, BookmarkImportSummary, BookmarkLink, ParsedBookmarks } from '../../types/bookmarks';
+import type {
+    BookmarkFolder,
+    BookmarkImportSummary,
+    BookmarkLink,
+    BookmarkNode,
+    ParsedBookmarks,
+} from '../../types/bookmarks';
 import type { Folder, RecordLists, Tab } from '../../types/records';
 import { groupByKey } from '../collections';
 import { getOrderAfterAll, ORDER_GAP } from '../records/order';
@@ -13,14 +19,16 @@ const RECORDS_PER_CHUNK = 2000;
 
 interface PlannedFolder {
     name: string;
-    /** The folder of an earlier import that receives `children`. Undefined if the folder is new. */
+    /** The folder at the same path that receives `children`. Undefined if the folder is new. */
     existingFolder: Folder | undefined;
-    children: (PlannedFolder | BookmarkLink)[];
+    children: PlannedNode[];
 }
 
+type PlannedNode = PlannedFolder | BookmarkLink;
+
 export interface BookmarkImportPlan {
-    /** Null if the file has no new link, in which case nothing is written. */
-    rootFolder: PlannedFolder | null;
+    /** The pins and the top-level folders. Empty if the file has no new link. */
+    rootNodes: PlannedNode[];
     summary: BookmarkImportSummary;
 }
 
@@ -29,6 +37,7 @@ export interface BookmarkImportPlan {
  * an import adds nothing even after its pages were moved or its folders renamed.
  */
 export function planBookmarkImport(tree: FolderTree, bookmarks: ParsedBookmarks): BookmarkImportPlan {
+    const { isAtollExport } = bookmarks;
     const savedUrls = new Set(filterTabs(listTreeItems(tree)).map(tab => tab.savedUrl));
     const skippedEntries = [...bookmarks.skippedEntries];
     let linkCount = 0;
@@ -37,78 +46,96 @@ export function planBookmarkImport(tree: FolderTree, bookmarks: ParsedBookmarks)
     function planFolder(folder: BookmarkFolder, existingFolder: Folder | undefined): PlannedFolder | null {
         const [previousLinkCount, previousSkippedCount] = [linkCount, skippedEntries.length];
         const subfolders = existingFolder ? getChildren(tree, existingFolder.id).filter(isFolder) : [];
-        const unmatchedFoldersByName = groupByKey(subfolders, ({ name }) => name);
-        const children: PlannedFolder['children'] = [];
-        for (const node of folder.children) {
-            if ('children' in node) {
-                // Each existing folder matches once, so siblings of the same name stay apart.
-                const subfolder = planFolder(node, unmatchedFoldersByName.get(node.name)?.shift());
-                if (subfolder) {
-                    children.push(subfolder);
-                }
-            } else if (savedUrls.has(node.url) || savedUrls.has(stripCredentials(node.url))) {
-                skippedEntries.push({ ...node, reason: 'alreadySaved' });
-            } else {
-                children.push(node);
-                linkCount += 1;
-            }
-        }
+        const children = planNodes(folder.children, subfolders);
         const hasOnlySavedLinks = linkCount === previousLinkCount && skippedEntries.length > previousSkippedCount;
         return hasOnlySavedLinks ? null : { name: folder.name, existingFolder, children };
     }
 
-    const rootFolder = planFolder(
-        { name: IMPORT_FOLDER_NAME, children: bookmarks.nodes },
-        tree.rootFolders.find(({ name }) => name === IMPORT_FOLDER_NAME),
+    function planNodes(nodes: readonly BookmarkNode[], existingFolders: readonly Folder[]): PlannedNode[] {
+        const unmatchedFoldersByName = groupByKey(existingFolders, ({ name }) => name);
+        const plannedNodes: PlannedNode[] = [];
+        for (const node of nodes) {
+            if ('children' in node) {
+                // Each existing folder matches once, so siblings of the same name stay apart.
+                const folder = planFolder(node, unmatchedFoldersByName.get(node.name)?.shift());
+                if (folder) {
+                    plannedNodes.push(folder);
+                }
+            } else if (savedUrls.has(node.url) || savedUrls.has(stripCredentials(node.url))) {
+                skippedEntries.push({ ...node, reason: 'alreadySaved' });
+            } else {
+                plannedNodes.push(node);
+                linkCount += 1;
+            }
+        }
+        return plannedNodes;
+    }
+
+    const fileNodes = isAtollExport ? bookmarks.nodes : [{ name: IMPORT_FOLDER_NAME, children: bookmarks.nodes }];
+    const rootNodes = planNodes(fileNodes, tree.rootFolders);
+    if (linkCount === 0) {
+        return { rootNodes: [], summary: { linkCount, folderCount: 0, skippedEntries, isAtollExport } };
+    }
+    const countedNodes = isAtollExport ? rootNodes : filterFolders(rootNodes).flatMap(({ children }) => children);
+    return {
+        rootNodes,
+        summary: { linkCount, folderCount: countNewFolders(countedNodes), skippedEntries, isAtollExport },
+    };
+}
+
+function filterFolders(nodes: readonly PlannedNode[]): PlannedFolder[] {
+    return nodes.filter(node => 'children' in node);
+}
+
+function countNewFolders(nodes: readonly PlannedNode[]): number {
+    return filterFolders(nodes).reduce(
+        (count, folder) => count + (folder.existingFolder ? 0 : 1) + countNewFolders(folder.children),
+        0,
     );
-    return rootFolder && linkCount > 0
-        ? { rootFolder, summary: { linkCount, folderCount: countNewSubfolders(rootFolder), skippedEntries } }
-        : { rootFolder: null, summary: { linkCount, folderCount: 0, skippedEntries } };
 }
 
-function countNewSubfolders({ children }: PlannedFolder): number {
-    return children
-        .filter(child => 'children' in child)
-        .reduce((count, folder) => count + (folder.existingFolder ? 0 : 1) + countNewSubfolders(folder), 0);
-}
-
-function createSavedTab({ title, url }: BookmarkLink, { id: folderId, spaceId }: Folder, order: number): Tab {
+function createSavedTab({ title, url }: BookmarkLink, spaceId: string, folderId: string | null, order: number): Tab {
     const lastVisitedAt = 0;
     const tab = createTodayTab(spaceId, url, order, lastVisitedAt);
-    return { ...tab, state: 'pinned', savedUrl: tab.url, folderId, title, hasCustomTitle: title !== '' };
+    return { ...tab, state: 'pinned', savedUrl: tab.url, folderId, title };
 }
 
-/** Creates the records of a plan. New folders are collapsed, and new items follow a folder's existing ones. */
+/** Creates the records of a plan. New folders are collapsed, and new items follow the existing ones of their list. */
 export async function buildImportRecords(
     tree: FolderTree,
     spaceId: string,
-    { rootFolder }: BookmarkImportPlan,
+    { rootNodes }: BookmarkImportPlan,
 ): Promise<Pick<RecordLists, 'folders' | 'tabs'>> {
     const folders: Folder[] = [];
     const tabs: Tab[] = [];
 
-    async function appendFolder(plannedFolder: PlannedFolder, parentId: string | null, order: number): Promise<void> {
-        const { name, existingFolder, children } = plannedFolder;
-        const folder = existingFolder ?? { ...createRootFolder(spaceId, name), parentId, order, isCollapsed: true };
-        if (!existingFolder) {
-            folders.push(folder);
-        }
-        let childOrder = getOrderAfterAll(getChildren(tree, folder.id));
-        for (const child of children) {
-            if ('children' in child) {
-                await appendFolder(child, folder.id, childOrder);
+    async function appendNodes(nodes: readonly PlannedNode[], parentId: string | null): Promise<void> {
+        let order = getOrderAfterAll(
+            parentId === null ? [...tree.pinnedTabs, ...tree.rootFolders] : getChildren(tree, parentId),
+        );
+        for (const node of nodes) {
+            if ('children' in node) {
+                const { name, existingFolder, children } = node;
+                const folder = existingFolder ?? {
+                    ...createRootFolder(spaceId, name),
+                    parentId,
+                    order,
+                    isCollapsed: true,
+                };
+                if (!existingFolder) {
+                    folders.push(folder);
+                }
+                await appendNodes(children, folder.id);
             } else {
-                tabs.push(createSavedTab(child, folder, childOrder));
+                tabs.push(createSavedTab(node, spaceId, parentId, order));
                 if (tabs.length % RECORDS_PER_CHUNK === 0) {
                     await yieldToEventLoop();
                 }
             }
-            childOrder += ORDER_GAP;
+            order += ORDER_GAP;
         }
     }
 
-    if (rootFolder) {
-        await appendFolder(rootFolder, null, getOrderAfterAll(tree.rootFolders));
-    }
+    await appendNodes(rootNodes, null);
     return { folders, tabs };
 }

@@ -40,6 +40,8 @@ function normalizeTitle(text: string): string {
 export class BookmarkTreeBuilder implements Partial<Handler> {
     readonly nodes: BookmarkNode[] = [];
     readonly skippedEntries: SkippedBookmark[] = [];
+    /** True if an entry has an attribute other than `href`, such as a date or an icon. */
+    hasMetadata = false;
 
     private readonly entryCounts = { link: 0, folder: 0 };
     /** The root list, then one list per open `dl`. Safari writes no `dl` around the root. */
@@ -71,6 +73,7 @@ export class BookmarkTreeBuilder implements Partial<Handler> {
             return;
         }
         this.finishEntry();
+        this.hasMetadata ||= Object.keys(attributes).some(name => name !== 'href');
         if (tagName === 'a') {
             this.openEntry = { text: '', url: attributes.href?.trim() ?? '' };
             this.hasLinkOutsideTerm ||= this.previousTagName !== 'dt';

@@ -1,11 +1,10 @@
-import { IMPORT_FOLDER_NAME } from '../../../src/constants/bookmarks';
 import { exportBookmarks } from '../../../src/store/bookmarks/bookmarkThunks';
 import { renameTab } from '../../../src/store/browsing/editTabThunks';
 import { renameFolder } from '../../../src/store/sidebar/folderThunks';
 import { parseBookmarkHtml } from '../../../src/utils/bookmarks/bookmarkHtml';
 import { createLink, importBookmarkFile, readSavedNodes } from '../../fixtures/bookmarks';
 import { addSpace } from '../../fixtures/browsing';
-import { browseInTab, startAppWithOutline } from '../../fixtures/sidebar';
+import { browseInTab, readOutline, startAppWithOutline } from '../../fixtures/sidebar';
 import type { TestApp } from '../../support/testApp';
 
 const OUTLINE = { pinned: ['Mail'], folders: [{ Reading: [{ Empty: [] }, 'News'] }], today: ['Weather'] };
@@ -56,7 +55,56 @@ describe('exportBookmarks', () => {
             await importBookmarkFile(app, workId, await exportHtml(app, spaceId));
 
             const children = [createLink('Mail'), { name: title, children: [{ ...createLink('News'), title }] }];
-            expect(readSavedNodes(app, workId)).toEqual([{ name: IMPORT_FOLDER_NAME, children }]);
+            expect(readSavedNodes(app, workId)).toEqual(children);
         },
     );
+});
+
+describe('importing an Atoll export', () => {
+    const RELEASED_EXPORT = `<!DOCTYPE NETSCAPE-Bookmark-file-1>
+<META HTTP-EQUIV="Content-Type" CONTENT="text/html; charset=UTF-8">
+<TITLE>Bookmarks</TITLE>
+<H1>Bookmarks</H1>
+<DL><p>
+    <DT><A HREF="https://mail.example/">Mail</A>
+    <DT><H3>Imported Bookmarks</H3>
+    <DL><p>
+        <DT><A HREF="https://news.example/">News</A>
+    </DL><p>
+</DL><p>
+`;
+    const EXPORTED_OUTLINE = { pinned: ['Mail'], folders: [{ 'Imported Bookmarks': ['News'] }] };
+
+    it.each([
+        ['LF', RELEASED_EXPORT],
+        ['a byte order mark and CRLF', `\uFEFF${RELEASED_EXPORT.replaceAll('\n', '\r\n')}`],
+    ])('restores its pins and top-level folders from a file with %s', async (_title, html) => {
+        const { app, spaceId } = await startAppWithOutline({});
+
+        await importBookmarkFile(app, spaceId, html);
+
+        expect(readOutline(app)).toEqual(EXPORTED_OUTLINE);
+    });
+
+    it('appends to the existing pins and to a folder of the same name', async () => {
+        const { app, spaceId } = await startAppWithOutline({
+            pinned: ['Chat'],
+            folders: [{ 'Imported Bookmarks': ['Wiki'] }],
+        });
+
+        await importBookmarkFile(app, spaceId, RELEASED_EXPORT);
+
+        expect(readOutline(app)).toEqual({
+            pinned: ['Chat', 'Mail'],
+            folders: [{ 'Imported Bookmarks': ['Wiki', 'News'] }],
+        });
+    });
+
+    it("pins nothing from another program's file with the same header", async () => {
+        const { app, spaceId } = await startAppWithOutline({});
+
+        await importBookmarkFile(app, spaceId, RELEASED_EXPORT.replaceAll('<A ', '<A ADD_DATE="1" '));
+
+        expect(readOutline(app).pinned).toBeUndefined();
+    });
 });

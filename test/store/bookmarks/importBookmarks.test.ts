@@ -5,8 +5,13 @@ import { importBookmarks, previewBookmarkImport } from '../../../src/store/bookm
 import { renameFolder } from '../../../src/store/sidebar/folderThunks';
 import { selectSpaceContents, selectSpaceFolders } from '../../../src/store/tabs/spaceContentsSelectors';
 import type { BookmarkNode } from '../../../src/types/bookmarks';
-import { formatBookmarkHtml } from '../../../src/utils/bookmarks/bookmarkHtml';
-import { createLink, createLinks, importBookmarkFile, readSavedNodes } from '../../fixtures/bookmarks';
+import {
+    createLink,
+    createLinks,
+    formatBrowserExport,
+    importBookmarkFile,
+    readSavedNodes,
+} from '../../fixtures/bookmarks';
 import { addSpace } from '../../fixtures/browsing';
 import { browseInTab, findTab } from '../../fixtures/sidebar';
 import { captureWarnings } from '../../support/expectedWarnings';
@@ -22,7 +27,7 @@ const [MAIL, NEWS, WIKI] = ['Mail', 'News', 'Wiki'].map(createLink);
 const NODES = [MAIL, { name: 'Reading', children: [NEWS, { name: 'Empty', children: [] }] }, WIKI];
 
 function importNodes(app: TestApp, nodes: BookmarkNode[], spaceId = FIRST_SPACE_ID) {
-    return importBookmarkFile(app, spaceId, formatBookmarkHtml(nodes));
+    return importBookmarkFile(app, spaceId, formatBrowserExport(nodes));
 }
 
 async function startWithImport(nodes: BookmarkNode[]) {
@@ -38,11 +43,11 @@ function wrapInImportFolder(children: BookmarkNode[]) {
 describe('previewBookmarkImport', () => {
     it('counts links and folders, and stores nothing', async () => {
         const app = await startTestApp();
-        app.services.files.setPickedFile('bookmarks.html', formatBookmarkHtml(NODES));
+        app.services.files.setPickedFile('bookmarks.html', formatBrowserExport(NODES));
 
         const preview = await app.dispatch(previewBookmarkImport(FIRST_SPACE_ID));
 
-        expect(preview?.summary).toEqual({ linkCount: 3, folderCount: 2, skippedEntries: [] });
+        expect(preview?.summary).toEqual({ linkCount: 3, folderCount: 2, skippedEntries: [], isAtollExport: false });
         expect(readSavedNodes(app, FIRST_SPACE_ID)).toEqual([]);
     });
 
