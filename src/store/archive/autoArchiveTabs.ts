@@ -5,6 +5,7 @@ import type { EffectContext } from '../core/effectContext';
 import type { AppThunk, RootState } from '../core/types';
 import { selectBusyTabIds } from '../pages/pageSelectors';
 import { commitChanges } from '../records/commitChanges';
+import { selectCurrentSpaceId } from '../spaces/spaceSelectors';
 import { selectVisibleTabIds } from '../tabs/tabSelectors';
 import { sidebarOpened } from '../ui/browserSlice';
 
@@ -26,12 +27,13 @@ export function archiveExpiredTabs(): AppThunk<Promise<void>> {
     };
 }
 
-/** Archives expired tabs at launch, on foreground, and when the sliding or the docked sidebar opens. */
+/** Archives expired tabs at launch, on foreground, on a Space switch, and when the sliding or the docked sidebar opens. */
 export function autoArchiveTabs({ dispatch, onAction, onForeground, onStateChange }: EffectContext): void {
     const runCheck = (): Promise<void> => dispatch(archiveExpiredTabs());
     runCheck();
     onForeground(runCheck);
     onAction(sidebarOpened, runCheck);
+    onStateChange(selectCurrentSpaceId, runCheck);
     onStateChange(
         state => state.settings.isSidebarCollapsed,
         isSidebarCollapsed => !isSidebarCollapsed && runCheck(),

@@ -127,3 +127,26 @@ describe('the auto-archive check', () => {
         expect(await readArchivedTitles(app)).toEqual(['News']);
     });
 });
+
+describe('a Space switch', () => {
+    it('archives expired tabs', async () => {
+        const { app } = await startAppWithOutline({ today: ['News'] });
+        await backdateVisits(app, ['News']);
+
+        await addSpace(app, 'Work');
+        await waitUntilIdle();
+
+        expect(await readArchivedTitles(app)).toEqual(['News']);
+    });
+
+    it('keeps the tab that was on screen', async () => {
+        const { app } = await startAppWithOutline({ today: ['News'] });
+        await browseInTab(app, 'News');
+        await backdateVisits(app, ['News']);
+
+        await addSpace(app, 'Work');
+        await waitUntilIdle();
+
+        expect(await readArchivedTitles(app)).toEqual([]);
+    });
+});
