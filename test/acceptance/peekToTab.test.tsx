@@ -68,16 +68,40 @@ it.each([false, true])('stores a kept page unless it is private, with isPrivate=
     expect(readStoredText(app).includes('linked.example')).toBe(!isPrivate);
 });
 
-it('asks before a tap outside the sheet discards typed text', async () => {
-    const { app, peekPage } = await peekAtLink();
-    await runAndSettle(() =>
-        app.engine.postScriptMessage(peekPage.id, 'https://linked.example', { type: 'fieldEdited' }),
-    );
+describe('a Peek with typed text', () => {
+    async function typeInPeek() {
+        const { app, peekPage } = await peekAtLink();
+        await runAndSettle(() =>
+            app.engine.postScriptMessage(peekPage.id, 'https://linked.example', { type: 'fieldEdited' }),
+        );
+        return { app, peekPage };
+    }
 
-    await runAndSettle(() => {
-        fireEvent.press(screen.getByTestId('peekBackdrop', { includeHiddenElements: true }));
+    it.each([
+        ['a tap outside the sheet', () => screen.getByTestId('peekBackdrop', { includeHiddenElements: true }), 'press'],
+        ['Close', () => screen.getByRole('button', { name: 'Close' }), 'press'],
+        ["a screen reader's escape gesture", () => screen.getByText('linked.example'), 'accessibilityEscape'],
+    ])('asks before %s discards it', async (_title, getElement, eventName) => {
+        const { peekPage } = await typeInPeek();
+
+        await runAndSettle(() => {
+            fireEvent(getElement(), eventName);
+        });
+
+        expect(screen.getByText('Close this page?')).toBeOnTheScreen();
+        expect(peekPage.isMounted).toBe(true);
     });
 
-    expect(screen.getByText('Close this page?')).toBeOnTheScreen();
-    expect(peekPage.isMounted).toBe(true);
+    it.each([
+        ['Cancel', true],
+        ['Close Page', false],
+    ])('after a second Peek and %s is kept: %s', async (answer, isKept) => {
+        const { app, peekPage } = await typeInPeek();
+
+        await longPressLink(app, peekPage.id);
+        await pressControl('Peek');
+        await pressControl(answer);
+
+        expect(selectPeekPage(app.getState())!.id === peekPage.id).toBe(isKept);
+    });
 });

@@ -4,8 +4,8 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { usePalette } from '../../context/PaletteContext';
 import { useFocusedSideStyle } from '../../hooks/browser/useFocusedSideStyle';
 import { usePageFrameStyle, type PageArrangement } from '../../hooks/browser/usePageFrameStyle';
+import { usePeekControls } from '../../hooks/browser/usePeekControls';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { closePeek } from '../../store/browsing/peekThunks';
 import { selectIsPageVisible, selectIsPeekOpen, selectPage } from '../../store/pages/pageSelectors';
 import { focusSplitPage } from '../../store/splitGroups/splitGroupThunks';
 import { selectVisibleTabIds } from '../../store/tabs/tabSelectors';
@@ -24,6 +24,7 @@ interface PageSlotProps {
 function PageSlotView({ pageId, layout, arrangement }: PageSlotProps): ReactNode {
     const dispatch = useAppDispatch();
     const palette = usePalette();
+    const peek = usePeekControls();
     const tabId = useAppSelector(state => selectPage(state, pageId)?.tabId);
     const index = useAppSelector(state => selectVisibleTabIds(state).indexOf(tabId ?? ''));
     const isPeek = tabId === null;
@@ -47,7 +48,7 @@ function PageSlotView({ pageId, layout, arrangement }: PageSlotProps): ReactNode
             collapsable={false}
             testID={`pageSlot-${pageId}`}
             aria-hidden={!isInteractive}
-            onAccessibilityEscape={isPeek ? () => dispatch(closePeek()) : undefined}
+            onAccessibilityEscape={isPeek ? peek.requestClose : undefined}
             style={[
                 styles.slot,
                 !isInteractive && styles.inert,

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useDialogs } from '../../context/DialogsContext';
 import { usePalette } from '../../context/PaletteContext';
+import { usePeekControls } from '../../hooks/browser/usePeekControls';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useBackHandler } from '../../hooks/useBackHandler';
-import { closePeek, keepPeekAsTab } from '../../store/browsing/peekThunks';
-import { selectPage, selectPageUrl, selectPeekPage } from '../../store/pages/pageSelectors';
+import { keepPeekAsTab } from '../../store/browsing/peekThunks';
+import { selectPage, selectPageUrl } from '../../store/pages/pageSelectors';
 import { SPACING } from '../../theme/tokens';
 import { ButtonRow } from '../ButtonRow';
 import { SpaceIcon } from '../spaces/SpaceIcon';
@@ -14,35 +14,21 @@ import { LoadProgress } from './LoadProgress';
 
 const SPACE_ICON_SIZE = 26;
 
-const DISCARD_CONFIRMATION = {
-    title: 'Close this page?',
-    message: 'What you typed in it will be lost.',
-    confirmLabel: 'Close Page',
-    isDestructive: true,
-};
-
 interface PeekHeaderProps {
     pageId: string;
 }
 
-/** Dims the pages behind the sheet. A tap on it, or Android's Back, closes Peek, asking if text would be lost. */
+/** Dims the pages behind the sheet. A tap on it, or Android's Back, closes Peek. */
 export function PeekBackdrop(): ReactNode {
-    const dispatch = useAppDispatch();
     const { scrim } = usePalette();
-    const { askConfirmation } = useDialogs();
-    const hasEditedFields = useAppSelector(state => selectPeekPage(state)?.hasEditedFields);
-    const closeSheet = async (): Promise<void> => {
-        if (!hasEditedFields || (await askConfirmation(DISCARD_CONFIRMATION))) {
-            dispatch(closePeek());
-        }
-    };
-    useBackHandler(true, closeSheet);
+    const { requestClose } = usePeekControls();
+    useBackHandler(true, requestClose);
     return (
         <Pressable
             aria-hidden
             testID="peekBackdrop"
             tabIndex={-1}
-            onPress={closeSheet}
+            onPress={requestClose}
             style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
         />
     );
@@ -69,11 +55,12 @@ export function PeekHeader({ pageId }: PeekHeaderProps): ReactNode {
 /** The bottom of the Peek sheet. It replaces the address bar, which belongs to the page behind. */
 export function PeekActions(): ReactNode {
     const dispatch = useAppDispatch();
+    const { requestClose } = usePeekControls();
     return (
         <View style={styles.actions}>
             <ButtonRow
                 actions={[
-                    { label: 'Close', variant: 'plain', onPress: () => dispatch(closePeek()) },
+                    { label: 'Close', variant: 'plain', onPress: requestClose },
                     { label: 'Keep as Tab', onPress: () => dispatch(keepPeekAsTab()) },
                 ]}
             />

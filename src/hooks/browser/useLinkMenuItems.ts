@@ -8,7 +8,6 @@ import SquarePlus from 'lucide-react-native/icons/square-plus';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import type { MenuItem } from '../../context/DialogsContext';
 import { openUrl } from '../../store/browsing/openAddress';
-import { openPeek } from '../../store/browsing/peekThunks';
 import { copyUrl, shareUrl } from '../../store/browsing/shareUrl';
 import { openUrlInNewTab } from '../../store/browsing/tabThunks';
 import { openAppLink } from '../../store/links/externalAppThunks';
@@ -18,11 +17,13 @@ import { decideNavigation } from '../../utils/url/navigationPolicy';
 import { isHttpUrl, stripCredentials } from '../../utils/url/url';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 import { useAppNavigation } from '../useAppNavigation';
+import { usePeekControls } from './usePeekControls';
 
 /** The actions for a long-pressed link. A private page gets none that would store its link. */
 export function useLinkMenuItems(link: PressedLink): MenuItem[] {
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
+    const peek = usePeekControls();
     const hasOtherSpaces = useAppSelector(state => selectSpaces(state).length > 1);
     const { url, text, spaceId } = link;
 
@@ -40,7 +41,7 @@ export function useLinkMenuItems(link: PressedLink): MenuItem[] {
     }
 
     const openTab = (isPrivate: boolean): unknown => dispatch(openUrlInNewTab(url, { spaceId, isPrivate }));
-    const peekItem = { label: 'Peek', icon: Eye, onPress: () => dispatch(openPeek(url, link)) };
+    const peekItem = { label: 'Peek', icon: Eye, onPress: () => peek.requestOpen(url, link) };
     const privateTabItem = { label: 'Open in Private Tab', icon: VenetianMask, onPress: () => openTab(true) };
     const appLinkItem = { label: 'Open in App', icon: ExternalLink, onPress: () => dispatch(openAppLink(url)) };
     if (link.isPrivate) {
