@@ -16,6 +16,7 @@ export const TILE_ROW_HEIGHT = 76;
 export const MAX_ROW_FONT_SCALE = 2;
 
 export const INDENT_WIDTH = 16;
+export const COMPACT_INDENT_WIDTH = 8;
 
 /** Deeper rows are not indented further, so that their titles stay readable. */
 export const MAX_INDENT_DEPTH = 5;

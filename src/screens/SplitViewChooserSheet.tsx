@@ -1,6 +1,8 @@
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import { useState, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 import { GroupedList } from '../components/GroupedList';
+import { IconBadge } from '../components/IconBadge';
 import { ItemRow } from '../components/ItemRow';
 import { SheetFrame } from '../components/SheetFrame';
 import { SiteIcon } from '../components/SiteIcon';
@@ -9,8 +11,9 @@ import { useAppSelector, useAppStore } from '../hooks/storeHooks';
 import { selectOpenTabIds } from '../store/browsing/openTabSelectors';
 import { showTab } from '../store/browsing/tabThunks';
 import type { RootState } from '../store/core/types';
+import { selectGroupTabs } from '../store/sidebar/sidebarSelectors';
 import { groupIntoSplitView } from '../store/splitGroups/splitGroupThunks';
-import { selectTab, selectVisibleTabIds } from '../store/tabs/tabSelectors';
+import { selectVisibleTabIds } from '../store/tabs/tabSelectors';
 import type { ScreenProps } from '../types/routes';
 import { formatPageTitle } from '../utils/records/tabs';
 import { formatHost } from '../utils/url/url';
@@ -20,28 +23,34 @@ interface CandidateRowProps {
     onPress: () => unknown;
 }
 
+/** The first tab of a Split View group stands for the group. */
 function selectCandidateTabIds(state: RootState): string[] {
     const visibleTabIds = selectVisibleTabIds(state);
-    return selectOpenTabIds(state).filter(tabId => !visibleTabIds.includes(tabId));
+    const tabIds = selectOpenTabIds(state).filter(tabId => !visibleTabIds.includes(tabId));
+    return [...new Set(tabIds.map(tabId => selectGroupTabs(state, tabId)[0].id))];
 }
 
 function CandidateRow({ tabId, onPress }: CandidateRowProps): ReactNode {
-    const tab = useAppSelector(state => selectTab(state, tabId));
+    const tabs = useAppSelector(state => selectGroupTabs(state, tabId), shallowEqual);
+    if (tabs.length === 0) {
+        return null;
+    }
+    const [{ spaceId, url }] = tabs;
+    const titles = tabs.map(formatPageTitle);
+    const isGroup = tabs.length > 1;
     return (
-        tab && (
-            <ItemRow
-                title={formatPageTitle(tab)}
-                description={formatHost(tab.url)}
-                label={`Add ${formatPageTitle(tab)}`}
-                isSingleLine
-                leading={<SiteIcon spaceId={tab.spaceId} url={tab.url} />}
-                onPress={onPress}
-            />
-        )
+        <ItemRow
+            title={titles.join(' | ')}
+            description={isGroup ? `In Split View: adds ${tabs.length} pages together` : formatHost(url)}
+            label={`Add ${titles.join(', ')}`}
+            isSingleLine
+            leading={isGroup ? <IconBadge icon={Columns2} /> : <SiteIcon spaceId={spaceId} url={url} />}
+            onPress={onPress}
+        />
     );
 }
 
-/** Lists the Space's other open tabs, and adds the chosen one to the page or group on screen. */
+/** Lists the Space's other open tabs and groups, and adds the chosen one to the page or group on screen. */
 export function SplitViewChooserSheet({ navigation }: ScreenProps<'SplitViewChooser'>): ReactNode {
     const { dispatch, getState } = useAppStore();
     // Read once, so that the list does not change while the sheet fades out.

@@ -12,6 +12,9 @@ export type ContainerPosition = Container & { afterId?: string | null };
 /** In another Space, a Today tab goes to Today, a saved page to Pinned and a folder to the root. */
 export type MoveTarget = ContainerPosition | { kind: 'space'; spaceId: string };
 
+/** A tab, the page that it shows, or a link. */
+export type SavablePage = Pick<Tab, 'spaceId' | 'url' | 'title'>;
+
 export interface RowLocation {
     container: Container;
     /** The number of enclosing folders. */
@@ -19,8 +22,8 @@ export interface RowLocation {
 }
 
 /**
- * A tab, or the Split View group whose first tab it is. The record itself serves as the row, because allocating an
- * object per tab would dominate the cost of a long list.
+ * A tab, or the Split View group whose first Today tab it is. The record itself serves as the row, because allocating
+ * an object per tab would dominate the cost of a long list.
  */
 export type TabRowModel = Pick<Tab, 'id' | 'state' | 'folderId'> & { kind?: undefined };
 
@@ -38,5 +41,4 @@ export type ItemRowModel = TabRowModel | FolderRowModel;
 export type SidebarRowModel =
     | ItemRowModel
     | { kind: 'heading'; id: string; container: Container }
-    | { kind: 'pinnedTiles'; id: string; tabIds: string[] }
-    | { kind: 'newTab'; id: string };
+    | { kind: 'pinnedTiles'; id: string; tabIds: string[] };

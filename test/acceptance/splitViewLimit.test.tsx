@@ -30,3 +30,17 @@ it('adds a fourth tab', async () => {
     expect(selectVisibleTabIds(app.getState())).toEqual([...tabIds, extraTabId]);
     expect(screen.getByLabelText('Split View')).toHaveAccessibilityValue({ text: 'Page 4 of 4' });
 });
+
+it('lists a group as one choice that brings all of its pages', async () => {
+    const app = await startTestApp();
+    await openSplitView(app, 2);
+    await openLoadedTab(app, 'https://extra.example/', 'Extra');
+    await renderApp(app);
+
+    await pressControl('Menu');
+    await pressControl('Add to Split View');
+
+    expect(screen.getByRole('button', { name: /^Add Page/ })).toHaveAccessibilityValue({
+        text: 'In Split View: adds 2 pages together',
+    });
+});

@@ -6,38 +6,12 @@ import { selectCurrentTabId } from '../../src/store/tabs/tabSelectors';
 import { sidebarOpened } from '../../src/store/ui/browserSlice';
 import { MIN_TOUCH_SIZE } from '../../src/theme/tokens';
 import { addSpace, openLoadedTab } from '../fixtures/browsing';
-import { browseInTab, findTab, getUrl, readOutline, startAppWithOutline, type Outline } from '../fixtures/sidebar';
+import { browseInTab, findTab, getUrl, readOutline, startAppWithOutline } from '../fixtures/sidebar';
 import { captureWarnings } from '../support/expectedWarnings';
 import { enterText, pressControl, renderApp, runAndSettle } from '../support/renderApp';
 import { measureSidebarRendering } from '../support/sidebarRendering';
+import { checkRows, chooseRowAction, OUTLINE, renderSidebar } from '../support/sidebarScreen';
 import type { TestApp } from '../support/testApp';
-
-const OUTLINE = {
-    pinned: ['Mail'],
-    folders: [{ Projects: ['Roadmap', { Research: ['Paper'] }] }],
-    today: ['News', 'Shop'],
-};
-
-async function renderSidebar(outline: Outline = OUTLINE, arrangeApp?: (app: TestApp) => unknown) {
-    const { app } = await startAppWithOutline(outline);
-    await arrangeApp?.(app);
-    app.dispatch(sidebarOpened());
-    await renderApp(app);
-    return app;
-}
-
-async function checkRows(firstName: string, ...otherNames: string[]) {
-    await runAndSettle(() => fireEvent(screen.getByRole('button', { name: firstName }), 'longPress'));
-    for (const name of otherNames) {
-        await pressControl(name, 'checkbox');
-    }
-}
-
-async function chooseRowAction(rowName: string, actionName: string) {
-    await checkRows(rowName);
-    await pressControl('More');
-    await pressControl(actionName);
-}
 
 describe('the sidebar', () => {
     it('shows a tapped tile and closes', async () => {
@@ -66,6 +40,22 @@ describe('the sidebar', () => {
         await pressControl('Undo');
 
         expect(screen.getByText('News')).toBeOnTheScreen();
+    });
+
+    it.each([
+        [150, ['Shop']],
+        [600, undefined],
+    ])('after two taps on x that are %i ms apart leaves Today with %j', async (intervalMs, expectedTitles) => {
+        const app = await renderSidebar();
+        const firstTapTime = Date.now();
+        const clock = jest.spyOn(Date, 'now').mockReturnValue(firstTapTime);
+
+        await pressControl('Archive News');
+        clock.mockReturnValue(firstTapTime + intervalMs);
+        await pressControl('Archive Shop');
+        clock.mockRestore();
+
+        expect(readOutline(app).today).toEqual(expectedTitles);
     });
 
     it('closes an open saved page and keeps its row', async () => {
@@ -270,7 +260,7 @@ describe('the Save to Folder sheet', () => {
     });
 
     it('says where the URL of a Today tab is already saved', async () => {
-        const app = await renderSidebar(OUTLINE, startedApp => openLoadedTab(startedApp, getUrl('Paper'), 'Copy'));
+        await renderSidebar(OUTLINE, startedApp => openLoadedTab(startedApp, getUrl('Paper'), 'Copy'));
 
         await chooseRowAction('Copy', 'Save to Folder');
 

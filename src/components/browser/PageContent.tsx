@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { reloadPage } from '../../store/pages/pageNavigation';
+import { usePageRetry } from '../../hooks/browser/usePageRetry';
+import { useAppSelector } from '../../hooks/storeHooks';
 import { selectPage } from '../../store/pages/pageSelectors';
 import { PageFailureView } from './PageFailureView';
 
@@ -12,7 +12,7 @@ interface PageContentProps extends Pick<ViewProps, 'onStartShouldSetResponderCap
 
 /** A page's web view, and the error page that covers it after a failure. */
 export function PageContent({ pageId, ...viewProps }: PageContentProps): ReactNode {
-    const dispatch = useAppDispatch();
+    const retryLoad = usePageRetry(pageId);
     const { PageView } = useServices().webEngine;
     const isCreated = useAppSelector(state => selectPage(state, pageId)?.isCreated);
     const viewGeneration = useAppSelector(state => selectPage(state, pageId)?.viewGeneration);
@@ -22,7 +22,7 @@ export function PageContent({ pageId, ...viewProps }: PageContentProps): ReactNo
             <View collapsable={false} aria-hidden={Boolean(failure)} style={StyleSheet.absoluteFill}>
                 {isCreated && <PageView key={viewGeneration} pageId={pageId} />}
             </View>
-            {failure && <PageFailureView failure={failure} onRetry={() => dispatch(reloadPage(pageId))} />}
+            {failure && <PageFailureView failure={failure} onRetry={retryLoad} />}
         </View>
     );
 }

@@ -1,21 +1,24 @@
-import FolderIcon from 'lucide-react-native/icons/folder';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFolderChoices } from '../../hooks/sidebar/useFolderChoices';
 import { useFolderPrompt } from '../../hooks/sidebar/useFolderPrompt';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useScrollToRow } from '../../hooks/useScrollToRow';
 import { selectScopeName } from '../../store/spaces/spaceSelectors';
-import { selectSpaceContents } from '../../store/tabs/spaceContentsSelectors';
 import { SPACING } from '../../theme/tokens';
-import { formatFolderPath, getIndentWidth, listFolderChoices, type FolderChoice } from '../../utils/sidebar/folders';
+import { formatFolderPath, getIndentWidth, type FolderChoice } from '../../utils/sidebar/folders';
 import { AppText } from '../AppText';
 import { GroupCell } from '../GroupCell';
 import { GroupHeading } from '../GroupHeading';
 import { IconAction } from '../IconAction';
-import { IconBadge } from '../IconBadge';
 import { ItemRow } from '../ItemRow';
+import { RowGroup } from '../RowGroup';
 import { SearchField } from '../SearchField';
+import { FolderChoiceRow } from './FolderChoiceRow';
 
 interface FolderPickerProps {
     spaceId: string;
@@ -29,53 +32,92 @@ interface FolderPickerProps {
     onChooseFolder: (folderId: string) => unknown;
 }
 
-/** A Space's folder tree, with search, in which a folder can be created in place. */
+const MIN_FULL_INDENT_WINDOW_WIDTH = 375;
+
+const CONTROL_PROPS = { size: 18, tone: 'secondaryText' } as const;
+
+/** A Space's recent folders and its collapsible folder tree, with search, in which a folder can be created in place. */
 export function FolderPicker(props: FolderPickerProps): ReactNode {
     const { spaceId, selectedFolderId, excludedIds, header, onChooseFolder } = props;
     const askToCreateFolder = useFolderPrompt(spaceId);
-    const tree = useAppSelector(state => selectSpaceContents(state, spaceId));
     const spaceName = useAppSelector(state => selectScopeName(state, { spaceId, isPrivate: false }));
+    const isNarrow = useWindowDimensions().width < MIN_FULL_INDENT_WINDOW_WIDTH;
     const [query, setQuery] = useState('');
-    const choices = useMemo(() => listFolderChoices(tree, query, excludedIds), [tree, query, excludedIds]);
     const isSearching = query.trim() !== '';
+    const { tree, choices, recentChoices, expandedIds, toggleFolder, expandAncestors } = useFolderChoices({
+        spaceId,
+        query: query.trim(),
+        selectedFolderId,
+        excludedIds,
+    });
+    const [scrollTargetId, setScrollTargetId] = useState<string | null>(null);
+    const scrollTargetIndex = isSearching ? -1 : choices.findIndex(({ folder }) => folder.id === scrollTargetId);
+    const scrollProps = useScrollToRow<FolderChoice>(scrollTargetIndex, () => setScrollTargetId(null));
 
+    const chooseAndReveal = (folderId: string): unknown => {
+        expandAncestors(folderId);
+        setScrollTargetId(folderId);
+        return onChooseFolder(folderId);
+    };
     const addFolder = async (parentId: string | null): Promise<void> => {
         const folderId = await askToCreateFolder(parentId);
         if (folderId) {
             setQuery('');
-            onChooseFolder(folderId);
+            chooseAndReveal(folderId);
         }
     };
-    const renderChoice = ({ folder, depth }: FolderChoice): ReactNode => {
+    const getIsSelected = (folderId: string): boolean | undefined =>
+        selectedFolderId === undefined ? undefined : folderId === selectedFolderId;
+
+    const renderRecentChoice = ({ folder, depth }: FolderChoice): ReactNode => {
         const path = formatFolderPath(tree, folder);
         return (
-            <ItemRow
-                title={folder.name}
+            <FolderChoiceRow
+                key={folder.id}
+                name={folder.name}
+                label={`Recent: ${path}`}
+                description={depth > 0 ? path : undefined}
+                isSelected={getIsSelected(folder.id)}
+                onPress={() => onChooseFolder(folder.id)}
+            />
+        );
+    };
+    const renderChoice = ({ folder, depth, hasSubfolders }: FolderChoice): ReactNode => {
+        const path = formatFolderPath(tree, folder);
+        const isExpanded = expandedIds.has(folder.id);
+        const controls = (
+            <>
+                {hasSubfolders && !isSearching && (
+                    <IconAction
+                        {...CONTROL_PROPS}
+                        icon={isExpanded ? ChevronDown : ChevronRight}
+                        label={`${isExpanded ? 'Collapse' : 'Expand'} ${path}`}
+                        onPress={() => toggleFolder(folder.id)}
+                    />
+                )}
+                <IconAction
+                    {...CONTROL_PROPS}
+                    icon={Plus}
+                    label={`New folder in ${path}`}
+                    onPress={() => addFolder(folder.id)}
+                />
+            </>
+        );
+        return (
+            <FolderChoiceRow
+                name={folder.name}
                 label={path}
                 description={isSearching && depth > 0 ? path : undefined}
-                isSingleLine
-                kind={selectedFolderId === undefined ? 'action' : 'radio'}
-                isChecked={folder.id === selectedFolderId}
-                leading={
-                    <View style={{ marginLeft: getIndentWidth(isSearching ? 0 : depth) }}>
-                        <IconBadge icon={FolderIcon} tone={folder.id === selectedFolderId ? 'accent' : 'text'} />
-                    </View>
-                }
-                trailing={
-                    <IconAction
-                        icon={Plus}
-                        label={`New folder in ${path}`}
-                        size={18}
-                        tone="secondaryText"
-                        onPress={() => addFolder(folder.id)}
-                    />
-                }
-                onPress={() => onChooseFolder(folder.id)}
+                indentWidth={isSearching ? 0 : getIndentWidth(depth, isNarrow)}
+                isSelected={getIsSelected(folder.id)}
+                trailing={controls}
+                onPress={() => (isSearching ? chooseAndReveal(folder.id) : onChooseFolder(folder.id))}
             />
         );
     };
     return (
         <FlatList
+            {...scrollProps}
             data={choices}
             keyExtractor={({ folder }) => folder.id}
             keyboardShouldPersistTaps="handled"
@@ -89,7 +131,14 @@ export function FolderPicker(props: FolderPickerProps): ReactNode {
             ListHeaderComponent={
                 <>
                     {/* The keyboard leaves little room, so the results of a search take that of the header. */}
-                    {!isSearching && <View style={[styles.inset, styles.header]}>{header}</View>}
+                    {!isSearching && (
+                        <View style={[styles.inset, styles.header]}>
+                            {header}
+                            {recentChoices.length > 0 && (
+                                <RowGroup title="Recent">{recentChoices.map(renderRecentChoice)}</RowGroup>
+                            )}
+                        </View>
+                    )}
                     <View style={styles.inset}>
                         <GroupHeading title={`Folders in ${spaceName}`} />
                     </View>

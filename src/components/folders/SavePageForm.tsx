@@ -4,8 +4,10 @@ import { MAX_TITLE_LENGTH } from '../../constants/pageLimits';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { saveLink, saveTab } from '../../store/sidebar/savedPageThunks';
+import type { AppThunk } from '../../store/core/types';
+import type { SaveRequest } from '../../store/sidebar/savedPageThunks';
 import { selectSavedLocationName } from '../../store/tabs/folderSelectors';
+import type { SavablePage } from '../../types/sidebar';
 import { formatHost } from '../../utils/url/url';
 import { FormField } from '../FormField';
 import { ItemRow } from '../ItemRow';
@@ -14,23 +16,16 @@ import { SaveAction } from '../SaveAction';
 import { SheetFrame } from '../SheetFrame';
 import { FolderPicker } from './FolderPicker';
 
-export interface SavablePage {
-    /** The id of its tab. A link has none. */
-    id?: string;
-    spaceId: string;
-    url: string;
-    title: string;
-}
-
 interface SavePageFormProps {
     sheetTitle: string;
     page: SavablePage;
     /** Null selects Pinned. */
     initialFolderId: string | null;
+    savePage: (request: SaveRequest) => AppThunk<Promise<boolean>>;
 }
 
 /** The sheet in which the user gives a page its title and chooses its folder. */
-export function SavePageForm({ sheetTitle, page, initialFolderId }: SavePageFormProps): ReactNode {
+export function SavePageForm({ sheetTitle, page, initialFolderId, savePage }: SavePageFormProps): ReactNode {
     const { spaceId } = page;
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
@@ -43,9 +38,8 @@ export function SavePageForm({ sheetTitle, page, initialFolderId }: SavePageForm
     );
     const locationName = useAppSelector(state => selectSavedLocationName(state, spaceId, folderId));
 
-    const savePage = async (): Promise<void> => {
-        const request = { spaceId, folderId, title };
-        if (await dispatch(page.id ? saveTab(page.id, request) : saveLink(page.url, request))) {
+    const submitForm = async (): Promise<void> => {
+        if (await dispatch(savePage({ spaceId, folderId, title }))) {
             markSaved();
             navigation.goBack();
         }
@@ -75,7 +69,7 @@ export function SavePageForm({ sheetTitle, page, initialFolderId }: SavePageForm
         <SheetFrame
             title={sheetTitle}
             subtitle={`In ${locationName}`}
-            trailing={<SaveAction onPress={savePage} />}
+            trailing={<SaveAction onPress={submitForm} />}
             onClose={navigation.goBack}>
             <FolderPicker
                 spaceId={spaceId}

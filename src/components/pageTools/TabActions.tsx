@@ -10,8 +10,9 @@ import { listSavedUrlActions } from '../../hooks/sidebar/useTabRow';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSheetDispatch } from '../../hooks/useSheetDispatch';
+import { selectHasLeftSavedUrl } from '../../store/browsing/shownPageSelectors';
 import { closeRow } from '../../store/sidebar/rowThunks';
-import { pinTab, unpinTab } from '../../store/sidebar/savedPageThunks';
+import { pinShownPage, unpinTab } from '../../store/sidebar/savedPageThunks';
 import { selectCurrentSplitGroup } from '../../store/splitGroups/splitGroupSelectors';
 import { removeFromSplitView } from '../../store/splitGroups/splitGroupThunks';
 import { selectCurrentTab } from '../../store/tabs/tabSelectors';
@@ -20,12 +21,13 @@ import { ItemRow } from '../ItemRow';
 import { RowGroup } from '../RowGroup';
 import { ActionGrid, type GridAction } from './ActionGrid';
 
-/** The page menu's actions that save, group and close the current tab. A private tab can only be closed. */
+/** The page menu's actions that save, group and close the page on screen. A private tab can only be closed. */
 export function TabActions(): ReactNode {
     const navigation = useAppNavigation();
     const closeAndDispatch = useSheetDispatch();
     const tab = useAppSelector(selectCurrentTab);
     const isGrouped = useAppSelector(state => selectCurrentSplitGroup(state) !== undefined);
+    const hasLeftSavedUrl = useAppSelector(state => tab !== undefined && selectHasLeftSavedUrl(state, tab.id));
     if (!tab) {
         return null;
     }
@@ -48,14 +50,18 @@ export function TabActions(): ReactNode {
         onPress: () => closeAndDispatch(removeFromSplitView(tabId)),
     };
     const actions: GridAction[] = [
-        { title: 'Save to Folder', icon: FolderPlus, onPress: () => navigation.replace('SaveToFolder', { tabId }) },
-        isPinnedTab(tab)
+        {
+            title: 'Save to Folder',
+            icon: FolderPlus,
+            onPress: () => navigation.replace('SaveToFolder', { tabId, usesShownPage: true }),
+        },
+        isPinnedTab(tab) && !hasLeftSavedUrl
             ? { title: 'Unpin', icon: PinOff, onPress: () => closeAndDispatch(unpinTab(tabId)) }
-            : { title: 'Pin', icon: Pin, onPress: () => closeAndDispatch(pinTab(tabId)) },
+            : { title: 'Pin', icon: Pin, onPress: () => closeAndDispatch(pinShownPage(tabId)) },
         { title: 'Add to Split View', icon: Columns2, onPress: () => navigation.replace('SplitViewChooser') },
         isGrouped ? ungroupAction : closeOrArchiveAction,
     ];
-    const savedUrlActions = listSavedUrlActions(closeAndDispatch, tab);
+    const savedUrlActions = hasLeftSavedUrl ? listSavedUrlActions(closeAndDispatch, tabId) : [];
     return (
         <>
             <ActionGrid actions={actions} />

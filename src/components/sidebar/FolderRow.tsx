@@ -48,9 +48,9 @@ function FolderRowView({ folderId, depth, pageCount }: FolderRowProps): ReactNod
             accessibilityHint={`Folder with ${formatCount(pageCount, 'page')}`}
             aria-expanded={!isCollapsed}
             depth={depth}
+            icon={<FolderIcon size={ROW_ICON_SIZE} strokeWidth={1.75} color={palette.text} />}
             trailing={isMultiSelecting && toggleButton}
             onPress={toggleFolder}>
-            <FolderIcon size={ROW_ICON_SIZE} strokeWidth={1.75} color={palette.text} />
             <AppText {...ROW_TEXT_PROPS} variant="button" style={rowStyles.title}>
                 {name}
             </AppText>

@@ -1,3 +1,4 @@
+import Columns2 from 'lucide-react-native/icons/columns-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +12,6 @@ import { TapTarget } from '../TapTarget';
 import { TabIcon } from './TabIcon';
 
 const TILE_ICON_SIZE = 28;
-const GROUPED_ICON_SIZE = 13;
 const TILE_MARGIN = 3;
 
 function PinnedTile({ tabId }: { tabId: string }): ReactNode {
@@ -22,12 +22,13 @@ function PinnedTile({ tabId }: { tabId: string }): ReactNode {
     if (!content) {
         return null;
     }
-    const { tabs, title, label, isCurrent, openTab, closeAction, savedUrlActions } = content;
+    const { tabs, title, label, isCurrent, opensGroup, openTab, closeAction, savedUrlActions } = content;
     const hasNavigatedAway = savedUrlActions.length > 0;
+    const hint = hasNavigatedAway ? 'Pinned, and has left its saved page' : 'Pinned';
     return (
         <TapTarget
             label={label}
-            accessibilityHint={hasNavigatedAway ? 'Pinned, and has left its saved page' : 'Pinned'}
+            accessibilityHint={opensGroup ? `${hint}. Opens in Split View` : hint}
             aria-selected={isCurrent}
             screenReaderActions={[selectAction, ...savedUrlActions, ...(closeAction ? [closeAction] : [])]}
             onPress={openTab}
@@ -38,14 +39,15 @@ function PinnedTile({ tabId }: { tabId: string }): ReactNode {
                 { backgroundColor: palette.surface },
                 isCurrent && { borderColor: palette.text },
             ]}>
-            <View style={styles.icons}>
-                {tabs.map(tab => (
-                    <TabIcon key={tab.id} tab={tab} size={tabs.length > 1 ? GROUPED_ICON_SIZE : TILE_ICON_SIZE} />
-                ))}
-            </View>
+            <TabIcon tab={tabs[0]} size={TILE_ICON_SIZE} />
             <AppText isCentered numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.title}>
                 {title}
             </AppText>
+            {opensGroup && (
+                <View style={styles.groupBadge}>
+                    <Columns2 size={11} strokeWidth={2.5} color={palette.secondaryText} />
+                </View>
+            )}
             <View style={styles.badge}>
                 {hasNavigatedAway && <Undo2 size={11} strokeWidth={2.5} color={palette.text} />}
                 {!hasNavigatedAway && closeAction && (
@@ -77,14 +79,6 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', height: TILE_ROW_HEIGHT, paddingHorizontal: SPACING.sm - TILE_MARGIN },
     cell: { width: `${100 / PINNED_COLUMN_COUNT}%`, padding: TILE_MARGIN },
     tile: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 5, paddingHorizontal: SPACING.xs },
-    icons: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignContent: 'center',
-        gap: TILE_ICON_SIZE - 2 * GROUPED_ICON_SIZE,
-        width: TILE_ICON_SIZE,
-        height: TILE_ICON_SIZE,
-    },
     title: { alignSelf: 'stretch', fontSize: 11, fontWeight: '500' },
     badge: {
         position: 'absolute',
@@ -95,5 +89,6 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
     },
+    groupBadge: { position: 'absolute', top: 4, left: 4 },
     openDot: { width: 5, height: 5, borderRadius: RADIUS.pill },
 });

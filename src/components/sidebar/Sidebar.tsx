@@ -6,6 +6,7 @@ import { selectIsMultiSelecting } from '../../store/sidebar/sidebarSelectors';
 import { selectCurrentScope } from '../../store/spaces/spaceSelectors';
 import { NoticeBar } from '../NoticeBar';
 import { MultiSelectBar, MultiSelectHeader } from './MultiSelectControls';
+import { NewTabRow } from './NewTabRow';
 import { SidebarFooter } from './SidebarFooter';
 import { PrivateHeader, SpaceHeader } from './SidebarHeaders';
 import { SidebarList } from './SidebarList';
@@ -33,6 +34,7 @@ export function Sidebar({ controls, showsNotices = false }: SidebarProps): React
                 <SidebarList key={isPrivate ? 'private' : spaceId} />
                 <PaletteContext value={neutralPalette}>{showsNotices && <NoticeBar />}</PaletteContext>
             </View>
+            {!isMultiSelecting && <NewTabRow />}
             {isMultiSelecting ? <MultiSelectBar spaceId={spaceId} /> : <SidebarFooter />}
             {controls}
         </SidebarSurface>

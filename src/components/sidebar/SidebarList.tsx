@@ -3,6 +3,7 @@ import { StyleSheet, type FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { ROW_HEIGHT, TILE_ROW_HEIGHT } from '../../constants/sidebar';
+import { useCurrentRowScroll } from '../../hooks/sidebar/useCurrentRowScroll';
 import { useSidebarDrag } from '../../hooks/sidebar/useSidebarDrag';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectIsMultiSelecting } from '../../store/sidebar/sidebarSelectors';
@@ -12,7 +13,6 @@ import type { SidebarRowModel } from '../../types/sidebar';
 import { getRowLocation, isItemRow } from '../../utils/sidebar/sidebarRows';
 import type { TabTree } from '../../utils/sidebar/spaceContents';
 import { FolderRow } from './FolderRow';
-import { NewTabRow } from './NewTabRow';
 import { PinnedTiles } from './PinnedTiles';
 import { SectionHeading } from './SectionHeading';
 import { SidebarHint } from './SidebarHint';
@@ -31,8 +31,6 @@ function renderRow(tree: TabTree, row: SidebarRowModel): ReactElement {
             return <SectionHeading section={row.container.kind} />;
         case 'folder':
             return <FolderRow folderId={row.id} depth={getRowLocation(tree, row).depth} pageCount={row.pageCount} />;
-        case 'newTab':
-            return <NewTabRow />;
         default:
             return <TabRow tabId={row.id} depth={getRowLocation(tree, row).depth} />;
     }
@@ -46,6 +44,7 @@ function getRowKey(row: SidebarRowModel): string {
 export function SidebarList(): ReactNode {
     const listRef = useRef<FlatList<SidebarRowModel>>(null);
     const { rows, handleReorder } = useSidebarDrag();
+    const scrollProps = useCurrentRowScroll(listRef);
     const tabTree = useAppSelector(selectCurrentTabTree);
     const isMultiSelecting = useAppSelector(selectIsMultiSelecting);
     const firstCheckedId = useAppSelector(state => state.sidebar.checkedIds[0]);
@@ -76,6 +75,7 @@ export function SidebarList(): ReactNode {
     const tileRowCount = rows.findIndex(row => row.kind !== 'pinnedTiles');
     return (
         <ReorderableList
+            {...scrollProps}
             ref={listRef}
             testID="sidebarList"
             data={rows}

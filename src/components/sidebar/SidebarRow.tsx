@@ -16,15 +16,19 @@ import { rowStyles } from './rowStyles';
 interface SidebarRowProps extends Pick<TapTargetProps, 'label' | 'accessibilityHint' | 'aria-expanded' | 'onPress'> {
     itemId: string;
     depth: number;
+    icon: ReactNode;
     isCurrent?: boolean;
     /** Controls with touch targets of their own. */
     trailing?: ReactNode;
     children: ReactNode;
 }
 
-/** The frame of a tab's or folder's row. In multi-select it is a checkbox with a drag handle. */
+/**
+ * The frame of a tab's or folder's row. In multi-select it is a checkbox with a drag handle, which take their width
+ * from the icon and the indentation, and not from the name.
+ */
 export function SidebarRow(props: SidebarRowProps): ReactNode {
-    const { itemId, label, depth, isCurrent = false, trailing, children, ...buttonProps } = props;
+    const { itemId, label, depth, icon, isCurrent = false, trailing, children, ...buttonProps } = props;
     const dispatch = useAppDispatch();
     const palette = usePalette();
     const shape = useItemShape();
@@ -42,7 +46,7 @@ export function SidebarRow(props: SidebarRowProps): ReactNode {
             style={[
                 rowStyles.row,
                 shape,
-                { marginLeft: SPACING.sm + getIndentWidth(depth) },
+                { marginLeft: SPACING.sm + getIndentWidth(depth, isMultiSelecting) },
                 isHighlighted && { backgroundColor: palette.surface },
             ]}>
             {/* `onLongPress` stays set in multi-select: without it, releasing the long-press would count as a tap. */}
@@ -51,7 +55,7 @@ export function SidebarRow(props: SidebarRowProps): ReactNode {
                 {...modeProps}
                 onLongPress={isSelectable ? selectAction.onPress : undefined}
                 style={rowStyles.content}>
-                {isMultiSelecting && <CheckMark isChecked={isChecked} />}
+                {isMultiSelecting ? <CheckMark isChecked={isChecked} /> : icon}
                 {children}
             </TapTarget>
             {trailing}

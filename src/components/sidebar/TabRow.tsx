@@ -1,8 +1,10 @@
+import Columns2 from 'lucide-react-native/icons/columns-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDialogs } from '../../context/DialogsContext';
+import { usePalette } from '../../context/PaletteContext';
 import { useTabRow } from '../../hooks/sidebar/useTabRow';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectIsMultiSelecting } from '../../store/sidebar/sidebarSelectors';
@@ -23,12 +25,13 @@ const CONTROL_PROPS = { size: 16, tone: 'secondaryText' } as const;
 
 function TabRowView({ tabId, depth }: TabRowProps): ReactNode {
     const dialogs = useDialogs();
+    const palette = usePalette();
     const isMultiSelecting = useAppSelector(selectIsMultiSelecting);
     const content = useTabRow(tabId);
     if (!content) {
         return null;
     }
-    const { tabs, title, label, isCurrent, openTab, closeAction, savedUrlActions } = content;
+    const { tabs, title, label, isCurrent, opensGroup, openTab, closeAction, savedUrlActions } = content;
     const showSavedUrlMenu = (): void =>
         dialogs.showMenu({ title, subtitle: `Now at ${toReadableUrl(tabs[0].url)}`, items: savedUrlActions });
     const controls = (
@@ -44,25 +47,34 @@ function TabRowView({ tabId, depth }: TabRowProps): ReactNode {
             {closeAction && <IconAction {...CONTROL_PROPS} {...closeAction} icon={X} />}
         </>
     );
+    const icons = (
+        <View style={styles.icons}>
+            {tabs.map(tab => (
+                <TabIcon key={tab.id} tab={tab} size={ROW_ICON_SIZE} />
+            ))}
+        </View>
+    );
     return (
         <SidebarRow
             itemId={tabId}
             label={label}
+            accessibilityHint={opensGroup ? 'Opens in Split View' : undefined}
             depth={depth}
+            icon={icons}
             isCurrent={isCurrent}
             trailing={!isMultiSelecting && controls}
             onPress={openTab}>
-            <View style={styles.icons}>
-                {tabs.map(tab => (
-                    <TabIcon key={tab.id} tab={tab} size={ROW_ICON_SIZE} />
-                ))}
-            </View>
             <AppText
                 {...ROW_TEXT_PROPS}
                 variant={isCurrent ? 'button' : 'label'}
                 style={[rowStyles.title, styles.title]}>
                 {title}
             </AppText>
+            {opensGroup && (
+                <View style={!closeAction && !isMultiSelecting && styles.lastIcon}>
+                    <Columns2 size={14} color={palette.secondaryText} />
+                </View>
+            )}
         </SidebarRow>
     );
 }
@@ -72,5 +84,7 @@ export const TabRow = memo(TabRowView);
 
 const styles = StyleSheet.create({
     icons: { flexDirection: 'row', gap: 2 },
+    // Aligns with the close buttons of the rows around it.
+    lastIcon: { marginRight: 15 },
     title: { marginRight: SPACING.xs },
 });

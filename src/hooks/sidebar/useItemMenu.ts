@@ -1,17 +1,21 @@
+import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
+import SquareStack from 'lucide-react-native/icons/square-stack';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Ungroup from 'lucide-react-native/icons/ungroup';
 import { useDialogs, type MenuItem, type MenuOptions } from '../../context/DialogsContext';
 import { changeTabUrl, renameTab } from '../../store/browsing/editTabThunks';
+import { selectHasLeftSavedUrl } from '../../store/browsing/shownPageSelectors';
+import { openFolderPages, sortFolderByName } from '../../store/sidebar/folderContentThunks';
 import { renameFolder, setFolderCollapsed } from '../../store/sidebar/folderThunks';
 import { deleteTab } from '../../store/sidebar/removalThunks';
 import { pinTab, unpinTab } from '../../store/sidebar/savedPageThunks';
-import { selectRowTabs } from '../../store/sidebar/sidebarSelectors';
+import { selectGroupTabs } from '../../store/sidebar/sidebarSelectors';
 import { multiSelectEnded } from '../../store/sidebar/sidebarSlice';
 import { dissolveSplitView } from '../../store/splitGroups/splitGroupThunks';
 import type { Folder, Tab } from '../../types/records';
@@ -56,6 +60,8 @@ function useFolderMenu(spaceId: string): (folder: Folder) => MenuOptions {
     return folder => ({
         title: folder.name,
         items: [
+            { label: 'Open All', icon: SquareStack, onPress: () => dispatch(openFolderPages(folder)) },
+            { label: 'Sort by Name', icon: ArrowDownAZ, onPress: () => dispatch(sortFolderByName(folder)) },
             { ...RENAME_ITEM, onPress: () => askForName(folder) },
             { label: 'New Subfolder', icon: FolderPlus, onPress: () => addSubfolder(folder) },
             { ...DELETE_ITEM, onPress: () => askToArchive([folder]) },
@@ -93,24 +99,27 @@ function useTabMenu(spaceId: string): (tab: Tab) => MenuOptions {
     };
     return tab => {
         const { id: tabId, splitGroupId } = tab;
-        const rowTabs = selectRowTabs(store.getState(), tabId);
+        const groupTabs = selectGroupTabs(store.getState(), tabId);
         const deleteItem: MenuItem = { ...DELETE_ITEM, onPress: () => dispatch(deleteTab(spaceId, tabId)) };
         const pinItem: MenuItem = isPinnedTab(tab)
             ? { label: 'Unpin', icon: PinOff, onPress: () => dispatch(unpinTab(tabId)) }
             : { label: 'Pin', icon: Pin, onPress: () => dispatch(pinTab(tabId)) };
-        if (splitGroupId !== null && rowTabs.length > 1) {
-            const separateTabs = (): unknown => dispatch(dissolveSplitView(splitGroupId));
+        const isGrouped = splitGroupId !== null && groupTabs.length > 1;
+        const groupItems: MenuItem[] = isGrouped
+            ? [{ label: 'Separate Tabs', icon: Ungroup, onPress: () => dispatch(dissolveSplitView(splitGroupId)) }]
+            : [];
+        if (isGrouped && tab.state === 'today') {
             return {
                 title: 'Split View',
-                subtitle: rowTabs.map(formatPageTitle).join(', '),
-                items: [pinItem, { label: 'Separate Tabs', icon: Ungroup, onPress: separateTabs }, deleteItem],
+                subtitle: groupTabs.map(formatPageTitle).join(', '),
+                items: [pinItem, ...groupItems, deleteItem],
             };
         }
         return {
             title: formatPageTitle(tab),
             subtitle: toReadableUrl(tab.savedUrl ?? tab.url),
             items: [
-                ...listSavedUrlActions(dispatch, tab),
+                ...(selectHasLeftSavedUrl(store.getState(), tabId) ? listSavedUrlActions(dispatch, tabId) : []),
                 pinItem,
                 {
                     label: 'Save to Folder',
@@ -119,6 +128,7 @@ function useTabMenu(spaceId: string): (tab: Tab) => MenuOptions {
                 },
                 { ...RENAME_ITEM, onPress: () => askForTitle(tab) },
                 { label: 'Edit Address', icon: Link, onPress: () => askForAddress(tab) },
+                ...groupItems,
                 deleteItem,
             ],
         };

@@ -2,14 +2,15 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { shallowEqual } from 'react-redux';
 import type { MenuItem } from '../../context/DialogsContext';
+import { selectHasLeftSavedUrl } from '../../store/browsing/shownPageSelectors';
 import type { AppThunk } from '../../store/core/types';
 import { selectTabIdsWithPage } from '../../store/pages/pageSelectors';
-import { closeRow, openRow } from '../../store/sidebar/rowThunks';
+import { closeTappedRow, openRow } from '../../store/sidebar/rowThunks';
 import { replaceSavedUrl, returnToSavedUrl } from '../../store/sidebar/savedPageThunks';
-import { selectRowTabs } from '../../store/sidebar/sidebarSelectors';
+import { selectGroupTabs } from '../../store/sidebar/sidebarSelectors';
 import { selectVisibleTabIds } from '../../store/tabs/tabSelectors';
 import type { BrowserTab } from '../../types/pages';
-import { formatPageTitle, hasLeftSavedUrl, isPrivateTab, isSavedTab } from '../../utils/records/tabs';
+import { formatPageTitle, isPrivateTab, isSavedTab } from '../../utils/records/tabs';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 
 interface TabRowContent {
@@ -18,6 +19,8 @@ interface TabRowContent {
     /** The accessibility label. */
     label: string;
     isCurrent: boolean;
+    /** True for a saved page that opens with other pages in Split View. */
+    opensGroup: boolean;
     openTab: () => void;
     /** Null for a saved page that is not open. */
     closeAction: MenuItem | null;
@@ -25,13 +28,11 @@ interface TabRowContent {
     savedUrlActions: MenuItem[];
 }
 
-export function listSavedUrlActions(dispatch: (thunk: AppThunk<unknown>) => unknown, tab: BrowserTab): MenuItem[] {
-    if (!hasLeftSavedUrl(tab)) {
-        return [];
-    }
+/** The actions for a saved page that has navigated away. */
+export function listSavedUrlActions(dispatch: (thunk: AppThunk<unknown>) => unknown, tabId: string): MenuItem[] {
     return [
-        { label: 'Back to saved page', icon: Undo2, onPress: () => dispatch(returnToSavedUrl(tab.id)) },
-        { label: 'Save current page instead', icon: Bookmark, onPress: () => dispatch(replaceSavedUrl(tab.id)) },
+        { label: 'Back to saved page', icon: Undo2, onPress: () => dispatch(returnToSavedUrl(tabId)) },
+        { label: 'Save current page instead', icon: Bookmark, onPress: () => dispatch(replaceSavedUrl(tabId)) },
     ];
 }
 
@@ -45,24 +46,27 @@ function areTabsEquivalent(first: BrowserTab[], second: BrowserTab[]): boolean {
 /** What the row or tile of a tab or Split View group shows and does. Null once the tab is gone. */
 export function useTabRow(tabId: string): TabRowContent | null {
     const dispatch = useAppDispatch();
-    const tabs = useAppSelector(state => selectRowTabs(state, tabId), areTabsEquivalent);
+    const groupTabs = useAppSelector(state => selectGroupTabs(state, tabId), areTabsEquivalent);
     const isCurrent = useAppSelector(state => selectVisibleTabIds(state).includes(tabId));
-    const isOpen = useAppSelector(state =>
-        tabs.some(tab => !isSavedTab(tab) || selectTabIdsWithPage(state).includes(tab.id)),
-    );
-    if (tabs.length === 0) {
+    const tab = groupTabs.find(({ id }) => id === tabId);
+    const isSaved = tab !== undefined && isSavedTab(tab);
+    const isOpen = useAppSelector(state => !isSaved || selectTabIdsWithPage(state).includes(tabId));
+    const hasLeftSavedUrl = useAppSelector(state => isSaved && selectHasLeftSavedUrl(state, tabId));
+    if (!tab) {
         return null;
     }
+    const tabs = isSaved ? [tab] : groupTabs;
     const titles = tabs.map(formatPageTitle);
     const label = tabs.length > 1 ? `Split View: ${titles.join(', ')}` : titles[0];
-    const closeVerb = tabs.some(isPrivateTab) || tabs.some(isSavedTab) ? 'Close' : 'Archive';
+    const closeVerb = isSaved || isPrivateTab(tab) ? 'Close' : 'Archive';
     return {
         tabs,
         title: titles.join(' | '),
         label,
         isCurrent,
+        opensGroup: isSaved && groupTabs.length > 1,
         openTab: () => dispatch(openRow(tabId)),
-        closeAction: isOpen ? { label: `${closeVerb} ${label}`, onPress: () => dispatch(closeRow(tabId)) } : null,
-        savedUrlActions: tabs.length === 1 ? listSavedUrlActions(dispatch, tabs[0]) : [],
+        closeAction: isOpen ? { label: `${closeVerb} ${label}`, onPress: () => dispatch(closeTappedRow(tabId)) } : null,
+        savedUrlActions: hasLeftSavedUrl ? listSavedUrlActions(dispatch, tabId) : [],
     };
 }

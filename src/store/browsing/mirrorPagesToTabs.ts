@@ -1,81 +1,83 @@
-import type { Page } from '../../types/pages';
 import type { ChangeOrigin, Tab } from '../../types/records';
 import { createKeyedThrottle } from '../../utils/keyedThrottle';
-import { hasFixedTitle, isPrivateTab } from '../../utils/records/tabs';
-import { isStorableUrl, stripCredentials } from '../../utils/url/url';
+import { applyPageToTab } from '../../utils/records/tabs';
+import { isStorableUrl } from '../../utils/url/url';
 import type { EffectContext } from '../core/effectContext';
 import type { AppThunk, RootState } from '../core/types';
-import { selectPage } from '../pages/pageSelectors';
-import { commitChanges, type ChangeRule } from '../records/commitChanges';
+import { selectPage, selectPages } from '../pages/pageSelectors';
+import { attemptCommit, type ChangeRule } from '../records/commitChanges';
 import { privateTabUpdated } from '../selection/privateTabsSlice';
-import { selectTab } from '../tabs/tabSelectors';
+import { selectPageTab } from './shownPageSelectors';
 
 const WRITE_INTERVAL_MS = 500;
 
-function isRestorable(page: Page | undefined): page is Page {
-    return page !== undefined && isStorableUrl(page.url);
+interface TabUpdate {
+    tab: Tab;
+    origin: ChangeOrigin;
 }
 
-/** Returns the page's stored tab with the page's URL and title, or undefined if nothing would change. */
-function buildMirroredTab(state: RootState, pageId: string, hasNavigated: boolean): Tab | undefined {
+/** The write that brings a page's stored tab up to date, or undefined if there is none. */
+function selectTabUpdate(state: RootState, pageId: string): TabUpdate | undefined {
     const page = selectPage(state, pageId);
-    const tab = page?.tabId ? state.records.tabs.get(page.tabId) : undefined;
-    if (!tab || !isRestorable(page)) {
+    const storedTab = selectPageTab(state, pageId);
+    // After a failed load the tab keeps its last document, which is the one that a restart can restore.
+    if (!storedTab || !page?.hasCommitted || page.failure || page.isSuperseded) {
         return undefined;
     }
-    const url = stripCredentials(page.url);
-    if (url !== tab.url && !hasNavigated) {
-        // Sync may have changed the tab's URL; a title change must not write the page's older one back.
+    const tab = applyPageToTab(storedTab, page);
+    if (tab.url === storedTab.url && tab.title === storedTab.title) {
         return undefined;
     }
-    const keepsTitle = hasFixedTitle(tab) || (page.title === '' && url === tab.url);
-    const title = keepsTitle ? tab.title : page.title;
-    return url === tab.url && title === tab.title ? undefined : { ...tab, url, title };
+    // A saved page syncs `savedUrl` and not its current URL. `stampSettledTitles` syncs the titles after the first.
+    const hasNewSyncedUrl = tab.state === 'today' && tab.url !== storedTab.url;
+    const hasFirstTitle = storedTab.title === '' && tab.title !== '';
+    return { tab, origin: hasNewSyncedUrl || hasFirstTitle ? 'user' : 'passive' };
 }
 
-function commitMirroredTab(pageId: string, hasNewUrl: boolean, origin: ChangeOrigin): AppThunk {
-    const buildChanges: ChangeRule = state => {
-        const tab = buildMirroredTab(state, pageId, hasNewUrl);
-        return tab ? { tabs: [tab] } : {};
-    };
-    return commitChanges(buildChanges, { origin });
-}
-
-export function mirrorPage(pageId: string, hasNavigated: boolean): AppThunk {
-    return (dispatch, getState) => {
+/** Resolves true after a commit, during which the page may have changed again. */
+export function mirrorPage(pageId: string): AppThunk<Promise<boolean>> {
+    return async (dispatch, getState) => {
         const page = selectPage(getState(), pageId);
-        const tab = selectTab(getState(), page?.tabId);
-        if (!tab || !isRestorable(page)) {
-            return;
+        if (page?.isPrivate && page.tabId && isStorableUrl(page.url)) {
+            dispatch(privateTabUpdated({ id: page.tabId, url: page.url, title: page.title }));
         }
-        if (isPrivateTab(tab)) {
-            dispatch(privateTabUpdated({ id: tab.id, url: page.url, title: page.title }));
-            return;
-        }
-        const mirroredTab = buildMirroredTab(getState(), pageId, hasNavigated);
-        if (mirroredTab) {
-            // A commit that was queued for a title must not write a later URL without a stamp.
-            const hasNewUrl = mirroredTab.url !== tab.url;
-            // Only a Today tab syncs its current URL; a saved page syncs `savedUrl`.
-            const origin = tab.state === 'today' && hasNewUrl ? 'user' : 'passive';
-            dispatch(commitMirroredTab(pageId, hasNewUrl, origin));
-        }
+        const origin = selectTabUpdate(getState(), pageId)?.origin;
+        // A commit that was queued for a title must not write a later URL without a stamp.
+        const buildChanges: ChangeRule = state => {
+            const update = selectTabUpdate(state, pageId);
+            return update && update.origin === origin ? { tabs: [update.tab] } : {};
+        };
+        return origin !== undefined && dispatch(attemptCommit(buildChanges, { origin }));
     };
+}
+
+function selectSavedPageIds(state: RootState): string[] {
+    return selectPages(state)
+        .map(({ id }) => id)
+        .filter(pageId => selectPageTab(state, pageId)?.state === 'pinned');
 }
 
 /** Copies each page's URL and title to its tab, throttled so that a page cannot flood the database. */
-export function mirrorPagesToTabs({ dispatch, onPageEvent, onBackground, addCleanup }: EffectContext): void {
+export function mirrorPagesToTabs(context: EffectContext): void {
+    const { dispatch, onPageEvent, onStateChange, onBackground, addCleanup } = context;
     const throttle = createKeyedThrottle(WRITE_INTERVAL_MS);
 
+    // A change that arrives during a write is compared with the tab before that write, so each write is checked again.
+    function scheduleWrite(pageId: string, field: 'url' | 'title'): void {
+        throttle.scheduleTask(`${pageId}/${field}`, async () => {
+            if (await dispatch(mirrorPage(pageId))) {
+                scheduleWrite(pageId, field);
+            }
+        });
+    }
+
     // Separate keys let a title that arrives just after its URL through at once.
-    onPageEvent('navigationCommitted', (_event, page) => {
-        throttle.scheduleTask(`${page.id}/url`, () => dispatch(mirrorPage(page.id, true)));
-    });
-    onPageEvent('pageStateChanged', ({ title }, page) => {
-        if (title !== page.title) {
-            throttle.scheduleTask(`${page.id}/title`, () => dispatch(mirrorPage(page.id, false)));
-        }
-    });
+    onPageEvent('navigationCommitted', ({ pageId }) => scheduleWrite(pageId, 'url'));
+    onPageEvent('pageStateChanged', ({ title }, page) => title !== page.title && scheduleWrite(page.id, 'title'));
+    // The title of a tab that is no longer saved follows its page again.
+    onStateChange(selectSavedPageIds, (pageIds, previousPageIds) =>
+        previousPageIds.filter(pageId => !pageIds.includes(pageId)).forEach(pageId => dispatch(mirrorPage(pageId))),
+    );
     onBackground(throttle.flushTasks);
     addCleanup(throttle.cancelTasks);
 }

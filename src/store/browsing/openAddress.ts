@@ -8,9 +8,10 @@ import { selectCurrentPage } from '../pages/pageSelectors';
 import { selectSearchEngine } from '../searchEngines/searchEngineSelectors';
 import { selectCurrentScope } from '../spaces/spaceSelectors';
 import { externalUrlRequested } from '../ui/browserSlice';
+import { selectPageTab } from './shownPageSelectors';
 import { openUrlInNewTab } from './tabThunks';
 
-/** `currentTab` opens a new tab when the new-tab page is on screen. */
+/** `currentTab` opens a new tab when the new-tab page or a saved page is on screen. */
 export type OpenTarget = 'currentTab' | 'newTab';
 
 /** Opens a URL of any scheme that the user chose, in the Space on screen. */
@@ -22,7 +23,7 @@ export function openUrl(url: string, target: OpenTarget): AppThunk<Promise<void>
             dispatch(noticeShown({ message: "Atoll doesn't open that kind of address." }));
         } else if (decision.kind === 'askToOpenApp') {
             dispatch(externalUrlRequested(decision.url));
-        } else if (page && target === 'currentTab') {
+        } else if (page && target === 'currentTab' && selectPageTab(getState(), page.id)?.state !== 'pinned') {
             dispatch(loadUrlInPage(page.id, decision.url));
         } else {
             await dispatch(openUrlInNewTab(decision.url, selectCurrentScope(getState())));

@@ -48,7 +48,7 @@ function attachTab(pageId: string): AppThunk<Promise<string | null>> {
             const tabId = await dispatch(addTab(url, page));
             if (tabId) {
                 dispatch(pageUpdated({ id: pageId, tabId }));
-                dispatch(mirrorPage(pageId, true));
+                dispatch(mirrorPage(pageId));
             }
             return tabId;
         });

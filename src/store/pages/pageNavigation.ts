@@ -1,7 +1,12 @@
+import { isHttpUrl } from '../../utils/url/url';
 import type { AppThunk } from '../core/types';
+import { noticeShown } from '../notice/noticeSlice';
+import { selectTab } from '../tabs/tabSelectors';
 import { createEnginePage } from './pageLifecycle';
 import { selectPage } from './pageSelectors';
 import { pageUpdated, reloadRequested } from './pagesSlice';
+
+export const RESUBMISSION_WARNING = 'If the site did receive the form, sending it again may repeat an order or a post.';
 
 /** Loads an http(s) URL in a page, first replacing a crashed view or binding a store that was unavailable. */
 export function loadUrlInPage(pageId: string, url: string): AppThunk {
@@ -31,15 +36,44 @@ function replaceUnusableView(pageId: string): AppThunk<boolean> {
     };
 }
 
-/** Reloads a page, or retries its failed load. */
+/** Sends the form of a page's failed load again, or tells the user that it cannot. The caller asks first. */
+export function resubmitForm(pageId: string): AppThunk<Promise<void>> {
+    return async (dispatch, getState, { services }) => {
+        const page = selectPage(getState(), pageId);
+        if (!page?.failure?.isFormSubmission || (await services.webEngine.resubmitForm(pageId).catch(() => false))) {
+            return;
+        }
+        const openAction = { label: 'Open Form', onPress: () => dispatch(loadUrlInPage(pageId, page.url)) };
+        const action = isHttpUrl(page.url) ? openAction : undefined;
+        dispatch(noticeShown({ message: "The form wasn't sent. Fill it in again.", action }));
+    };
+}
+
+/** Reloads a page, or retries its failed load. A failed form is only offered again, since loading its URL is a GET. */
 export function reloadPage(pageId: string): AppThunk {
     return (dispatch, getState, { services }) => {
         dispatch(reloadRequested(pageId));
         const failure = selectPage(getState(), pageId)?.failure;
         if (!failure) {
             services.webEngine.reloadPage(pageId);
+        } else if (failure.isFormSubmission) {
+            const action = { label: 'Send Again', onPress: () => dispatch(resubmitForm(pageId)) };
+            dispatch(noticeShown({ message: RESUBMISSION_WARNING, action }));
         } else if (!dispatch(replaceUnusableView(pageId))) {
             dispatch(loadUrlInPage(pageId, failure.url));
+        }
+    };
+}
+
+/** Stops a load. A page that has nothing to show yet gets the error page, which offers Retry. */
+export function stopLoading(pageId: string): AppThunk {
+    return (dispatch, getState, { services }) => {
+        services.webEngine.stopLoading(pageId);
+        const page = selectPage(getState(), pageId);
+        if (page && !page.hasCommitted && !page.failure) {
+            // Until a pop-up commits, only its tab has the requested URL.
+            const url = isHttpUrl(page.url) ? page.url : (selectTab(getState(), page.tabId)?.url ?? page.url);
+            dispatch(pageUpdated({ id: pageId, isLoading: false, failure: { url, reason: 'stopped' } }));
         }
     };
 }

@@ -1,5 +1,6 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Page } from '../../types/pages';
+import { pageTransferred } from '../selection/selectionSlice';
 
 interface PagesState {
     pagesById: Record<string, Page | undefined>;
@@ -54,6 +55,13 @@ const pagesSlice = createSlice({
             state.livePageIds = action.payload;
         },
     },
+    extraReducers: builder =>
+        builder.addCase(pageTransferred, (state, { payload: { sourceTabId, tabId } }) => {
+            const page = Object.values(state.pagesById).find(candidate => candidate?.tabId === sourceTabId);
+            if (page) {
+                page.tabId = tabId;
+            }
+        }),
 });
 
 export const { pageAdded, pageCreated, pageUpdated, pagesRemoved, pageReclaimed, loadProgressed, livePagesChanged } =

@@ -1,6 +1,10 @@
+import type { Page } from '../../types/pages';
+import { isPageBusy } from '../../utils/livePages';
+import { selectPageTab } from '../browsing/shownPageSelectors';
+import { discardTab, showTab } from '../browsing/tabThunks';
 import type { AppThunk, RootState } from '../core/types';
-import { selectCurrentPage, selectPage } from '../pages/pageSelectors';
-import { closePopup } from './popupThunks';
+import { selectCurrentPage, selectPage, selectPages } from '../pages/pageSelectors';
+import { archiveItems } from '../sidebar/removalThunks';
 
 /** A pop-up with no back entry goes back to its opener. */
 export function selectCanGoBack(state: RootState): boolean {
@@ -8,13 +12,40 @@ export function selectCanGoBack(state: RootState): boolean {
     return page !== undefined && (page.canGoBack || selectPage(state, page.openerPageId) !== undefined);
 }
 
-export function navigateBack(): AppThunk {
-    return (dispatch, getState, { services }) => {
+/** True if a pop-up is busy, or the user has browsed in it, or saved, renamed or grouped its tab. */
+function selectIsPopupUsed(state: RootState, popup: Page): boolean {
+    const tab = selectPageTab(state, popup.id);
+    const isTabEdited =
+        tab !== undefined && (tab.state === 'pinned' || tab.hasCustomTitle || tab.splitGroupId !== null);
+    return isTabEdited || popup.canGoForward || isPageBusy(popup, selectPages(state));
+}
+
+/** Shows a pop-up's opener. An unused pop-up is archived, or closed if it is private. */
+function returnToOpener(popup: Page): AppThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+        const openerTabId = selectPage(getState(), popup.openerPageId)?.tabId;
+        if (!openerTabId || !popup.tabId) {
+            return;
+        }
+        dispatch(showTab(openerTabId));
+        if (selectIsPopupUsed(getState(), popup)) {
+            return;
+        }
+        if (popup.isPrivate) {
+            await dispatch(discardTab(popup.tabId));
+        } else {
+            await dispatch(archiveItems(popup.spaceId, [popup.tabId]));
+        }
+    };
+}
+
+export function navigateBack(): AppThunk<Promise<void>> {
+    return async (dispatch, getState, { services }) => {
         const page = selectCurrentPage(getState());
         if (page?.canGoBack) {
             services.webEngine.goBack(page.id);
-        } else if (page?.openerPageId) {
-            dispatch(closePopup(page));
+        } else if (page) {
+            await dispatch(returnToOpener(page));
         }
     };
 }

@@ -40,10 +40,16 @@ const selectionSlice = createSlice({
         },
         /** Changes the tab that a Space remembers, without changing the Space on screen. */
         spaceTabSelected: (state, action: PayloadAction<SpaceTab>) => setSpaceTab(state, action.payload),
+        /** Gives a tab's live page and selection to another in one step, so that neither tab gets a new page. */
+        pageTransferred(state, { payload }: PayloadAction<{ spaceId: string; sourceTabId: string; tabId: string }>) {
+            if (state.tabIdBySpaceId[payload.spaceId] === payload.sourceTabId) {
+                setSpaceTab(state, payload);
+            }
+        },
     },
     extraReducers: builder =>
         builder.addCase(changesCommitted, (state, action) => removeDeletedSpaces(state, action.payload.changes)),
 });
 
-export const { selectionLoaded, spaceShown, tabShown, spaceTabSelected } = selectionSlice.actions;
+export const { selectionLoaded, spaceShown, tabShown, spaceTabSelected, pageTransferred } = selectionSlice.actions;
 export const selectionReducer = selectionSlice.reducer;

@@ -1,35 +1,56 @@
+import { createRateLimiter } from '../../utils/rateLimiter';
 import { isPrivateTab, isSavedTab } from '../../utils/records/tabs';
-import { resolveItems, getRowTabs } from '../../utils/sidebar/spaceContents';
+import { getGroupTabs, resolveItems } from '../../utils/sidebar/spaceContents';
 import { showTab } from '../browsing/tabThunks';
+import { definePerStoreValue } from '../core/perStoreValue';
 import type { AppThunk } from '../core/types';
 import { privateTabsClosed } from '../selection/privateTabsSlice';
 import { selectActiveMember } from '../splitGroups/splitGroupSelectors';
 import { groupIntoSplitView } from '../splitGroups/splitGroupThunks';
 import { selectCurrentTabTree, selectSpaceContents } from '../tabs/spaceContentsSelectors';
+import { selectTab } from '../tabs/tabSelectors';
 import { sidebarClosed } from '../ui/browserSlice';
-import { archiveItems, closeItems } from './removalThunks';
-import { selectRowTabs } from './sidebarSelectors';
+import { closeItems } from './removalThunks';
+import { selectGroupTabs } from './sidebarSelectors';
 
-/** Shows the tab of a row and closes the drawer. A Split View group opens on the page that it last showed. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+const getCloseRateLimiter = definePerStoreValue(() => createRateLimiter(1, DOUBLE_TAP_INTERVAL_MS));
+
+/** Shows the tab of a row and closes the drawer. A group's row in Today opens on the page that it last showed. */
 export function openRow(tabId: string): AppThunk {
     return (dispatch, getState) => {
         const state = getState();
-        const storedTab = state.records.tabs.get(tabId);
-        const rowTabs = storedTab && getRowTabs(selectCurrentTabTree(state), storedTab);
-        dispatch(showTab(rowTabs ? selectActiveMember(state, rowTabs).id : tabId));
+        const tab = state.records.tabs.get(tabId);
+        const groupTabs = tab?.state === 'today' && getGroupTabs(selectCurrentTabTree(state), tab);
+        dispatch(showTab(groupTabs ? selectActiveMember(state, groupTabs).id : tabId));
         dispatch(sidebarClosed());
     };
 }
 
-/** Closes a row's private tab or saved page, which stays saved. Archives a row of Today tabs. */
-export function closeRow(tabId: string): AppThunk {
-    return (dispatch, getState) => {
-        const tabs = selectRowTabs(getState(), tabId);
-        if (tabs.some(isPrivateTab)) {
+/**
+ * The x of a row: closes its private tab, or archives the Today tabs of its group and closes the saved pages. The x of
+ * a saved page never archives, so in a group with Today tabs it closes that page alone.
+ */
+export function closeRow(tabId: string): AppThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+        const tab = selectTab(getState(), tabId);
+        const groupTabs = selectGroupTabs(getState(), tabId);
+        if (tab && isPrivateTab(tab)) {
             dispatch(privateTabsClosed([tabId]));
-        } else if (tabs.length > 0) {
-            const removeItems = tabs.some(isSavedTab) ? closeItems : archiveItems;
-            dispatch(removeItems(tabs[0].spaceId, [tabId]));
+        } else if (tab) {
+            const closesAlone = isSavedTab(tab) && !groupTabs.every(isSavedTab);
+            await dispatch(closeItems(tab.spaceId, closesAlone ? [tabId] : groupTabs.map(({ id }) => id), 'archive'));
+        }
+    };
+}
+
+/** `closeRow` for a tap in the list. It ignores the second tap of a double tap, which hits the row that moved up. */
+export function closeTappedRow(tabId: string): AppThunk {
+    return dispatch => {
+        const acquirePermit = dispatch(getCloseRateLimiter());
+        if (acquirePermit('closeRow', Date.now())) {
+            dispatch(closeRow(tabId));
         }
     };
 }

@@ -1,10 +1,9 @@
 import type { ChangeSet, Tab } from '../../types/records';
-import type { Container } from '../../types/sidebar';
-import { createTodayTab, toRenamedTab } from '../../utils/records/tabs';
-import { RefusalError } from '../../utils/refusalError';
-import { isFolder } from '../../utils/sidebar/folderTree';
+import type { Container, SavablePage } from '../../types/sidebar';
+import { createTodayTab, formatPageTitle, hasLeftSavedUrl, toRenamedTab } from '../../utils/records/tabs';
 import { moveWithinSpace } from '../../utils/sidebar/moveRules';
-import { resolveItems } from '../../utils/sidebar/spaceContents';
+import { detachPage, requireTab, resetToSavedUrls } from '../browsing/savedPageLifecycle';
+import { selectShownPage } from '../browsing/shownPageSelectors';
 import type { AppThunk, RootState } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
 import { loadUrlInPage } from '../pages/pageNavigation';
@@ -13,7 +12,6 @@ import { commitChanges } from '../records/commitChanges';
 import { settingsChanged } from '../settings/settingsSlice';
 import { requireSpace } from '../spaces/spaceThunks';
 import { selectSpaceContents } from '../tabs/spaceContentsSelectors';
-import { updateTabs } from '../tabs/updateTabs';
 import { moveItems, selectTargetName } from './moveThunks';
 import { deleteTab } from './removalThunks';
 import { commitWithUndo } from './undoThunks';
@@ -42,33 +40,57 @@ function storeLastFolderId({ spaceId, folderId }: SaveRequest): AppThunk {
     };
 }
 
-/** Saves a Today tab, which keeps its live page, or moves a saved one. Resolves false on failure. */
-export function saveTab(tabId: string, request: SaveRequest): AppThunk<Promise<boolean>> {
-    const { spaceId, folderId, title } = request;
-    const buildChanges = (state: RootState, now: number): ChangeSet => {
-        const contents = selectSpaceContents(state, spaceId);
-        const items = resolveItems(contents, [tabId]).map(item =>
-            item.id === tabId && !isFolder(item) && item.title !== title ? toRenamedTab(item, title) : item,
-        );
-        if (items.length === 0) {
-            throw new RefusalError('That tab has been closed.');
-        }
-        return moveWithinSpace(state.records, contents, items, toContainer(folderId), now);
-    };
+/** Only a title that differs from the tab's own counts as typed. */
+function buildSaveChanges(
+    state: RootState,
+    tab: Tab,
+    { spaceId, folderId, title }: SaveRequest,
+    now: number,
+): ChangeSet {
+    const contents = selectSpaceContents(state, requireSpace(state, spaceId).id);
+    const titledTab = tab.title === title ? tab : toRenamedTab(tab, title);
+    return moveWithinSpace(state.records, contents, [titledTab], toContainer(folderId), now);
+}
+
+/**
+ * Saves a Today tab, which keeps its live page, or moves a saved one. `shownPage` replaces the URL and title of the
+ * record. Resolves false on failure.
+ */
+export function saveTab(tabId: string, request: SaveRequest, shownPage?: SavablePage): AppThunk<Promise<boolean>> {
+    const buildChanges = (state: RootState, now: number): ChangeSet =>
+        buildSaveChanges(state, { ...requireTab(state, request.spaceId, tabId), ...shownPage }, request, now);
     return (dispatch, getState) => {
         dispatch(storeLastFolderId(request));
-        return dispatch(commitWithUndo(spaceId, selectSavedMessage(getState(), folderId), buildChanges));
+        return dispatch(
+            commitWithUndo(request.spaceId, selectSavedMessage(getState(), request.folderId), buildChanges),
+        );
+    };
+}
+
+/** Saves what a tab has on screen. If the tab is saved under another URL, it stays, and its page moves to a new tab. */
+export function saveShownPage(tabId: string, shownPage: SavablePage, request: SaveRequest): AppThunk<Promise<boolean>> {
+    return async (dispatch, getState) => {
+        const tab = getState().records.tabs.get(tabId);
+        const needsNewTab = tab !== undefined && hasLeftSavedUrl({ ...tab, url: shownPage.url });
+        const targetTabId = needsNewTab ? await dispatch(detachPage(tabId, shownPage)) : tabId;
+        return targetTabId !== null && dispatch(saveTab(targetTabId, request, shownPage));
+    };
+}
+
+export function pinShownPage(tabId: string): AppThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+        const page = selectShownPage(getState(), tabId);
+        if (page) {
+            await dispatch(saveShownPage(tabId, page, { spaceId: page.spaceId, folderId: null, title: page.title }));
+        }
     };
 }
 
 /** Saves a URL that has no tab, without loading it. Resolves false on failure. */
-export function saveLink(url: string, request: SaveRequest): AppThunk<Promise<boolean>> {
-    const { spaceId, folderId, title } = request;
-    const buildChanges = (state: RootState, now: number): ChangeSet => {
-        const contents = selectSpaceContents(state, requireSpace(state, spaceId).id);
-        const tab = toRenamedTab(createTodayTab(spaceId, url, 0, now), title);
-        return moveWithinSpace(state.records, contents, [tab], toContainer(folderId), now);
-    };
+export function saveLink(url: string, request: SaveRequest, linkText = ''): AppThunk<Promise<boolean>> {
+    const { spaceId, folderId } = request;
+    const buildChanges = (state: RootState, now: number): ChangeSet =>
+        buildSaveChanges(state, { ...createTodayTab(spaceId, url, 0, now), title: linkText }, request, now);
     return async (dispatch, getState) => {
         dispatch(storeLastFolderId(request));
         const changes = await dispatch(commitChanges(buildChanges));
@@ -109,17 +131,24 @@ export function returnToSavedUrl(tabId: string): AppThunk<Promise<void>> {
         if (page) {
             dispatch(loadUrlInPage(page.id, savedUrl));
         }
-        await dispatch(updateTabs([tabId], tab => ({ ...tab, url: savedUrl }), 'passive'));
+        await dispatch(resetToSavedUrls([tabId]));
     };
 }
 
-/** Makes a saved page's current URL its `savedUrl`. The title follows too, unless the user chose it. */
+/** Makes the URL on screen a saved page's `savedUrl`, and offers Undo. The title follows, unless the user typed it. */
 export function replaceSavedUrl(tabId: string): AppThunk<Promise<boolean>> {
-    return (dispatch, getState) =>
-        dispatch(
-            updateTabs([tabId], tab => {
-                const title = tab.hasCustomTitle ? tab.title : (selectTabPage(getState(), tabId)?.title ?? tab.title);
-                return tab.state === 'pinned' ? { ...tab, savedUrl: tab.url, title } : tab;
-            }),
-        );
+    return async (dispatch, getState) => {
+        const previousTab = getState().records.tabs.get(tabId);
+        const page = selectShownPage(getState(), tabId);
+        if (!previousTab?.savedUrl || !page) {
+            return false;
+        }
+        const buildChanges = (state: RootState): ChangeSet => {
+            const tab = requireTab(state, page.spaceId, tabId);
+            const title = tab.hasCustomTitle ? tab.title : page.title;
+            return tab.state === 'pinned' ? { tabs: [{ ...tab, url: page.url, savedUrl: page.url, title }] } : {};
+        };
+        const previousTitle = formatPageTitle({ title: previousTab.title, url: previousTab.savedUrl });
+        return dispatch(commitWithUndo(page.spaceId, `Saved in place of “${previousTitle}”`, buildChanges));
+    };
 }

@@ -3,14 +3,14 @@ import type { BrowserTab } from '../../types/pages';
 import type { SidebarRowModel } from '../../types/sidebar';
 import { isPrivateTab } from '../../utils/records/tabs';
 import type { TreeItem } from '../../utils/sidebar/folderTree';
-import { buildPrivateRows, buildSidebarRows } from '../../utils/sidebar/sidebarRows';
-import { getRowTabs } from '../../utils/sidebar/spaceContents';
+import { buildPrivateRows, buildSidebarRows, findTabRowIndex } from '../../utils/sidebar/sidebarRows';
+import { getGroupTabs } from '../../utils/sidebar/spaceContents';
 import { selectPrivateTabIds } from '../browsing/openTabSelectors';
 import { createListSelector } from '../core/createListSelector';
 import type { RootState } from '../core/types';
 import { selectCurrentSpaceId, selectIsPrivateShown } from '../spaces/spaceSelectors';
 import { selectCurrentTabTree } from '../tabs/spaceContentsSelectors';
-import { selectTab } from '../tabs/tabSelectors';
+import { selectCurrentTab, selectTab } from '../tabs/tabSelectors';
 
 export function selectIsMultiSelecting(state: RootState): boolean {
     return state.sidebar.isMultiSelecting;
@@ -24,13 +24,24 @@ export function selectSidebarRows(state: RootState): SidebarRowModel[] {
     return selectIsPrivateShown(state) ? selectPrivateRows(state) : selectSpaceRows(state);
 }
 
-/** The tabs that the row of `tabId` shows: one, or those of a Split View group. Empty once the tab is gone. */
-export function selectRowTabs(state: RootState, tabId: string): BrowserTab[] {
+/** The index of the row that lists the current tab: 0 for a pinned tile, and Today's heading on the new-tab page. */
+export function selectCurrentRowIndex(state: RootState): number {
+    const tab = selectCurrentTab(state);
+    const rows = selectSidebarRows(state);
+    const index =
+        tab && !isPrivateTab(tab)
+            ? findTabRowIndex(selectCurrentTabTree(state), rows, tab)
+            : rows.findIndex(row => row.id === tab?.id || (row.kind === 'heading' && row.container.kind === 'today'));
+    return Math.max(index, 0);
+}
+
+/** The Split View group of a tab of the current Space, or that tab alone. Empty once the tab is gone. */
+export function selectGroupTabs(state: RootState, tabId: string): BrowserTab[] {
     const tab = selectTab(state, tabId);
     if (!tab || isPrivateTab(tab) || tab.splitGroupId === null) {
         return tab ? [tab] : [];
     }
-    return getRowTabs(selectCurrentTabTree(state), tab).flatMap(({ id }) => selectTab(state, id) ?? []);
+    return getGroupTabs(selectCurrentTabTree(state), tab).flatMap(({ id }) => selectTab(state, id) ?? []);
 }
 
 /** The checked tabs and folders that are still in the current Space. */

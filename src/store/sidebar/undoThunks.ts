@@ -1,4 +1,5 @@
 import { readRecordsById } from '../../storage/records';
+import { formatCount } from '../../utils/formatCount';
 import { buildUndoChanges, createRestoredIds, type UndoableCommit } from '../../utils/sidebar/undoRules';
 import type { AppThunk } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
@@ -36,13 +37,19 @@ export function revertCommit(commit: SpaceCommit): AppThunk<Promise<void>> {
         const isInSpace = (tabId: string): boolean => getState().records.tabs.get(tabId)?.spaceId === spaceId;
         const removedTabId = previousSelectedTabId && !isInSpace(previousSelectedTabId) ? previousSelectedTabId : null;
         const restoredIds = createRestoredIds(changes);
-        await dispatch(
+        let deletedTabCount = 0;
+        const undoChanges = await dispatch(
             commitChanges(async (state, _now, transaction) => {
                 requireSpace(state, spaceId);
                 const storedTabs = await readRecordsById(transaction, 'tabs', tabIds);
+                deletedTabCount = storedTabs.filter(tab => tab.deleted && !restoredIds.has(tab.id)).length;
                 return buildUndoChanges(commit, restoredIds, state.records, storedTabs);
             }),
         );
+        if (undoChanges && deletedTabCount > 0) {
+            const message = `Couldn't bring back ${formatCount(deletedTabCount, 'tab')} that had been deleted since.`;
+            dispatch(noticeShown({ message }));
+        }
         const tabId = removedTabId && (restoredIds.get(removedTabId) ?? removedTabId);
         if (tabId && isInSpace(tabId)) {
             dispatch(spaceTabSelected({ spaceId, tabId }));
@@ -51,9 +58,9 @@ export function revertCommit(commit: SpaceCommit): AppThunk<Promise<void>> {
 }
 
 /** Shows `message` with an Undo button. A second press does nothing, since it would restore deleted records twice. */
-export function offerUndo(message: string, undoChanges: () => Promise<void>): AppThunk {
+export function offerUndo(message: string, undoChanges: () => Promise<unknown>): AppThunk {
     return dispatch => {
-        let undoResult: Promise<void> | undefined;
+        let undoResult: Promise<unknown> | undefined;
         dispatch(noticeShown({ message, action: { label: 'Undo', onPress: () => (undoResult ??= undoChanges()) } }));
     };
 }

@@ -1,6 +1,7 @@
 import { SECTION_TITLES } from '../../constants/sidebar';
 import type { Tab } from '../../types/records';
-import { isSavedTab } from '../../utils/records/tabs';
+import type { SavablePage } from '../../types/sidebar';
+import { matchesSavedUrl } from '../../utils/records/tabs';
 import { formatFolderPath } from '../../utils/sidebar/folders';
 import type { RootState } from '../core/types';
 import { selectSpaceContents, selectSpaceFolders } from './spaceContentsSelectors';
@@ -12,11 +13,27 @@ export function selectSavedLocationName(state: RootState, spaceId: string, folde
     return folder ? formatFolderPath(selectSpaceContents(state, spaceId), folder) : SECTION_TITLES.pinned;
 }
 
-/** The tab `id` if it is a saved page, or else a page of the same Space that is saved under `url`. */
+/** A page of the Space that is saved under `url`. Of several, `preferredTabId` comes first. */
 export function selectSavedTab(
     state: RootState,
-    { id, spaceId, url }: { id?: string; spaceId: string; url: string },
+    { spaceId, url }: SavablePage,
+    preferredTabId?: string,
 ): Tab | undefined {
-    const savedTabs = selectSpaceTabs(state, spaceId).filter(isSavedTab);
-    return savedTabs.find(tab => tab.id === id) ?? savedTabs.find(tab => tab.savedUrl === url);
+    const preferredTab = state.records.tabs.get(preferredTabId ?? '');
+    return preferredTab?.savedUrl && matchesSavedUrl(url, preferredTab.savedUrl)
+        ? preferredTab
+        : selectSpaceTabs(state, spaceId).find(tab => tab.savedUrl === url);
+}
+
+/** `firstFolderId`, the folder that was last saved to, and then those whose pages were last saved or opened. */
+export function selectRecentFolderIds(state: RootState, spaceId: string, firstFolderId?: string | null): string[] {
+    const folderIds = new Set(selectSpaceFolders(state, spaceId).map(({ id }) => id));
+    // An imported page has no visit until it is opened.
+    const visitedTabs = selectSpaceTabs(state, spaceId)
+        .filter(tab => tab.lastVisitedAt > 0)
+        .sort((first, second) => second.lastVisitedAt - first.lastVisitedAt);
+    const candidateIds = [firstFolderId, state.settings.lastFolderIdBySpaceId[spaceId]].concat(
+        visitedTabs.map(tab => tab.folderId),
+    );
+    return [...new Set(candidateIds)].flatMap(id => (id && folderIds.has(id) ? id : []));
 }

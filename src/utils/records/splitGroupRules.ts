@@ -58,3 +58,17 @@ export function groupTabs(records: RecordMaps, tabIds: readonly string[]): Group
     const tombstones = mergedGroups.map(toSplitGroupTombstone);
     return { ...changes, splitGroups: [...changes.splitGroups, ...tombstones] };
 }
+
+/** Takes `tabs` out of their groups. The result includes those tabs, ungrouped, and the members that remain. */
+export function removeGroupMembers(records: RecordMaps, tabs: readonly Tab[]): GroupChanges {
+    const tabIds = new Set(tabs.map(({ id }) => id));
+    const groups = new Set(tabs.flatMap(tab => records.splitGroups.get(tab.splitGroupId ?? '') ?? []));
+    const groupChanges = [...groups].map(group => {
+        const remainingMembers = findGroupMembers(records, group.id).filter(({ id }) => !tabIds.has(id));
+        return setGroupMembers(records, group, remainingMembers);
+    });
+    return {
+        tabs: groupChanges.flatMap(changes => changes.tabs),
+        splitGroups: groupChanges.flatMap(changes => changes.splitGroups),
+    };
+}

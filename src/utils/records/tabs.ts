@@ -1,9 +1,9 @@
 import { v4 as createUuid } from 'uuid';
 import { MAX_TITLE_LENGTH } from '../../constants/pageLimits';
 import { EMPTY_TAB_FIELDS, UNSTAMPED_FIELDS } from '../../constants/records';
-import type { BrowserTab, PrivateTab } from '../../types/pages';
+import type { BrowserTab, Page, PrivateTab } from '../../types/pages';
 import type { Tab } from '../../types/records';
-import { formatHost, parseUrl, stripCredentials } from '../url/url';
+import { formatHost, isStorableUrl, parseUrl, stripCredentials } from '../url/url';
 
 export function isPrivateTab(tab: BrowserTab): tab is PrivateTab {
     return 'isPrivate' in tab;
@@ -26,7 +26,7 @@ export function createTodayTab(spaceId: string, url: string, order: number, now:
     };
 }
 
-/** A saved page is archived under its `savedUrl`, and its title follows the page again once it is restored. */
+/** A saved page is archived under its `savedUrl`. */
 export function toArchivedTab(tab: Tab, now: number): Tab {
     return {
         ...tab,
@@ -34,7 +34,6 @@ export function toArchivedTab(tab: Tab, now: number): Tab {
         url: tab.savedUrl ?? tab.url,
         savedUrl: null,
         folderId: null,
-        hasCustomTitle: tab.state === 'today' && tab.hasCustomTitle,
         archivedAt: now,
     };
 }
@@ -48,15 +47,36 @@ export function isPinnedTab(tab: BrowserTab): boolean {
     return isSavedTab(tab) && tab.folderId === null;
 }
 
-/** True if a saved page has navigated away. An imported `savedUrl` may not be in the form that the engine commits. */
+/** An imported `savedUrl` may not be in the normalized form that the engine commits. */
+export function matchesSavedUrl(url: string, savedUrl: string): boolean {
+    return url === savedUrl || url === parseUrl(savedUrl)?.href;
+}
+
+/** True if a saved page has navigated away. */
 export function hasLeftSavedUrl(tab: BrowserTab): boolean {
-    const savedUrl = isSavedTab(tab) ? tab.savedUrl : null;
-    return savedUrl !== null && tab.url !== savedUrl && tab.url !== parseUrl(savedUrl)?.href;
+    return isSavedTab(tab) && tab.savedUrl !== null && !matchesSavedUrl(tab.url, tab.savedUrl);
 }
 
 /** True if the page's own title must not replace the tab's: the user chose it, or saved the page under it. */
 export function hasFixedTitle(tab: Tab): boolean {
     return tab.hasCustomTitle || (tab.state === 'pinned' && tab.title !== '');
+}
+
+/**
+ * Returns `tab` with the URL that `page` shows, or failed to load, and with its title unless that is fixed. The target
+ * of a redirect from `savedUrl` counts as `savedUrl`.
+ */
+export function applyPageToTab(tab: Tab, page: Page): Tab {
+    const { failure, savedUrlTarget } = page;
+    const pageUrl = failure?.url ?? page.url;
+    if (!isStorableUrl(pageUrl)) {
+        return tab;
+    }
+    const isAtTarget = savedUrlTarget?.url === pageUrl && savedUrlTarget.savedUrl === tab.savedUrl;
+    const url = isAtTarget ? savedUrlTarget.savedUrl : stripCredentials(pageUrl);
+    const pageTitle = failure ? '' : page.title;
+    const keepsTitle = hasFixedTitle(tab) || hasLeftSavedUrl({ ...tab, url }) || (pageTitle === '' && url === tab.url);
+    return { ...tab, url, title: keepsTitle ? tab.title : pageTitle };
 }
 
 /** An empty `title` clears `hasCustomTitle`, so that the page sets it again. */

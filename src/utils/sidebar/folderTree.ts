@@ -93,3 +93,9 @@ export function getFolderPath(tree: FolderTree, folder: Folder): Folder[] {
     const parent = tree.parentByFolderId.get(folder.id);
     return parent ? [...getFolderPath(tree, parent), folder] : [folder];
 }
+
+/** Returns the ids of the folders that enclose `folderId`, innermost first. */
+export function listAncestorIds(tree: FolderTree<TabPlacement>, folderId: string): string[] {
+    const parent = tree.parentByFolderId.get(folderId);
+    return parent ? [parent.id, ...listAncestorIds(tree, parent.id)] : [];
+}

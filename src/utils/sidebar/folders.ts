@@ -1,10 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 import { UNSTAMPED_FIELDS } from '../../constants/records';
-import { INDENT_WIDTH, MAX_INDENT_DEPTH } from '../../constants/sidebar';
+import { COMPACT_INDENT_WIDTH, INDENT_WIDTH, MAX_INDENT_DEPTH } from '../../constants/sidebar';
 import type { Folder } from '../../types/records';
+import { ORDER_GAP } from '../records/order';
+import { formatPageTitle } from '../records/tabs';
 import { matchesAllWords, normalizeSearchText, splitSearchWords } from '../textSearch';
 import { validateName } from '../validateName';
-import { getChildren, getFolderPath, isFolder, type FolderTree } from './folderTree';
+import { filterTabs, getChildren, getFolderPath, isFolder, type FolderTree, type TreeItem } from './folderTree';
 
 const MAX_FOLDER_NAME_LENGTH = 100;
 
@@ -12,6 +14,7 @@ export interface FolderChoice {
     folder: Folder;
     /** The number of enclosing folders. */
     depth: number;
+    hasSubfolders: boolean;
 }
 
 /** Returns the user-facing error for `name`, or null if it is valid. */
@@ -41,13 +44,27 @@ export function listFolderChoices(
             return [];
         }
         const subfolders = getChildren(tree, folder.id).filter(isFolder);
-        return [{ folder, depth }, ...subfolders.flatMap(subfolder => listSubtree(subfolder, depth + 1))];
+        const descendants = subfolders.flatMap(subfolder => listSubtree(subfolder, depth + 1));
+        return [{ folder, depth, hasSubfolders: descendants.length > 0 }, ...descendants];
     };
     return tree.rootFolders
         .flatMap(folder => listSubtree(folder, 0))
         .filter(({ folder }) => matchesAllWords(normalizeSearchText(folder.name), words));
 }
 
-export function getIndentWidth(depth: number): number {
-    return Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH;
+/** Gives siblings new orders: folders and then pages, each by name in the device's language, with numbers by value. */
+export function sortItemsByName(items: readonly TreeItem[]): TreeItem[] {
+    const collator = new Intl.Collator(undefined, { numeric: true });
+    const sortedItems = items
+        .map(item => ({ item, name: isFolder(item) ? item.name : formatPageTitle(item) }))
+        .sort((first, second) => collator.compare(first.name, second.name))
+        .map(({ item }) => item);
+    return [...sortedItems.filter(isFolder), ...filterTabs(sortedItems)].map((item, index) => ({
+        ...item,
+        order: index * ORDER_GAP,
+    }));
+}
+
+export function getIndentWidth(depth: number, isCompact: boolean): number {
+    return Math.min(depth, MAX_INDENT_DEPTH) * (isCompact ? COMPACT_INDENT_WIDTH : INDENT_WIDTH);
 }

@@ -29,14 +29,7 @@ function assignContainer(item: TreeItem, container: Container, now: number): Tre
         return { ...item, state: 'pinned', folderId, savedUrl: item.savedUrl ?? requireSavableUrl(item.url) };
     }
     // Without a new `lastVisitedAt`, a page that was saved long ago would be auto-archived at once.
-    const unsavedFields = {
-        state: 'today',
-        folderId,
-        savedUrl: null,
-        hasCustomTitle: false,
-        lastVisitedAt: now,
-    } as const;
-    return item.state === 'today' ? item : { ...item, ...unsavedFields };
+    return item.state === 'today' ? item : { ...item, state: 'today', folderId, savedUrl: null, lastVisitedAt: now };
 }
 
 function getSiblings(tree: FolderTree, item: TreeItem): readonly TreeItem[] {

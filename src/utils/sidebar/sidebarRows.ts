@@ -6,13 +6,12 @@ import type {
     ItemRowModel,
     RowLocation,
     SidebarRowModel,
+    TabPlacement,
     TabRowModel,
 } from '../../types/sidebar';
 import { splitIntoChunks } from '../collections';
-import { getChildren } from './folderTree';
-import { hasOwnRow, type TabTree } from './spaceContents';
-
-const NEW_TAB_ROW: SidebarRowModel = { kind: 'newTab', id: 'newTab' };
+import { getChildren, listAncestorIds } from './folderTree';
+import { getRowTabs, hasOwnRow, type TabTree } from './spaceContents';
 
 function createHeading(container: Container): SidebarRowModel {
     return { kind: 'heading', id: `heading/${container.kind}`, container };
@@ -45,7 +44,7 @@ function buildFolderRows(tree: TabTree): SidebarRowModel[] {
 }
 
 function buildTileRows(contents: TabTree): SidebarRowModel[] {
-    const tileIds = contents.pinnedTabs.filter(tab => hasOwnRow(contents, tab)).map(({ id }) => id);
+    const tileIds = contents.pinnedTabs.map(({ id }) => id);
     return splitIntoChunks(tileIds, PINNED_COLUMN_COUNT).map((tabIds, index) => ({
         kind: 'pinnedTiles',
         id: `pinnedTiles/${index}`,
@@ -61,17 +60,16 @@ export function buildSidebarRows(contents: TabTree, isMultiSelecting: boolean): 
     const rows = pinnedRows.concat(
         contents.rootFolders.length > 0 ? buildFolderRows(contents) : [],
         createHeading({ kind: 'today' }),
-        isMultiSelecting ? [] : NEW_TAB_ROW,
         contents.todayTabs,
     );
     const mergedRows = new Set<SidebarRowModel>(
-        [...contents.membersByGroupId.values()].flatMap(members => members.slice(1)),
+        [...contents.membersByGroupId.values()].flat().filter(tab => !hasOwnRow(contents, tab)),
     );
     return mergedRows.size > 0 ? rows.filter(row => !mergedRows.has(row)) : rows;
 }
 
 export function buildPrivateRows(tabIds: readonly string[]): SidebarRowModel[] {
-    return [NEW_TAB_ROW, ...tabIds.map((id): TabRowModel => ({ id, state: 'today', folderId: null }))];
+    return tabIds.map((id): TabRowModel => ({ id, state: 'today', folderId: null }));
 }
 
 export function isItemRow(row: SidebarRowModel | undefined): row is ItemRowModel {
@@ -87,4 +85,11 @@ export function getRowLocation(tree: TabTree, row: ItemRowModel): RowLocation {
     const countFolders = (id: string | null): number => (id === null ? 0 : countFolders(getParentId(id)) + 1);
     const folderId = row.kind === 'folder' ? getParentId(row.id) : row.folderId;
     return { container: { kind: 'folder', folderId }, depth: countFolders(folderId) };
+}
+
+/** Returns the index of the row of `tab`, or of the collapsed folder that hides it. It is -1 for a pinned tile. */
+export function findTabRowIndex(tree: TabTree, rows: readonly SidebarRowModel[], tab: TabPlacement): number {
+    const folderIds = tab.folderId === null ? [] : [tab.folderId, ...listAncestorIds(tree, tab.folderId)];
+    const rowIds = [getRowTabs(tree, tab)[0].id, ...folderIds];
+    return Math.max(...rowIds.map(rowId => rows.findIndex(({ id }) => id === rowId)));
 }

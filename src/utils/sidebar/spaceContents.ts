@@ -18,13 +18,20 @@ export interface SpaceContents<Item extends TabPlacement = Tab> extends FolderTr
 /** The structure of a Space's contents, without the titles and URLs that browsing changes. */
 export type TabTree = SpaceContents<TabPlacement>;
 
-/** Returns the tabs that share a row with `tab`: its Split View group, or `tab` alone. */
-export function getRowTabs<Item extends TabPlacement>({ membersByGroupId }: SpaceContents<Item>, tab: Item): Item[] {
+/** Returns the members of the Split View group of `tab` in column order, or `tab` alone. */
+export function getGroupTabs<Item extends TabPlacement>({ membersByGroupId }: SpaceContents<Item>, tab: Item): Item[] {
     const members = tab.splitGroupId === null ? undefined : membersByGroupId.get(tab.splitGroupId);
     return members?.some(({ id }) => id === tab.id) ? members : [tab];
 }
 
-/** A Split View group has one row, at the position of its first tab. */
+/**
+ * Returns the tabs that are moved or removed with the row of `tab`. The Today tabs of a Split View group share one row,
+ * at the position of the first. A saved page always has its own.
+ */
+export function getRowTabs<Item extends TabPlacement>(contents: SpaceContents<Item>, tab: Item): Item[] {
+    return tab.state === 'today' ? getGroupTabs(contents, tab).filter(({ state }) => state === 'today') : [tab];
+}
+
 export function hasOwnRow(contents: TabTree, tab: TabPlacement): boolean {
     return getRowTabs(contents, tab)[0].id === tab.id;
 }
@@ -35,15 +42,15 @@ export function listTabsInRowOrder<Item extends TabPlacement>(contents: SpaceCon
     filterTabs(listTreeItems(contents)).forEach(tab => {
         if (tab.splitGroupId === null) {
             tabs.push(tab);
-        } else if (hasOwnRow(contents, tab)) {
-            tabs.push(...getRowTabs(contents, tab));
+        } else if (getGroupTabs(contents, tab)[0].id === tab.id) {
+            tabs.push(...getGroupTabs(contents, tab));
         }
     });
     return tabs;
 }
 
 /**
- * Resolves `itemIds` to records in sidebar order. A tab brings the rest of its Split View group, and an item inside
+ * Resolves `itemIds` to records in sidebar order. A tab brings the other tabs of its row, and an item inside
  * one of the listed folders is omitted, because it goes wherever that folder goes.
  */
 export function resolveItems(contents: SpaceContents, itemIds: readonly string[]): TreeItem[] {

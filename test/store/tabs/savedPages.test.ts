@@ -1,7 +1,9 @@
+import { restoreArchivedTab } from '../../../src/store/archive/archiveThunks';
 import { changeTabUrl, renameTab } from '../../../src/store/browsing/editTabThunks';
 import { selectOpenTabIds } from '../../../src/store/browsing/openTabSelectors';
 import { selectCurrentPage } from '../../../src/store/pages/pageSelectors';
 import { setFolderCollapsed } from '../../../src/store/sidebar/folderThunks';
+import { archiveItems } from '../../../src/store/sidebar/removalThunks';
 import {
     pinTab,
     removeSavedPage,
@@ -9,6 +11,7 @@ import {
     returnToSavedUrl,
     saveLink,
     saveTab,
+    unpinTab,
 } from '../../../src/store/sidebar/savedPageThunks';
 import { hasLeftSavedUrl } from '../../../src/utils/records/tabs';
 import { openLoadedTab } from '../../fixtures/browsing';
@@ -136,6 +139,33 @@ describe('a saved page that has navigated away', () => {
         await app.dispatch(removeSavedPage(getTab()));
 
         expect(getTab()).toMatchObject({ state: 'today', url: OTHER_URL, savedUrl: null });
+    });
+});
+
+describe('a typed title', () => {
+    async function startWithRenamedPin() {
+        const { app, spaceId } = await startAppWithOutline({ pinned: ['p'] });
+        await app.dispatch(renameTab('p', 'Mine'));
+        return { app, spaceId };
+    }
+
+    it('is kept by Unpin', async () => {
+        const { app } = await startWithRenamedPin();
+
+        await app.dispatch(unpinTab('p'));
+        await browseInTab(app, 'p');
+
+        expect(readOutline(app)).toEqual({ today: ['Mine'] });
+    });
+
+    it('is kept by archiving and restoring', async () => {
+        const { app, spaceId } = await startWithRenamedPin();
+
+        await app.dispatch(archiveItems(spaceId, ['p']));
+        await app.dispatch(restoreArchivedTab(spaceId, 'p'));
+        await browseInTab(app, 'p');
+
+        expect(readOutline(app)).toEqual({ today: ['Mine'] });
     });
 });
 

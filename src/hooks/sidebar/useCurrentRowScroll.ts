@@ -1,0 +1,51 @@
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+import { useWindowDimensions, type FlatList, type FlatListProps, type ViewToken } from 'react-native';
+import { ROW_HEIGHT } from '../../constants/sidebar';
+import { selectTabPage } from '../../store/pages/pageSelectors';
+import { selectCurrentRowIndex } from '../../store/sidebar/sidebarSelectors';
+import { selectCurrentTabId } from '../../store/tabs/tabSelectors';
+import type { SidebarRowModel } from '../../types/sidebar';
+import { useAppSelector, useAppStore } from '../storeHooks';
+
+/** An upper bound on the height of the sidebar's bars and the system's, since the list has no layout before it mounts. */
+const SIDEBAR_BARS_HEIGHT = 340;
+
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 90 };
+
+type ScrollProps = Pick<
+    FlatListProps<SidebarRowModel>,
+    'initialScrollIndex' | 'viewabilityConfig' | 'onViewableItemsChanged'
+>;
+
+/** Returns the props that open the sidebar's list at the current tab, and scrolls it to a tab that is shown later. */
+export function useCurrentRowScroll(listRef: RefObject<FlatList<SidebarRowModel> | null>): ScrollProps {
+    const store = useAppStore();
+    const { height } = useWindowDimensions();
+    const [initialScrollIndex] = useState(() => {
+        const index = selectCurrentRowIndex(store.getState());
+        const visibleRowCount = Math.max(Math.floor((height - SIDEBAR_BARS_HEIGHT) / ROW_HEIGHT), 1);
+        return index < visibleRowCount ? undefined : index - Math.floor(visibleRowCount / 2);
+    });
+    const viewableRows = useRef<ViewToken[]>([]);
+    const onViewableItemsChanged = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
+        viewableRows.current = viewableItems;
+    }, []);
+
+    const tabId = useAppSelector(selectCurrentTabId);
+    const previousTabId = useRef(tabId);
+    useEffect(() => {
+        if (tabId === previousTabId.current) {
+            return;
+        }
+        // Closing the current tab shows another, and the list must not move while the user closes the next row.
+        const wasClosed =
+            previousTabId.current !== undefined && !selectTabPage(store.getState(), previousTabId.current);
+        previousTabId.current = tabId;
+        const index = selectCurrentRowIndex(store.getState());
+        if (tabId && !wasClosed && !viewableRows.current.some(row => row.index === index)) {
+            listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+        }
+    }, [store, listRef, tabId]);
+
+    return { initialScrollIndex, viewabilityConfig: VIEWABILITY_CONFIG, onViewableItemsChanged };
+}

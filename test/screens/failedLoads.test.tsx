@@ -1,0 +1,106 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { openUrl } from '../../src/store/browsing/openAddress';
+import { selectCurrentPage } from '../../src/store/pages/pageSelectors';
+import { PAGE_URL, queryButton, renderWithPage } from '../support/pageMenu';
+import { pressControl, runAndSettle } from '../support/renderApp';
+
+const TARGET_URL = 'https://shop.example/order';
+
+describe('a form whose submission failed', () => {
+    async function renderFailedForm() {
+        const { app, pageId, enginePage } = await renderWithPage();
+        const failure = { url: TARGET_URL, reason: 'offline', isFormSubmission: true } as const;
+        await runAndSettle(() => app.engine.emitEvent({ type: 'loadFailed', pageId, ...failure }));
+        return { app, enginePage };
+    }
+
+    /** `pressControl` would wait for the handler, which waits for the dialog's answer. */
+    function pressRetry() {
+        return runAndSettle(() => {
+            fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+        });
+    }
+
+    it('is sent again after Retry is confirmed', async () => {
+        const { enginePage } = await renderFailedForm();
+
+        await pressRetry();
+        await pressControl('Send Again');
+
+        expect(enginePage).toMatchObject({ commands: [['resubmitForm']], requestedUrls: [PAGE_URL] });
+    });
+
+    it('requests nothing after Retry is cancelled', async () => {
+        const { enginePage } = await renderFailedForm();
+
+        await pressRetry();
+        await pressControl('Cancel');
+
+        expect(enginePage).toMatchObject({ commands: [], requestedUrls: [PAGE_URL] });
+    });
+
+    it('is offered again by Reload, which requests nothing', async () => {
+        const { enginePage } = await renderFailedForm();
+
+        await pressControl('Reload');
+
+        expect(queryButton('Send Again')).toBeOnTheScreen();
+        expect(enginePage).toMatchObject({ commands: [], requestedUrls: [PAGE_URL] });
+    });
+
+    it('is reported as not sent when the engine no longer has its body', async () => {
+        const { app } = await renderFailedForm();
+        jest.spyOn(app.engine, 'resubmitForm').mockResolvedValue(false);
+
+        await pressRetry();
+        await pressControl('Send Again');
+
+        expect(screen.getByText(/^The form wasn't sent/)).toBeOnTheScreen();
+    });
+});
+
+describe('Retry', () => {
+    it('loads a new tab that was stopped before its first document', async () => {
+        const { app } = await renderWithPage();
+        await runAndSettle(() => app.dispatch(openUrl(TARGET_URL, 'newTab')));
+
+        await pressControl('Stop loading');
+        await pressControl('Retry');
+
+        expect(app.engine.getPage(selectCurrentPage(app.getState())!.id).requestedUrls).toEqual([
+            TARGET_URL,
+            TARGET_URL,
+        ]);
+    });
+
+    it('loads the requested URL of a pop-up that was stopped', async () => {
+        const { app, pageId } = await renderWithPage();
+        const popupPageId = await runAndSettle(() => app.engine.requestPopup(pageId, TARGET_URL));
+
+        await pressControl('Stop loading');
+        await pressControl('Retry');
+
+        expect(app.engine.getPage(popupPageId).requestedUrls).toEqual([TARGET_URL]);
+    });
+
+    it('loads the URL of a pop-up whose first load failed', async () => {
+        const { app, pageId: openerPageId } = await renderWithPage();
+        const pageId = await runAndSettle(() => app.engine.requestPopup(openerPageId, TARGET_URL));
+        await runAndSettle(() =>
+            app.engine.emitEvent({ type: 'loadFailed', pageId, url: TARGET_URL, reason: 'offline' }),
+        );
+
+        await pressControl('Retry');
+
+        expect(app.engine.getPage(pageId).requestedUrls).toEqual([TARGET_URL]);
+    });
+
+    it('is not offered over a stopped page that has a document', async () => {
+        const { app, pageId } = await renderWithPage();
+        await runAndSettle(() => app.engine.emitEvent({ type: 'pageStateChanged', pageId, isLoading: true }));
+
+        await pressControl('Stop loading');
+
+        expect(queryButton('Retry')).toBeNull();
+    });
+});
