@@ -30,6 +30,9 @@ function buildEntryCondition(selection: HistorySelection, startTime: number | nu
     if (selection.kind === 'site') {
         return sql`site = ${selection.site}`;
     }
+    if (selection.kind === 'expired') {
+        return sql`lastVisitAt < ${selection.cutoffTime}`;
+    }
     return startTime === null ? sql`true` : sql`lastVisitAt >= ${startTime}`;
 }
 
