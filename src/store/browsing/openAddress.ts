@@ -5,7 +5,7 @@ import type { AppThunk } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
 import { loadUrlInPage } from '../pages/pageNavigation';
 import { selectCurrentPage } from '../pages/pageSelectors';
-import { selectSearchEngine } from '../searchEngines/searchEngineSelectors';
+import { selectTargetSearchEngine } from '../searchEngines/searchEngineSelectors';
 import { selectCurrentScope } from '../spaces/spaceSelectors';
 import { externalUrlRequested } from '../ui/browserSlice';
 import { selectPageTab } from './shownPageSelectors';
@@ -33,7 +33,7 @@ export function openUrl(url: string, target: OpenTarget): AppThunk<Promise<void>
 
 export function searchWeb(query: string, target: OpenTarget): AppThunk<Promise<void>> {
     return (dispatch, getState) => {
-        const { template } = selectSearchEngine(getState(), selectCurrentScope(getState()));
+        const { template } = selectTargetSearchEngine(getState(), target);
         return dispatch(openUrl(buildSearchUrl(template, query), target));
     };
 }
