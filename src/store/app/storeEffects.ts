@@ -1,7 +1,11 @@
 import { autoArchiveTabs } from '../archive/autoArchiveTabs';
+import { confineSavedPages } from '../browsing/confineSavedPages';
 import { mirrorPagesToTabs } from '../browsing/mirrorPagesToTabs';
 import { protectScreen } from '../browsing/protectScreen';
 import { repairSelection } from '../browsing/repairSelection';
+import { stampSettledTitles } from '../browsing/stampSettledTitles';
+import { trackSavedUrlTargets } from '../browsing/trackSavedUrlTargets';
+import { trackSupersededPages } from '../browsing/trackSupersededPages';
 import { wipePrivateStore } from '../browsing/wipePrivateStore';
 import type { Effect } from '../core/effectContext';
 import { handleDownloads } from '../downloads/handleDownloads';
@@ -29,6 +33,7 @@ import { applyBlockingPolicy } from '../permissions/applyBlockingPolicy';
 import { discardPrivateChoices } from '../permissions/discardPrivateChoices';
 import { closeExternalLinkPopups } from '../popups/closeExternalLinkPopups';
 import { handlePopups } from '../popups/handlePopups';
+import { showFocusedPages } from '../popups/showFocusedPages';
 import { grantPermissions } from '../prompts/grantPermissions';
 import { queuePrompts } from '../prompts/queuePrompts';
 import { revokePermissions } from '../prompts/revokePermissions';
@@ -49,9 +54,14 @@ export const storeEffects: Effect[] = [
     activateVisiblePages,
     keepPageStates,
     applySystemAutofill,
+    trackSavedUrlTargets,
+    trackSupersededPages,
     mirrorPagesToTabs,
+    stampSettledTitles,
+    confineSavedPages,
     recordTabVisits,
     handlePopups,
+    showFocusedPages,
     handleExternalNavigations,
     wipePrivateStore,
     protectScreen,
