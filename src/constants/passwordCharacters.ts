@@ -14,5 +14,5 @@ export const NO_PASSWORD_CONSTRAINTS: PasswordConstraints = {
     minLength: null,
     maxLength: null,
     rules: '',
-    patternCharacters: '',
+    pattern: '',
 };

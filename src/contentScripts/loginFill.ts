@@ -1,13 +1,9 @@
-import { NO_PASSWORD_CONSTRAINTS } from '../constants/passwordCharacters';
-import type { FocusedFieldRole, LoginFieldFocusedMessage, LoginFillReply } from '../types/loginMessages';
+import type { FocusedFieldRole, LoginFieldFocusedMessage, LoginFillReply, PasswordConstraints } from '../types/loginMessages';
 import { postRequest } from './appBridge';
 import { markEdited } from './loginCapture';
-import { readPasswordConstraints } from './loginConstraints';
 import { findLoginForm, listInputs, type LoginForm } from './loginFields';
 import { readUsername, recordValue } from './loginValues';
 import { isFillable } from './loginVisibility';
-
-const BUBBLING = { bubbles: true, composed: true };
 
 // React defines `value` on each input and ignores an input event if the value went through that setter.
 const setNativeValue = Object.getOwnPropertyDescriptor(HTMLInputElement.prototype, 'value')?.set;
@@ -15,24 +11,25 @@ const setNativeValue = Object.getOwnPropertyDescriptor(HTMLInputElement.prototyp
 /** Sets a value with the events that typing it sends. The focus stays where it is, and with it the keyboard. */
 function typeValue(input: HTMLInputElement, value: string, source: 'user' | 'savedLogin' = 'user'): void {
     const hasFocus = (input.getRootNode() as Document | ShadowRoot).activeElement === input;
-    // A phone's keyboard reports its keys as unidentified too.
-    const keyOptions = { ...BUBBLING, key: 'Unidentified' };
-    const inputOptions = { ...BUBBLING, inputType: 'insertText', data: value };
+    const sendEvents = (EventClass: new (type: string, options: EventInit) => Event, ...types: string[]): void => {
+        for (const type of types) {
+            // A phone's keyboard reports its keys as unidentified too.
+            const options = { composed: true, key: 'Unidentified', inputType: 'insertText', data: value };
+            input.dispatchEvent(new EventClass(type, { ...options, bubbles: type !== 'focus' && type !== 'blur' }));
+        }
+    };
     if (!hasFocus) {
-        input.dispatchEvent(new FocusEvent('focus'));
-        input.dispatchEvent(new FocusEvent('focusin', BUBBLING));
+        sendEvents(FocusEvent, 'focus', 'focusin');
     }
-    input.dispatchEvent(new KeyboardEvent('keydown', keyOptions));
-    input.dispatchEvent(new KeyboardEvent('keypress', keyOptions));
-    input.dispatchEvent(new InputEvent('beforeinput', inputOptions));
+    sendEvents(KeyboardEvent, 'keydown', 'keypress');
+    sendEvents(InputEvent, 'beforeinput');
     setNativeValue?.call(input, value);
     recordValue(input, source);
-    input.dispatchEvent(new InputEvent('input', inputOptions));
-    input.dispatchEvent(new KeyboardEvent('keyup', keyOptions));
-    input.dispatchEvent(new Event('change', BUBBLING));
+    sendEvents(InputEvent, 'input');
+    sendEvents(KeyboardEvent, 'keyup');
+    sendEvents(Event, 'change');
     if (!hasFocus) {
-        input.dispatchEvent(new FocusEvent('blur'));
-        input.dispatchEvent(new FocusEvent('focusout', BUBBLING));
+        sendEvents(FocusEvent, 'blur', 'focusout');
     }
 }
 
@@ -76,14 +73,23 @@ function applyReply(focusedInput: HTMLInputElement, reply: LoginFillReply): void
     listSavedPasswordInputs(form, focusedInput).forEach(input => typeValue(input, reply.password, 'savedLogin'));
 }
 
+function readPasswordConstraints(input: HTMLInputElement): PasswordConstraints {
+    return {
+        minLength: input.minLength > 0 ? input.minLength : null,
+        maxLength: input.maxLength > 0 ? input.maxLength : null,
+        rules: input.getAttribute('passwordrules') ?? '',
+        pattern: input.pattern,
+    };
+}
+
 /** Tells the app that `input` has focus, and fills its form if the app replies. */
 export async function requestFill(input: HTMLInputElement, role: FocusedFieldRole, form: LoginForm): Promise<void> {
-    const [generatedInput] = listGeneratedPasswordInputs(form, input);
+    const [generatedInput = input] = listGeneratedPasswordInputs(form, input);
     const reply = await postRequest<LoginFieldFocusedMessage>({
         type: 'loginFieldFocused',
         role,
         username: readUsername(form, input),
-        constraints: generatedInput ? readPasswordConstraints(generatedInput) : NO_PASSWORD_CONSTRAINTS,
+        constraints: readPasswordConstraints(generatedInput),
     });
     if (reply) {
         applyReply(input, JSON.parse(reply));

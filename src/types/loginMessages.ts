@@ -8,8 +8,14 @@ export interface PasswordConstraints {
     maxLength: number | null;
     /** The `passwordrules` attribute, or empty. */
     rules: string;
-    /** The characters that the `pattern` attribute accepts, or empty for any. */
-    patternCharacters: string;
+    /** The `pattern` attribute, or empty. */
+    pattern: string;
+}
+
+/** A length and the characters with which a password matches a `pattern`. */
+export interface PatternLimits {
+    length: number;
+    characters: string;
 }
 
 /** A request: the app may answer it with a `LoginFillReply` after a tap in its own UI. */

@@ -1,8 +1,9 @@
-import { SITE_LOGINS } from '../../dev/realSites/realSiteLogins';
+import { expect } from '@playwright/test';
+import { PASSWORD_CHANGE_LOGIN, SITE_LOGINS } from '../../dev/realSites/realSiteLogins';
 import { test } from './support/realSitesTest';
 import { DJANGO, GITEA, SiteDriver } from './support/siteDriver';
 
-const [aliceLogin] = SITE_LOGINS;
+const [aliceLogin, bobLogin] = SITE_LOGINS;
 const mistypedLogin = { ...aliceLogin, password: 'alice-pasword' };
 
 for (const definition of [GITEA, DJANGO]) {
@@ -18,7 +19,7 @@ for (const definition of [GITEA, DJANGO]) {
         await site.expectAccount('alice');
     });
 
-    test(`${definition.name}: keeps the saved password after a mistyped one`, async ({ app, sites }) => {
+    test(`${definition.name}: offers no Update for a mistyped password`, async ({ app, sites }) => {
         const site = new SiteDriver(app, sites, definition);
         await site.signIn(aliceLogin);
         await app.pressControl('Save');
@@ -26,7 +27,28 @@ for (const definition of [GITEA, DJANGO]) {
 
         await site.submitRejectedLogin(mistypedLogin);
 
-        await site.submitSavedLogin('alice');
-        await site.expectAccount('alice');
+        // Offers queue, so one for the mistyped password would appear once this later one is answered.
+        await site.signIn(bobLogin);
+        await app.pressControl('Save');
+        await app.getControl('Save').waitFor({ state: 'hidden' });
+        expect(await app.getControl('Update').count()).toBe(0);
     });
 }
+
+test('Gitea: updates a changed password, although the change form is shown again', async ({ app, sites }) => {
+    const site = new SiteDriver(app, sites, GITEA);
+    await site.signIn(PASSWORD_CHANGE_LOGIN);
+    await app.pressControl('Save');
+    await app.fillField('Address bar', `${sites.giteaUrl}/user/settings/account`);
+    await app.page.keyboard.press('Enter');
+
+    await app.webPage.typeIntoField('Current Password', PASSWORD_CHANGE_LOGIN.password);
+    await app.webPage.typeIntoField('New Password', 'grace-password-2');
+    await app.webPage.typeIntoField('Confirm New Password', 'grace-password-2');
+    await app.webPage.clickElement('Update Password');
+    await app.pressControl('Update');
+
+    await site.signOut();
+    await site.submitSavedLogin('grace');
+    await site.expectAccount('grace');
+});

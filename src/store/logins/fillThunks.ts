@@ -1,14 +1,16 @@
 import { deleteLoginRows, readSiteLogins, updateLoginRows } from '../../storage/logins';
 import { prepareNewLogin, readPassword, writePasswords } from '../../storage/loginSecrets';
-import type { LoginFillReply } from '../../types/loginMessages';
+import type { LoginFillReply, PatternLimits } from '../../types/loginMessages';
 import type { FillRequest, LoginTarget } from '../../types/loginOffers';
 import type { SavedLogin } from '../../types/logins';
 import { logError } from '../../utils/log';
 import { generatePassword } from '../../utils/logins/generatePassword';
 import { isSameUsername, rankLogins } from '../../utils/logins/loginMatching';
+import { patternLimitsSchema } from '../../utils/logins/loginMessageSchemas';
 import { RefusalError } from '../../utils/refusalError';
 import type { AppThunk } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
+import { callContentScript } from '../pages/callContentScript';
 import { getAccountHint, getRecentSignIn, setAccountHint } from './accountHints';
 import { enqueueLoginWrite } from './loginQueue';
 import { selectLoginSpaceName, selectVisibleFillRequest } from './loginSelectors';
@@ -70,7 +72,7 @@ export function fillLogin(request: FillRequest, loginId: string): AppThunk<Promi
 }
 
 /** Stores the password as a draft before the page gets it, so that it is kept even if no submission is seen. */
-export function fillGeneratedPassword(request: FillRequest): AppThunk<Promise<void>> {
+function sendGeneratedPassword(request: FillRequest, patternLimits: PatternLimits | null): AppThunk<Promise<void>> {
     const { pageId, spaceId, origin, constraints } = request;
     return enqueueLoginWrite(async (dispatch, getState, { database, services }) => {
         if (selectVisibleFillRequest(getState()) !== request) {
@@ -82,7 +84,7 @@ export function fillGeneratedPassword(request: FillRequest): AppThunk<Promise<vo
             return;
         }
 
-        const password = generatePassword(constraints);
+        const password = generatePassword(constraints, patternLimits);
         const username = dispatch(getAccountHint(pageId, origin))?.username ?? '';
         const draft = prepareNewLogin(spaceId, { origin, username, password }, true);
         await writePasswords(database, services.secretStore, [draft]);
@@ -93,6 +95,19 @@ export function fillGeneratedPassword(request: FillRequest): AppThunk<Promise<vo
             await deleteLoginRows(database, spaceId, [draft.login.id]);
         }
     });
+}
+
+export function fillGeneratedPassword(request: FillRequest): AppThunk<Promise<void>> {
+    const { pageId, constraints } = request;
+    return async dispatch => {
+        const probePattern = callContentScript(pageId, {
+            entry: 'passwordPattern',
+            functionName: 'probePattern',
+            parameters: [constraints],
+            resultSchema: patternLimitsSchema,
+        });
+        await dispatch(sendGeneratedPassword(request, constraints.pattern ? await dispatch(probePattern) : null));
+    };
 }
 
 /** Lists the logins whose code may be filled: those of the account that is signing in, or all if the page named none. */

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { ReaderColors } from '../../types/pageTools';
 import type { AppThunk, RootState } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
-import { callContentScript } from './callContentScript';
+import { callContentScript } from '../pages/callContentScript';
 import { readerClosed, readerOpened } from './readerSlice';
 import { closeToolPanel } from './toolPanelThunks';
 import { showOriginal, translatePage } from './translationThunks';

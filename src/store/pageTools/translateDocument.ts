@@ -3,7 +3,7 @@ import { MAX_BATCH_LENGTH, MAX_BATCH_SIZE } from '../../constants/translation';
 import type { TranslationRun } from '../../types/pageTools';
 import { createIntegerSchema } from '../../utils/integerSchema';
 import type { AppThunk, RootState } from '../core/types';
-import { callContentScript } from './callContentScript';
+import { callContentScript } from '../pages/callContentScript';
 import { translationUpdated } from './translationsSlice';
 
 const segmentCountSchema = createIntegerSchema(0);

@@ -6,7 +6,7 @@ import type { LanguagePair } from '../../types/translator';
 import { isLanguageTag } from '../../utils/languages';
 import { isAwaitingDownload } from '../../utils/translationStatus';
 import type { AppThunk } from '../core/types';
-import { callContentScript } from './callContentScript';
+import { callContentScript } from '../pages/callContentScript';
 import { closeToolPanel } from './toolPanelThunks';
 import { selectIsRunCurrent, translateDocument } from './translateDocument';
 import { translationRemoved, translationStarted, translationUpdated } from './translationsSlice';

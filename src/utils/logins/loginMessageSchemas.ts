@@ -5,6 +5,7 @@ import type {
     LoginFormsShownMessage,
     LoginSignalMessage,
     LoginSubmittedMessage,
+    PatternLimits,
 } from '../../types/loginMessages';
 import { createIntegerSchema } from '../integerSchema';
 
@@ -29,7 +30,7 @@ export const focusSchema: v.GenericSchema<unknown, LoginFieldFocusedMessage> = v
         minLength: lengthSchema,
         maxLength: lengthSchema,
         rules: attributeSchema,
-        patternCharacters: attributeSchema,
+        pattern: attributeSchema,
     }),
 });
 
@@ -48,6 +49,11 @@ export const shownFormsSchema: v.GenericSchema<unknown, LoginFormsShownMessage> 
     forms: v.array(formSchema),
     hasPasswordError: v.boolean(),
     isNewDocument: v.boolean(),
+});
+
+export const patternLimitsSchema: v.GenericSchema<unknown, PatternLimits> = v.object({
+    length: createIntegerSchema(1),
+    characters: attributeSchema,
 });
 
 export function createSignalSchema(type: LoginSignalMessage['type']): v.GenericSchema<unknown, LoginSignalMessage> {

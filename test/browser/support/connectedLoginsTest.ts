@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { fillGeneratedPassword, fillLogin, listOfferedLogins } from '../../../src/store/logins/fillThunks';
 import { selectVisibleFillRequest, selectVisibleSaveOffer } from '../../../src/store/logins/loginSelectors';
 import { addLogin } from '../../../src/store/logins/manageThunks';
@@ -6,6 +6,7 @@ import { acceptSaveOffer } from '../../../src/store/logins/saveThunks';
 import { readCredentials, startOnLoginPage } from '../../fixtures/logins';
 import { waitUntilIdle } from '../../support/testApp';
 import { runTestCleanups } from '../../support/testCleanups';
+import { test as base } from './connectedAppTest';
 import { createLoginScriptPage, SITE_ORIGIN } from './loginScriptPage';
 
 const POLL_OPTIONS = { intervals: [50], timeout: 10_000 };
@@ -22,6 +23,7 @@ function connectEngine(page, loginScript, engine, pageId) {
         await loginScript.sendReply(JSON.parse(body), requestOrigin);
         return true;
     };
+    engine.runContentScript = (_pageId, source) => page.evaluate(source);
     page.on('response', response => (httpStatus = response.status()));
     page.on('framenavigated', frame => {
         if (frame === page.mainFrame()) {

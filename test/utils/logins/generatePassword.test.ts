@@ -15,7 +15,6 @@ describe('generatePassword', () => {
         [{ rules: 'required: [0]; required: [&]; allowed: lower' }, /^(?=.*0)(?=.*&)[a-z0&]+$/],
         [{ rules: 'allowed: digit; max-consecutive: 1' }, /^(?!.*(.)\1)\d{20}$/],
         [{ rules: 'colour: blue; required: emoji; maxlength: many' }, /^[\w!-]{20}$/],
-        [{ rules: 'required: special; allowed: lower', patternCharacters: 'abc#' }, /^(?=.*#)[abc#]+$/],
     ])('with %j always matches %s', (constraints, expectedPattern) => {
         const passwords = Array.from({ length: 200 }, () => generateWith(constraints));
 
@@ -25,9 +24,15 @@ describe('generatePassword', () => {
     it.each([
         { minLength: 12, maxLength: 8 },
         { rules: 'minlength: 999999999' },
-        { rules: 'required: upper', patternCharacters: 'abc' },
+        { rules: 'allowed: [a]; max-consecutive: 2' },
     ])('refuses %j', constraints => {
         expect(() => generateWith(constraints)).toThrow("this site's rules");
+    });
+
+    it('combines the rules with the limits of a pattern', () => {
+        const constraints = { ...NO_PASSWORD_CONSTRAINTS, rules: 'required: special; allowed: lower' };
+
+        expect(generatePassword(constraints, { length: 9, characters: 'abcD#' })).toMatch(/^(?=.*#)[abc#]{9}$/);
     });
 
     it('does not repeat a password', () => {

@@ -66,7 +66,9 @@ webView.connect('load-changed', (_view, loadEvent) => {
     if (loadEvent === WebKit.LoadEvent.COMMITTED) {
         settlePendingRequest(null);
         const httpStatus = webView.get_main_resource().get_response().get_status_code();
-        const commit = { url: webView.uri, navigationType: 'newDocument', isFormSubmission, httpStatus };
+        // The tests load every page themselves, apart from the answer to a form.
+        const initiator = isFormSubmission ? 'user' : 'app';
+        const commit = { url: webView.uri, navigationType: 'newDocument', initiator, isFormSubmission, httpStatus };
         writeMessage({ event: { type: 'navigationCommitted', ...commit } });
     }
     const flags = { canGoBack: webView.can_go_back(), canGoForward: webView.can_go_forward() };

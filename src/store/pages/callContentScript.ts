@@ -7,6 +7,7 @@ const MAX_RESULT_LENGTH = 65_536;
 
 const SCRIPT_LOADERS = {
     articleDetection: async () => (await import('../../generated/articleDetectionScript')).articleDetectionScript,
+    passwordPattern: async () => (await import('../../generated/passwordPatternScript')).passwordPatternScript,
     reader: async () => (await import('../../generated/readerScript')).readerScript,
     translation: async () => (await import('../../generated/translationScript')).translationScript,
 };

@@ -1,5 +1,5 @@
-import { PASSWORD_CHARACTER_CLASSES, PREFERRED_PASSWORD_LENGTH } from '../constants/passwordCharacters';
-import type { PasswordConstraints } from '../types/loginMessages';
+import { PASSWORD_CHARACTER_CLASSES, PREFERRED_PASSWORD_LENGTH } from '../../constants/passwordCharacters';
+import type { PasswordConstraints, PatternLimits } from '../../types/loginMessages';
 
 const { lower, upper, digit, special } = PASSWORD_CHARACTER_CLASSES;
 
@@ -23,7 +23,7 @@ function listSampleLengths(): number[] {
 }
 
 /** Finds a length and characters that `pattern` accepts. It runs here, where a slow expression cannot block the app. */
-function probePattern(pattern: string, { minLength, maxLength }: PasswordConstraints): Partial<PasswordConstraints> {
+export function probePattern({ pattern, minLength, maxLength }: PasswordConstraints): PatternLimits | null {
     const probeInput = Object.assign(document.createElement('input'), { pattern });
     const isAccepted = (classes: string[], length: number): boolean => {
         probeInput.value = buildSample(classes, length);
@@ -34,21 +34,9 @@ function probePattern(pattern: string, { minLength, maxLength }: PasswordConstra
         for (const classes of CLASS_COMBINATIONS) {
             const symbols = [...special].filter(symbol => isAccepted([...classes, symbol], length));
             if (symbols.length > 0 || isAccepted(classes, length)) {
-                const lengthLimits =
-                    length === PREFERRED_PASSWORD_LENGTH ? {} : { minLength: length, maxLength: length };
-                return { ...lengthLimits, patternCharacters: [...classes, ...symbols].join('') };
+                return { length, characters: [...classes, ...symbols].join('') };
             }
         }
     }
-    return {};
-}
-
-export function readPasswordConstraints(input: HTMLInputElement): PasswordConstraints {
-    const constraints = {
-        minLength: input.minLength > 0 ? input.minLength : null,
-        maxLength: input.maxLength > 0 ? input.maxLength : null,
-        rules: input.getAttribute('passwordrules') ?? '',
-        patternCharacters: '',
-    };
-    return input.pattern ? { ...constraints, ...probePattern(input.pattern, constraints) } : constraints;
+    return null;
 }
