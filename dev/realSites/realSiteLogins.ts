@@ -5,7 +5,12 @@ export const TWO_FACTOR_LOGIN: TestLogin = { username: 'frank', password: 'frank
 export const PASSWORD_CHANGE_LOGIN: TestLogin = { username: 'grace', password: 'grace-password' };
 
 /** Accounts of both Gitea and Django's admin. */
-export const SITE_LOGINS: TestLogin[] = [...TEST_LOGINS, { username: 'carol', password: 'carol-password' }, TWO_FACTOR_LOGIN, PASSWORD_CHANGE_LOGIN];
+export const SITE_LOGINS: TestLogin[] = [
+    ...TEST_LOGINS,
+    { username: 'carol', password: 'carol-password' },
+    TWO_FACTOR_LOGIN,
+    PASSWORD_CHANGE_LOGIN,
+];
 
 /** Accounts of the identity provider, which accepts any password. Gitea registers each at its first sign-in. */
 export const SINGLE_SIGN_ON_LOGINS: TestLogin[] = [

@@ -1,4 +1,9 @@
-import type { FocusedFieldRole, LoginFieldFocusedMessage, LoginFillReply, PasswordConstraints } from '../types/loginMessages';
+import type {
+    FocusedFieldRole,
+    LoginFieldFocusedMessage,
+    LoginFillReply,
+    PasswordConstraints,
+} from '../types/loginMessages';
 import { postRequest } from './appBridge';
 import { markEdited } from './loginCapture';
 import { findLoginForm, listInputs, type LoginForm } from './loginFields';

@@ -36,7 +36,12 @@ test('Gitea accepts the one-time code that Atoll fills', async ({ app, sites }) 
     const secret = await enrollTwoFactor(app, sites);
     await site.signOut();
     await site.openSignInPage();
-    await addLoginFromFillBar(app, { Website: sites.giteaUrl, Username: username, Password: password, 'One-time code setup key': secret });
+    await addLoginFromFillBar(app, {
+        Website: sites.giteaUrl,
+        Username: username,
+        Password: password,
+        'One-time code setup key': secret,
+    });
 
     await site.submitSavedLogin(username);
     await app.webPage.clickElement('Passcode');

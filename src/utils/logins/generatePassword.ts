@@ -42,16 +42,16 @@ function measureLongestRun(password: string): number {
 }
 
 /** Returns a random password that satisfies `constraints`, with two characters of each class that they allow. */
-export function generatePassword(constraints: PasswordConstraints = NO_PASSWORD_CONSTRAINTS, patternLimits: PatternLimits | null = null): string {
+export function generatePassword(
+    constraints: PasswordConstraints = NO_PASSWORD_CONSTRAINTS,
+    patternLimits: PatternLimits | null = null,
+): string {
     const rules = parsePasswordRules(constraints.rules);
     const minLength = Math.max(constraints.minLength ?? 0, rules.minLength, rules.requiredSets.length);
     const maxLength = Math.min(constraints.maxLength ?? Infinity, rules.maxLength, MAX_LENGTH);
     const length = Math.min(Math.max(patternLimits?.length ?? PREFERRED_PASSWORD_LENGTH, minLength), maxLength);
 
-    const allowed = intersectCharacters(
-        rules.allowedCharacters,
-        patternLimits?.characters ?? rules.allowedCharacters,
-    );
+    const allowed = intersectCharacters(rules.allowedCharacters, patternLimits?.characters ?? rules.allowedCharacters);
     const narrowSet = (characters: string): string => narrowToPreferred(intersectCharacters(characters, allowed));
     const requiredSets = rules.requiredSets.map(narrowSet);
     const classSets = Object.values(PASSWORD_CHARACTER_CLASSES).map(narrowSet).filter(Boolean);
