@@ -64,7 +64,7 @@ function applyCredential({ idToken, accountKey }: Credential): AppThunk<Promise<
             return;
         }
         // Sync is off whenever the account changes, and is turned on last, so an interruption cannot mix accounts.
-        await services.secretStore.writeSecret(ID_TOKEN_SECRET_REF, idToken, { isThisDeviceOnly: true });
+        await services.secretStore.writeSecret(ID_TOKEN_SECRET_REF, idToken);
         await database.transaction().execute(async transaction => {
             if (isDifferentAccount) {
                 await resetSyncProgress(transaction);
