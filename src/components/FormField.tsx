@@ -54,7 +54,7 @@ export function FormField({ label, error, hint, trailing, ...inputProps }: FormF
                     {...inputProps}
                     onFocus={() => setIsFocused(true)}
                     onBlur={() => setIsFocused(false)}
-                    style={[styles.input, { color: palette.text }]}
+                    style={[styles.input, inputProps.multiline && styles.multilineInput, { color: palette.text }]}
                 />
                 {trailing}
             </View>
@@ -76,4 +76,11 @@ const styles = StyleSheet.create({
     note: { paddingHorizontal: SPACING.xs },
     box: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.medium },
     input: { flex: 1, minWidth: 0, minHeight: 48, paddingHorizontal: SPACING.md, fontSize: 16 },
+    multilineInput: {
+        minHeight: 96,
+        maxHeight: 200,
+        paddingTop: SPACING.md,
+        paddingBottom: SPACING.md,
+        verticalAlign: 'top',
+    },
 });

@@ -2,6 +2,8 @@ export const MAX_LOGIN_CSV_BYTE_COUNT = 10 * 1024 * 1024;
 
 export const MAX_LOGIN_CSV_ROW_COUNT = 5_000;
 
+export const MAX_LOGIN_CSV_COLUMN_COUNT = 500;
+
 export const MAX_USERNAME_LENGTH = 1_000;
 
 export const MAX_PASSWORD_LENGTH = 10_000;

@@ -1,23 +1,34 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileDown from 'lucide-react-native/icons/file-down';
+import Table from 'lucide-react-native/icons/table';
 import type { ReactNode } from 'react';
+import type { ActionButtonProps } from '../components/ActionButton';
 import { FooterButtons } from '../components/FooterButtons';
+import { IconAction } from '../components/IconAction';
 import { ImportRefusal } from '../components/ImportRefusal';
+import { ImportColumnList } from '../components/logins/ImportColumnList';
 import { ImportPreviewView } from '../components/logins/ImportPreviewView';
 import { ImportSummaryView } from '../components/logins/ImportSummaryView';
 import { LockedScreenFrame } from '../components/logins/LockedScreenFrame';
 import { StatusBody } from '../components/StatusBody';
 import { TransferProgress } from '../components/TransferProgress';
+import { useDialogs } from '../context/DialogsContext';
 import { useLoginImport } from '../hooks/logins/useLoginImport';
 import { useAppSelector } from '../hooks/storeHooks';
 import { selectLoginSpaceName } from '../store/logins/loginSelectors';
 import type { ScreenProps } from '../types/routes';
 import { formatCount } from '../utils/formatCount';
+import { hasImportableEntry } from '../utils/logins/importEntries';
+import { hasRequiredColumns } from '../utils/logins/loginCsvColumns';
 
-/** Imports a CSV file into one Space: choose the file, choose its rows, and see the outcome. */
+/** Imports a CSV file into one Space: choose the file, its columns and its rows, and see the outcome. */
 export function LoginImportScreen({ navigation, route }: ScreenProps<'LoginImport'>): ReactNode {
     const { spaceId } = route.params;
     const spaceName = useAppSelector(state => selectLoginSpaceName(state, spaceId));
-    const { step, selectedEntries, setSelectedEntries, chooseFile, startImport } = useLoginImport(spaceId);
+    const dialogs = useDialogs();
+    const loginImport = useLoginImport(spaceId);
+    const { step, selectedEntries, setSelectedEntries, chooseFile, showColumns } = loginImport;
+    const chooseFileAction = { label: 'Choose Another File', onPress: chooseFile };
 
     const renderContent = (): ReactNode => {
         switch (step.name) {
@@ -32,6 +43,13 @@ export function LoginImportScreen({ navigation, route }: ScreenProps<'LoginImpor
                 );
             case 'refused':
                 return <ImportRefusal message={step.message} onChooseFile={chooseFile} />;
+            case 'columns':
+                return (
+                    <ImportColumnList
+                        {...step.columns}
+                        onRolesChange={roles => showColumns({ ...step.columns, roles })}
+                    />
+                );
             case 'preview':
                 return (
                     <ImportPreviewView
@@ -43,20 +61,57 @@ export function LoginImportScreen({ navigation, route }: ScreenProps<'LoginImpor
             case 'importing':
                 return <TransferProgress label="Importing passwords" progress={step.progress} />;
             case 'summary':
-                return <ImportSummaryView preview={step.preview} summary={step.summary} />;
+                return (
+                    <ImportSummaryView
+                        preview={step.preview}
+                        selectedEntries={selectedEntries}
+                        summary={step.summary}
+                    />
+                );
         }
     };
-    const renderFooter = (): ReactNode => {
-        if (step.name === 'preview') {
-            const label = `Import ${formatCount(selectedEntries.size, 'Login')} into ${spaceName}`;
-            const action = { label, isDisabled: selectedEntries.size === 0, onPress: () => startImport(step.preview) };
-            return <FooterButtons actions={[action]} />;
+    const listActions = (): ActionButtonProps[] => {
+        switch (step.name) {
+            case 'columns': {
+                const isDisabled = !hasRequiredColumns(step.columns.roles);
+                return [{ label: 'Continue', isDisabled, onPress: () => loginImport.acceptColumns(step.columns) }];
+            }
+            case 'preview': {
+                const importAction = {
+                    label: `Import ${formatCount(selectedEntries.size, 'Login')} into ${spaceName}`,
+                    isDisabled: selectedEntries.size === 0,
+                    onPress: () => loginImport.startImport(step.source, step.preview),
+                };
+                return [hasImportableEntry(step.preview) ? importAction : chooseFileAction];
+            }
+            case 'summary':
+                return [
+                    { label: 'Back to the List', onPress: () => loginImport.showPreview(step.source) },
+                    { label: 'Done', onPress: navigation.goBack },
+                ];
+            default:
+                return [];
         }
-        return step.name === 'summary' && <FooterButtons actions={[{ label: 'Done', onPress: navigation.goBack }]} />;
+    };
+    const showMenu = (): void => {
+        const columns = step.name === 'preview' && step.source.columns;
+        const columnItems = columns
+            ? [{ label: 'Assign Columns', icon: Table, onPress: () => showColumns(columns) }]
+            : [];
+        dialogs.showMenu({
+            title: 'Import Passwords',
+            items: [...columnItems, { ...chooseFileAction, icon: FileDown }],
+        });
     };
 
+    const actions = listActions();
+    const hasMenu = step.name === 'columns' || step.name === 'preview';
     return (
-        <LockedScreenFrame spaceId={spaceId} title="Import Passwords" footer={renderFooter()}>
+        <LockedScreenFrame
+            spaceId={spaceId}
+            title="Import Passwords"
+            trailing={hasMenu && <IconAction icon={Ellipsis} label="File options" onPress={showMenu} />}
+            footer={actions.length > 0 && <FooterButtons actions={actions} />}>
             {renderContent()}
         </LockedScreenFrame>
     );

@@ -21,7 +21,7 @@ import type { ScreenProps } from '../types/routes';
 
 /** One Space's logins, behind device authentication. */
 export function PasswordsScreen({ navigation, route }: ScreenProps<'Passwords'>): ReactNode {
-    const { spaceId, startsExport } = route.params;
+    const { spaceId, startsExport, totpLink } = route.params;
     const dialogs = useDialogs();
     const isUnlocked = usePasswordLock(spaceId);
     const list = useLoginList(spaceId);
@@ -37,6 +37,13 @@ export function PasswordsScreen({ navigation, route }: ScreenProps<'Passwords'>)
             startRequestedExport();
         }
     }, [isUnlocked, startsExport]);
+
+    useEffect(() => {
+        if (isUnlocked && totpLink) {
+            navigation.setParams({ totpLink: undefined });
+            navigation.navigate('LoginEditor', { spaceId, totpLink });
+        }
+    }, [isUnlocked, navigation, spaceId, totpLink]);
 
     const showMenu = (): void => {
         const nonEmptySpaceItems = [

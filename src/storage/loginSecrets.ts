@@ -2,7 +2,7 @@
 // in `unreferencedSecrets` before it is written, and a row refers to a secret only after it is written.
 import { sql } from 'kysely';
 import { v4 as createUuid, validate as isUuid } from 'uuid';
-import type { LoginCredentials, SavedLogin } from '../types/logins';
+import type { LoginCredentials, SavedLogin, SecretChanges, StoredSecrets } from '../types/logins';
 import type { SecretStore } from '../types/persistence';
 import { splitIntoChunks } from '../utils/collections';
 import { logError } from '../utils/log';
@@ -16,13 +16,11 @@ export interface LoginWrite {
     secretsByRef: ReadonlyMap<string, string>;
 }
 
-/** An absent field keeps the stored secret. An empty `note` or `totpUri` removes it. */
-export type SecretChanges = Partial<Pick<LoginCredentials, 'password' | 'note' | 'totpUri'>>;
-
 const DELETIONS_PER_CHUNK = 100;
 
 /** A new password makes the current one the previous one. Every other replaced secret is released for deletion. */
-export function prepareLoginUpdate(savedLogin: SavedLogin, { password, note, totpUri }: SecretChanges): LoginWrite {
+export function prepareLoginUpdate(savedLogin: SavedLogin, changes: SecretChanges): LoginWrite {
+    const { password, previousPassword, note, totpUri } = changes;
     const login = { ...savedLogin };
     const secretsByRef = new Map<string, string>();
     const addSecret = (secret: string): string => {
@@ -34,6 +32,9 @@ export function prepareLoginUpdate(savedLogin: SavedLogin, { password, note, tot
         login.previousSecretRef = login.secretRef;
         login.secretRef = addSecret(password);
         login.passwordChangedAt = Date.now();
+    }
+    if (previousPassword !== undefined) {
+        login.previousSecretRef = addSecret(previousPassword);
     }
     if (note !== undefined) {
         login.noteSecretRef = note ? addSecret(note) : null;
@@ -102,6 +103,14 @@ export async function readPassword(secretStore: SecretStore, secretRef: string):
 /** Resolves an empty string if `secretRef` is null, and null if its secret is missing or unreadable. */
 export async function readOptionalSecret(secretStore: SecretStore, secretRef: string | null): Promise<string | null> {
     return secretRef === null ? '' : readPassword(secretStore, secretRef);
+}
+
+export async function readStoredSecrets(secretStore: SecretStore, login: SavedLogin): Promise<StoredSecrets> {
+    return {
+        password: await readPassword(secretStore, login.secretRef),
+        note: await readOptionalSecret(secretStore, login.noteSecretRef),
+        totpUri: await readOptionalSecret(secretStore, login.totpSecretRef),
+    };
 }
 
 /** Lists for deletion those of `secretRefs` that were a login's and that no row refers to. Other secrets have names. */

@@ -13,6 +13,17 @@ export interface LoginCredentials extends LoginAccount {
     totpUri?: string;
 }
 
+/** A login with no note or TOTP secret has an empty string for it. */
+export type LoginSecrets = Required<Omit<LoginCredentials, keyof LoginAccount>>;
+
+/** Null stands for a secret that cannot be read. */
+export type StoredSecrets = Record<keyof LoginSecrets, string | null>;
+
+/** An absent field keeps the stored secret. An empty `note` or `totpUri` removes it. */
+export interface SecretChanges extends Partial<LoginSecrets> {
+    previousPassword?: string;
+}
+
 export interface OneTimeCode {
     code: string;
     expiresAt: number;
@@ -39,31 +50,4 @@ export interface SavedLogin extends LoginAccount {
     isDraft: boolean;
     passwordChangedAt: number;
     lastUsedAt: number | null;
-}
-
-/** A focused login field that awaits a reply. The engine reported `origin`. */
-export interface FillRequest {
-    pageId: string;
-    spaceId: string;
-    messageId: string;
-    origin: string;
-    role: LoginFieldRole;
-    maxLength: number | null;
-}
-
-/** What the user is shown of a submitted login. Its password is kept apart, outside Redux. */
-export interface SaveOffer {
-    pageId: string;
-    spaceId: string;
-    origin: string;
-    username: string;
-    /** The login whose password would be replaced, or null for a new login. */
-    updatedLoginId: string | null;
-}
-
-/** `conflict`: the Space, or an earlier row of the file, has this account with another password. */
-export type ImportStatus = 'new' | 'conflict' | 'duplicate';
-
-export interface ImportEntry extends LoginCredentials {
-    status: ImportStatus;
 }

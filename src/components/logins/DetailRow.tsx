@@ -7,12 +7,14 @@ interface DetailRowProps {
     label: string;
     value: string;
     isMonospace?: boolean;
+    /** A line under the value. */
+    caption?: string;
     /** Buttons beside the value. */
     children?: ReactNode;
 }
 
 /** One labelled value of a login. */
-export function DetailRow({ label, value, isMonospace, children }: DetailRowProps): ReactNode {
+export function DetailRow({ label, value, isMonospace, caption, children }: DetailRowProps): ReactNode {
     return (
         <View style={styles.row}>
             <View accessible style={styles.texts}>
@@ -22,6 +24,11 @@ export function DetailRow({ label, value, isMonospace, children }: DetailRowProp
                 <AppText variant="label" style={isMonospace && styles.monospace}>
                     {value}
                 </AppText>
+                {caption ? (
+                    <AppText variant="caption" tone="secondaryText">
+                        {caption}
+                    </AppText>
+                ) : null}
             </View>
             {children}
         </View>

@@ -1,10 +1,10 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
-import type { ImportEntry, ImportStatus } from '../../types/logins';
-import { toggleSetMember } from '../../utils/collections';
+import type { ImportEntry, ImportStatus } from '../../types/loginImport';
 import { formatCount } from '../../utils/formatCount';
-import { describeAccount, formatUsername } from '../../utils/logins/loginLabels';
+import { selectSafeEntries, toggleImportEntry } from '../../utils/logins/importEntries';
+import { describeAccount, describeRow, formatUsername } from '../../utils/logins/loginLabels';
 import { createImportEntrySearch } from '../../utils/logins/loginSearch';
 import { formatOrigin } from '../../utils/url/formatOrigin';
 import { ActionButton } from '../ActionButton';
@@ -14,9 +14,11 @@ import { ItemRow } from '../ItemRow';
 import { SearchField } from '../SearchField';
 
 const STATUS_NOTES: Record<ImportStatus, string> = {
+    conflict: 'Replaces a different password or code',
+    repair: "Restores what can't be read",
+    extension: 'Adds a note or code to the saved login',
     new: '',
-    conflict: '\nReplaces a different password',
-    duplicate: '\nAlready saved or listed above',
+    duplicate: 'Already saved or listed above',
 };
 
 interface ImportEntryListProps {
@@ -27,7 +29,7 @@ interface ImportEntryListProps {
     onSelectionChange: (selectedEntries: ReadonlySet<ImportEntry>) => void;
 }
 
-/** The logins of a CSV file, to search and choose from. Select All never selects a replacement. */
+/** The logins of a file, to search and choose from. Select All never selects a replacement. */
 export function ImportEntryList({
     header,
     entries,
@@ -41,30 +43,29 @@ export function ImportEntryList({
     const conflictCount = shownEntries.filter(entry => entry.status === 'conflict').length;
 
     const toggleShownEntries = (): void => {
-        const selection = new Set(selectedEntries);
-        for (const entry of shownEntries) {
-            if (hasShownSelection) {
-                selection.delete(entry);
-            } else if (entry.status === 'new') {
-                selection.add(entry);
-            }
-        }
-        onSelectionChange(selection);
+        const otherEntries = new Set(selectedEntries);
+        shownEntries.forEach(entry => otherEntries.delete(entry));
+        onSelectionChange(hasShownSelection ? otherEntries : selectSafeEntries(shownEntries, selectedEntries));
     };
-    const renderEntry = (entry: ImportEntry): ReactNode => (
-        <ItemRow
-            title={formatOrigin(entry.origin)}
-            description={`${formatUsername(entry.username)}${STATUS_NOTES[entry.status]}`}
-            label={describeAccount(entry)}
-            kind={entry.status === 'duplicate' ? 'action' : 'checkbox'}
-            isChecked={selectedEntries.has(entry)}
-            onPress={
-                entry.status === 'duplicate'
-                    ? undefined
-                    : () => onSelectionChange(toggleSetMember(selectedEntries, entry))
-            }
-        />
-    );
+    const renderEntry = (entry: ImportEntry): ReactNode => {
+        const isSelectable = entry.status !== 'duplicate';
+        const lines = [
+            formatUsername(entry.username),
+            entry.hasAlternative && describeRow(entry),
+            STATUS_NOTES[entry.status],
+            entry.hasAlternative && 'Choose one row for this account',
+        ];
+        return (
+            <ItemRow
+                title={formatOrigin(entry.origin)}
+                description={lines.filter(Boolean).join('\n')}
+                label={describeAccount(entry) + (entry.hasAlternative ? `, ${describeRow(entry)}` : '')}
+                kind={isSelectable ? 'checkbox' : 'action'}
+                isChecked={selectedEntries.has(entry)}
+                onPress={isSelectable ? () => onSelectionChange(toggleImportEntry(selectedEntries, entry)) : undefined}
+            />
+        );
+    };
 
     return (
         <GroupedList
@@ -82,7 +83,7 @@ export function ImportEntryList({
                     <View style={styles.summary}>
                         <AppText variant="caption" tone="secondaryText" style={styles.counts}>
                             {formatCount(shownEntries.length, 'login')}
-                            {conflictCount > 0 && `, ${conflictCount} with a different password`}
+                            {conflictCount > 0 && `, ${conflictCount} different from yours`}
                         </AppText>
                         <ActionButton
                             variant="plain"

@@ -1,34 +1,31 @@
-import { type ComponentProps, type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ImportPreview } from '../../store/logins/importThunks';
 import { SPACING } from '../../theme/tokens';
-import { describeOmissions } from '../../utils/logins/loginLabels';
-import { AppText } from '../AppText';
+import type { ImportPreview } from '../../types/loginImport';
+import { hasImportableEntry, sortByRowNumber } from '../../utils/logins/importEntries';
+import { GroupedList } from '../GroupedList';
 import { SegmentedControl } from '../SegmentedControl';
 import { ImportEntryList } from './ImportEntryList';
-import { SkippedRowList } from './SkippedRowList';
+import { OmittedRowItem } from './OmittedRowItem';
 
 interface ImportPreviewViewProps extends Omit<ComponentProps<typeof ImportEntryList>, 'entries' | 'header'> {
     preview: ImportPreview;
 }
 
-/** What a CSV file holds: its logins, its skipped rows, and the counts of what Atoll does not import. */
+/** What a file holds: its logins, and the rows that an import leaves out wholly or in part. */
 export function ImportPreviewView({ preview, ...selectionProps }: ImportPreviewViewProps): ReactNode {
-    const { entries, skippedRows } = preview;
-    const [section, setSection] = useState(entries.length > 0 ? 'logins' : 'skipped');
-    const omissions = describeOmissions(preview);
+    const { entries, skippedRows, partialRows } = preview;
+    const omittedRows = useMemo(() => sortByRowNumber([...skippedRows, ...partialRows]), [skippedRows, partialRows]);
+    const [section, setSection] = useState(
+        hasImportableEntry(preview) || omittedRows.length === 0 ? 'logins' : 'omitted',
+    );
     const sections = [
         { value: 'logins', label: `Logins (${entries.length})` },
-        { value: 'skipped', label: `Skipped (${skippedRows.length})` },
+        { value: 'omitted', label: `Left Out (${omittedRows.length})` },
     ];
     const header = (
         <View style={styles.header}>
-            {omissions !== '' && (
-                <AppText variant="caption" tone="secondaryText" style={styles.omissions}>
-                    {omissions}
-                </AppText>
-            )}
-            {skippedRows.length > 0 && (
+            {omittedRows.length > 0 && (
                 <SegmentedControl label="Rows to show" segments={sections} value={section} onValueChange={setSection} />
             )}
         </View>
@@ -36,11 +33,10 @@ export function ImportPreviewView({ preview, ...selectionProps }: ImportPreviewV
     return section === 'logins' ? (
         <ImportEntryList header={header} entries={entries} {...selectionProps} />
     ) : (
-        <SkippedRowList header={header} rows={skippedRows} />
+        <GroupedList items={omittedRows} renderRow={row => <OmittedRowItem row={row} />} ListHeaderComponent={header} />
     );
 }
 
 const styles = StyleSheet.create({
-    header: { gap: SPACING.sm, paddingBottom: SPACING.sm },
-    omissions: { paddingHorizontal: SPACING.xs },
+    header: { paddingBottom: SPACING.sm },
 });

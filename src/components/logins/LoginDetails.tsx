@@ -3,7 +3,7 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Copy from 'lucide-react-native/icons/copy';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useLoginActions } from '../../hooks/logins/useLoginActions';
 import { useAppDispatch } from '../../hooks/storeHooks';
@@ -17,6 +17,8 @@ import { ItemRow } from '../ItemRow';
 import { RowGroup } from '../RowGroup';
 import { ScrollBody } from '../ScrollBody';
 import { DetailRow } from './DetailRow';
+import { NoteRow } from './NoteRow';
+import { OneTimeCodeGroup } from './OneTimeCodeGroup';
 import { PasswordRow } from './PasswordRow';
 
 interface LoginDetailsProps {
@@ -32,6 +34,8 @@ export function LoginDetails({ login, onEdit, onRemoved }: LoginDetailsProps): R
     const runAction = useReportedAction();
     const { clipboard } = useServices();
     const { canMove, askToMove, askToDelete } = useLoginActions(spaceId, [id], onRemoved);
+    // Restoring is off while the restored password is current, so that a double tap cannot swap the two back.
+    const [restoredSecretRef, setRestoredSecretRef] = useState<string | null>(null);
     const date = format(login.passwordChangedAt, 'PP');
     const footnote = login.isDraft
         ? `Atoll generated this password on ${date} and kept it in case the site accepted it.`
@@ -42,6 +46,7 @@ export function LoginDetails({ login, onEdit, onRemoved }: LoginDetailsProps): R
         dispatch(noticeShown({ message: 'Username copied' }));
     };
     const restorePassword = async (): Promise<string> => {
+        setRestoredSecretRef(previousSecretRef);
         await dispatch(restorePreviousPassword(spaceId, id));
         return 'Previous password restored';
     };
@@ -57,6 +62,12 @@ export function LoginDetails({ login, onEdit, onRemoved }: LoginDetailsProps): R
                 </DetailRow>
                 <PasswordRow key={login.secretRef} login={login} version="current" onReenter={onEdit} />
             </RowGroup>
+            <OneTimeCodeGroup login={login} onEdit={onEdit} />
+            {login.noteSecretRef !== null && (
+                <RowGroup>
+                    <NoteRow key={login.noteSecretRef} login={login} />
+                </RowGroup>
+            )}
             {previousSecretRef !== null && (
                 <RowGroup>
                     <PasswordRow key={previousSecretRef} login={login} version="previous" />
@@ -64,6 +75,7 @@ export function LoginDetails({ login, onEdit, onRemoved }: LoginDetailsProps): R
                         icon={RotateCcw}
                         title="Restore Previous Password"
                         description="The two passwords swap places."
+                        isDisabled={login.secretRef === restoredSecretRef}
                         onPress={() => runAction(restorePassword)}
                     />
                 </RowGroup>

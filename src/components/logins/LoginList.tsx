@@ -8,10 +8,11 @@ import { describeAccount, formatUsername } from '../../utils/logins/loginLabels'
 import { formatOrigin } from '../../utils/url/formatOrigin';
 import { GroupedList } from '../GroupedList';
 import { ItemRow } from '../ItemRow';
+import { ScrollBody } from '../ScrollBody';
 import { SearchField } from '../SearchField';
 import { SiteIcon } from '../SiteIcon';
-import { StatusBody } from '../StatusBody';
 import { StatusMessage } from '../StatusMessage';
+import { KeyStatusRows } from './KeyStatusRows';
 import { LoginReadFailure } from './LoginReadFailure';
 
 interface LoginListProps {
@@ -46,12 +47,18 @@ export function LoginList({ spaceId, list }: LoginListProps): ReactNode {
     }
     if (list.isSpaceEmpty) {
         return (
-            <StatusBody
-                icon={KeyRound}
-                title="No passwords in this Space"
-                message="Sign in to a site and Atoll offers to save the password, or bring yours from another app."
-                action={{ label: 'Import Passwords', onPress: () => navigation.navigate('LoginImport', { spaceId }) }}
-            />
+            <ScrollBody>
+                <KeyStatusRows spaceId={spaceId} />
+                <StatusMessage
+                    icon={KeyRound}
+                    title="No passwords in this Space"
+                    message="Sign in to a site and Atoll offers to save the password, or bring yours from another app."
+                    action={{
+                        label: 'Import Passwords',
+                        onPress: () => navigation.navigate('LoginImport', { spaceId }),
+                    }}
+                />
+            </ScrollBody>
         );
     }
     return (
@@ -65,6 +72,7 @@ export function LoginList({ spaceId, list }: LoginListProps): ReactNode {
                 items={list.items}
                 renderRow={renderLogin}
                 onEndReached={list.loadNextBatch}
+                ListHeaderComponent={<KeyStatusRows spaceId={spaceId} />}
                 ListEmptyComponent={
                     <StatusMessage
                         icon={SearchX}

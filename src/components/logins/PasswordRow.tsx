@@ -3,7 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
-import { useServices } from '../../context/ServicesContext';
+import { useCopySecret } from '../../hooks/logins/useCopySecret';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useReportedAction } from '../../hooks/useReportedAction';
 import { type PasswordVersion, readLoginPassword } from '../../store/logins/manageThunks';
@@ -21,25 +21,22 @@ interface PasswordRowProps {
     onReenter?: () => void;
 }
 
-/** A masked password. It is read from the keystore only when the user reveals or copies it. */
+/** A masked password. It is decrypted only when the user reveals or copies it. */
 export function PasswordRow({ login, version, onReenter }: PasswordRowProps): ReactNode {
     const dispatch = useAppDispatch();
     const runAction = useReportedAction();
-    const { clipboard } = useServices();
+    const copySecret = useCopySecret();
     const [revealedPassword, setRevealedPassword] = useState<string | null>(null);
     const [isUnreadable, setIsUnreadable] = useState(false);
     const label = version === 'current' ? 'Password' : 'Previous password';
     const noun = label.toLowerCase();
 
-    const readPassword = (onRead: (password: string) => string | void): Promise<void> =>
+    const readPassword = (onRead: (password: string) => void): Promise<void> =>
         runAction(async () => {
             const password = await dispatch(readLoginPassword(login.spaceId, login.id, version));
             return password === null ? setIsUnreadable(true) : onRead(password);
         }, "Couldn't read that password.");
-    const copyPassword = (password: string): string => {
-        clipboard.copySecret(password);
-        return `${label} copied`;
-    };
+    const copyPassword = (password: string): void => copySecret(password, label);
 
     if (isUnreadable) {
         return (

@@ -14,7 +14,7 @@ interface LoginActions {
 
 function describeMove({ movedCount, conflictCount }: MoveResult, spaceName: string): string {
     const movedText = `Moved ${formatCount(movedCount, 'login')} to ${spaceName}.`;
-    const conflictText = `${formatCount(conflictCount, 'login')} stayed here: ${spaceName} has the same account with another password.`;
+    const conflictText = `${formatCount(conflictCount, 'login')} stayed here: ${spaceName} has the same account with another password, previous password or code.`;
     return [movedCount > 0 && movedText, conflictCount > 0 && conflictText].filter(Boolean).join(' ');
 }
 

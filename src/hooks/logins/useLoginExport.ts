@@ -13,7 +13,10 @@ interface LoginExport {
 }
 
 function describeExport({ exportedCount, unreadableCount }: ExportSummary): string {
-    const omission = unreadableCount > 0 ? ` ${formatCount(unreadableCount, 'password')} couldn't be read.` : '';
+    const omission =
+        unreadableCount > 0
+            ? ` ${formatCount(unreadableCount, 'login')} had a password, note or code that couldn't be read.`
+            : '';
     return `Exported ${formatCount(exportedCount, 'login')}.${omission}`;
 }
 

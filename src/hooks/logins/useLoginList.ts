@@ -11,13 +11,19 @@ export interface LoginListState extends PagedQuery<SavedLogin> {
     setSearchQuery(searchQuery: string): void;
     /** False when a search merely matches nothing. */
     isSpaceEmpty: boolean;
-    /** Null outside selection mode. The selection persists across searches. */
+    /** Null outside selection mode. A new search empties the selection, so that it never includes a hidden row. */
     selectedIds: ReadonlySet<string> | null;
     startSelection(): void;
     endSelection(): void;
     toggleLogin(loginId: string): void;
-    /** Adds every login that matches the search, loaded or not. */
+    /** Selects every login that matches the search, loaded or not. */
     selectMatches(): Promise<void>;
+}
+
+interface Selection {
+    /** The search under which `ids` were selected. */
+    searchQuery: string;
+    ids: ReadonlySet<string>;
 }
 
 /** The search, the loaded rows and the selection of the Passwords screen. */
@@ -28,7 +34,9 @@ export function useLoginList(spaceId: string): LoginListState {
     // Null until the user types, so that clearing a search with no matches does not read as an empty Space.
     const [typedQuery, setSearchQuery] = useState<string | null>(null);
     const searchQuery = typedQuery ?? '';
-    const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+    const [selection, setSelection] = useState<Selection | null>(null);
+    const selectedIds = selection?.searchQuery === searchQuery ? selection.ids : new Set<string>();
+    const selectIds = (ids: Iterable<string>): void => setSelection({ searchQuery, ids: new Set(ids) });
     const query = usePagedQuery(
         useCallback(
             (range: BatchRange<SavedLogin>) => dispatch(listLogins(spaceId, searchQuery, range)),
@@ -42,14 +50,14 @@ export function useLoginList(spaceId: string): LoginListState {
         searchQuery,
         setSearchQuery,
         isSpaceEmpty: query.items.length === 0 && typedQuery === null,
-        selectedIds,
-        startSelection: () => setSelectedIds(new Set()),
-        endSelection: () => setSelectedIds(null),
-        toggleLogin: loginId => setSelectedIds(ids => toggleSetMember(ids ?? new Set<string>(), loginId)),
+        selectedIds: selection && selectedIds,
+        startSelection: () => selectIds([]),
+        endSelection: () => setSelection(null),
+        toggleLogin: loginId => selectIds(toggleSetMember(selectedIds, loginId)),
         selectMatches: () =>
             runAction(async () => {
                 const logins = await dispatch(listLogins(spaceId, searchQuery));
-                setSelectedIds(ids => new Set([...(ids ?? []), ...logins.map(login => login.id)]));
+                selectIds(logins.map(login => login.id));
             }, "Couldn't read your logins."),
     };
 }

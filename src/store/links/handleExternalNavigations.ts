@@ -1,3 +1,4 @@
+import { isTappedTotpLink } from '../../utils/logins/totp';
 import { createRateLimiter } from '../../utils/rateLimiter';
 import { decideNavigation } from '../../utils/url/navigationPolicy';
 import type { EffectContext } from '../core/effectContext';
@@ -11,9 +12,14 @@ const AUTOMATIC_PROMPT_WINDOW_MS = 30_000;
 export function handleExternalNavigations({ dispatch, getState, onPageEvent }: EffectContext): void {
     const acquirePermit = createRateLimiter(1, AUTOMATIC_PROMPT_WINDOW_MS);
 
-    onPageEvent('externalNavigation', ({ pageId, url, hasUserGesture }) => {
+    onPageEvent('externalNavigation', (event, page) => {
+        const { pageId, url, hasUserGesture } = event;
         const decision = decideNavigation(url);
-        if (decision.kind !== 'askToOpenApp' || !selectIsPageVisible(getState(), pageId)) {
+        if (
+            decision.kind !== 'askToOpenApp' ||
+            !selectIsPageVisible(getState(), pageId) ||
+            isTappedTotpLink(event, page)
+        ) {
             return;
         }
         if (hasUserGesture || acquirePermit(pageId, Date.now())) {

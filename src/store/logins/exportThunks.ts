@@ -1,5 +1,5 @@
 import { readLogins } from '../../storage/logins';
-import { readPassword } from '../../storage/loginSecrets';
+import { readStoredSecrets } from '../../storage/loginSecrets';
 import type { LoginCredentials } from '../../types/logins';
 import type { ProgressListener } from '../../types/progress';
 import { formatLoginCsv } from '../../utils/logins/loginCsv';
@@ -11,6 +11,7 @@ import { requireUnlocked, runFilePicker } from './passwordLock';
 
 export interface ExportSummary {
     exportedCount: number;
+    /** The logins whose password, note or one-time code is missing from the file. */
     unreadableCount: number;
 }
 
@@ -20,10 +21,14 @@ export function exportLogins(spaceId: string, onProgress?: ProgressListener): Ap
         requireUnlocked(getState(), spaceId);
         const logins = await readLogins(database, spaceId);
         const rows: LoginCredentials[] = [];
-        for (const [index, { origin, username, secretRef }] of logins.entries()) {
-            const password = await readPassword(services.secretStore, secretRef);
+        let unreadableCount = 0;
+        for (const [index, login] of logins.entries()) {
+            const { password, note, totpUri } = await readStoredSecrets(services.secretStore, login);
             if (password !== null) {
-                rows.push({ origin, username, password });
+                rows.push({ ...login, password, note: note ?? '', totpUri: totpUri ?? '' });
+            }
+            if ([password, note, totpUri].includes(null)) {
+                unreadableCount += 1;
             }
             // The app can go to the background while a large Space is being read.
             requireUnlocked(getState(), spaceId);
@@ -35,6 +40,6 @@ export function exportLogins(spaceId: string, onProgress?: ProgressListener): Ap
         const fileName = `Atoll Passwords - ${selectLoginSpaceName(getState(), spaceId)}.csv`;
         const text = formatLoginCsv(rows);
         const isSaved = await dispatch(runFilePicker(() => dispatch(saveTextFile(fileName, 'text/csv', text))));
-        return isSaved ? { exportedCount: rows.length, unreadableCount: logins.length - rows.length } : null;
+        return isSaved ? { exportedCount: rows.length, unreadableCount } : null;
     };
 }

@@ -1,122 +1,67 @@
 import { readLoginsByAccount } from '../../storage/logins';
 import {
     type LoginWrite,
+    prepareLoginUpdate,
     prepareNewLogin,
-    preparePasswordUpdate,
-    readPassword,
+    readStoredSecrets,
     writePasswords,
 } from '../../storage/loginSecrets';
-import type { ImportEntry, ImportStatus, LoginCredentials } from '../../types/logins';
+import type { ImportEntry, ImportSummary } from '../../types/loginImport';
 import type { ProgressListener } from '../../types/progress';
 import { splitIntoChunks } from '../../utils/collections';
 import { logError } from '../../utils/log';
-import { assertLoginCsvSize, type ParsedLoginCsv, parseLoginCsv } from '../../utils/logins/loginCsv';
+import { keepFirstPerAccount } from '../../utils/logins/importEntries';
 import { getAccountKey } from '../../utils/logins/loginMatching';
-import { RefusalError } from '../../utils/refusalError';
+import { mergeSecrets } from '../../utils/logins/loginMerge';
 import type { AppThunk } from '../core/types';
 import { requireSpace } from '../spaces/spaceThunks';
 import { enqueueLoginWrite } from './loginQueue';
-import { runFilePicker } from './passwordLock';
-
-/** Holds passwords, so it belongs in component state only. */
-export interface ImportPreview extends Omit<ParsedLoginCsv, 'logins'> {
-    entries: ImportEntry[];
-}
-
-export interface ImportSummary {
-    addedCount: number;
-    replacedCount: number;
-    /** The entries that were not stored because a write failed. */
-    failedCount: number;
-}
 
 /** Each chunk is stored completely or not at all. */
 const ENTRIES_PER_CHUNK = 50;
 
-function getImportStatus(password: string, knownPasswords: Set<string | null>): ImportStatus {
-    if (knownPasswords.size === 0) {
-        return 'new';
-    }
-    return knownPasswords.has(password) ? 'duplicate' : 'conflict';
-}
-
-/** Reads a saved password only for an account that the file also has. An unreadable one counts as different. */
-function compareWithSpace(spaceId: string, logins: LoginCredentials[]): AppThunk<Promise<ImportEntry[]>> {
-    return async (_dispatch, _getState, { database, services }) => {
-        const savedLogins = await readLoginsByAccount(database, spaceId, logins);
-        const passwordsByAccount = new Map<string, Set<string | null>>();
-        const entries: ImportEntry[] = [];
-        for (const login of logins) {
-            const accountKey = getAccountKey(login);
-            const savedLogin = savedLogins.get(accountKey);
-            const knownPasswords = passwordsByAccount.get(accountKey) ?? new Set();
-            if (savedLogin && knownPasswords.size === 0) {
-                knownPasswords.add(await readPassword(services.secretStore, savedLogin.secretRef));
-            }
-            entries.push({ ...login, status: getImportStatus(login.password, knownPasswords) });
-            passwordsByAccount.set(accountKey, knownPasswords.add(login.password));
-        }
-        return entries;
-    };
-}
-
-/** Lets the user pick a CSV file, and stores nothing. Resolves null if the user cancels. */
-export function previewLoginImport(spaceId: string): AppThunk<Promise<ImportPreview | null>> {
-    return async (dispatch, _getState, { services }) => {
-        const file = await dispatch(runFilePicker(() => services.files.pickFile()));
-        if (!file) {
-            return null;
-        }
-        assertLoginCsvSize(file.byteCount);
-        const { logins, ...omissions } = await parseLoginCsv(await file.readText());
-        if (logins.length === 0 && omissions.skippedRows.length === 0) {
-            throw new RefusalError('This file has a header row but no logins.');
-        }
-        return { entries: await dispatch(compareWithSpace(spaceId, logins)), ...omissions };
-    };
-}
-
-/** Replaces a password only for an entry that the preview showed as a conflict. */
-function importChunk(spaceId: string, entries: ImportEntry[]): AppThunk<Promise<LoginWrite[]>> {
-    return enqueueLoginWrite(async (_dispatch, getState, { database, services }) => {
+/** Never changes a login that the preview did not know of. */
+function importChunk(spaceId: string, entries: ImportEntry[]): AppThunk<Promise<Omit<ImportSummary, 'failedCount'>>> {
+    return enqueueLoginWrite(async (_dispatch, getState, { database, services: { secretStore } }) => {
         requireSpace(getState(), spaceId);
         const savedLogins = await readLoginsByAccount(database, spaceId, entries);
-        const writes: LoginWrite[] = [];
+        const additions: LoginWrite[] = [];
+        const updates: LoginWrite[] = [];
         for (const entry of entries) {
             const savedLogin = savedLogins.get(getAccountKey(entry));
-            if (!savedLogin || entry.status === 'conflict') {
-                const write = savedLogin
-                    ? preparePasswordUpdate(savedLogin, entry.password)
-                    : prepareNewLogin(spaceId, entry);
-                savedLogins.set(getAccountKey(entry), write.login);
-                writes.push(write);
+            if (!savedLogin) {
+                additions.push(prepareNewLogin(spaceId, entry));
+            } else if (entry.status !== 'new') {
+                const changes = mergeSecrets(await readStoredSecrets(secretStore, savedLogin), entry);
+                updates.push(prepareLoginUpdate(savedLogin, changes));
             }
         }
-        await writePasswords(database, services.secretStore, writes);
-        return writes;
+        await writePasswords(database, secretStore, [...additions, ...updates]);
+        return { addedCount: additions.length, updatedCount: updates.length };
     });
 }
 
-/** Stores the chosen `entries`, and stops at the first failure. */
+/** Stores one of `chosenEntries` for each account, and stops at the first failure. */
 export function importLogins(
     spaceId: string,
-    entries: ImportEntry[],
+    chosenEntries: readonly ImportEntry[],
     onProgress?: ProgressListener,
 ): AppThunk<Promise<ImportSummary>> {
     return async dispatch => {
-        const summary = { addedCount: 0, replacedCount: 0 };
-        let processedCount = 0;
+        // A second update of one login would push its saved password out of `previousSecretRef`.
+        const entries = keepFirstPerAccount(chosenEntries.filter(entry => entry.status !== 'duplicate'));
+        const summary = { addedCount: 0, updatedCount: 0, failedCount: entries.length };
         try {
             for (const chunk of splitIntoChunks(entries, ENTRIES_PER_CHUNK)) {
-                for (const { login } of await dispatch(importChunk(spaceId, chunk))) {
-                    summary[login.previousSecretRef ? 'replacedCount' : 'addedCount'] += 1;
-                }
-                processedCount += chunk.length;
-                onProgress?.(processedCount / entries.length);
+                const { addedCount, updatedCount } = await dispatch(importChunk(spaceId, chunk));
+                summary.addedCount += addedCount;
+                summary.updatedCount += updatedCount;
+                summary.failedCount -= chunk.length;
+                onProgress?.(1 - summary.failedCount / entries.length);
             }
         } catch (error) {
-            logError(`Login import stopped after ${processedCount} of ${entries.length} entries`, error);
+            logError(`Login import stopped with ${summary.failedCount} of ${entries.length} entries left`, error);
         }
-        return { ...summary, failedCount: entries.length - processedCount };
+        return summary;
     };
 }

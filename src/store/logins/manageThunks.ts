@@ -7,21 +7,27 @@ import {
     updateLoginRows,
     writeLoginRows,
 } from '../../storage/logins';
-import { prepareNewLogin, preparePasswordUpdate, readPassword, writePasswords } from '../../storage/loginSecrets';
+import {
+    prepareLoginUpdate,
+    prepareNewLogin,
+    readOptionalSecret,
+    readPassword,
+    writePasswords,
+} from '../../storage/loginSecrets';
 import type { LoginCredentials, SavedLogin } from '../../types/logins';
-import type { SecretStore } from '../../types/persistence';
 import { getAccountKey } from '../../utils/logins/loginMatching';
 import { RefusalError } from '../../utils/refusalError';
 import type { AppThunk } from '../core/types';
 import { requireSpace } from '../spaces/spaceThunks';
 import { enqueueLoginWrite } from './loginQueue';
 import { requireUnlocked } from './passwordLock';
+import { planLoginMerge } from './planLoginMerge';
 
 export type PasswordVersion = 'current' | 'previous';
 
 export interface MoveResult {
     movedCount: number;
-    /** The logins that stayed, because the target Space has the same account with another password. */
+    /** The logins that stayed, because merging them into the target Space's would lose a secret. */
     conflictCount: number;
 }
 
@@ -40,23 +46,31 @@ async function requireUniqueAccount(database: Database, login: SavedLogin): Prom
     }
 }
 
-async function haveSamePassword(secretStore: SecretStore, first: SavedLogin, second: SavedLogin): Promise<boolean> {
-    const password = await readPassword(secretStore, first.secretRef);
-    return password !== null && password === (await readPassword(secretStore, second.secretRef));
+function readLoginSecret(
+    spaceId: string,
+    loginId: string,
+    refName: 'secretRef' | 'previousSecretRef' | 'noteSecretRef',
+): AppThunk<Promise<string | null>> {
+    return async (_dispatch, getState, { database, services }) => {
+        requireUnlocked(getState(), spaceId);
+        const login = await requireLogin(database, spaceId, loginId);
+        return readOptionalSecret(services.secretStore, login[refName]);
+    };
 }
 
-/** Resolves null if the keystore cannot supply the password. */
+/** Resolves null if the login has no such password or it cannot be read. */
 export function readLoginPassword(
     spaceId: string,
     loginId: string,
     version: PasswordVersion = 'current',
 ): AppThunk<Promise<string | null>> {
-    return async (_dispatch, getState, { database, services }) => {
-        requireUnlocked(getState(), spaceId);
-        const login = await requireLogin(database, spaceId, loginId);
-        const secretRef = version === 'current' ? login.secretRef : login.previousSecretRef;
-        return secretRef === null ? null : readPassword(services.secretStore, secretRef);
-    };
+    const refName = version === 'current' ? 'secretRef' : 'previousSecretRef';
+    return async dispatch => (await dispatch(readLoginSecret(spaceId, loginId, refName))) || null;
+}
+
+/** Resolves an empty string if the login has no note, and null if it cannot be read. */
+export function readLoginNote(spaceId: string, loginId: string): AppThunk<Promise<string | null>> {
+    return readLoginSecret(spaceId, loginId, 'noteSecretRef');
 }
 
 export function addLogin(spaceId: string, credentials: LoginCredentials): AppThunk<Promise<void>> {
@@ -68,36 +82,44 @@ export function addLogin(spaceId: string, credentials: LoginCredentials): AppThu
     });
 }
 
-/** An empty `password` keeps the stored one. Editing a draft makes it an ordinary login. */
+/** An empty `password` keeps the stored one; `SecretChanges` describes the rest. A draft becomes an ordinary login. */
 export function editLogin(
     spaceId: string,
     loginId: string,
-    { origin, username, password }: LoginCredentials,
+    { origin, username, password, note, totpUri }: LoginCredentials,
 ): AppThunk<Promise<void>> {
     return enqueueLoginWrite(async (_dispatch, getState, { database, services: { secretStore } }) => {
         requireUnlocked(getState(), spaceId);
         const login = { ...(await requireLogin(database, spaceId, loginId)), origin, username, isDraft: false };
         await requireUniqueAccount(database, login);
-        if (password && password !== (await readPassword(secretStore, login.secretRef))) {
-            await writePasswords(database, secretStore, [preparePasswordUpdate(login, password)]);
-        } else {
-            await writeLoginRows(database, [login]);
-        }
+        const isNewPassword = password !== '' && password !== (await readPassword(secretStore, login.secretRef));
+        const changes = { password: isNewPassword ? password : undefined, note, totpUri };
+        await writePasswords(database, secretStore, [prepareLoginUpdate(login, changes)]);
     });
 }
 
-/** Swaps the current and previous passwords, so a second call undoes the first. */
-export function restorePreviousPassword(spaceId: string, loginId: string): AppThunk<Promise<void>> {
+/** Does nothing if the password that `requestedLogin` had as its previous one is already the current one. */
+function swapPasswords(requestedLogin: SavedLogin): AppThunk<Promise<void>> {
+    const { id, spaceId } = requestedLogin;
     return enqueueLoginWrite(async (dispatch, _getState, { database }) => {
-        const login = await requireLogin(database, spaceId, loginId);
+        const login = await requireLogin(database, spaceId, id);
         const { secretRef, previousSecretRef } = login;
-        if (!previousSecretRef || (await dispatch(readLoginPassword(spaceId, loginId, 'previous'))) === null) {
+        if (secretRef === requestedLogin.previousSecretRef) {
+            return;
+        }
+        if (!previousSecretRef || (await dispatch(readLoginPassword(spaceId, id, 'previous'))) === null) {
             throw new RefusalError("The previous password can't be read, so the current one was kept.");
         }
         await writeLoginRows(database, [
             { ...login, secretRef: previousSecretRef, previousSecretRef: secretRef, passwordChangedAt: Date.now() },
         ]);
     });
+}
+
+/** Swaps the current and previous passwords. Calls that overlap swap them once. */
+export function restorePreviousPassword(spaceId: string, loginId: string): AppThunk<Promise<void>> {
+    return async (dispatch, _getState, { database }) =>
+        dispatch(swapPasswords(await requireLogin(database, spaceId, loginId)));
 }
 
 export function deleteLogins(spaceId: string, loginIds: readonly string[]): AppThunk<Promise<void>> {
@@ -110,13 +132,13 @@ export function deleteLogins(spaceId: string, loginIds: readonly string[]): AppT
     });
 }
 
-/** A login that the target Space already has, with the same password, is merged into it. */
+/** A login whose account the target Space already has is merged into that login. */
 export function moveLogins(
     spaceId: string,
     loginIds: readonly string[],
     targetSpaceId: string,
 ): AppThunk<Promise<MoveResult>> {
-    return enqueueLoginWrite(async (_dispatch, getState, { database, services }) => {
+    return enqueueLoginWrite(async (_dispatch, getState, { database, services: { secretStore } }) => {
         requireUnlocked(getState(), spaceId);
         requireSpace(getState(), targetSpaceId);
         const logins = await readLoginsById(database, spaceId, loginIds);
@@ -127,7 +149,12 @@ export function moveLogins(
             const targetLogin = targetLogins.get(getAccountKey(login));
             if (!targetLogin || targetLogin.id === login.id || login.isDraft) {
                 movedIds.push(login.id);
-            } else if (await haveSamePassword(services.secretStore, login, targetLogin)) {
+                continue;
+            }
+            const changes = await planLoginMerge(secretStore, login, targetLogin);
+            if (changes) {
+                // The target only gains secrets, so an interruption before the deletion below loses none.
+                await writePasswords(database, secretStore, [prepareLoginUpdate(targetLogin, changes)]);
                 mergedIds.push(login.id);
             }
         }

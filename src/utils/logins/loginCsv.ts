@@ -1,106 +1,66 @@
 import Papa from 'papaparse';
-import { MAX_LOGIN_CSV_BYTE_COUNT, MAX_PASSWORD_LENGTH, MAX_USERNAME_LENGTH } from '../../constants/loginLimits';
+import type { LoginRecord } from '../../types/loginImport';
 import type { LoginCredentials } from '../../types/logins';
-import { RefusalError } from '../refusalError';
 import { extractHost } from '../url/urlHost';
-import { yieldToEventLoop } from '../yieldToEventLoop';
-import { type LoginCsvRow, readLoginCsvRows } from './loginCsvTable';
-import { parseLoginOrigin } from './loginOrigin';
+import { findColumnIndexes } from './loginCsvColumns';
+import { type ColumnRole, isMetadataHeader } from './loginCsvHeaders';
+import { type CsvTable, hasContent } from './loginCsvTable';
 
-export type SkipReason = 'malformed' | 'notLogin' | 'noWebAddress' | 'noPassword' | 'tooLong' | 'invalidEncoding';
-
-export interface SkippedRow {
-    /** One-based, as a spreadsheet numbers the file's rows. */
-    rowNumber: number;
-    reason: SkipReason;
-    /** The entry's name in the exporting app, or empty. */
-    title: string;
-}
-
-export interface ParsedLoginCsv {
-    logins: LoginCredentials[];
-    skippedRows: SkippedRow[];
-    /** The rows that have a note, and those that have a one-time-code secret. Neither is imported. */
-    noteCount: number;
-    oneTimeCodeCount: number;
-}
+const EXPORT_HEADERS = ['name', 'url', 'username', 'password', 'note', 'otpauth'];
 
 const LASTPASS_NOTE_URL = 'http://sn';
 
-/** Decoding as UTF-8 puts this character in place of bytes from another encoding. */
-const REPLACEMENT_CHARACTER = '\uFFFD';
-
-const ROWS_PER_CHUNK = 250;
-
 /** A URL may contain a comma, so only a list column is split at every one. NordPass's list is a JSON array. */
-function readOrigins(row: LoginCsvRow): string[] {
-    const addresses = [...row.getCell('url').split(/,\s|\n/), ...row.getCell('urlList').split(/[,"\n]/)];
-    const webAddresses = addresses.filter(address => address && address.trim() !== LASTPASS_NOTE_URL);
-    return [...new Set(webAddresses.flatMap(address => parseLoginOrigin(address) ?? []))];
+function splitAddresses(urlCells: string[], listCells: string[]): string[] {
+    return [
+        ...urlCells.flatMap(cell => cell.split(/,\s|\n/)),
+        ...listCells.flatMap(cell => cell.split(/[,"\n]/)),
+    ].filter(address => address && address.trim() !== LASTPASS_NOTE_URL);
 }
 
-/** Returns one login for each origin of `row`, or the reason why it has none. */
-function readLogins(row: LoginCsvRow): LoginCredentials[] | SkipReason {
-    if (row.isMalformed) {
-        return 'malformed';
-    }
-    const origins = readOrigins(row);
-    const username = row.getCell('username').trim();
-    const password = row.getCell('password');
-    if (origins.length === 0) {
-        return password ? 'noWebAddress' : 'notLogin';
-    }
-    if (!password) {
-        return 'noPassword';
-    }
-    if (username.length > MAX_USERNAME_LENGTH || password.length > MAX_PASSWORD_LENGTH) {
-        return 'tooLong';
-    }
-    if (`${username}${password}`.includes(REPLACEMENT_CHARACTER)) {
-        return 'invalidEncoding';
-    }
-    return origins.map(origin => ({ origin, username, password }));
+/** Reads each row of `table`, given a role for each column. */
+export function readCsvRecords({ headers, rows, columnCount }: CsvTable, roles: readonly ColumnRole[]): LoginRecord[] {
+    const indexesByRole = new Map(roles.map(role => [role, findColumnIndexes(roles, role)]));
+    const customIndexes = findColumnIndexes(roles, 'ignored').filter(
+        index => !isMetadataHeader(headers?.[index] ?? ''),
+    );
+    // RoboForm's last column continues past the header, with a cell such as `User ID$,,,txt,ada` for each form field.
+    const allowsExtraCells = /fields ?v\d+$/i.test(headers?.filter(hasContent).at(-1) ?? '');
+
+    return rows.map(({ rowNumber, cells, hasQuoteError }) => {
+        const listCells = (role: ColumnRole): string[] =>
+            (indexesByRole.get(role) ?? []).map(index => cells[index]).filter(Boolean);
+        const [username = ''] = [...listCells('username'), ...listCells('secondUsername')].filter(hasContent);
+        const [password = ''] = listCells('password');
+        const extraCells = cells.slice(columnCount).filter(hasContent);
+        const isCustomValue = (cell = ''): boolean =>
+            hasContent(cell) && ![username, password].some(value => `,${cell}`.endsWith(`,${value}`));
+        return {
+            rowNumber,
+            title: listCells('title').at(0) ?? '',
+            addresses: splitAddresses(listCells('url'), listCells('urlList')),
+            username,
+            password,
+            note: listCells('note').join('\n'),
+            totp: listCells('totp').at(0) ?? '',
+            hasCustomFields: [...customIndexes.map(index => cells[index]), ...extraCells].some(isCustomValue),
+            isMalformed: hasQuoteError || (extraCells.length > 0 && !allowsExtraCells),
+        };
+    });
 }
 
-export function assertLoginCsvSize(byteCount: number): void {
-    if (byteCount > MAX_LOGIN_CSV_BYTE_COUNT) {
-        const megabyteCount = MAX_LOGIN_CSV_BYTE_COUNT / 2 ** 20;
-        throw new RefusalError(`This file is larger than ${megabyteCount} MB. Split it and import each part.`);
-    }
-}
-
-/** Reads a password manager's CSV export. Rejects with a `RefusalError` if the file as a whole cannot be used. */
-export async function parseLoginCsv(text: string): Promise<ParsedLoginCsv> {
-    assertLoginCsvSize(text.length);
-    const result: ParsedLoginCsv = { logins: [], skippedRows: [], noteCount: 0, oneTimeCodeCount: 0 };
-    for (const [index, row] of readLoginCsvRows(text).entries()) {
-        const loginsOrReason = readLogins(row);
-        if (typeof loginsOrReason === 'string') {
-            result.skippedRows.push({
-                rowNumber: row.rowNumber,
-                reason: loginsOrReason,
-                title: row.getCell('title').trim(),
-            });
-        } else {
-            result.logins.push(...loginsOrReason);
-        }
-        result.noteCount += row.getCell('note').trim() ? 1 : 0;
-        result.oneTimeCodeCount += row.getCell('oneTimeCode').trim() ? 1 : 0;
-        if ((index + 1) % ROWS_PER_CHUNK === 0) {
-            await yieldToEventLoop();
-        }
-    }
-    return result;
-}
-
-/** Writes Chrome's columns. Cells get no prefix against spreadsheet formulas, because importers would keep it. */
+/**
+ * Writes Chrome's columns, and then Safari's column for one-time codes. Cells get no prefix against spreadsheet
+ * formulas, because importers would keep it.
+ */
 export function formatLoginCsv(logins: LoginCredentials[]): string {
-    const rows = logins.map(({ origin, username, password }) => [
+    const rows = logins.map(({ origin, username, password, note = '', totpUri = '' }) => [
         extractHost(origin),
         `${origin}/`,
         username,
         password,
-        '',
+        note,
+        totpUri,
     ]);
-    return `${Papa.unparse([['name', 'url', 'username', 'password', 'note'], ...rows])}\r\n`;
+    return `${Papa.unparse([EXPORT_HEADERS, ...rows])}\r\n`;
 }

@@ -1,63 +1,52 @@
 import Papa from 'papaparse';
-import { MAX_LOGIN_CSV_ROW_COUNT } from '../../constants/loginLimits';
+import { MAX_LOGIN_CSV_BYTE_COUNT, MAX_LOGIN_CSV_ROW_COUNT } from '../../constants/loginLimits';
 import { formatCount } from '../formatCount';
 import { RefusalError } from '../refusalError';
+import {
+    assertColumnCount,
+    convertKeePassEscapes,
+    type CsvRow,
+    type HeadedRows,
+    isFieldValueHeader,
+    pivotFieldValuePairs,
+} from './loginCsvDialects';
+import { classifyHeader } from './loginCsvHeaders';
+import { parseLoginOrigin } from './loginOrigin';
 
-/**
- * The header names of Chrome, Edge, Firefox, Safari, Bitwarden, 1Password, LastPass, KeePass, KeePassXC, Dashlane,
- * NordPass and Proton Pass, in lower case and without separators. An earlier name takes precedence.
- */
-const HEADER_NAMES = {
-    url: ['url', 'website', 'loginurl', 'uri'],
-    urlList: ['loginuri', 'additionalurls', 'urls'],
-    username: ['username', 'loginusername', 'loginname', 'login', 'user', 'email', 'username2', 'username3'],
-    password: ['password', 'loginpassword'],
-    title: ['name', 'title', 'account'],
-    note: ['note', 'notes', 'extra', 'comments'],
-    oneTimeCode: ['totp', 'logintotp', 'otpauth', 'otpurl', 'otpsecret'],
-};
-
-export type ColumnName = keyof typeof HEADER_NAMES;
-
-export interface LoginCsvRow {
-    /** One-based, as a spreadsheet numbers the file's rows. */
-    rowNumber: number;
-    /** True if the row has a stray quote or more cells than the header, so that its cells may be misaligned. */
-    isMalformed: boolean;
-    /** Returns the first non-empty cell under one of the column's header names, or an empty string. */
-    getCell(columnName: ColumnName): string;
+export interface CsvTable extends HeadedRows {
+    columnCount: number;
 }
 
 interface CsvLayout {
     delimiter: string;
     newline: '\n' | '\r';
+    /** -1 if there is no header. */
     headerIndex: number;
-    headerNames: string[];
 }
 
 const DELIMITERS = [',', ';', '\t'];
 
-/** The header must start within this many characters of the start of the file. */
-const HEADER_SEARCH_LENGTH = 4_096;
+/** The header, or else the first login, must start within this many characters of the start of the file. */
+const SAMPLE_LENGTH = 4_096;
 
-function hasContent(cell: string): boolean {
+export function hasContent(cell: string): boolean {
     return cell.trim() !== '';
 }
 
-function normalizeHeaderName(cell: string): string {
-    return cell.toLowerCase().replace(/[^a-z0-9]/g, '');
+function isLoginRow(cells: string[]): boolean {
+    return cells.filter(hasContent).length > 1 && cells.some(cell => parseLoginOrigin(cell) !== null);
 }
 
-function findColumnIndexes(headerNames: string[], columnName: ColumnName): number[] {
-    return HEADER_NAMES[columnName].map(name => headerNames.indexOf(name)).filter(index => index >= 0);
+/** Searches above the first login only, since a login can have a value such as "password". */
+function findHeaderIndex(rows: string[][]): number {
+    const loginIndex = rows.findIndex(isLoginRow);
+    return rows.slice(0, loginIndex < 0 ? undefined : loginIndex).findIndex(cells => {
+        const roles = new Set(cells.map(classifyHeader).filter(role => role !== 'ignored'));
+        return roles.size >= 3 || (roles.has('url') && roles.size === 2) || isFieldValueHeader(cells);
+    });
 }
 
-function isHeader(headerNames: string[]): boolean {
-    const hasColumn = (columnName: ColumnName): boolean => findColumnIndexes(headerNames, columnName).length > 0;
-    return hasColumn('password') && hasColumn('username') && (hasColumn('url') || hasColumn('urlList'));
-}
-
-/** Returns a space if the header and the first data row both have one after their delimiters. */
+/** Returns a space if the first two rows both have one after their delimiters. */
 function detectPadding(text: string, delimiter: string, rows: string[][]): string {
     const leadingRows = rows.filter(cells => cells.some(hasContent)).slice(0, 2);
     if (!leadingRows.every(cells => cells.slice(1, 3).some(cell => cell.startsWith(' ')))) {
@@ -74,67 +63,71 @@ function detectPadding(text: string, delimiter: string, rows: string[][]): strin
 
 /** Papa Parse's own detection is quadratic on fully quoted files, and a title above the header misleads it. */
 function detectLayout(text: string): CsvLayout {
-    const sample = text.slice(0, HEADER_SEARCH_LENGTH);
+    const sample = text.slice(0, SAMPLE_LENGTH);
     const newline = /^[^\r\n]*\r(?!\r*\n)/.test(sample) ? '\r' : '\n';
-    for (const delimiter of DELIMITERS) {
+    const candidates = DELIMITERS.map(delimiter => {
         const rows = Papa.parse<string[]>(sample, { delimiter, newline }).data;
-        const headerIndex = rows.findIndex(cells => isHeader(cells.map(normalizeHeaderName)));
-        if (headerIndex >= 0) {
-            const padding = detectPadding(text, delimiter, rows.slice(headerIndex));
-            const headerNames = rows[headerIndex].map(normalizeHeaderName);
-            return { delimiter: delimiter + padding, newline, headerIndex, headerNames };
-        }
+        return { delimiter, rows, headerIndex: findHeaderIndex(rows), loginCount: rows.filter(isLoginRow).length };
+    });
+    const { delimiter, rows, headerIndex, loginCount } =
+        candidates.find(candidate => candidate.headerIndex >= 0) ??
+        candidates.sort((first, second) => second.loginCount - first.loginCount)[0];
+    if (headerIndex < 0 && loginCount === 0) {
+        throw new RefusalError(
+            'This file has no header row and no web addresses. Export your passwords again as a CSV file in UTF-8.',
+        );
     }
-    throw new RefusalError(
-        'This file has no header row with url, username and password columns. Export your passwords again as a CSV file in UTF-8.',
-    );
+    const padding = detectPadding(text, delimiter, rows.slice(Math.max(headerIndex, 0)));
+    return { delimiter: delimiter + padding, newline, headerIndex };
 }
 
-/** KeePass quotes every cell and escapes `"` and `\` with a backslash. Returns the text with standard escaping. */
-function convertKeePassEscapes(text: string): string {
-    const hasKeePassHeader = /"login name"."password"."web site"/i.test(text.slice(0, HEADER_SEARCH_LENGTH));
-    const escapePattern = /\\(["\\])/g;
-    if (!hasKeePassHeader || text.replace(escapePattern, '').includes('\\')) {
-        return text;
-    }
-    return text.replace(escapePattern, (_escape, character) => (character === '"' ? '""' : character));
-}
-
-function createRow(cells: string[], rowNumber: number, hasQuoteError: boolean, layout: CsvLayout): LoginCsvRow {
+function createRow(cells: string[], rowNumber: number, hasQuoteError: boolean, layout: CsvLayout): CsvRow {
     // An unclosed quote consumes the rows after it, so skipping only this row would lose them without a report.
     if (hasQuoteError && cells.some(cell => cell.trimEnd().includes(layout.newline))) {
         throw new RefusalError(`Row ${rowNumber} has a quotation mark that is never closed. Fix it and try again.`);
     }
     // Rows are split at LF, so that a file can mix LF and CRLF.
     const values = cells.map((cell, index) => (index === cells.length - 1 ? cell.replace(/\r\r?$/, '') : cell));
-    return {
-        rowNumber,
-        isMalformed: hasQuoteError || values.slice(layout.headerNames.length).some(hasContent),
-        getCell: columnName =>
-            findColumnIndexes(layout.headerNames, columnName)
-                .map(index => values[index])
-                .find(Boolean) ?? '',
-    };
+    return { rowNumber, cells: values, hasQuoteError };
 }
 
-/** Returns the non-blank rows below the header. Throws a `RefusalError` if the file as a whole cannot be used. */
-export function readLoginCsvRows(text: string): LoginCsvRow[] {
-    const layout = detectLayout(text);
-    const rows: LoginCsvRow[] = [];
-    let rowNumber = 0;
-    Papa.parse<string[]>(convertKeePassEscapes(text), {
+function readRows(text: string, layout: CsvLayout): HeadedRows {
+    const result: HeadedRows = { headers: null, rows: [] };
+    let rowIndex = 0;
+    Papa.parse<string[]>(text, {
         delimiter: layout.delimiter,
         newline: layout.newline,
         step: ({ data: cells, errors }) => {
-            rowNumber += 1;
-            if (rowNumber > layout.headerIndex + 1 && cells.some(hasContent)) {
-                rows.push(createRow(cells, rowNumber, errors.length > 0, layout));
+            if (rowIndex === layout.headerIndex) {
+                result.headers = cells.map(cell => cell.trim());
+            } else if (rowIndex > layout.headerIndex && cells.some(hasContent)) {
+                result.rows.push(createRow(cells, rowIndex + 1, errors.length > 0, layout));
             }
-            if (rows.length > MAX_LOGIN_CSV_ROW_COUNT) {
+            if (result.rows.length > MAX_LOGIN_CSV_ROW_COUNT) {
                 const limit = formatCount(MAX_LOGIN_CSV_ROW_COUNT, 'row');
                 throw new RefusalError(`This file has more than ${limit}. Split it and import each part.`);
             }
+            rowIndex += 1;
         },
     });
-    return rows;
+    return result;
+}
+
+export function assertLoginCsvSize(byteCount: number): void {
+    if (byteCount > MAX_LOGIN_CSV_BYTE_COUNT) {
+        const megabyteCount = MAX_LOGIN_CSV_BYTE_COUNT / 2 ** 20;
+        throw new RefusalError(`This file is larger than ${megabyteCount} MB. Split it and import each part.`);
+    }
+}
+
+/** Reads a password manager's CSV export. Throws a `RefusalError` if the file as a whole cannot be used. */
+export function readCsvTable(text: string): CsvTable {
+    assertLoginCsvSize(text.length);
+    const { headers, rows } = pivotFieldValuePairs(readRows(convertKeePassEscapes(text), detectLayout(text)));
+    if (rows.length === 0) {
+        throw new RefusalError('This file has a header row but no logins.');
+    }
+    const columnCount = headers?.length ?? Math.max(...rows.map(row => row.cells.length));
+    assertColumnCount(columnCount);
+    return { headers, rows, columnCount };
 }

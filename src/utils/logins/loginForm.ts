@@ -1,12 +1,17 @@
-import { MAX_PASSWORD_LENGTH, MAX_USERNAME_LENGTH } from '../../constants/loginLimits';
+import { MAX_NOTE_LENGTH, MAX_PASSWORD_LENGTH, MAX_USERNAME_LENGTH } from '../../constants/loginLimits';
 import type { LoginCredentials } from '../../types/logins';
 import { formatCount } from '../formatCount';
 import { parseLoginOrigin } from './loginOrigin';
+import { parseTotpSecret } from './totp';
 
 export interface LoginFormValues {
     address: string;
     username: string;
     password: string;
+    /** A setup key or an `otpauth:` link. Empty keeps the stored secret. */
+    totp?: string;
+    /** Undefined until the user edits it, which keeps the stored note. */
+    note?: string;
 }
 
 export interface LoginFormResult {
@@ -26,16 +31,21 @@ export function validateUsername(username: string): string | null {
 
 /** Validates the login editor's fields. The password is kept exactly as typed. */
 export function validateLoginForm(
-    { address, username, password }: LoginFormValues,
+    { address, username, password, totp = '', note }: LoginFormValues,
     isPasswordRequired: boolean,
 ): LoginFormResult {
     const origin = parseLoginOrigin(address);
+    const totpUri = totp.trim() ? parseTotpSecret(totp) : undefined;
     const isPasswordMissing = isPasswordRequired && !password;
     const errors = {
         address: origin ? null : 'Enter a web address, such as example.com.',
         username: validateUsername(username),
         password: isPasswordMissing ? 'Enter a password.' : validateLength(password, MAX_PASSWORD_LENGTH),
+        totp: totpUri === null ? "Paste the site's whole setup key, or its link for time-based codes." : null,
+        note: validateLength(note ?? '', MAX_NOTE_LENGTH),
     };
-    const isValid = origin !== null && !errors.username && !errors.password;
-    return { credentials: isValid ? { origin, username: username.trim(), password } : null, errors };
+    if (origin === null || totpUri === null || Object.values(errors).some(Boolean)) {
+        return { credentials: null, errors };
+    }
+    return { credentials: { origin, username: username.trim(), password, totpUri, note: note?.trim() }, errors };
 }

@@ -1,7 +1,8 @@
+import type { RowLabel } from '../../types/loginImport';
 import type { LoginAccount } from '../../types/logins';
-import { formatCount } from '../formatCount';
 import { formatOrigin } from '../url/formatOrigin';
-import type { ParsedLoginCsv } from './loginCsv';
+
+const MAX_SHOWN_TITLE_LENGTH = 80;
 
 export function formatUsername(username: string): string {
     return username || 'No username';
@@ -11,11 +12,12 @@ export function describeAccount({ origin, username }: LoginAccount): string {
     return `${formatUsername(username)} on ${formatOrigin(origin)}`;
 }
 
-/** Describes the notes and one-time-code secrets that an import omits, or returns an empty string. */
-export function describeOmissions({ noteCount, oneTimeCodeCount }: Omit<ParsedLoginCsv, 'logins'>): string {
-    const omissions = [
-        noteCount > 0 && formatCount(noteCount, 'note'),
-        oneTimeCodeCount > 0 && formatCount(oneTimeCodeCount, 'one-time-code secret'),
-    ].filter(Boolean);
-    return omissions.length > 0 ? `Not imported: ${omissions.join(' and ')}. Keep a copy in your other app.` : '';
+export function describeRow({ rowNumber, title }: RowLabel): string {
+    return title ? `Row ${rowNumber}: ${title.slice(0, MAX_SHOWN_TITLE_LENGTH)}` : `Row ${rowNumber}`;
+}
+
+/** Splits a code into two halves, which are easier to read and retype. */
+export function formatOneTimeCode(code: string): string {
+    const middleIndex = Math.floor(code.length / 2);
+    return `${code.slice(0, middleIndex)} ${code.slice(middleIndex)}`;
 }

@@ -1,8 +1,14 @@
-import type { ImportEntry, ImportStatus, LoginAccount } from '../../types/logins';
+import type { ImportEntry } from '../../types/loginImport';
+import type { LoginAccount } from '../../types/logins';
 import { buildPageSearchText, matchesAllWords, splitSearchWords } from '../textSearch';
 
-/** Entries that need a decision come first. */
-const STATUS_ORDER: ImportStatus[] = ['conflict', 'new', 'duplicate'];
+/** Entries that need a decision come first. The alternatives for one account stay together. */
+function getEntryRank({ status, hasAlternative }: ImportEntry): number {
+    if (hasAlternative || status === 'conflict') {
+        return 0;
+    }
+    return status === 'duplicate' ? 2 : 1;
+}
 
 export function buildLoginSearchText({ origin, username }: LoginAccount): string {
     return buildPageSearchText(username, origin);
@@ -15,7 +21,7 @@ export function splitLoginSearchWords(searchQuery: string): string[] {
 
 /** Returns a function that searches `entries`. Their search texts are built once, not at each keystroke. */
 export function createImportEntrySearch(entries: ImportEntry[]): (searchQuery: string) => ImportEntry[] {
-    const sortedEntries = STATUS_ORDER.flatMap(status => entries.filter(entry => entry.status === status));
+    const sortedEntries = [...entries].sort((first, second) => getEntryRank(first) - getEntryRank(second));
     const searchTexts = sortedEntries.map(buildLoginSearchText);
     return searchQuery => {
         const words = splitLoginSearchWords(searchQuery);

@@ -1,6 +1,9 @@
 import { TOTP, URI } from 'otpauth';
 import { MAX_TOTP_URI_LENGTH } from '../../constants/loginLimits';
+import type { EngineEventOf } from '../../types/engineEvents';
 import type { OneTimeCode } from '../../types/logins';
+import type { Page } from '../../types/pages';
+import { getHttpOrigin } from '../url/url';
 
 /** Captures the label, which is optional here but not in `URI.parse`, and the query. */
 const TOTP_URI_PATTERN = /^(?:apple-)?otpauth:\/\/totp\/?([^?]*)\?(.+)$/i;
@@ -10,10 +13,6 @@ const SETUP_KEY_PATTERN = /^[a-z2-7]{16,}=*$/i;
 
 /** KeePassXC marks Steam Guard secrets with this parameter. Their codes are not decimal. */
 const STEAM_PARAMETER = 'encoder=steam';
-
-export function isOtpAuthUrl(url: string): boolean {
-    return /^(apple-)?otpauth:/i.test(url);
-}
 
 function removeKeySeparators(key: string): string {
     return key.replace(/[\s+-]|%20/g, '');
@@ -44,6 +43,20 @@ export function parseTotpSecret(text: string): string | null {
     } catch {
         return null;
     }
+}
+
+/** True for a link whose secret can go to a login. Any other `otpauth:` link is treated as one for another app. */
+export function isTappedTotpLink({ url, hasUserGesture }: EngineEventOf<'externalNavigation'>, page: Page): boolean {
+    return hasUserGesture && !page.isPrivate && parseTotpSecret(url) !== null && getHttpOrigin(page.url) !== null;
+}
+
+/** True if two results of `parseTotpSecret` give the same codes, whatever their labels. */
+export function isSameTotpSecret(firstUri: string, secondUri: string): boolean {
+    const formatParameters = (totpUri: string): string => {
+        const { secret, algorithm, digits, period } = URI.parse(totpUri) as TOTP;
+        return [secret.base32, algorithm, digits, period].join();
+    };
+    return firstUri === secondUri || formatParameters(firstUri) === formatParameters(secondUri);
 }
 
 /** Returns the account that the site named in `totpUri`, or an empty string. */

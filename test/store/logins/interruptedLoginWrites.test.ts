@@ -12,25 +12,26 @@ import { unlockPasswords } from '../../../src/store/logins/passwordLock';
 import { acceptSaveOffer } from '../../../src/store/logins/saveThunks';
 import { selectCurrentSpaceId, selectSpace } from '../../../src/store/spaces/spaceSelectors';
 import { addSpace } from '../../fixtures/browsing';
+import { previewEntries } from '../../fixtures/loginImport';
 import {
     ADA,
     BOB,
     listKeystoreValues,
     openLoginPage,
-    previewEntries,
     readCredentials,
     readLoginRows,
     startUnlocked,
 } from '../../fixtures/logins';
+import { TOTP_URI } from '../../fixtures/secrets';
 import { captureWarnings } from '../../support/expectedWarnings';
 import { interruptAtEveryStep, restartTestApp } from '../../support/testApp';
 
-/** Creates a second Space, on screen and unlocked, whose one login has a current and a previous password. */
+/** Creates a second Space, on screen and unlocked, whose one login has a secret of every kind. */
 async function arrangeSpaces(app) {
     const otherSpaceId = selectCurrentSpaceId(app.getState());
     const spaceId = await addSpace(app, 'Work');
     await app.dispatch(unlockPasswords(spaceId));
-    await app.dispatch(addLogin(spaceId, { ...ADA, password: 'previous' }));
+    await app.dispatch(addLogin(spaceId, { ...ADA, password: 'previous', note: 'first', totpUri: TOTP_URI }));
     const [{ id: loginId }] = await readLoginRows(app, spaceId);
     await app.dispatch(editLogin(spaceId, loginId, ADA));
     return { spaceId, otherSpaceId, loginId };
@@ -38,7 +39,9 @@ async function arrangeSpaces(app) {
 
 async function expectKeystoreToMatchRows(app) {
     const rows = await app.database.selectFrom('logins').selectAll().execute();
-    const secretRefs = rows.flatMap(row => [row.secretRef, row.previousSecretRef]).filter(Boolean);
+    const secretRefs = rows
+        .flatMap(row => [row.secretRef, row.previousSecretRef, row.noteSecretRef, row.totpSecretRef])
+        .filter(Boolean);
     expect([...app.disk.secrets.keys()].sort()).toEqual(secretRefs.sort());
 }
 
@@ -49,7 +52,7 @@ beforeEach(() => {
 describe('after a crash at any step', () => {
     it.each([
         ['an addition', ({ spaceId }) => addLogin(spaceId, BOB), [ADA, BOB]],
-        ['an edit', ({ spaceId, loginId }) => editLogin(spaceId, loginId, BOB), [BOB]],
+        ['an edit', ({ spaceId, loginId }) => editLogin(spaceId, loginId, { ...BOB, note: 'second' }), [BOB]],
         [
             'a restore',
             ({ spaceId, loginId }) => restorePreviousPassword(spaceId, loginId),
@@ -122,7 +125,7 @@ describe('after a crash at any step', () => {
             act: (app, { spaceId }) => app.dispatch(deleteSpace(spaceId)),
             verify(app, { spaceId }) {
                 const isDeleted = selectSpace(app.getState(), spaceId) === undefined;
-                expect(listKeystoreValues(app)).toEqual(isDeleted ? [] : [ADA.password, 'previous']);
+                expect(listKeystoreValues(app)).toEqual(isDeleted ? [] : [ADA.password, 'first', TOTP_URI, 'previous']);
             },
         }));
 });

@@ -7,9 +7,14 @@ describe('parseLoginOrigin', () => {
         ['HTTPS://Example.com:443/login?next=1', 'https://example.com'],
         ['http://example.com:8080', 'http://example.com:8080'],
         [' example.com/login ', 'https://example.com'],
-        ['192.168.1.1', 'https://192.168.1.1'],
-        ['nas:5001', 'https://nas:5001'],
-        ['bücher.example', 'https://xn--bcher-kva.example'],
+        ['192.168.1.1', 'http://192.168.1.1'],
+        ['https://192.168.1.1', 'https://192.168.1.1'],
+        ['192.168.1.1:443', 'https://192.168.1.1'],
+        ['[::1]:3000', 'http://[::1]:3000'],
+        ['printer.local', 'http://printer.local'],
+        ['example.com:8443', 'https://example.com:8443'],
+        ['router:8080', 'http://router:8080'],
+        ['bücher.de', 'https://xn--bcher-kva.de'],
         ['https://a.example\\@b.example/', 'https://a.example'],
     ])('reads %s as %s', (address, expectedOrigin) => {
         expect(parseLoginOrigin(address)).toBe(expectedOrigin);
