@@ -50,8 +50,9 @@ export function readArchivedTabs(
     database: Database,
     spaceId: string,
     { isAutoArchived, tabId }: ArchiveFilter,
+    limit: number,
 ): Promise<Tab[]> {
     const idClause = tabId === undefined ? sql`` : sql`and id = ${tabId}`;
     const condition = sql`${buildArchiveCondition(spaceId)} and isAutoArchived = ${Number(isAutoArchived)} ${idClause}`;
-    return readRecordsWhere(database, 'tabs', condition);
+    return readRecordsWhere(database, 'tabs', sql`${condition} limit ${limit}`);
 }

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { selectCurrentTab } from '../../src/store/tabs/tabSelectors';
 import { addSpace, openLoadedTab } from '../fixtures/browsing';
-import { restartWithDamage, zeroLeafPage } from '../fixtures/damagedFiles';
+import { restartWithDamage } from '../fixtures/damagedFiles';
+import { zeroLeafPage } from '../fixtures/zeroLeafPage';
 import { captureWarnings } from '../support/expectedWarnings';
 import { pressControl, renderApp } from '../support/renderApp';
 import { startTestApp } from '../support/testApp';

@@ -12,6 +12,7 @@ import {
     toTabTombstone,
 } from '../../utils/records/tombstones';
 import { RefusalError } from '../../utils/refusalError';
+import { deleteArchivedTabs } from '../archive/archiveThunks';
 import { SPACE_DATA_OWNERS } from '../backup/spaceDataOwners';
 import type { AppThunk, RootState } from '../core/types';
 import { deleteOrphanedSecrets } from '../logins/secretMaintenance';
@@ -22,14 +23,14 @@ import { ERASURE_FAILURE_MESSAGE, finishPendingErasure } from '../records/erasur
 import { selectSpace } from '../spaces/spaceSelectors';
 import { requireSpace } from '../spaces/spaceThunks';
 
-/** Returns tombstones for a Space and for every synced record that belongs to it. */
+/** Returns tombstones for a Space and its synced records, except the archive, which can be too large for one commit. */
 async function buildSpaceTombstones(state: RootState, transaction: Database, space: Space): Promise<ChangeSet> {
     const theme = state.records.themes.get(space.themeId);
     const splitGroups = await readSpaceRecords(transaction, 'splitGroups', space.id);
     return {
         spaces: [toSpaceTombstone(space)],
         themes: theme ? [{ ...theme, deleted: true }] : [],
-        tabs: (await readSpaceRecords(transaction, 'tabs', space.id)).map(toTabTombstone),
+        tabs: [...state.records.tabs.values()].filter(tab => tab.spaceId === space.id).map(toTabTombstone),
         folders: (await readSpaceRecords(transaction, 'folders', space.id)).map(toFolderTombstone),
         splitGroups: splitGroups.map(toSplitGroupTombstone),
     };
@@ -51,14 +52,25 @@ function attemptSteps(steps: readonly AppThunk<Promise<void>>[]): AppThunk<Promi
     };
 }
 
+function deleteArchive(spaceId: string): AppThunk<Promise<void>> {
+    return async dispatch => {
+        if (!(await dispatch(deleteArchivedTabs(spaceId)))) {
+            throw new Error(`Failed to delete the archived tabs of spaceId=${spaceId}`);
+        }
+    };
+}
+
 function listDeletionSteps(state: RootState, { spaceId, dataStoreId }: SpaceDeletionRow): AppThunk<Promise<void>>[] {
     // Sync can bring a deleted Space back, with a new data store. The rows under its id are then in use again.
-    const owners = selectSpace(state, spaceId) ? [] : SPACE_DATA_OWNERS;
+    if (selectSpace(state, spaceId)) {
+        return [wipeDataStore(dataStoreId)];
+    }
     return [
         wipeDataStore(dataStoreId),
-        ...owners.flatMap(owner => owner.deleteItems?.(spaceId) ?? []),
+        ...SPACE_DATA_OWNERS.flatMap(owner => owner.deleteItems?.(spaceId) ?? []),
         // A password whose row a recovery lost may have been this Space's.
         deleteOrphanedSecrets(),
+        deleteArchive(spaceId),
     ];
 }
 

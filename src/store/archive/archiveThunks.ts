@@ -1,6 +1,7 @@
 import { readArchivedTabs, readArchivedTabWithGroup, type ArchiveFilter } from '../../storage/archive';
+import { truncateWriteAheadLog } from '../../storage/database';
 import { markErasurePending } from '../../storage/eraseDeletedText';
-import type { ChangeSet } from '../../types/records';
+import { logError } from '../../utils/log';
 import { buildRestoreChanges } from '../../utils/records/archiveRules';
 import { getOrderBeforeAll } from '../../utils/records/order';
 import { toTabTombstone } from '../../utils/records/tombstones';
@@ -10,6 +11,9 @@ import { commitChanges, type ChangeRule } from '../records/commitChanges';
 import { ERASURE_FAILURE_MESSAGE, finishPendingErasure } from '../records/erasure';
 import { requireSpace } from '../spaces/spaceThunks';
 import { selectSpaceTabs } from '../tabs/tabSelectors';
+
+/** Keeps the write-ahead log near 1 MB, so that a nearly full disk has room for a large deletion. */
+const MAX_BATCH_TAB_COUNT = 1000;
 
 /**
  * Returns an archived tab, with its Split View group, to the top of Today. Resolves false after a failure, which it
@@ -24,18 +28,27 @@ export function restoreArchivedTab(spaceId: string, tabId: string): AppThunk<Pro
 }
 
 /** An auto-archived tab is still open on the user's other devices, so its deletion is passive and stays local. */
-function commitTombstones(spaceId: string, filter: ArchiveFilter): AppThunk<Promise<ChangeSet | null>> {
+function commitTombstones(spaceId: string, filter: ArchiveFilter): AppThunk<Promise<boolean>> {
+    const origin = filter.isAutoArchived ? 'passive' : 'user';
     const buildChanges: ChangeRule = async (_state, _now, transaction) => {
         await markErasurePending(transaction);
-        return { tabs: (await readArchivedTabs(transaction, spaceId, filter)).map(toTabTombstone) };
+        const tabs = await readArchivedTabs(transaction, spaceId, filter, MAX_BATCH_TAB_COUNT);
+        return { tabs: tabs.map(toTabTombstone) };
     };
-    return commitChanges(buildChanges, { origin: filter.isAutoArchived ? 'passive' : 'user' });
+    return async (dispatch, _getState, { database }) => {
+        let changes = await dispatch(commitChanges(buildChanges, { origin }));
+        while (changes?.tabs?.length === MAX_BATCH_TAB_COUNT) {
+            await truncateWriteAheadLog(database).catch(error => logError('Failed to truncate the log', error));
+            changes = await dispatch(commitChanges(buildChanges, { origin }));
+        }
+        return changes !== null;
+    };
 }
 
-/** Deletes `tabId`, or every archived tab without it. */
-function deleteArchivedTabs(spaceId: string, tabId?: string): AppThunk<Promise<boolean>> {
+/** Deletes `tabId`, or every archived tab without it. Resolves false after a failure, which it has shown. */
+export function deleteArchivedTabs(spaceId: string, tabId?: string): AppThunk<Promise<boolean>> {
     return async dispatch => {
-        for (const isAutoArchived of [false, true]) {
+        for (const isAutoArchived of [true, false]) {
             if (!(await dispatch(commitTombstones(spaceId, { isAutoArchived, tabId })))) {
                 return false;
             }

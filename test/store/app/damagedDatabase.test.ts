@@ -4,13 +4,14 @@ import { readSpaceChoices, writeSiteChoices } from '../../../src/storage/permiss
 import { deleteSpace } from '../../../src/store/app/spaceDeletion';
 import { deleteHistory } from '../../../src/store/history/historyThunks';
 import { createFakeDisk } from '../../fakes/fakePersistence';
-import { finishRecovery, recoverData, restartWithDamage, zeroLeafPage } from '../../fixtures/damagedFiles';
+import { finishRecovery, recoverData, restartWithDamage } from '../../fixtures/damagedFiles';
 import { addSavedPages } from '../../fixtures/history';
 import { readLoginRows } from '../../fixtures/logins';
 import { EXPECTED_DATA } from '../../fixtures/release1/expectedData';
 import { createRelease1Disk, installRelease1Clock } from '../../fixtures/release1/release1';
 import { listSpaceNames, startSyncedDevices, syncInOrder } from '../../fixtures/syncDevices';
 import { FILLED_SPACE_DATA, fillTwoSpaces, readSpaceData } from '../../fixtures/usedSpace';
+import { zeroLeafPage } from '../../fixtures/zeroLeafPage';
 import { captureWarnings } from '../../support/expectedWarnings';
 import { restartTestApp, readStoredText, startTestApp, type TestApp } from '../../support/testApp';
 import { runTestCleanups } from '../../support/testCleanups';

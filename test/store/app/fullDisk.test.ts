@@ -1,6 +1,10 @@
 import { FIRST_SPACE_ID } from '../../../src/constants/recordIds';
 import { deleteSpace } from '../../../src/store/app/spaceDeletion';
+import { clearArchive } from '../../../src/store/archive/archiveThunks';
 import { clearHistory } from '../../../src/store/history/historyThunks';
+import { commitChanges } from '../../../src/store/records/commitChanges';
+import { createTodayTab, toArchivedTab } from '../../../src/utils/records/tabs';
+import { readArchivedTitles } from '../../fixtures/archive';
 import { addSpace } from '../../fixtures/browsing';
 import { addVisits, listHistory } from '../../fixtures/history';
 import { listSpaceNames, startSyncedDevices, syncInOrder } from '../../fixtures/syncDevices';
@@ -92,5 +96,24 @@ describe('Clear History on a nearly full disk', () => {
         await app.dispatch(clearHistory(work.id, 'all', true));
 
         expect(await readSpaceData(app, work)).toMatchObject({ hasCookie: false, historyEntryCount: 1 });
+    });
+});
+
+describe('an archive that is larger than one transaction has room for', () => {
+    it.each([
+        ['Clear Archive', clearArchive],
+        ['Delete Space', deleteSpace],
+    ])('is deleted by %s', async (_description, deleteData) => {
+        const app = await startTestApp();
+        const spaceId = await addSpace(app, 'Work');
+        const tabs = Array.from({ length: 2500 }, () =>
+            toArchivedTab(createTodayTab(spaceId, 'https://a.example/', 0, 0), 0),
+        );
+        await app.dispatch(commitChanges(() => ({ tabs })));
+        fillDisk(app, 1000);
+
+        await app.dispatch(deleteData(spaceId));
+
+        expect(await readArchivedTitles(app, { spaceId })).toEqual([]);
     });
 });
