@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, type ReactNode } from 'react';
 import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
+import { useDateFormats } from '../hooks/useDateFormats';
 import type { PagedQuery } from '../hooks/usePagedQuery';
 import { SPACING } from '../theme/tokens';
 import { groupByDay } from '../utils/dateGroups';
@@ -51,7 +52,8 @@ export function DateGroupedList<Item>({
     ...statusProps
 }: DateGroupedListProps<Item>): ReactNode {
     const { items, loadNextBatch } = statusProps.query;
-    const sections = useMemo(() => groupByDay(items, getTime, Date.now()), [items, getTime]);
+    const dateFormats = useDateFormats();
+    const sections = useMemo(() => groupByDay(items, getTime, Date.now(), dateFormats), [items, getTime, dateFormats]);
     return (
         <SectionList
             sections={sections}

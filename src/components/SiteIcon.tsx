@@ -1,7 +1,7 @@
 import { memo, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, Text, useColorScheme, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
-import { loadFavicon, selectFavicon } from '../store/history/faviconCache';
+import { loadFavicon, retainFavicon, selectFavicon } from '../store/history/faviconCache';
 import { FAVICON_BACKGROUND, getMonogramColors } from '../theme/siteIconColors';
 import type { BrowsingScope } from '../types/pages';
 import { createSiteMonogram } from '../utils/favicons';
@@ -17,6 +17,7 @@ interface SiteIconProps extends Partial<Pick<BrowsingScope, 'isPrivate'>> {
 function useFavicon(spaceId: string, host: string, isPrivate: boolean): string | undefined {
     const dispatch = useAppDispatch();
     const dataUri = useAppSelector(state => (isPrivate ? undefined : selectFavicon(state, spaceId, host)));
+    useEffect(() => dispatch(retainFavicon(spaceId, host)), [dispatch, spaceId, host]);
     useEffect(() => {
         if (!isPrivate && !dataUri) {
             dispatch(loadFavicon(spaceId, host));

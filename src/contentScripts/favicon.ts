@@ -4,6 +4,11 @@ import { postEvent } from './appBridge';
 const ICON_LINK_SELECTOR = 'link[rel~="icon" i][href], link[rel~="apple-touch-icon" i][href]';
 const MAX_DECLARED_ICON_COUNT = 3;
 
+/** An animated icon changes faster than this, and so is sent only once it stops. */
+const CHANGE_DEBOUNCE_MS = 300;
+/** Later changes are usually unread counts. */
+const MAX_CHANGE_COUNT = 2;
+
 /** An icon with no visible color channel below this value would vanish on the app's white tile. */
 const MIN_LIGHT_CHANNEL_VALUE = 200;
 const MIN_VISIBLE_ALPHA = 128;
@@ -15,11 +20,10 @@ function isHighResolution(link: HTMLLinkElement): boolean {
     return declaredSize >= FAVICON_SIZE || link.type === 'image/svg+xml' || link.relList.contains('apple-touch-icon');
 }
 
-function listIconUrls(): Set<string> {
+function listDeclaredUrls(): string[] {
     const links = Array.from(document.querySelectorAll<HTMLLinkElement>(ICON_LINK_SELECTOR));
     links.sort((first, second) => Number(isHighResolution(second)) - Number(isHighResolution(first)));
-    const declaredUrls = links.slice(0, MAX_DECLARED_ICON_COUNT).map(({ href }) => href);
-    return new Set([...declaredUrls, `${location.origin}/favicon.ico`]);
+    return links.map(({ href }) => href);
 }
 
 /** Returns the lowest color channel value among the visible pixels, or Infinity if there are none. */
@@ -59,8 +63,8 @@ async function rasterizeIcon(url: string): Promise<string | null> {
     return canvas.toDataURL('image/png');
 }
 
-async function postFavicon(): Promise<void> {
-    for (const url of listIconUrls()) {
+async function postFirstUsableIcon(urls: string[]): Promise<void> {
+    for (const url of new Set(urls)) {
         const dataUri = await rasterizeIcon(url).catch(() => null);
         if (dataUri) {
             postEvent({ type: 'faviconLoaded', dataUri });
@@ -69,9 +73,46 @@ async function postFavicon(): Promise<void> {
     }
 }
 
+function isLinkMutation({ target, addedNodes }: MutationRecord): boolean {
+    return [target, ...Array.from(addedNodes)].some(node => node instanceof HTMLLinkElement);
+}
+
+/** Posts the icon that the page has loaded with, and then each one that a script declares. */
+function postIcons(): void {
+    let declaredUrls = listDeclaredUrls();
+    let lastPost = postFirstUsableIcon([
+        ...declaredUrls.slice(0, MAX_DECLARED_ICON_COUNT),
+        `${location.origin}/favicon.ico`,
+    ]);
+    let changeCount = 0;
+    let debounceTimer: ReturnType<typeof setTimeout> | undefined;
+
+    function postNewIcon(): void {
+        const previousUrls = declaredUrls;
+        declaredUrls = listDeclaredUrls();
+        const newUrls = declaredUrls.filter(url => !previousUrls.includes(url)).slice(0, MAX_DECLARED_ICON_COUNT);
+        if (newUrls.length > 0) {
+            changeCount += 1;
+            lastPost = lastPost.then(() => postFirstUsableIcon(newUrls));
+        }
+        if (changeCount === MAX_CHANGE_COUNT) {
+            observer.disconnect();
+        }
+    }
+
+    const observer = new MutationObserver(mutations => {
+        if (mutations.some(isLinkMutation)) {
+            clearTimeout(debounceTimer);
+            debounceTimer = setTimeout(postNewIcon, CHANGE_DEBOUNCE_MS);
+        }
+    });
+    // An SVG or XML document has no head.
+    observer.observe(document.head ?? document, { subtree: true, childList: true, attributeFilter: ['href', 'rel'] });
+}
+
 /** Sends the main frame's favicon to the app. The page fetches it, so the request uses the page's own data store. */
 export function observeFavicon(): void {
     if (window === window.top && location.protocol.startsWith('http')) {
-        addEventListener('load', postFavicon, { once: true });
+        addEventListener('load', postIcons, { once: true });
     }
 }

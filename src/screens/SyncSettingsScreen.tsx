@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -15,6 +14,7 @@ import { SwitchRow } from '../components/SwitchRow';
 import { SyncStatusRow } from '../components/sync/SyncStatusRow';
 import { useServices } from '../context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { useDateFormats } from '../hooks/useDateFormats';
 import { syncRequested } from '../store/syncStatus/syncSlice';
 import { disableSync, enableSync } from '../sync/syncAccount';
 
@@ -23,6 +23,7 @@ export function SyncSettingsScreen(): ReactNode {
     const dispatch = useAppDispatch();
     const { cloudAccount, syncClient } = useServices();
     const { isEnabled, isSyncing, lastSyncAt, errorKind } = useAppSelector(state => state.sync);
+    const { formatDateTime } = useDateFormats();
     const [isTogglePending, setIsTogglePending] = useState(false);
 
     const handleToggle = async (shouldEnable: boolean): Promise<void> => {
@@ -60,7 +61,7 @@ export function SyncSettingsScreen(): ReactNode {
                     <ItemRow
                         title="Last sync"
                         icon={Clock}
-                        description={lastSyncAt ? format(lastSyncAt, 'PPp') : 'Never'}
+                        description={lastSyncAt ? formatDateTime(lastSyncAt) : 'Never'}
                     />
                 </RowGroup>
                 {errorKind === 'unauthorized' ? (

@@ -5,6 +5,8 @@ import type { Database } from './database';
 /** SQLite reads a negative `limit` as none. */
 const NO_LIMIT = -1;
 
+const MOST_USED_SCAN_ROW_COUNT = 1000;
+
 interface HistoryQuery {
     /** From `splitSearchWords`. */
     words: readonly string[];
@@ -50,12 +52,28 @@ export function readRecentHistory(
     return readEntriesWhere(database, sql`${condition} order by lastVisitAt desc, id desc limit ${limit}`);
 }
 
-/** Reads matching entries, the highest frecency first. */
+/** Reads the highest ranked entry of each page, where URLs that differ only in query or fragment are one page. */
+function readMostUsedPages(database: Database, spaceId: string, limit: number): Promise<HistoryEntry[]> {
+    // With `max`, SQLite takes `id` from the row that has the maximum.
+    const pageRows = sql`
+        select id, max(frecency) as pageFrecency from (
+            select id, url, frecency from historyEntries where spaceId = ${spaceId}
+            order by frecency desc limit ${MOST_USED_SCAN_ROW_COUNT}
+        )
+        group by substr(url, 1, instr(replace(url, '#', '?') || '?', '?') - 1)
+        order by pageFrecency desc limit ${limit}`;
+    return readEntriesWhere(database, sql`id in (select id from (${pageRows})) order by frecency desc`);
+}
+
+/** Reads matching entries, the highest frecency first. Without `words`, it lists each page once. */
 export function readFrequentHistory(
     database: Database,
     spaceId: string,
     { words, limit, scanRowCount = NO_LIMIT }: FrequentHistoryQuery,
 ): Promise<HistoryEntry[]> {
+    if (words.length === 0) {
+        return readMostUsedPages(database, spaceId, limit);
+    }
     // SQLite streams these rows from the index in order, and stops at the last match that it needs.
     const rankedRows = sql`
         select id, searchText from historyEntries where spaceId = ${spaceId}

@@ -87,3 +87,14 @@ test('a blocked pop-up has window.opener once it is allowed', async ({ app }) =>
     await app.webPage.expectText('Identity provider');
     expect(await app.webPage.runScript('String(window.opener !== null)')).toBe('true');
 });
+
+test('the capture button stops a camera from another Space', async ({ app }) => {
+    await rememberCameraGrant(app);
+    await app.createSpace('Work');
+
+    await app.pressControl('Another tab is using your camera');
+    await app.pressControl('Stop Camera');
+
+    await app.switchToSpace('Personal');
+    await expect.poll(() => app.webPage.runScript('tracks[0].readyState')).toBe('ended');
+});

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { subDays } from 'date-fns/subDays';
-import { addVisits } from '../fixtures/history';
+import { addVisits, listHistory } from '../fixtures/history';
 import { captureWarnings } from '../support/expectedWarnings';
 import { getRequestedUrl, openHistoryScreen } from '../support/historyScreens';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
@@ -84,5 +85,53 @@ describe('the History screen', () => {
         await pressControl('Try Again');
 
         expect(listShownTexts()).toEqual(['Yesterday', 'Page: news']);
+    });
+});
+
+it("shows days and times in the device's locale and clock", async () => {
+    const app = await startTestApp();
+    jest.spyOn(app.services.deviceLocale, 'getSettings').mockReturnValue({
+        languageTag: 'en-GB',
+        uses24HourClock: true,
+    });
+    await addVisits(app, [
+        { url: 'https://news.example/', ageMs: Date.now() - new Date('2020-03-04T14:05').getTime() },
+    ]);
+    await renderApp(app);
+
+    await openHistoryScreen();
+
+    expect(screen.getByText('4 March 2020')).toBeOnTheScreen();
+    expect(screen.getByText(/14:05/)).toBeOnTheScreen();
+});
+
+describe('choosing 30 days in Space Settings', () => {
+    async function chooseThirtyDays() {
+        const app = await startTestApp();
+        await addVisits(app, [{ url: 'https://news.example/', ageMs: 40 * millisecondsInDay }]);
+        await renderApp(app);
+        await pressControl(/^Spaces, now in/);
+        await pressControl('Settings for Personal');
+        await pressControl('Keep history and archived tabs');
+        await pressControl('30 days', 'radio');
+        return app;
+    }
+
+    it('says what it would delete', async () => {
+        await chooseThirtyDays();
+
+        expect(screen.getByText(/^This deletes 1 visited page now/)).toBeOnTheScreen();
+    });
+
+    it.each([
+        { answer: 'Delete', expectedPeriod: '30 days', expectedEntryCount: 0 },
+        { answer: 'Cancel', expectedPeriod: 'Forever', expectedEntryCount: 1 },
+    ])('keeps $expectedPeriod after $answer', async ({ answer, expectedPeriod, expectedEntryCount }) => {
+        const app = await chooseThirtyDays();
+
+        await pressControl(answer);
+
+        expect(screen.getByText(expectedPeriod)).toBeOnTheScreen();
+        expect(await listHistory(app)).toHaveLength(expectedEntryCount);
     });
 });

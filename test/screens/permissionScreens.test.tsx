@@ -215,7 +215,7 @@ describe('Site Settings after an answer that was not remembered', () => {
     async function answerOnceAndOpenSettings(value: 'allow' | 'deny') {
         await runAndSettle(() => site.requestPermission(['camera']));
         await runAndSettle(() => answerVisiblePermission(app, value));
-        await pressControl('Page menu');
+        await pressControl('Menu');
         await pressControl('Site Settings');
     }
 
@@ -251,7 +251,7 @@ describe('Site Settings after an answer that was not remembered', () => {
 
 it('keeps a Deny that was chosen between a reset and its Undo', async () => {
     await runAndSettle(() => site.storeChoices({ camera: 'allow', mic: 'allow' }));
-    await pressControl('Page menu');
+    await pressControl('Menu');
     await pressControl('Site Settings');
     await pressControl('Reset Permissions');
     await pressControl('Camera');

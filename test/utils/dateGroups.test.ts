@@ -1,9 +1,11 @@
+import { createDateFormats } from '../../src/utils/dateFormats';
 import { groupByDay } from '../../src/utils/dateGroups';
 
 const NOW = new Date('2027-01-07T00:10').getTime();
+const DATE_FORMATS = createDateFormats({ languageTag: 'en-US', uses24HourClock: false });
 
 function groupDates(dates: string[]) {
-    return groupByDay(dates, date => new Date(date).getTime(), NOW);
+    return groupByDay(dates, date => new Date(date).getTime(), NOW, DATE_FORMATS);
 }
 
 describe('groupByDay', () => {

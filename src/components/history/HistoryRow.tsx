@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import Copy from 'lucide-react-native/icons/copy';
 import ListX from 'lucide-react-native/icons/list-x';
 import Trash from 'lucide-react-native/icons/trash';
@@ -6,6 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { useDialogs } from '../../context/DialogsContext';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDateFormats } from '../../hooks/useDateFormats';
 import { copyUrl } from '../../store/browsing/shareUrl';
 import { openUrlInNewTab } from '../../store/browsing/tabThunks';
 import { deleteHistory } from '../../store/history/historyThunks';
@@ -24,6 +24,7 @@ function HistoryRowContent({ spaceId, entry }: HistoryRowProps): ReactNode {
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
     const dialogs = useDialogs();
+    const { formatTime } = useDateFormats();
     const scope = { spaceId, isPrivate: false };
     const { id: entryId, url, site } = entry;
     const title = formatPageTitle(entry);
@@ -66,7 +67,7 @@ function HistoryRowContent({ spaceId, entry }: HistoryRowProps): ReactNode {
         <PageRowWithMenu
             scope={scope}
             page={entry}
-            note={format(entry.lastVisitAt, 'p')}
+            note={formatTime(entry.lastVisitAt)}
             onPress={openEntry}
             onShowMenu={showActions}
         />

@@ -5,12 +5,12 @@ import { isValidFavicon } from '../../utils/favicons';
 import { createRateLimiter } from '../../utils/rateLimiter';
 import { extractHost } from '../../utils/url/urlHost';
 import type { EffectContext } from '../core/effectContext';
+import { cacheFavicons } from './faviconCache';
 import { writeForDataStore } from './historyQueue';
-import { faviconsLoaded } from './historyReducer';
 import { flushVisit } from './trackedVisits';
 
 /** Per page and host. */
-const MAX_FAVICONS_PER_MINUTE = 3;
+const MAX_FAVICONS_PER_MINUTE = 12;
 
 const faviconMessageSchema = v.object({ type: v.literal('faviconLoaded'), dataUri: v.string() });
 
@@ -33,7 +33,7 @@ export function recordFavicons({ dispatch, onScriptMessage }: EffectContext): vo
         dispatch(
             writeForDataStore(page.dataStoreId, async (transaction, spaceId) => {
                 if (await writeFavicon(transaction, spaceId, { host, dataUri })) {
-                    dispatch(faviconsLoaded({ spaceId, favicons: [{ host, dataUri }] }));
+                    dispatch(cacheFavicons(spaceId, [{ host, dataUri }]));
                 }
             }),
         );

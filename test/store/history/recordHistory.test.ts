@@ -128,7 +128,7 @@ describe('what is not a visit', () => {
         const { pageId } = await openLoadedTab(app, 'https://redirect.example/');
         await advanceTime(300);
 
-        app.engine.finishLoad(pageId, HOME_URL, 'Home');
+        app.engine.finishLoad(pageId, HOME_URL, 'Home', 'newDocument', { initiator: 'page' });
         await advanceTime();
 
         expect(await listHistoryUrls(app)).toEqual([HOME_URL]);
