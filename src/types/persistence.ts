@@ -32,16 +32,11 @@ export interface KeyValueStore {
     setItem(key: string, value: string): Promise<void>;
 }
 
-export interface SecretOptions {
-    /** Excludes the item from backups that can be restored to another device. */
-    isThisDeviceOnly?: boolean;
-}
-
-/** The platform keystore, one item per `secretRef`. */
+/** Holds one secret per `secretRef`. A backup that is restored to another device cannot read them. */
 export interface SecretStore {
     /** Resolves null if no item exists, and rejects if one exists but cannot be read. */
     readSecret(secretRef: string): Promise<string | null>;
-    writeSecret(secretRef: string, secret: string, options?: SecretOptions): Promise<void>;
+    writeSecret(secretRef: string, secret: string): Promise<void>;
     /** Resolves even if no item exists. */
     deleteSecret(secretRef: string): Promise<void>;
 }
