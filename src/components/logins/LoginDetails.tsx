@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Copy from 'lucide-react-native/icons/copy';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -7,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useLoginActions } from '../../hooks/logins/useLoginActions';
 import { useAppDispatch } from '../../hooks/storeHooks';
+import { useDateFormats } from '../../hooks/useDateFormats';
 import { useReportedAction } from '../../hooks/useReportedAction';
 import { restorePreviousPassword } from '../../store/logins/manageThunks';
 import { noticeShown } from '../../store/notice/noticeSlice';
@@ -36,7 +36,7 @@ export function LoginDetails({ login, onEdit, onRemoved }: LoginDetailsProps): R
     const { canMove, askToMove, askToDelete } = useLoginActions(spaceId, [id], onRemoved);
     // Restoring is off while the restored password is current, so that a double tap cannot swap the two back.
     const [restoredSecretRef, setRestoredSecretRef] = useState<string | null>(null);
-    const date = format(login.passwordChangedAt, 'PP');
+    const date = useDateFormats().formatDate(login.passwordChangedAt);
     const footnote = login.isDraft
         ? `Atoll generated this password on ${date} and kept it in case the site accepted it.`
         : `Password saved on ${date}.`;
