@@ -19,6 +19,7 @@ import { handleLoginMessages } from '../logins/handleLoginMessages';
 import { recoverInterruptedLoginWrites } from '../logins/loginQueue';
 import { lockPasswordsInBackground } from '../logins/passwordLock';
 import { migrateKeystoreItems } from '../logins/secretMaintenance';
+import { handleTotpLinks } from '../logins/totpLinks';
 import { activateVisiblePages } from '../pages/activateVisiblePages';
 import { keepPageStates } from '../pages/keepPageStates';
 import { reconcilePages } from '../pages/reconcilePages';
@@ -76,6 +77,7 @@ export const storeEffects: Effect[] = [
     handleLinkPresses,
     recoverInterruptedLoginWrites,
     migrateKeystoreItems,
+    handleTotpLinks,
     handleLoginMessages,
     lockPasswordsInBackground,
     applyZoom,
