@@ -6,6 +6,7 @@ import Link from 'lucide-react-native/icons/link';
 import Palette from 'lucide-react-native/icons/palette';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode } from 'react';
+import { RetentionRow } from '../components/history/RetentionRow';
 import { ItemRow } from '../components/ItemRow';
 import { RowGroup } from '../components/RowGroup';
 import { ScreenFrame } from '../components/ScreenFrame';
@@ -68,6 +69,7 @@ export function SpaceSettingsScreen({ navigation, route }: ScreenProps<'SpaceSet
                 </RowGroup>
                 <SpaceBrowsingRows fields={space} onChangeFields={fields => dispatch(updateSpace(spaceId, fields))} />
                 <SystemAutofillRow spaceId={spaceId} />
+                <RetentionRow spaceId={spaceId} />
                 <DeleteSpaceRow spaceId={spaceId} spaceName={space.name} />
             </ScrollBody>
         </ScreenFrame>

@@ -9,8 +9,10 @@ import { trackSupersededPages } from '../browsing/trackSupersededPages';
 import { wipePrivateStore } from '../browsing/wipePrivateStore';
 import type { Effect } from '../core/effectContext';
 import { handleDownloads } from '../downloads/handleDownloads';
+import { pruneInBackground } from '../history/pruneInBackground';
 import { recordFavicons } from '../history/recordFavicons';
 import { recordHistory } from '../history/recordHistory';
+import { enforceRetention } from '../history/retention';
 import { handleExternalNavigations } from '../links/handleExternalNavigations';
 import { handleLinkPresses } from '../links/handleLinkPresses';
 import { receiveSharedLinks } from '../links/receiveSharedLinks';
@@ -72,6 +74,8 @@ export const storeEffects: Effect[] = [
     autoArchiveTabs,
     recordHistory,
     recordFavicons,
+    enforceRetention,
+    pruneInBackground,
     trackFold,
     recordActiveIndex,
     handleLinkPresses,
