@@ -14,6 +14,7 @@ import { DeletedSpacePrompt } from '../components/sync/DeletedSpacePrompt';
 import { usePalette } from '../context/PaletteContext';
 import { useAddressEditor, type AddressEditor } from '../hooks/browser/useAddressEditor';
 import { useBrowserMotion } from '../hooks/browser/useBrowserMotion';
+import { useBrowserReveal } from '../hooks/browser/useBrowserReveal';
 import { usePageBackHandler } from '../hooks/browser/usePageBackHandler';
 import { usePageKeyboardDismissal } from '../hooks/browser/usePageKeyboardDismissal';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
@@ -70,6 +71,7 @@ export function BrowserScreen(): ReactNode {
     usePageKeyboardDismissal(!isFocused || isDrawerOpen || isLinkMenuOpen);
     useLayoutReporting(layout);
     useEditingReset(editor, isPeekOpen);
+    useBrowserReveal(editor.stopEditing);
 
     const sidebarControls = layout.controlsPosition === 'sidebar' && !isPeekOpen && (
         <BrowserControls editor={editor} motion={motion} availableWidth={sidebar.frame.width - sidebar.insets.left} />

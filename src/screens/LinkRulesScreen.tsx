@@ -27,13 +27,17 @@ export function LinkRulesScreen({ route }: ScreenProps<'LinkRules'>): ReactNode 
         return null;
     }
 
+    // Returns no promise, so that the button shows no spinner behind the dialog.
+    const showRuleDialog = (rule?: LinkRule): void => {
+        askForRule(rule);
+    };
     const renderRule = (rule: LinkRule): ReactNode => (
         <ItemRow
             key={formatLinkPattern(rule)}
             title={formatLinkPattern(rule)}
             description={describeLinkPattern(rule)}
             icon={Link}
-            onPress={() => askForRule(rule)}
+            onPress={() => showRuleDialog(rule)}
             trailing={
                 <IconAction
                     icon={Trash2}
@@ -45,15 +49,16 @@ export function LinkRulesScreen({ route }: ScreenProps<'LinkRules'>): ReactNode 
             }
         />
     );
-    const addRule = (): void => {
-        askForRule();
-    };
 
     return (
         <ScreenFrame
             title="Link Rules"
             subtitle={space.name}
-            footer={rules && <FooterButtons actions={[{ label: 'Add Rule', icon: Plus, onPress: addRule }]} />}>
+            footer={
+                rules && (
+                    <FooterButtons actions={[{ label: 'Add Rule', icon: Plus, onPress: () => showRuleDialog() }]} />
+                )
+            }>
             <ScrollBody>
                 {hasFailed && (
                     <StatusMessage

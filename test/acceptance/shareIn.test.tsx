@@ -1,49 +1,25 @@
 import { screen } from '@testing-library/react-native';
+import { addLogin } from '../../src/store/logins/manageThunks';
 import { selectCurrentPage } from '../../src/store/pages/pageSelectors';
 import { spaceShown } from '../../src/store/selection/selectionSlice';
-import { selectCurrentSpaceId, selectSpace } from '../../src/store/spaces/spaceSelectors';
-import { selectSpaceTabs } from '../../src/store/tabs/tabSelectors';
-import { launchStatusChanged } from '../../src/store/ui/launchSlice';
-import { addSpace, openLoadedTab } from '../fixtures/browsing';
+import { selectSpace } from '../../src/store/spaces/spaceSelectors';
+import { selectCurrentTabId } from '../../src/store/tabs/tabSelectors';
+import { openLoadedTab } from '../fixtures/browsing';
+import { addSavedPages } from '../fixtures/history';
 import { captureWarnings } from '../support/expectedWarnings';
-import { enterText, pressControl, renderApp, runAndSettle } from '../support/renderApp';
-import { restartTestApp, startTestApp, type TestApp } from '../support/testApp';
+import { enterText, pressControl, runAndSettle } from '../support/renderApp';
+import {
+    listTabUrls,
+    queryChooser,
+    renderFromLaunchScreen,
+    renderWithTwoSpaces,
+    shareTexts,
+    startWithTwoSpaces,
+    waitForNextLink,
+} from '../support/spaceScreens';
+import { readStoredText, restartTestApp } from '../support/testApp';
 
 const SHARED_URL = 'https://news.example/story';
-
-/** Starts an app with the Spaces Personal, which is on screen, and Work. */
-async function startWithTwoSpaces() {
-    const app = await startTestApp();
-    const personalId = selectCurrentSpaceId(app.getState());
-    const workId = await addSpace(app, 'Work');
-    app.dispatch(spaceShown(personalId));
-    return { app, personalId, workId };
-}
-
-async function renderWithTwoSpaces() {
-    const fixture = await startWithTwoSpaces();
-    await renderApp(fixture.app);
-    return fixture;
-}
-
-/** Mounts the navigator after its container, as a real launch does. */
-async function renderFromLaunchScreen(app: TestApp) {
-    app.dispatch(launchStatusChanged('loading'));
-    await renderApp(app);
-    await runAndSettle(() => app.dispatch(launchStatusChanged('ready')));
-}
-
-function shareTexts(app: TestApp, ...texts: string[]) {
-    return runAndSettle(() => texts.forEach(text => app.services.incomingLinks.shareText(text)));
-}
-
-function listTabUrls(app: TestApp, spaceId: string) {
-    return selectSpaceTabs(app.getState(), spaceId).map(tab => tab.url);
-}
-
-function queryChooser() {
-    return screen.queryByRole('heading', { name: 'Open in which Space?' });
-}
 
 describe('a link shared from another app', () => {
     it('opens as a tab in the data store of the chosen Space', async () => {
@@ -128,12 +104,72 @@ describe('a link shared from another app', () => {
         await shareTexts(app, 'https://a.example/', 'https://b.example/', 'https://c.example/');
 
         await pressControl('Open in Personal');
+        await waitForNextLink();
         await pressControl('Skip');
+        await waitForNextLink();
         await pressControl('Work', 'radio');
         await pressControl('Open in Work');
 
         expect(listTabUrls(app, personalId)).toEqual(['https://a.example/']);
         expect(listTabUrls(app, workId)).toEqual(['https://c.example/']);
+    });
+
+    it('does not open the next link on a double tap', async () => {
+        const { app, personalId } = await renderWithTwoSpaces();
+        await shareTexts(app, 'https://a.example/', 'https://b.example/');
+        jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
+        await pressControl('Open in Personal');
+        await pressControl('Open in Personal');
+        jest.useRealTimers();
+
+        expect(listTabUrls(app, personalId)).toEqual(['https://a.example/']);
+    });
+
+    it('shows its tab when it is already open in the chosen Space', async () => {
+        const { app } = await renderWithTwoSpaces();
+        const { tabId } = await runAndSettle(() => openLoadedTab(app, SHARED_URL));
+        await runAndSettle(() => openLoadedTab(app, 'https://mail.example/'));
+
+        await shareTexts(app, SHARED_URL);
+        await pressControl('Open in Personal');
+
+        expect(selectCurrentTabId(app.getState())).toBe(tabId);
+    });
+
+    it('is offered again after a kill', async () => {
+        const { app } = await startWithTwoSpaces();
+        app.services.incomingLinks.shareText(SHARED_URL);
+
+        await renderFromLaunchScreen(await restartTestApp(app));
+
+        expect(screen.getByText(SHARED_URL)).toBeOnTheScreen();
+    });
+
+    it('opens in Private Browsing and leaves no text on disk', async () => {
+        const { app } = await renderWithTwoSpaces();
+        await shareTexts(app, SHARED_URL);
+        expect(readStoredText(app)).toContain('news.example');
+
+        await pressControl('Private Browsing', 'radio');
+        await pressControl('Open in Private Browsing');
+
+        expect(selectCurrentPage(app.getState())).toMatchObject({ url: SHARED_URL, isPrivate: true });
+        expect(readStoredText(app)).not.toContain('news.example');
+    });
+
+    it('is offered with what each Space has for its site', async () => {
+        const { app, workId } = await renderWithTwoSpaces();
+        await runAndSettle(async () => {
+            await addSavedPages(app, [{ url: 'https://news.example/saved', title: 'Saved' }]);
+            await openLoadedTab(app, 'https://news.example/', 'News', { spaceId: workId });
+            await app.dispatch(addLogin(workId, { origin: 'https://news.example', username: 'ada', password: 'x' }));
+        });
+
+        await shareTexts(app, SHARED_URL);
+
+        expect(screen.getByRole('radio', { name: 'Personal' })).toHaveAccessibilityValue({ text: 'Saved page' });
+        expect(screen.getByRole('radio', { name: 'Work' })).toHaveAccessibilityValue({ text: 'ada · Open tab' });
     });
 
     it('leaves Private Browsing for the chosen Space', async () => {

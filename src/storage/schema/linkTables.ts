@@ -1,6 +1,7 @@
+import type { Generated } from 'kysely';
 import type { LinkRule } from '../../types/links';
 
 export interface LinkTables {
     linkRules: LinkRule;
-    waitingLinks: { position: number; url: string };
+    waitingLinks: { position: Generated<number>; url: string };
 }

@@ -1,13 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { WaitingLink } from '../../types/links';
 
-/** The URLs from other apps that wait for a Space, oldest first and without duplicates. */
+/** The links from other apps that wait for a Space, oldest first and without duplicates. */
 const sharedLinksSlice = createSlice({
     name: 'sharedLinks',
-    initialState: [] as string[],
+    initialState: [] as WaitingLink[],
     reducers: {
-        sharedLinkQueued: (urls, { payload: url }: PayloadAction<string>) =>
-            urls.includes(url) ? urls : [...urls, url],
-        sharedLinkRemoved: (urls, action: PayloadAction<string>) => urls.filter(url => url !== action.payload),
+        sharedLinkQueued: (links, { payload: link }: PayloadAction<WaitingLink>) =>
+            links.some(({ url }) => url === link.url) ? links : [...links, link],
+        sharedLinkRemoved: (links, action: PayloadAction<string>) => links.filter(({ url }) => url !== action.payload),
     },
 });
 

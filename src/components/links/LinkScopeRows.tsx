@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useSiteSummaries } from '../../hooks/useSiteSummaries';
+import type { SiteSummary } from '../../store/links/siteSummaries';
+import { selectDisplayedSpaces } from '../../store/spaces/spaceSelectors';
+import type { WaitingLink } from '../../types/links';
+import type { BrowsingScope } from '../../types/pages';
+import { ItemRow } from '../ItemRow';
+import { RowGroup } from '../RowGroup';
+import { SpaceIcon } from '../spaces/SpaceIcon';
+
+interface LinkScopeRowsProps {
+    link: WaitingLink;
+    scope: BrowsingScope;
+    onChooseScope: (scope: BrowsingScope) => void;
+}
+
+function formatSummary(summary: SiteSummary | undefined): string {
+    const parts = [summary?.accountLabel, summary?.hasOpenTab && 'Open tab', summary?.hasSavedPage && 'Saved page'];
+    return parts.filter(Boolean).join(' · ');
+}
+
+/** One radio button per Space, with what that Space has for the link's site, and one for Private Browsing. */
+export function LinkScopeRows({ link, scope, onChooseScope }: LinkScopeRowsProps): ReactNode {
+    const spaces = useAppSelector(selectDisplayedSpaces);
+    const summaries = useSiteSummaries(link.url);
+    // A link that a rule opened is already in that Space's history and website data.
+    const canOpenPrivately = !link.ruleResult;
+    return (
+        <RowGroup>
+            {spaces.map(({ id, name }) => (
+                <ItemRow
+                    key={id}
+                    title={name}
+                    description={formatSummary(summaries[id])}
+                    leading={<SpaceIcon spaceId={id} />}
+                    kind="radio"
+                    isChecked={!scope.isPrivate && id === scope.spaceId}
+                    onPress={() => onChooseScope({ spaceId: id, isPrivate: false })}
+                />
+            ))}
+            {canOpenPrivately && (
+                <ItemRow
+                    title="Private Browsing"
+                    leading={<SpaceIcon spaceId={scope.spaceId} isPrivate />}
+                    kind="radio"
+                    isChecked={scope.isPrivate}
+                    onPress={() => onChooseScope({ ...scope, isPrivate: true })}
+                />
+            )}
+        </RowGroup>
+    );
+}
