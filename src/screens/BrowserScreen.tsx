@@ -6,6 +6,7 @@ import { BrowserControls } from '../components/browser/BrowserControls';
 import { ExternalAppPrompt } from '../components/browser/ExternalAppPrompt';
 import { LinkMenu } from '../components/browser/LinkMenu';
 import { SidebarDrawer } from '../components/browser/SidebarDrawer';
+import { TotpLinkMenu } from '../components/logins/TotpLinkMenu';
 import { SharedLinkPrompt } from '../components/pageTools/SharedLinkPrompt';
 import { PaneView } from '../components/PaneView';
 import { PagePrompts } from '../components/prompts/PagePrompts';
@@ -93,6 +94,7 @@ export function BrowserScreen(): ReactNode {
                 </View>
                 {isDrawerOpen && <SidebarDrawer pane={sidebar} dragDistance={motion.drawerDragDistance} />}
                 <LinkMenu />
+                <TotpLinkMenu />
             </View>
             <PagePrompts />
             <ExternalAppPrompt />
