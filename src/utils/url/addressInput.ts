@@ -1,21 +1,25 @@
 import { parse as parseHostname } from 'tldts';
+import { MAX_URL_LENGTH } from '../../constants/pageLimits';
 import { parseUrl, type ParsedUrl } from './url';
+
+export const LONG_ADDRESS_MESSAGE = 'That address or search is too long.';
 
 export type AddressInput =
     | { kind: 'url'; url: string }
     | { kind: 'externalUrl'; url: string }
-    /** `alternativeUrl` is set when the query could be a host with an unknown suffix, such as `node.js`. */
+    /** `alternativeUrl` is set when the query could be an intranet address, such as `node.js` or `boatcam/live`. */
     | { kind: 'search'; query: string; alternativeUrl: string | null };
 
 /** Reserved and intranet suffixes. No public authority issues certificates for them. */
-const LOCAL_SUFFIX = /(^|\.)localhost$|\.(corp|example|home|home\.arpa|internal|intranet|invalid|lan|local|test)$/;
+const LOCAL_SUFFIX =
+    /(^|\.)localhost$|\.(corp|example|home|home\.arpa|internal|intranet|invalid|lan|local|localdomain|private|test)$/;
 
 /** `scheme://`, or one of the common schemes that take no slashes. Any other `word:` may be a search operator. */
 const EXTERNAL_SCHEME =
     /^([a-z][a-z\d+.-]*:\/\/|(about|blob|content|data|facetime|file|geo|intent|javascript|magnet|mailto|sms|tel):\S)/i;
 
 const IP_LITERAL = /^(\d{1,3}(\.\d{1,3}){3}|\[.+\])$/;
-const DOMAIN_NAME = /^[a-z\d-]+(\.[a-z\d-]+)*$/;
+const DOMAIN_NAME = /^[\w-]+(\.[\w-]+)*$/;
 
 function toSearchInput(query: string, alternativeUrl: string | null = null): AddressInput {
     return { kind: 'search', query, alternativeUrl };
@@ -23,6 +27,11 @@ function toSearchInput(query: string, alternativeUrl: string | null = null): Add
 
 function toUrlInput(parsedUrl: ParsedUrl | null, text: string): AddressInput {
     return parsedUrl ? { kind: 'url', url: parsedUrl.href } : toSearchInput(text);
+}
+
+function hasPublicSuffix(hostname: string): boolean {
+    // Validation would reject hosts that resolve, such as one with a label that ends in a hyphen.
+    return parseHostname(hostname, { validateHostname: false }).isIcann === true;
 }
 
 function classifySchemelessInput(text: string): AddressInput {
@@ -40,9 +49,10 @@ function classifySchemelessInput(text: string): AddressInput {
         return toSearchInput(text);
     }
     const isLocal = isIpLiteral || LOCAL_SUFFIX.test(hostname);
-    const isPublic = !isLocal && hostname.includes('.') && parseHostname(hostname).isIcann === true;
+    const isPublic = !isLocal && hostname.includes('.') && hasPublicSuffix(hostname);
     if (!isLocal && !isPublic && !hasPort) {
-        return toSearchInput(text, hostname.includes('.') ? httpUrl.href : null);
+        const hasPath = text.startsWith(`${authority}/`) && !/\s/.test(text);
+        return toSearchInput(text, hostname.includes('.') || hasPath ? httpUrl.href : null);
     }
     const usesHttps = isPublic ? !authority.endsWith(':80') : httpUrl.port === 443;
     return toUrlInput(usesHttps ? parseUrl(`https://${text}`) : httpUrl, text);
@@ -60,8 +70,8 @@ export function classifyAddressInput(text: string): AddressInput {
     return classifySchemelessInput(trimmedText);
 }
 
-/** Returns the http(s) URL that typed text names, or null for any other input. */
+/** Returns the http(s) URL that typed text names, or null for any other input or an overlong URL. */
 export function parseWebAddress(text: string): string | null {
     const input = classifyAddressInput(text);
-    return input.kind === 'url' ? input.url : null;
+    return input.kind === 'url' && input.url.length <= MAX_URL_LENGTH ? input.url : null;
 }

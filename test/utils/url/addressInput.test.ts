@@ -7,6 +7,9 @@ describe('classifyAddressInput', () => {
         ['HTTP://Example.org', 'http://example.org/'],
         ['example.org:80', 'http://example.org/'],
         ['münchen.de', 'https://xn--mnchen-3ya.de/'],
+        ['my_blog.example.com', 'https://my_blog.example.com/'],
+        ['blog-.example.com', 'https://blog-.example.com/'],
+        ['nas.localdomain', 'http://nas.localdomain/'],
         ['localhost:3000', 'http://localhost:3000/'],
         ['router:8080', 'http://router:8080/'],
         ['wiki.corp', 'http://wiki.corp/'],
@@ -20,6 +23,8 @@ describe('classifyAddressInput', () => {
     it.each([
         'weather',
         '1.2',
+        '24/7',
+        'tcp/ip stack',
         '10:30',
         'ada@example.org',
         'example.org is down',
@@ -36,6 +41,10 @@ describe('classifyAddressInput', () => {
             query: 'node.js',
             alternativeUrl: 'http://node.js/',
         });
+    });
+
+    it('offers a single label with a path as an address too', () => {
+        expect(classifyAddressInput('boatcam/live')).toMatchObject({ alternativeUrl: 'http://boatcam/live' });
     });
 
     it.each(['mailto:ada@example.org', 'tel:+15550100', 'slack://open'])('reads %j as an external URL', url => {
