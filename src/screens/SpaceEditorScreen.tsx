@@ -12,17 +12,19 @@ import { SpaceBrowsingRows } from '../components/spaces/SpaceBrowsingRows';
 import { SpaceIconPicker } from '../components/spaces/SpaceIconPicker';
 import { ThemeTemplateGrid } from '../components/spaces/ThemeTemplateGrid';
 import { AccentProvider } from '../context/AccentProvider';
-import { useAppStore } from '../hooks/storeHooks';
+import { useAppSelector, useAppStore } from '../hooks/storeHooks';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
-import { selectSpaceDraft } from '../store/spaces/spaceSelectors';
+import { selectDisplayedSpaces, selectSpaceDraft } from '../store/spaces/spaceSelectors';
 import { createSpace, updateSpace } from '../store/spaces/spaceThunks';
 import type { ScreenProps } from '../types/routes';
-import { resolveIconValue, validateSpaceName, type SpaceDraft } from '../utils/records/spaces';
+import { validateUnusedSpaceName } from '../utils/records/spaceNames';
+import { resolveIconValue, type SpaceDraft } from '../utils/records/spaces';
 
 /** Creates a Space or edits one. */
 export function SpaceEditorScreen({ navigation, route }: ScreenProps<'SpaceEditor'>): ReactNode {
     const { spaceId } = route.params;
     const { dispatch, getState } = useAppStore();
+    const spaces = useAppSelector(selectDisplayedSpaces);
     const nameInputRef = useRef<TextInput>(null);
     const [initialDraft] = useState(() => selectSpaceDraft(getState(), spaceId));
     const [edits, setEdits] = useState<Partial<SpaceDraft>>({});
@@ -31,7 +33,10 @@ export function SpaceEditorScreen({ navigation, route }: ScreenProps<'SpaceEdito
     const markSaved = useDiscardGuard(!shallowEqual(draft, initialDraft));
 
     const iconValue = resolveIconValue(draft);
-    const nameError = validateSpaceName(draft.name);
+    // Sync can give two Spaces one name, which must not block their other edits.
+    const keepsName = draft.name.trim() === initialDraft.name;
+    const usedNames = keepsName ? [] : spaces.filter(({ id }) => id !== spaceId).map(({ name }) => name);
+    const nameError = validateUnusedSpaceName(draft.name, usedNames);
     const addEdits = (fields: Partial<SpaceDraft>): void => setEdits(previous => ({ ...previous, ...fields }));
 
     const saveSpace = async (): Promise<void> => {

@@ -16,15 +16,22 @@ import { useServices } from '../context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useRouteSpace } from '../hooks/useRouteSpace';
+import { noticeShown } from '../store/notice/noticeSlice';
 import { reportFailure } from '../store/notice/reportFailure';
 import { selectSpaceTheme } from '../store/spaces/spaceSelectors';
 import { updateSpace } from '../store/spaces/spaceThunks';
 import { SPACING } from '../theme/tokens';
+import type { SpaceIconKind } from '../types/records';
 import type { ScreenProps } from '../types/routes';
 import { haveSameColors, listThemeColors, replaceThemeColor } from '../utils/records/themes';
 
-/** In the order of `listThemeColors`. */
-const COLOR_LABELS = ['Emblem background', 'Emblem shape', 'Emblem detail', 'Sidebar'];
+/** In the order of `listThemeColors`. Null for a color that `SpaceArtwork` does not use for that kind of icon. */
+const COLOR_LABELS_BY_ICON_KIND: Record<SpaceIconKind, (string | null)[]> = {
+    emblem: ['Emblem background', 'Emblem shape', 'Emblem detail', 'Sidebar'],
+    emoji: [null, 'Emoji background', null, 'Sidebar'],
+    monogram: ['Monogram background', 'Monogram letters', null, 'Sidebar'],
+    symbol: ['Symbol background', 'Symbol', null, 'Sidebar'],
+};
 
 /** Edits a Space's colors, starting from a template, under a live preview. */
 export function ThemeStudioScreen({ navigation, route }: ScreenProps<'ThemeStudio'>): ReactNode {
@@ -36,22 +43,36 @@ export function ThemeStudioScreen({ navigation, route }: ScreenProps<'ThemeStudi
     const previewRef = useRef<View>(null);
     const [editedTheme, setEditedTheme] = useState<ThemeColors>();
     const [openColorIndex, setOpenColorIndex] = useState<number | null>(null);
+    const [hasInvalidColor, setHasInvalidColor] = useState(false);
     const theme = editedTheme ?? storedTheme;
     const markSaved = useDiscardGuard(space !== undefined && !haveSameColors(theme, storedTheme));
     if (!space) {
         return null;
     }
 
+    const colorLabels = COLOR_LABELS_BY_ICON_KIND[space.iconKind];
+    const openColorEditor = (index: number | null): void => {
+        setOpenColorIndex(index);
+        setHasInvalidColor(false);
+    };
+    const changeColor = (index: number, color: string | null): void => {
+        setHasInvalidColor(color === null);
+        if (color) {
+            setEditedTheme(replaceThemeColor(theme, index, color));
+        }
+    };
     const applyTemplate = (template: ThemeColors): void => {
         setEditedTheme(template);
-        setOpenColorIndex(null);
+        openColorEditor(null);
     };
     const sharePreview = (): Promise<void> =>
         sharing
             .shareViewImage(previewRef)
             .catch(error => dispatch(reportFailure(error, "Couldn't share the preview.")));
     const saveTheme = async (): Promise<void> => {
-        if (await dispatch(updateSpace(spaceId, { theme: editedTheme }))) {
+        if (hasInvalidColor) {
+            dispatch(noticeShown({ message: 'Correct the hex color before saving.' }));
+        } else if (await dispatch(updateSpace(spaceId, { theme: editedTheme }))) {
             markSaved();
             navigation.goBack();
         }
@@ -70,16 +91,19 @@ export function ThemeStudioScreen({ navigation, route }: ScreenProps<'ThemeStudi
                         </PaddedCell>
                     </RowGroup>
                     <RowGroup title="Colors">
-                        {listThemeColors(theme).map((color, index) => (
-                            <ColorRow
-                                key={COLOR_LABELS[index]}
-                                title={COLOR_LABELS[index]}
-                                color={color}
-                                isExpanded={index === openColorIndex}
-                                onPress={() => setOpenColorIndex(index === openColorIndex ? null : index)}
-                                onChangeColor={nextColor => setEditedTheme(replaceThemeColor(theme, index, nextColor))}
-                            />
-                        ))}
+                        {listThemeColors(theme).map(
+                            (color, index) =>
+                                colorLabels[index] !== null && (
+                                    <ColorRow
+                                        key={colorLabels[index]}
+                                        title={colorLabels[index]}
+                                        color={color}
+                                        isExpanded={index === openColorIndex}
+                                        onPress={() => openColorEditor(index === openColorIndex ? null : index)}
+                                        onChangeColor={nextColor => changeColor(index, nextColor)}
+                                    />
+                                ),
+                        )}
                     </RowGroup>
                     <ActionButton label="Share Preview" icon={Share} variant="secondary" onPress={sharePreview} />
                 </ScrollBody>

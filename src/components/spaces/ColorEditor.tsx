@@ -17,7 +17,8 @@ const GRADIENT_STOPS = [0, 1, 2, 3, 4, 5, 6].map(index => index / 6);
 
 interface ColorEditorProps {
     initialColor: string;
-    onChangeColor: (color: string) => void;
+    /** Receives null while the hex field holds no color. */
+    onChangeColor: (color: string | null) => void;
 }
 
 /** A color picker: one slider per channel, and a hex field. */
@@ -37,8 +38,8 @@ export function ColorEditor({ initialColor, onChangeColor }: ColorEditorProps): 
         setText(typedText);
         if (color) {
             setChannelValues(colord(color).toHsl());
-            onChangeColor(color);
         }
+        onChangeColor(color);
     };
 
     return (
@@ -61,7 +62,7 @@ export function ColorEditor({ initialColor, onChangeColor }: ColorEditorProps): 
                     {...VERBATIM_INPUT_PROPS}
                     label="Hex color"
                     value={text}
-                    error={parseHexColor(text) ? null : 'Use six hex digits, such as #0E6F78.'}
+                    error={parseHexColor(text) ? null : 'Use three or six hex digits, such as #0E6F78.'}
                     onChangeText={handleTyping}
                 />
             </PaddedCell>

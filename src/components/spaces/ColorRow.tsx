@@ -10,7 +10,7 @@ interface ColorRowProps {
     color: string;
     isExpanded: boolean;
     onPress: () => void;
-    onChangeColor: (color: string) => void;
+    onChangeColor: (color: string | null) => void;
 }
 
 /** One color of a theme, with its editor beneath it while expanded. */

@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { EMBLEMS } from '../../constants/emblems';
+import { useAppStore } from '../../hooks/storeHooks';
+import { selectSpaceDraft } from '../../store/spaces/spaceSelectors';
 import type { SpaceIconKind } from '../../types/records';
 import { findLastEmoji } from '../../utils/emoji';
 import { resolveIconValue, toMonogram, type SpaceDraft } from '../../utils/records/spaces';
@@ -34,6 +36,11 @@ interface SpaceIconPickerProps {
 /** Chooses the kind and the value of a Space's icon. */
 export function SpaceIconPicker({ draft, onChangeIcon }: SpaceIconPickerProps): ReactNode {
     const { iconKind } = draft;
+    const { getState } = useAppStore();
+    // The value that each kind returns to. The emblem starts as one that no other Space has.
+    const [valueByKind, setValueByKind] = useState<Partial<Record<SpaceIconKind, string>>>(() => ({
+        emblem: selectSpaceDraft(getState(), undefined).iconValue,
+    }));
     const choices = [...OPTIONS_BY_KIND[iconKind]].map(([iconValue, { label }]): GridChoice => ({
         label,
         picture: (
@@ -45,7 +52,9 @@ export function SpaceIconPicker({ draft, onChangeIcon }: SpaceIconPickerProps): 
 
     const changeKind = (nextKind: SpaceIconKind): void => {
         const [firstValue = ''] = OPTIONS_BY_KIND[nextKind].keys();
-        onChangeIcon({ iconKind: nextKind, iconValue: nextKind === iconKind ? draft.iconValue : firstValue });
+        const nextValueByKind = { ...valueByKind, [iconKind]: draft.iconValue };
+        setValueByKind(nextValueByKind);
+        onChangeIcon({ iconKind: nextKind, iconValue: nextValueByKind[nextKind] ?? firstValue });
     };
 
     return (

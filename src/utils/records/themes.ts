@@ -1,3 +1,4 @@
+import { colord } from 'colord';
 import type { ThemeColors } from '../../constants/themeTemplates';
 
 /** Returns the colors that the user can change: the emblem's parts, then the sidebar. */
@@ -19,8 +20,8 @@ export function haveSameColors(first: ThemeColors, second: ThemeColors): boolean
     return listThemeColors(first).join() === listThemeColors(second).join();
 }
 
-/** Returns `#RRGGBB` in upper case, or null unless `text` is six hexadecimal digits with an optional `#`. */
+/** Returns `#RRGGBB` in upper case, or null unless `text` is three or six hexadecimal digits with an optional `#`. */
 export function parseHexColor(text: string): string | null {
-    const digits = /^#?([\da-f]{6})$/i.exec(text.trim())?.[1];
-    return digits ? `#${digits.toUpperCase()}` : null;
+    const digits = /^#?([\da-f]{3}|[\da-f]{6})$/i.exec(text.trim())?.[1];
+    return digits ? colord(`#${digits}`).toHex().toUpperCase() : null;
 }
