@@ -1,5 +1,6 @@
 import type { AppThunk } from '../core/types';
 import { historySpaceData } from '../history/historySpaceData';
+import { retentionSpaceData } from '../history/retentionSpaceData';
 import { linkSpaceData } from '../links/linkSpaceData';
 import { loginSpaceData } from '../logins/loginSpaceData';
 import { permissionSpaceData } from '../permissions/permissionSpaceData';
@@ -12,6 +13,7 @@ export const SPACE_DATA_OWNERS: readonly SpaceDataOwner[] = [
     permissionSpaceData,
     linkSpaceData,
     historySpaceData,
+    retentionSpaceData,
     recordSpaceData,
 ];
 
