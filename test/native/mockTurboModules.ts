@@ -8,11 +8,24 @@ function createModuleMock(methodNames) {
 const turboModules = {
     ExternalApps: createModuleMock(['openUrl']),
     FileAccess: {
-        ...createModuleMock(['cp', 'exists', 'mkdir', 'readFile', 'unlink', 'writeFile']),
+        ...createModuleMock([
+            'appendFile',
+            'cp',
+            'exists',
+            'mkdir',
+            'readFile',
+            'readFileChunk',
+            'unlink',
+            'writeFile',
+        ]),
         getConstants: () => ({}),
     },
     IncomingLinks: {},
     Privacy: { getTemporaryDirectory: async () => '/cache/temporary' },
+    QuickBase64: {
+        base64FromArrayBuffer: buffer => Buffer.from(buffer).toString('base64'),
+        base64ToArrayBuffer: base64 => new Uint8Array(Buffer.from(base64, 'base64')).buffer,
+    },
     RNCWebViewModule: {},
     RNDocumentPicker: createModuleMock(['pick', 'releaseSecureAccess', 'writeDocuments']),
     RNKeychainManager: {
