@@ -3,7 +3,8 @@ import { createEmitter } from '../../dev/emitter';
 import { createScriptedTranslator } from '../../dev/scriptedTranslator';
 import type { Fold, LifecycleState } from '../../src/types/device';
 import type { Services } from '../../src/types/services';
-import type { AppShortcut, Files } from '../../src/types/sharing';
+import type { AppShortcut } from '../../src/types/sharing';
+import { createFakeFiles } from './fakeFiles';
 import { createFakePersistence, createFaultInjector, type FakeDisk } from './fakePersistence';
 import { createFakeWebEngine } from './fakeWebEngine';
 
@@ -21,30 +22,6 @@ function createFakeLifecycle() {
             states.emitValue(state);
         },
     };
-}
-
-function createFakeFiles() {
-    const temporaryFiles = new Map<string, string>();
-    const savedFiles = new Map<string, string | undefined>();
-    const files: Files = {
-        pickFile: async () => null,
-        async writeTemporaryFile(fileName, text) {
-            temporaryFiles.set(`/temporary/${fileName}`, text);
-            return `/temporary/${fileName}`;
-        },
-        async saveFile(filePath) {
-            savedFiles.set(filePath, temporaryFiles.get(filePath));
-            return true;
-        },
-        async deleteFile(filePath) {
-            temporaryFiles.delete(filePath);
-        },
-        deleteTemporaryFiles: async () => temporaryFiles.clear(),
-    };
-    function setPickedFile(name: string, text: string) {
-        files.pickFile = async () => ({ name, byteCount: Buffer.byteLength(text), readText: async () => text });
-    }
-    return Object.assign(files, { temporaryFiles, savedFiles, setPickedFile });
 }
 
 function createFakeIncomingLinks() {
@@ -121,7 +98,7 @@ export function createFakeServices(disk: FakeDisk) {
         appLifecycle: createFakeLifecycle(),
         connectivity: createEmitter<boolean>(),
         cryptography: nodeCryptography,
-        files: createFakeFiles(),
+        files: createFakeFiles(disk),
         foldMonitor: createEmitter<Fold | null>(),
         incomingLinks: createFakeIncomingLinks(),
         translator: createScriptedTranslator(),
