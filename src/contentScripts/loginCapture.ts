@@ -1,7 +1,7 @@
 import { postEvent } from './appBridge';
 import { findOwnerForm, isButton, readButtonLabel } from './loginDom';
 import { findLoginForm } from './loginFields';
-import { finishPolling, observeResponse, postSignal } from './loginOutcome';
+import { finishPolling, isRejectionShown, observeResponse, postSignal } from './loginOutcome';
 import { isSubmitLabel } from './loginSections';
 import { readSubmission } from './loginValues';
 import { isVisible } from './loginVisibility';
@@ -9,11 +9,14 @@ import { SIDE_ACTION_PATTERN } from './loginVocabulary';
 
 const PAGE_LINK_SELECTOR = 'a[href]:not([href=""], [href^="#"], [href^="javascript"])';
 
-/** The login field that was last typed into or filled. */
+/** The field that was last typed into or filled. */
 let editedInput: HTMLInputElement | null = null;
 
 /** True from the report of a submission until the attempt ends, so that a submission is reported once. */
 let isAttemptOpen = false;
+
+/** True once the values that the user last entered have been submitted. */
+let wasSubmitted = false;
 
 function endAttempt(): void {
     finishPolling();
@@ -32,12 +35,14 @@ function reportSubmission(isCertain: boolean): void {
         isAttemptOpen = true;
         postEvent(readSubmission(findLoginForm(editedInput), editedInput));
     }
+    wasSubmitted ||= isCertain;
     observeResponse(editedInput, isCertain, endAttempt);
 }
 
 export function markEdited(input: HTMLInputElement): void {
     endAttempt();
     editedInput = input;
+    wasSubmitted = false;
 }
 
 /** `formdata` is the only event of `form.submit()`, but a page that validates with `new FormData(form)` fires it too. */
@@ -63,11 +68,17 @@ export function captureClick(eventPath: EventTarget[]): void {
     const control = elements.find(element => isButton(element) || element.matches('a, input, label')) ?? elements[0];
     const label = readButtonLabel(control);
     const isField = !isButton(control) && control.matches('input, label');
+    const isCertain = (isButton(control) || control.matches('a')) && isSubmitLabel(label);
 
-    if (control.matches(PAGE_LINK_SELECTOR) || SIDE_ACTION_PATTERN.test(label)) {
+    // After a rejection, a click that closes the form must not look like a success.
+    if (
+        control.matches(PAGE_LINK_SELECTOR) ||
+        SIDE_ACTION_PATTERN.test(label) ||
+        (wasSubmitted && !isCertain && isRejectionShown(editedInput))
+    ) {
         endAttempt();
     } else if (!isField) {
-        reportSubmission((isButton(control) || control.matches('a')) && isSubmitLabel(label));
+        reportSubmission(isCertain);
     }
 }
 

@@ -1,9 +1,4 @@
-import type {
-    FocusedFieldRole,
-    LoginFieldFocusedMessage,
-    LoginFillReply,
-    PasswordConstraints,
-} from '../types/loginMessages';
+import type { LoginFieldFocusedMessage, LoginFillReply, PasswordConstraints } from '../types/loginMessages';
 import { postRequest } from './appBridge';
 import { markEdited } from './loginCapture';
 import { findLoginForm, listInputs, type LoginForm } from './loginFields';
@@ -58,9 +53,18 @@ function fillCode(inputs: HTMLInputElement[], code: string): void {
     inputs.forEach((input, index) => typeValue(input, inputs.length === 1 ? code : code.charAt(index)));
 }
 
+/** A masked field that was not read as a password can still be filled as one, in case that was wrong. */
+function findFillableForm(input: HTMLInputElement): LoginForm {
+    const form = findLoginForm(input);
+    if (input.type === 'password' && !form.fields.some(({ element }) => element === input)) {
+        form.fields.push({ element: input, role: 'currentPassword' });
+    }
+    return form;
+}
+
 /** The form is read again, since the page may have changed after the request. */
 function applyReply(focusedInput: HTMLInputElement, reply: LoginFillReply): void {
-    const form = findLoginForm(focusedInput);
+    const form = findFillableForm(focusedInput);
     if (reply.type === 'fillOneTimeCode') {
         fillCode(form.codeInputs, reply.code);
         return;
@@ -87,16 +91,21 @@ function readPasswordConstraints(input: HTMLInputElement): PasswordConstraints {
     };
 }
 
-/** Tells the app that `input` has focus, and fills its form if the app replies. */
-export async function requestFill(input: HTMLInputElement, role: FocusedFieldRole, form: LoginForm): Promise<void> {
+/** Tells the app that `input` has focus, and fills its form if the app replies. Returns false for an unrelated input. */
+export function requestFill(input: HTMLInputElement): boolean {
+    const form = findFillableForm(input);
+    const role = form.fields.find(({ element }) => element === input)?.role ?? null;
+    const acceptsCode = form.codeInputs.length > 0;
+    if (!role && !acceptsCode) {
+        return false;
+    }
     const [generatedInput = input] = listGeneratedPasswordInputs(form, input);
-    const reply = await postRequest<LoginFieldFocusedMessage>({
+    postRequest<LoginFieldFocusedMessage>({
         type: 'loginFieldFocused',
         role,
+        acceptsCode,
         username: readUsername(form, input),
         constraints: readPasswordConstraints(generatedInput),
-    });
-    if (reply) {
-        applyReply(input, JSON.parse(reply));
-    }
+    }).then(reply => reply && applyReply(input, JSON.parse(reply)));
+    return true;
 }

@@ -1,6 +1,5 @@
 import { captureClick, captureEnterKey, captureFormEvent, capturePageUnload, markEdited } from './loginCapture';
 import { isTextInput } from './loginDom';
-import { findLoginForm } from './loginFields';
 import { requestFill } from './loginFill';
 import { observePasswordReveals } from './loginInputKinds';
 import { observeNewDocument, postSignal } from './loginOutcome';
@@ -8,40 +7,26 @@ import { recordEditStart, recordValue } from './loginValues';
 
 type EventHandler = (target: EventTarget, event: Event) => void;
 
-/** The login field or one-time-code field that has focus, if any. */
-let focusedField: { input: HTMLInputElement; isCode: boolean } | null = null;
+/** The focused field that can be filled, if any. */
+let focusedInput: HTMLInputElement | null = null;
 
 /** An event in a shadow tree can reach both the window's listener and the shadow root's. */
 const handledEvents = new WeakSet<Event>();
 
 function handleFocus(target: EventTarget): void {
-    focusedField = null;
-    if (!isTextInput(target)) {
-        return;
-    }
-    const form = findLoginForm(target);
-    const loginRole = form.fields.find(({ element }) => element === target)?.role;
-    const role = form.codeInputs.includes(target) ? 'oneTimeCode' : loginRole;
-    if (role) {
-        focusedField = { input: target, isCode: role === 'oneTimeCode' };
-        requestFill(target, role, form);
-    }
+    focusedInput = isTextInput(target) && requestFill(target) ? target : null;
 }
 
 function reportBlur(): void {
-    if (focusedField) {
-        focusedField = null;
+    if (focusedInput) {
+        focusedInput = null;
         postSignal('loginFieldBlurred');
     }
 }
 
-function isFocusedLoginField(target: EventTarget): boolean {
-    return target === focusedField?.input && !focusedField.isCode;
-}
-
 function handleInput(input: HTMLInputElement): void {
     recordValue(input);
-    if (isFocusedLoginField(input)) {
+    if (input === focusedInput) {
         markEdited(input);
     }
 }
@@ -55,13 +40,13 @@ const HANDLER_BY_EVENT_TYPE: Record<string, EventHandler> = {
             .forEach(addListeners);
         handleFocus(target);
     },
-    focusout: target => target === focusedField?.input && reportBlur(),
+    focusout: target => target === focusedInput && reportBlur(),
     // A reply uses up its request, so a tap on the field that already has focus sends another.
-    pointerdown: target => target === focusedField?.input && handleFocus(target),
+    pointerdown: target => target === focusedInput && handleFocus(target),
     beforeinput: target => isTextInput(target) && recordEditStart(target),
     input: target => isTextInput(target) && handleInput(target),
     keydown: (target, event) =>
-        isFocusedLoginField(target) && (event as KeyboardEvent).key === 'Enter' && captureEnterKey(),
+        target === focusedInput && (event as KeyboardEvent).key === 'Enter' && captureEnterKey(),
     click: (_target, event) => captureClick(event.composedPath()),
     submit: captureFormEvent,
     formdata: captureFormEvent,

@@ -23,13 +23,10 @@ const ERROR_TIMEOUT_MS = 2_000;
 /** How long a site has to answer a submission without loading a document. */
 const RESPONSE_TIMEOUT_MS = 30_000;
 
-interface Poll {
-    postReport: () => void;
-    intervalId: ReturnType<typeof setInterval>;
-    timeoutId: ReturnType<typeof setTimeout>;
-}
+let pollTimer: ReturnType<typeof setInterval> | undefined;
 
-let activePoll: Poll | null = null;
+/** Posts the page's forms if they have changed. Null while nothing is observed. */
+let postReport: (() => void) | null = null;
 
 function isPasswordError(element: Element): boolean {
     return (
@@ -66,31 +63,30 @@ function pollReports(
 ): void {
     const startTime = Date.now();
     let previousJson = '';
-    const postReport = (): void => {
+    postReport = () => {
         const report = readReport(Date.now() - startTime);
-        if (report && JSON.stringify(report) !== previousJson) {
-            previousJson = JSON.stringify(report);
+        const json = JSON.stringify(report);
+        if (report && json !== previousJson) {
+            previousJson = json;
             postEvent(report);
         }
     };
-    cancelPolling();
-    activePoll = {
-        postReport,
-        intervalId: setInterval(postReport, POLL_INTERVAL_MS),
-        timeoutId: setTimeout(onTimeout, timeoutMs),
-    };
-}
-
-function cancelPolling(): void {
-    clearInterval(activePoll?.intervalId);
-    clearTimeout(activePoll?.timeoutId);
-    activePoll = null;
+    clearInterval(pollTimer);
+    pollTimer = setInterval(
+        () => (Date.now() - startTime < timeoutMs ? postReport?.() : onTimeout()),
+        POLL_INTERVAL_MS,
+    );
 }
 
 /** Reports one last time, since the user can act before the next poll. */
 export function finishPolling(): void {
-    activePoll?.postReport();
-    cancelPolling();
+    clearInterval(pollTimer);
+    postReport?.();
+    postReport = null;
+}
+
+export function isRejectionShown(input: HTMLInputElement): boolean {
+    return !input.value || readShownForms(input).hasPasswordError;
 }
 
 export function postSignal(type: LoginSignalMessage['type']): void {

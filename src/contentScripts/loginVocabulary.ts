@@ -33,11 +33,11 @@ export const UNRELATED_FIELD_PATTERN =
 /** Unlike the fields above, a "customer code" can be a username, but only next to a password. */
 export const CODE_PATTERN = /code|token|\bpin\b|código|код|验证码/;
 
-export const ONE_TIME_CODE_PATTERN = /\b(t?otp|[mt]?fa)\b|one time|(two|second) (factor|step)|authenticator/;
+export const ONE_TIME_CODE_PATTERN = /\b(t?otp|[mt]fa)\b|one time|(two|second) (factor|step)|authenticator/;
 
 /** Codes that no authenticator computes. */
 export const OTHER_CODE_PATTERN =
-    /promo|coupon|discount|gift|voucher|referr|invit|zip|post|country|area|captcha|\b(cvv|cvc|cc|card)\b|recovery|backup|scratch|search/;
+    /promo|coupon|discount|gift|voucher|referr|invit|zip|post|country|area|captcha|\b(cvv|cvc|cc|card)\b|recovery|backup|search/;
 
 export const SIGN_IN_PATTERN =
     /\b(log|sign)(g?ing)? ?(in|on)(to)?\b|login|logon|signin|anmelden|einloggen|inloggen|logga in|connexion|connecter|inicia\w* sesi|entrar|ingresar|acce(der|di)|acessar|zaloguj|p[rř]ihl|giriş|войти|вход|登录|登入|ログイン|로그인/;

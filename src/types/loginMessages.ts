@@ -1,7 +1,5 @@
 export type LoginFieldRole = 'username' | 'currentPassword' | 'newPassword';
 
-export type FocusedFieldRole = LoginFieldRole | 'oneTimeCode';
-
 /** What a field declares about the passwords that it accepts. */
 export interface PasswordConstraints {
     minLength: number | null;
@@ -21,7 +19,9 @@ export interface PatternLimits {
 /** A request: the app may answer it with a `LoginFillReply` after a tap in its own UI. */
 export interface LoginFieldFocusedMessage {
     type: 'loginFieldFocused';
-    role: FocusedFieldRole;
+    /** Null for a field that takes only a one-time code. */
+    role: LoginFieldRole | null;
+    acceptsCode: boolean;
     /** The value of the form's username field, or empty. */
     username: string;
     constraints: PasswordConstraints;

@@ -1,4 +1,4 @@
-import type { FocusedFieldRole, PasswordConstraints } from './loginMessages';
+import type { LoginFieldFocusedMessage } from './loginMessages';
 
 /** A frame or a server that takes a login. The engine reported `origin`. */
 export interface LoginTarget {
@@ -8,12 +8,11 @@ export interface LoginTarget {
 }
 
 /** A focused field that awaits a reply. */
-export interface FillRequest extends LoginTarget {
+export interface FillRequest
+    extends LoginTarget, Pick<LoginFieldFocusedMessage, 'role' | 'acceptsCode' | 'constraints'> {
     messageId: string;
     /** True for a frame of another site than the page's. */
     isCrossSite: boolean;
-    role: FocusedFieldRole;
-    constraints: PasswordConstraints;
 }
 
 export interface AccountChoice {

@@ -66,6 +66,14 @@ test.describe('a saved login', () => {
         expect(await readInputValues(page)).toEqual(['pw-1', '', '']);
     });
 
+    test('goes into a focused masked field that was not read as a password', async ({ page, logins }) => {
+        await logins.loadHtml('<input type="password" name="passcode">');
+
+        await logins.fillFirstLogin(page.locator('input'));
+
+        expect(await readInputValues(page)).toEqual(['pw-1']);
+    });
+
     test('goes into a frame of its site', async ({ page, logins }) => {
         await logins.serveHtml('**/frame', FIELDS);
         await logins.loadHtml('<iframe src="https://login.site.test/frame"></iframe>');

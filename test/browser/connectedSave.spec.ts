@@ -132,6 +132,22 @@ test.describe('a rejected sign-in brings no offer', () => {
         });
     }
 
+    const LATER_CONTROLS = {
+        'dismisses the form': '<p id="other" onclick="document.forms[0].remove()">×</p>',
+        'switches to the sign-up': `<button id="other" onclick="document.forms[0].lastChild.innerText = 'Join'">Join</button>`,
+    };
+    for (const [action, html] of Object.entries(LATER_CONTROLS)) {
+        test(`when the user then ${action}`, async ({ page, logins }) => {
+            await logins.loadHtml(`<form onsubmit="error.hidden = false; return false">${FIELDS}</form>
+                <p id="error" hidden>Wrong password</p>${html}`);
+            await submitValues(page, 'ada', 'typo');
+
+            await page.locator('#other').click();
+
+            expect(await logins.listFinalOffers()).toEqual([]);
+        });
+    }
+
     test('when the user then follows a link', async ({ page, logins }) => {
         await logins.loadHtml(`<form onsubmit="return false">${FIELDS}</form><a href="/news">News</a>`);
         await submitValues(page, 'ada', 'typo');

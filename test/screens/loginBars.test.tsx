@@ -92,7 +92,7 @@ describe('the save bar', () => {
     it('stays beside a code field that Atoll has no code for', async () => {
         const { frame } = await renderOffer();
 
-        await runAndSettle(() => frame.focusField({ role: 'oneTimeCode' }));
+        await runAndSettle(() => frame.focusField({ role: null, acceptsCode: true }));
 
         expect(screen.getByText(QUESTION)).toBeOnTheScreen();
     });
@@ -127,7 +127,7 @@ describe('the fill bar', () => {
 
     it('fills a one-time code', async () => {
         const { frame } = await renderLoginPage([{ ...ADA, totpUri: parseTotpSecret('JBSWY3DPEHPK3PXP') }]);
-        await runAndSettle(() => frame.focusField({ role: 'oneTimeCode' }));
+        await runAndSettle(() => frame.focusField({ role: null, acceptsCode: true }));
 
         await pressControl('Fill Code for ada');
 

@@ -16,8 +16,8 @@ export function LoginBars(): ReactNode {
     if (!fillRequest) {
         return saveBar;
     }
-    if (fillRequest.role === 'oneTimeCode') {
-        return <FillCodeBar request={fillRequest} fallback={saveBar} />;
-    }
-    return <FillBar key={`${fillRequest.pageId} ${fillRequest.origin}`} request={fillRequest} />;
+    const fillBar = fillRequest.role && (
+        <FillBar key={`${fillRequest.pageId} ${fillRequest.origin}`} request={fillRequest} />
+    );
+    return fillRequest.acceptsCode ? <FillCodeBar request={fillRequest} fallback={saveBar || fillBar} /> : fillBar;
 }

@@ -43,7 +43,7 @@ function getEligibleOrigin(state: RootState, { page, origin }: ScriptMessageSend
 }
 
 function receiveFocus(
-    { role, username, constraints }: LoginFieldFocusedMessage,
+    { role, acceptsCode, username, constraints }: LoginFieldFocusedMessage,
     sender: ScriptMessageSender,
 ): AppThunk {
     const { page, messageId, isMainFrame } = sender;
@@ -65,6 +65,7 @@ function receiveFocus(
                 origin,
                 isCrossSite,
                 role,
+                acceptsCode,
                 constraints,
             }),
         );

@@ -24,7 +24,8 @@ const formSchema = v.object({
 
 export const focusSchema: v.GenericSchema<unknown, LoginFieldFocusedMessage> = v.object({
     type: v.literal('loginFieldFocused'),
-    role: v.picklist(['username', 'currentPassword', 'newPassword', 'oneTimeCode']),
+    role: v.nullable(v.picklist(['username', 'currentPassword', 'newPassword'])),
+    acceptsCode: v.boolean(),
     username: usernameSchema,
     constraints: v.object({
         minLength: lengthSchema,

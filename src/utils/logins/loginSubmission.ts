@@ -94,12 +94,14 @@ export function decideSubmission(submission: LoginSubmission, candidates: Compar
 /** A site rejects a form by showing it again. A password change usually stays either way, so that takes an error too. */
 export function isFormRejected(
     submitted: LoginFormSummary,
-    { forms, hasPasswordError }: LoginFormsShownMessage,
+    { forms, hasPasswordError, isNewDocument }: LoginFormsShownMessage,
 ): boolean {
     // A sign-in form with no username and another password field is the next step.
     const isShownAgain = forms.some(
         ({ kind, hasUsernameField, passwordFieldName }) =>
             kind === submitted.kind && (hasUsernameField || passwordFieldName === submitted.passwordFieldName),
     );
-    return isShownAgain && (submitted.kind !== 'passwordChange' || hasPasswordError);
+    // A "Create account" tab reads like a submit button, but only swaps the form.
+    const isSwapped = !isNewDocument && submitted.kind === 'signIn' && forms.some(({ kind }) => kind === 'signUp');
+    return isSwapped || (isShownAgain && (submitted.kind !== 'passwordChange' || hasPasswordError));
 }

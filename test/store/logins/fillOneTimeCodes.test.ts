@@ -6,7 +6,7 @@ import { ADA, BOB, openLoginPage, startOnLoginPage } from '../../fixtures/logins
 const LOGINS = [ADA, BOB].map(login => ({ ...login, totpUri: parseTotpSecret('JBSWY3DPEHPK3PXP') }));
 
 async function listCodeUsernames(app, frame) {
-    const logins = await app.dispatch(listCodeLogins(await frame.focusField({ role: 'oneTimeCode' })));
+    const logins = await app.dispatch(listCodeLogins(await frame.focusField({ role: null, acceptsCode: true })));
     return logins.map(login => login.username);
 }
 
@@ -30,11 +30,11 @@ describe('a one-time-code field', () => {
 
     it('gets no code from another Space', async () => {
         const { app, frame, loginIds } = await startOnLoginPage(LOGINS);
-        await app.dispatch(fillOneTimeCode(await frame.focusField({ role: 'oneTimeCode' }), loginIds[0]));
+        await app.dispatch(fillOneTimeCode(await frame.focusField({ role: null, acceptsCode: true }), loginIds[0]));
         expect(frame.listReplies()).toEqual([{ type: 'fillOneTimeCode', code: expect.stringMatching(/^\d{6}$/) }]);
 
         await addSpace(app, 'Work');
-        const workRequest = await (await openLoginPage(app)).focusField({ role: 'oneTimeCode' });
+        const workRequest = await (await openLoginPage(app)).focusField({ role: null, acceptsCode: true });
 
         await expect(app.dispatch(fillOneTimeCode(workRequest, loginIds[0]))).rejects.toThrow("can't be read");
     });
