@@ -6,18 +6,20 @@ import { FillBar } from './FillBar';
 import { FillCodeBar } from './FillCodeBar';
 import { SaveBar } from './SaveBar';
 
-/** One bar above the address bar. The offer to save waits while there is something to fill or the keyboard is open. */
+/** One bar above the address bar. Until the keyboard opens, saving comes first: a page can focus a field by itself. */
 export function LoginBars(): ReactNode {
     const saveOffer = useAppSelector(selectVisibleSaveOffer);
     const fillRequest = useAppSelector(selectVisibleFillRequest);
     const isKeyboardVisible = useKeyboardState(state => state.isVisible);
-    const saveBar = saveOffer && !isKeyboardVisible && <SaveBar offer={saveOffer} />;
 
+    if (saveOffer && !isKeyboardVisible) {
+        return <SaveBar offer={saveOffer} />;
+    }
     if (!fillRequest) {
-        return saveBar;
+        return null;
     }
     const fillBar = fillRequest.role && (
         <FillBar key={`${fillRequest.pageId} ${fillRequest.origin}`} request={fillRequest} />
     );
-    return fillRequest.acceptsCode ? <FillCodeBar request={fillRequest} fallback={saveBar || fillBar} /> : fillBar;
+    return fillRequest.acceptsCode ? <FillCodeBar request={fillRequest} fallback={fillBar} /> : fillBar;
 }
