@@ -38,12 +38,29 @@ export function showFileDialog(isMultiple: boolean): Promise<File[]> {
 
 async function pickFile(): Promise<PickedFile | null> {
     const [file] = await showFileDialog(false);
-    return file ? { name: file.name, byteCount: file.size, readText: () => file.text() } : null;
+    if (!file) {
+        return null;
+    }
+    return {
+        name: file.name,
+        byteCount: file.size,
+        readText: () => file.text(),
+        readBytes: async (offset, maxByteCount) =>
+            new Uint8Array(await file.slice(offset, offset + maxByteCount).arrayBuffer()),
+        close: async () => {},
+    };
 }
 
 export const files: Files = {
     pickFile,
     writeTemporaryFile: async (fileName, text) => addTemporaryFile(new File([text], fileName)),
+    async appendBytes(filePath, bytes) {
+        const file = temporaryFileByPath.get(filePath);
+        if (!file) {
+            throw new Error(`No temporary file has filePath=${filePath}`);
+        }
+        temporaryFileByPath.set(filePath, new File([file, bytes.slice()], file.name));
+    },
     saveFile: filePath => downloadFile(filePath).then(() => true),
     async deleteFile(filePath) {
         temporaryFileByPath.delete(filePath);

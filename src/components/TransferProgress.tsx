@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/tokens';
+import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { ProgressMeter } from './ProgressMeter';
 
@@ -8,16 +9,18 @@ interface TransferProgressProps {
     label: string;
     /** From 0 to 1. */
     progress: number;
+    onCancel?: () => void;
 }
 
 /** The content of a screen while an import or export runs. */
-export function TransferProgress({ label, progress }: TransferProgressProps): ReactNode {
+export function TransferProgress({ label, progress, onCancel }: TransferProgressProps): ReactNode {
     return (
         <View style={styles.container}>
             <AppText variant="heading" isCentered>
                 {label}
             </AppText>
             <ProgressMeter label={label} progress={progress} />
+            {onCancel && <ActionButton label="Cancel" variant="secondary" onPress={onCancel} />}
         </View>
     );
 }

@@ -1,6 +1,7 @@
 import { errorCodes, isErrorWithCode, pick, releaseSecureAccess, saveDocuments } from '@react-native-documents/picker';
 import { FileSystem, Util } from 'react-native-file-access';
-import type { Files } from '../types/sharing';
+import { fromByteArray, toByteArray } from 'react-native-quick-base64';
+import type { Files, PickedFile } from '../types/sharing';
 import { createTemporaryPath, toFileUri } from './filePaths';
 import NativePrivacy from './specs/NativePrivacy';
 
@@ -11,6 +12,25 @@ function ignoreCancellation(error: unknown): null {
     throw error;
 }
 
+function createPickedFile(uri: string, name: string, byteCount: number): PickedFile {
+    async function close(): Promise<void> {
+        await releaseSecureAccess([uri]);
+    }
+    return {
+        name,
+        byteCount,
+        readText: () => FileSystem.readFile(uri).finally(close),
+        async readBytes(offset, maxByteCount) {
+            // On Android, readFileChunk cannot return fewer bytes than `length`.
+            const length = Math.min(maxByteCount, byteCount - offset);
+            return length > 0
+                ? toByteArray(await FileSystem.readFileChunk(uri, offset, length, 'base64'))
+                : new Uint8Array();
+        },
+        close,
+    };
+}
+
 export const files: Files = {
     async pickFile() {
         // Open mode reads the file in place. Import mode would leave a copy of a password file in the iOS sandbox.
@@ -19,11 +39,7 @@ export const files: Files = {
             return null;
         }
         const [{ uri, name, size }] = documents;
-        return {
-            name: name ?? Util.basename(uri),
-            byteCount: size ?? (await FileSystem.stat(uri)).size,
-            readText: () => FileSystem.readFile(uri).finally(() => releaseSecureAccess([uri])),
-        };
+        return createPickedFile(uri, name ?? Util.basename(uri), size ?? (await FileSystem.stat(uri)).size);
     },
     async writeTemporaryFile(fileName, text) {
         const filePath = await createTemporaryPath(fileName);
@@ -36,6 +52,7 @@ export const files: Files = {
         }
         return filePath;
     },
+    appendBytes: (filePath, bytes) => FileSystem.appendFile(filePath, fromByteArray(bytes), 'base64'),
     async saveFile(filePath, mimeType) {
         const documents = await saveDocuments({
             sourceUris: [toFileUri(filePath)],

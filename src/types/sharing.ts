@@ -19,8 +19,12 @@ export interface Clipboard {
 export interface PickedFile {
     name: string;
     byteCount: number;
-    /** Reads the file as UTF-8. Check `byteCount` first. */
+    /** Reads the file as UTF-8, and closes it. Check `byteCount` first. */
     readText(): Promise<string>;
+    /** Reads `maxByteCount` bytes from `offset`, or fewer if the file ends first. Call `close` after the last read. */
+    readBytes(offset: number, maxByteCount: number): Promise<Uint8Array>;
+    /** Gives up the access that the picker granted. Resolves even if the file is closed already. */
+    close(): Promise<void>;
 }
 
 export interface Files {
@@ -28,6 +32,8 @@ export interface Files {
     pickFile(): Promise<PickedFile | null>;
     /** Writes `text` as UTF-8 to a new temporary file named `fileName`, and resolves its path. */
     writeTemporaryFile(fileName: string, text: string): Promise<string>;
+    /** Appends to a file that `writeTemporaryFile` has created. */
+    appendBytes(filePath: string, bytes: Uint8Array): Promise<void>;
     /** Shows the system's save sheet. Resolves true once the copy is complete, or false if the user cancels. */
     saveFile(filePath: string, mimeType: string): Promise<boolean>;
     deleteFile(filePath: string): Promise<void>;

@@ -39,6 +39,33 @@ describe('pickFile', () => {
     });
 });
 
+describe('readBytes', () => {
+    beforeEach(() => RNDocumentPicker.pick.mockResolvedValue([PICKED_DOCUMENT]));
+
+    it('requests only the bytes before the end of the file', async () => {
+        FileAccess.readFileChunk.mockResolvedValue('AP8B');
+        const file = await files.pickFile();
+
+        await expect(file.readBytes(1, 100)).resolves.toEqual(Uint8Array.of(0, 255, 1));
+
+        expect(FileAccess.readFileChunk).toHaveBeenCalledWith(PICKED_DOCUMENT.uri, 1, 3, 'base64');
+    });
+
+    it('resolves no bytes after the end of the file', async () => {
+        const file = await files.pickFile();
+
+        await expect(file.readBytes(5, 100)).resolves.toHaveLength(0);
+    });
+});
+
+describe('appendBytes', () => {
+    it('appends a view without the rest of its buffer', async () => {
+        await files.appendBytes('/cache/a.bin', Uint8Array.of(9, 0, 255, 1, 9).subarray(1, 4));
+
+        expect(FileAccess.appendFile).toHaveBeenCalledWith('/cache/a.bin', 'AP8B', 'base64');
+    });
+});
+
 describe('writeTemporaryFile', () => {
     it('keeps a fileName with path separators inside the temporary directory', async () => {
         await expect(files.writeTemporaryFile('a/../../b.csv', '')).resolves.toMatch(
