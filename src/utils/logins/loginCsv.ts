@@ -34,7 +34,7 @@ export function readCsvRecords({ headers, rows, columnCount }: CsvTable, roles: 
         const [password = ''] = listCells('password');
         const extraCells = cells.slice(columnCount).filter(hasContent);
         const isCustomValue = (cell = ''): boolean =>
-            hasContent(cell) && ![username, password].some(value => `,${cell}`.endsWith(`,${value}`));
+            hasContent(cell) && ![username, password].some(value => value && `,${cell}`.endsWith(`,${value}`));
         return {
             rowNumber,
             title: listCells('title').at(0) ?? '',

@@ -9,8 +9,8 @@ export interface ColumnDetection {
     isUncertain: boolean;
 }
 
-/** At most one column has each of these. */
-const SINGLE_COLUMN_ROLES: ColumnRole[] = ['url', 'username', 'password', 'totp'];
+/** A row has one value for each of these, so columns can share one only if they never disagree. */
+const SINGLE_VALUE_ROLES: ColumnRole[] = ['url', 'username', 'password', 'totp'];
 
 const SAMPLE_ROW_COUNT = 10;
 
@@ -21,7 +21,7 @@ export function findColumnIndexes(roles: readonly ColumnRole[], ...matchedRoles:
 /** Gives a column `newRole`, and takes it from any other column that cannot share it. */
 export function assignColumnRole(roles: readonly ColumnRole[], columnIndex: number, newRole: ColumnRole): ColumnRole[] {
     const displacedRole = newRole === 'username' ? 'secondUsername' : 'ignored';
-    const newRoles = roles.map(role => (role === newRole && SINGLE_COLUMN_ROLES.includes(role) ? displacedRole : role));
+    const newRoles = roles.map(role => (role === newRole && SINGLE_VALUE_ROLES.includes(role) ? displacedRole : role));
     newRoles[columnIndex] = newRole;
     return newRoles;
 }
@@ -57,13 +57,14 @@ export function detectColumns(table: CsvTable): ColumnDetection {
     }
     let roles = headers.map(classifyHeader);
     let isAmbiguous = false;
-    for (const role of SINGLE_COLUMN_ROLES) {
+    for (const role of SINGLE_VALUE_ROLES) {
         // The least qualified header is the likeliest: "Password" before "Old Password".
         const candidateIndexes = findColumnIndexes(roles, role)
             .sort((first, second) => headers[first].length - headers[second].length)
             .concat(role === 'username' ? findColumnIndexes(roles, 'secondUsername') : []);
-        if (candidateIndexes.length > 0) {
-            isAmbiguous ||= doColumnsDisagree(table, candidateIndexes);
+        const isContested = doColumnsDisagree(table, candidateIndexes);
+        isAmbiguous ||= isContested;
+        if (isContested || (candidateIndexes.length > 0 && !roles.includes(role))) {
             roles = assignColumnRole(roles, candidateIndexes[0], role);
         }
     }

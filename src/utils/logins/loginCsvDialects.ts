@@ -38,7 +38,9 @@ export function isFieldValueHeader(cells: readonly string[]): boolean {
 }
 
 /** A label that repeats within a row gets a number. */
-function readFieldValues([title, ...cells]: string[]): Map<string, string> {
+function readFieldValues([title, ...paddedCells]: string[]): Map<string, string> {
+    // A spreadsheet pads short rows with empty cells.
+    const cells = paddedCells.slice(0, paddedCells.map(Boolean).lastIndexOf(true) + 1);
     const valuesByLabel = new Map([
         ['Title', title],
         ['Note', cells.length % 2 === 1 ? cells[cells.length - 1] : ''],

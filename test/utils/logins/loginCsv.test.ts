@@ -122,7 +122,7 @@ describe('reading a CSV file', () => {
     it("reads Enpass's pairs of label and value in any order", async () => {
         const logins = await parseLogins(`"Title","Field","Value","Field","Value",.........,"Note"
 "Mail","Username","ada","Password","pw-1","URL","${ADA.origin}",""
-"Shop","URL","shop.org","Email","bob@shop.org","Password","pw-2","A note"`);
+"Shop","Website","shop.org","Email","bob@shop.org","Password","pw-2","A note",""`);
 
         expect(logins).toMatchObject([ADA, { username: 'bob@shop.org', password: 'pw-2', note: 'A note' }]);
     });
