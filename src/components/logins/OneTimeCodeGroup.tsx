@@ -43,6 +43,7 @@ function OneTimeCodeRow({ login, onEdit }: OneTimeCodeProps): ReactNode {
             await runAction(() => dispatch(editLogin(spaceId, id, { origin, username, password: '', totpUri: '' })));
         }
     };
+    const removeAction = <IconAction icon={Trash} size={20} label="Remove one-time code" onPress={askToRemove} />;
 
     if (code === undefined) {
         return <DetailRow isMonospace label={LABEL} value="…" caption=" " />;
@@ -53,7 +54,7 @@ function OneTimeCodeRow({ login, onEdit }: OneTimeCodeProps): ReactNode {
                 icon={TriangleAlert}
                 title="The one-time code can't be read"
                 description="Import it, or enter its setup key again."
-                kind="link"
+                trailing={removeAction}
                 onPress={onEdit}
             />
         );
@@ -64,7 +65,7 @@ function OneTimeCodeRow({ login, onEdit }: OneTimeCodeProps): ReactNode {
             label={LABEL}
             value={formatOneTimeCode(code)}
             caption={`${formatCount(remainingSeconds, 'second')} left`}>
-            <IconAction icon={Trash} size={20} label="Remove one-time code" onPress={askToRemove} />
+            {removeAction}
             <IconAction icon={Copy} size={20} label="Copy one-time code" onPress={() => copySecret(code, 'Code')} />
         </DetailRow>
     );
