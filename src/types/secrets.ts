@@ -1,4 +1,7 @@
-import type { SecretStore } from './persistence';
+import type { DatabaseQuarantine, SecretStore, SqlConnection } from './persistence';
+
+/** The connection to the database of ciphertexts. */
+export type SecretSqlConnection = SqlConnection & Pick<DatabaseQuarantine, 'quarantineDatabase'>;
 
 /** The platform keystore. Its items never move to another device, and on iOS they outlive the app. */
 export interface Keystore extends SecretStore {
@@ -24,6 +27,9 @@ export interface SecretStoreMaintenance {
     /** Lists every encrypted secret, readable or not. */
     listSecretRefs(): Promise<string[]>;
     readKeyStatus(): Promise<KeyStatus>;
-    /** Encrypts later secrets under a new key. The old key and its ciphertexts stay, in case it becomes readable. */
+    /**
+     * Encrypts later secrets under a new key. The old key and its ciphertexts stay, in case it becomes readable. A
+     * database that is too damaged to list its keys is set aside.
+     */
     addKey(): Promise<void>;
 }

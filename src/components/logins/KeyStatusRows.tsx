@@ -41,7 +41,7 @@ function KeyErrorGroup({ spaceId }: KeyStatusRowsProps): ReactNode {
             <ItemRow
                 icon={TriangleAlert}
                 title="Passwords can't be read or saved"
-                description="Your device isn't giving Atoll their key. Nothing has been deleted. If this continues, restart the device."
+                description="Atoll can't get their key. Nothing has been deleted. If this continues, restart the device."
             />
             <ItemRow icon={RotateCcw} title="Try Again" onPress={() => dispatch(loginsChanged())} />
             <ItemRow icon={KeyRound} title="Use a New Key" onPress={askToAddKey} />

@@ -3,8 +3,8 @@ import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
 import { validate as isUuid } from 'uuid';
 import { NONCE_BYTE_COUNT } from '../../constants/cryptography';
 import type { Cryptography } from '../../types/cryptography';
-import type { SecretStore, SqlConnection } from '../../types/persistence';
-import type { Keystore, SecretStoreMaintenance } from '../../types/secrets';
+import type { SecretStore } from '../../types/persistence';
+import type { Keystore, SecretSqlConnection, SecretStoreMaintenance } from '../../types/secrets';
 import { logError } from '../../utils/log';
 import { createSerialQueue } from '../../utils/serialQueue';
 import { createKeyManager, KEY_REF_PREFIX } from './keyManager';
@@ -22,7 +22,7 @@ function isLegacySecretRef(secretRef: string): boolean {
 
 /** Keeps secrets as ciphertexts in the database of `sqlConnection`, under a key that is in `keystore`. */
 export function createSecretServices(
-    sqlConnection: SqlConnection,
+    sqlConnection: SecretSqlConnection,
     keystore: Keystore,
     cryptography: Cryptography,
 ): SecretServices {
@@ -54,14 +54,20 @@ export function createSecretServices(
         return row ? decryptSecret(row) : null;
     }
 
-    /** The item is deleted only after its ciphertext has been stored and read back. An existing row is newer. */
+    /** The item is deleted only after its ciphertext has been verified and stored. An existing row is newer. */
     async function migrateItem(secretRef: string): Promise<void> {
         const secret = await keystore.readSecret(secretRef);
-        if (secret !== null) {
-            await database.writeSecretRow(await encryptSecret(secretRef, secret), 'ignore');
-            await readEncryptedSecret(secretRef);
-            await keystore.deleteSecret(secretRef);
+        if (secret === null) {
+            return;
         }
+        const row = await encryptSecret(secretRef, secret);
+        if ((await decryptSecret(row)) !== secret) {
+            throw new Error(`The ciphertext for secretRef=${secretRef} does not decrypt to its secret`);
+        }
+        await database.writeSecretRow(row, 'ignore');
+        // Rejects if an existing row is unreadable, in which case the item is still the only usable copy.
+        await readEncryptedSecret(secretRef);
+        await keystore.deleteSecret(secretRef);
     }
 
     async function migrateKeystoreItems(): Promise<void> {
@@ -100,7 +106,10 @@ export function createSecretServices(
                 return (await Promise.all(keyRefs.map(database.listSecretRefs))).flat();
             },
             readKeyStatus: keyManager.readKeyStatus,
-            addKey: keyManager.addKey,
+            async addKey() {
+                await database.replaceIfCorrupt();
+                await keyManager.addKey();
+            },
         },
     };
 }

@@ -1,5 +1,7 @@
 // Ciphertexts have a file of their own, so that damage to the main database, or its replacement, cannot reach them.
-import type { SqlConnection, SqlValue } from '../../types/persistence';
+import type { SqlValue } from '../../types/persistence';
+import type { SecretSqlConnection } from '../../types/secrets';
+import { isCorruptionError } from '../../utils/sqliteErrors';
 
 export const SECRET_DATABASE_FILE_NAME = 'secrets.sqlite';
 
@@ -23,6 +25,8 @@ export interface SecretDatabase {
     addKeyRef(keyRef: string): Promise<void>;
     isNewInstallation(): Promise<boolean>;
     markNewInstallation(): Promise<void>;
+    /** Sets the file aside, and starts an empty one, if it is too damaged to list its keys. */
+    replaceIfCorrupt(): Promise<void>;
 }
 
 /** Each statement is idempotent, so an interrupted setup is simply repeated. */
@@ -44,7 +48,7 @@ const SETUP_STATEMENTS = [
 const NEW_INSTALLATION_FLAG = 'isNewInstallation';
 
 /** Opens the file on first use, and tries again after a failure. */
-export function createSecretDatabase(sqlConnection: SqlConnection): SecretDatabase {
+export function createSecretDatabase(sqlConnection: SecretSqlConnection): SecretDatabase {
     let isSetUp = false;
 
     async function runQuery<Row>(sql: string, ...parameters: SqlValue[]): Promise<Row[]> {
@@ -86,6 +90,17 @@ export function createSecretDatabase(sqlConnection: SqlConnection): SecretDataba
         },
         async isNewInstallation() {
             return (await runQuery('select name from flags where name = ?', NEW_INSTALLATION_FLAG)).length > 0;
+        },
+        async replaceIfCorrupt() {
+            try {
+                await runQuery('select keyRef from encryptionKeys');
+            } catch (error) {
+                if (!isCorruptionError(error)) {
+                    throw error;
+                }
+                await sqlConnection.quarantineDatabase();
+                isSetUp = false;
+            }
         },
         async markNewInstallation() {
             await runQuery('insert or ignore into flags values (?)', NEW_INSTALLATION_FLAG);

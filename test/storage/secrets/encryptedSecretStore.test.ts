@@ -1,4 +1,4 @@
-import { existsSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { importLogins } from '../../../src/store/logins/importThunks';
 import { addLogin, deleteLogins } from '../../../src/store/logins/manageThunks';
@@ -186,6 +186,21 @@ describe('when reading the key fails', () => {
         await app.dispatch(addLogin(spaceId, BOB));
 
         expect(await readPasswords(await restartTestApp(app), spaceId)).toEqual([ADA.password, BOB.password]);
+    });
+});
+
+describe('when the database of ciphertexts is damaged', () => {
+    it('saves again after the user adds a key, and keeps the damaged file', async () => {
+        captureWarnings();
+        const disk = createRelease1Disk();
+        writeFileSync(getSecretDatabasePath(disk), 'not a database');
+        const app = await startEncryptedApp(disk);
+
+        await app.services.secretStoreMaintenance.addKey();
+        await app.services.secretStore.writeSecret('ref', 'secret');
+
+        expect(await app.services.secretStore.readSecret('ref')).toBe('secret');
+        expect(readFileSync(`${getSecretDatabasePath(disk)}.damaged`, 'utf8')).toBe('not a database');
     });
 });
 
