@@ -50,6 +50,7 @@ export interface EngineCommands extends Omit<WebEngine, PreviewMemberName> {
 
 export interface SecretCommands extends Keystore {
     executeSecretSql: SqlConnection['executeSql'];
+    quarantineSecretDatabase(): Promise<void>;
     runCryptography: CryptographyCommand;
 }
 

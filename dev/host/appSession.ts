@@ -42,6 +42,7 @@ export function startAppSession(
         deleteSecret: async secretRef => secrets.deleteValue(secretRef),
         listSecretRefs: async () => secrets.listKeys(),
         executeSecretSql: secretSqlConnection.executeSql,
+        quarantineSecretDatabase: createSqliteQuarantine(secretSqlConnection).quarantineDatabase,
         runCryptography,
     };
     let closePromise: Promise<void> | undefined;
