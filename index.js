@@ -6,14 +6,18 @@ import { name as appName } from './app.json';
 import { SYNC_SERVER_URL } from './src/constants/buildSettings';
 import { keystore } from './src/native/keystore';
 import { nativeServices } from './src/native/nativeServices';
-import { createSqlConnection } from './src/native/sqlConnection';
+import { createSecretSqlConnection } from './src/native/sqlConnection';
 import { createSecretServices } from './src/storage/secrets/encryptedSecretStore';
 import { SECRET_DATABASE_FILE_NAME } from './src/storage/secrets/secretDatabase';
 import { createHttpSyncClient } from './src/sync/httpSyncClient';
 
 const services = {
     ...nativeServices,
-    ...createSecretServices(createSqlConnection(SECRET_DATABASE_FILE_NAME), keystore, nativeServices.cryptography),
+    ...createSecretServices(
+        createSecretSqlConnection(SECRET_DATABASE_FILE_NAME),
+        keystore,
+        nativeServices.cryptography,
+    ),
     syncClient: SYNC_SERVER_URL ? createHttpSyncClient(SYNC_SERVER_URL) : null,
 };
 

@@ -45,7 +45,11 @@ function copyText(text: string): void {
 
 export const previewServices: Services = {
     ...createDevSyncServices(),
-    ...createSecretServices({ executeSql: bindQuery('executeSecretSql') }, keystore, cryptography),
+    ...createSecretServices(
+        { executeSql: bindQuery('executeSecretSql'), quarantineDatabase: bindQuery('quarantineSecretDatabase') },
+        keystore,
+        cryptography,
+    ),
     appLifecycle,
     clipboard: { copyText, copySecret: copyText },
     connectivity,
