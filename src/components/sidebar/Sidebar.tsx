@@ -28,13 +28,13 @@ export function Sidebar({ controls, showsNotices = false }: SidebarProps): React
     const scopeHeader = isPrivate ? <PrivateHeader /> : <SpaceHeader />;
     return (
         <SidebarSurface>
-            <SpaceStrip />
             {isMultiSelecting ? <MultiSelectHeader /> : scopeHeader}
             <View style={styles.body}>
                 <SidebarList key={isPrivate ? 'private' : spaceId} />
                 <PaletteContext value={neutralPalette}>{showsNotices && <NoticeBar />}</PaletteContext>
             </View>
             {!isMultiSelecting && <NewTabRow />}
+            <SpaceStrip />
             {isMultiSelecting ? <MultiSelectBar spaceId={spaceId} /> : <SidebarFooter />}
             {controls}
         </SidebarSurface>

@@ -1,5 +1,6 @@
+import { MAX_URL_LENGTH } from '../../constants/pageLimits';
 import { buildSearchUrl } from '../../utils/searchEngines';
-import { classifyAddressInput } from '../../utils/url/addressInput';
+import { classifyAddressInput, LONG_ADDRESS_MESSAGE } from '../../utils/url/addressInput';
 import { decideNavigation } from '../../utils/url/navigationPolicy';
 import type { AppThunk } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
@@ -21,6 +22,8 @@ export function openUrl(url: string, target: OpenTarget): AppThunk<Promise<void>
         const page = selectCurrentPage(getState());
         if (decision.kind === 'refuse') {
             dispatch(noticeShown({ message: "Atoll doesn't open that kind of address." }));
+        } else if (decision.url.length > MAX_URL_LENGTH) {
+            dispatch(noticeShown({ message: LONG_ADDRESS_MESSAGE }));
         } else if (decision.kind === 'askToOpenApp') {
             dispatch(externalUrlRequested(decision.url));
         } else if (page && target === 'currentTab' && selectPageTab(getState(), page.id)?.state !== 'pinned') {
