@@ -19,7 +19,7 @@ function createRangeSchema(minimum: number, maximum: number): v.GenericSchema<nu
 }
 
 /** A missing or invalid setting takes its default. */
-const settingsSchema = v.object({
+export const settingsSchema = v.object({
     windowBorder: v.fallback(v.boolean(), DEFAULT_SETTINGS.windowBorder),
     sidebarMaterial: v.fallback(v.picklist(['solid', 'translucent']), DEFAULT_SETTINGS.sidebarMaterial),
     tabCornerRadius: v.fallback(createRangeSchema(0, MAX_TAB_CORNER_RADIUS), DEFAULT_SETTINGS.tabCornerRadius),

@@ -14,6 +14,7 @@ import {
 import { RefusalError } from '../../utils/refusalError';
 import { deleteArchivedTabs } from '../archive/archiveThunks';
 import { SPACE_DATA_OWNERS } from '../backup/spaceDataOwners';
+import { getStagedSpaceIds } from '../backup/stagedSpaces';
 import type { AppThunk, RootState } from '../core/types';
 import { deleteOrphanedSecrets } from '../logins/secretMaintenance';
 import { noticeShown } from '../notice/noticeSlice';
@@ -85,7 +86,8 @@ function removeDeletionMarker(spaceId: string): AppThunk<Promise<void>> {
 /** Wipes the device-local data of every confirmed deletion, and resolves whether all of it is gone. */
 export function finishSpaceDeletions(): AppThunk<Promise<boolean>> {
     return async (dispatch, getState, { database }) => {
-        const deletions = await readSpaceDeletions(database);
+        const stagedSpaceIds = dispatch(getStagedSpaceIds());
+        const deletions = (await readSpaceDeletions(database)).filter(({ spaceId }) => !stagedSpaceIds.has(spaceId));
         const results: boolean[] = [];
         for (const deletion of deletions.filter(({ isConfirmed }) => isConfirmed)) {
             const isWiped = await dispatch(attemptSteps(listDeletionSteps(getState(), deletion)));
