@@ -1,7 +1,8 @@
 import { ANDROID_DATABASE_PATH, IOS_LIBRARY_PATH, open, type DB } from '@op-engineering/op-sqlite';
 import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
-import type { SqlFileConnection } from '../types/persistence';
+import type { DatabaseQuarantine, SqlFileConnection } from '../types/persistence';
+import type { SecretSqlConnection } from '../types/secrets';
 import { createDatabaseQuarantine } from '../utils/databaseQuarantine';
 
 /** Where op-sqlite opens a database that has no `location`. Its Android constant ends with a slash. */
@@ -33,10 +34,20 @@ export function createSqlConnection(fileName: string): SqlFileConnection {
     };
 }
 
+function createQuarantine(connection: SqlFileConnection): DatabaseQuarantine {
+    const fileName = connection.filePath.slice(DIRECTORY_PREFIX.length);
+    return createDatabaseQuarantine(connection, createSqlConnection(`${fileName}.damaged`), {
+        hasFile: FileSystem.exists,
+        moveFile: FileSystem.mv,
+        deleteFile: FileSystem.unlink,
+    });
+}
+
 export const sqlConnection = createSqlConnection('atoll.sqlite');
 
-export const databaseQuarantine = createDatabaseQuarantine(sqlConnection, createSqlConnection('atoll.sqlite.damaged'), {
-    hasFile: FileSystem.exists,
-    moveFile: FileSystem.mv,
-    deleteFile: FileSystem.unlink,
-});
+export const databaseQuarantine = createQuarantine(sqlConnection);
+
+export function createSecretSqlConnection(fileName: string): SecretSqlConnection {
+    const connection = createSqlConnection(fileName);
+    return { executeSql: connection.executeSql, quarantineDatabase: createQuarantine(connection).quarantineDatabase };
+}
