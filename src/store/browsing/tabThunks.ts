@@ -1,8 +1,12 @@
 import { v4 as createUuid } from 'uuid';
+import { MAX_URL_LENGTH } from '../../constants/pageLimits';
 import type { BrowsingScope, PrivateTab } from '../../types/pages';
 import { getOrderBeforeAll } from '../../utils/records/order';
 import { createTodayTab, isPrivateTab } from '../../utils/records/tabs';
 import { toTabTombstone } from '../../utils/records/tombstones';
+import { RefusalError } from '../../utils/refusalError';
+import { LONG_ADDRESS_MESSAGE } from '../../utils/url/addressInput';
+import { getHttpOrigin } from '../../utils/url/url';
 import type { AppThunk } from '../core/types';
 import { openPage } from '../pages/pageLifecycle';
 import { selectTabPage } from '../pages/pageSelectors';
@@ -42,6 +46,18 @@ export function showAdjacentTab(offset: -1 | 1): AppThunk<boolean> {
     };
 }
 
+/** An overlong URL still loads, but its tab keeps only the origin. */
+function toStoredUrl(url: string): string {
+    if (url.length <= MAX_URL_LENGTH) {
+        return url;
+    }
+    const origin = getHttpOrigin(url);
+    if (!origin) {
+        throw new RefusalError(LONG_ADDRESS_MESSAGE);
+    }
+    return `${origin}/`;
+}
+
 /** Adds a tab at the top of Today or of the private list, with no page. Resolves its id, or null on failure. */
 export function addTab(url: string, { spaceId, isPrivate }: BrowsingScope): AppThunk<Promise<string | null>> {
     return async (dispatch, getState) => {
@@ -55,7 +71,7 @@ export function addTab(url: string, { spaceId, isPrivate }: BrowsingScope): AppT
         const changes = await dispatch(
             commitChanges((state, now) => {
                 const order = getOrderBeforeAll(selectSpaceTabs(state, requireSpace(state, spaceId).id));
-                return { tabs: [createTodayTab(spaceId, url, order, now)] };
+                return { tabs: [createTodayTab(spaceId, toStoredUrl(url), order, now)] };
             }),
         );
         return changes?.tabs?.[0].id ?? null;
