@@ -12,7 +12,7 @@ import { BUILT_IN_SEARCH_ENGINES } from '../constants/searchEngines';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { selectDefaultSearchEngine, selectSearchEngines } from '../store/searchEngines/searchEngineSelectors';
 import { setDefaultSearchEngine } from '../store/searchEngines/searchEngineThunks';
-import { selectSpaces } from '../store/spaces/spaceSelectors';
+import { selectDisplayedSpaces } from '../store/spaces/spaceSelectors';
 import { updateSpace } from '../store/spaces/spaceThunks';
 import type { ScreenProps } from '../types/routes';
 
@@ -20,7 +20,7 @@ import type { ScreenProps } from '../types/routes';
 export function SearchEnginesScreen({ navigation }: ScreenProps<'SearchEngines'>): ReactNode {
     const dispatch = useAppDispatch();
     const engines = useAppSelector(selectSearchEngines);
-    const spaces = useAppSelector(selectSpaces);
+    const spaces = useAppSelector(selectDisplayedSpaces);
     const globalEngine = useAppSelector(state => selectDefaultSearchEngine(state, false));
     const privateEngine = useAppSelector(state => selectDefaultSearchEngine(state, true));
     const engineChoices = engines.map(({ id, name }) => ({ value: id, label: name }));

@@ -4,40 +4,46 @@ import { StyleSheet, View } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import { CaptureBadge } from '../components/capture/CaptureBadge';
 import { describeCapture } from '../components/capture/captureLabels';
-import { IconBadge } from '../components/IconBadge';
+import { IconAction } from '../components/IconAction';
 import { ItemRow } from '../components/ItemRow';
 import { RowGroup } from '../components/RowGroup';
 import { SheetFrame } from '../components/SheetFrame';
-import { SpaceChooser } from '../components/spaces/SpaceChooser';
+import { OpenHereButton } from '../components/spaces/OpenHereButton';
 import { SpaceIcon } from '../components/spaces/SpaceIcon';
 import { SpaceSwitcherRow } from '../components/spaces/SpaceSwitcherRow';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
-import { openUrlInNewTab } from '../store/browsing/tabThunks';
-import { selectCurrentUrl } from '../store/pages/pageSelectors';
+import { useSiteSummaries } from '../hooks/useSiteSummaries';
+import type { RootState } from '../store/core/types';
+import { selectCurrentPage } from '../store/pages/pageSelectors';
+import { selectRequestedUrl } from '../store/pages/redirectChains';
 import { selectScopeCaptureStatus } from '../store/prompts/captureSelectors';
 import { privateBrowsingShown } from '../store/selection/privateTabsSlice';
-import { selectCurrentScope, selectSpaces } from '../store/spaces/spaceSelectors';
+import { selectCurrentScope, selectDisplayedSpaces } from '../store/spaces/spaceSelectors';
 import { moveSpace } from '../store/spaces/spaceThunks';
 import { SPACING } from '../theme/tokens';
 import type { ScreenProps } from '../types/routes';
-import { isHttpUrl, stripCredentials } from '../utils/url/url';
+import { isStorableUrl, stripCredentials } from '../utils/url/url';
+
+/** The URL that another Space can open for the page on screen. Empty for none, and for a private page. */
+function selectOfferedUrl(state: RootState): string {
+    const page = selectCurrentPage(state);
+    const url = page && !page.isPrivate ? selectRequestedUrl(state, page) : '';
+    return isStorableUrl(url) ? stripCredentials(url) : '';
+}
 
 /** Lists the Spaces for switching and reordering, and opens the current page in another one. */
 export function SpaceSwitcherSheet({ navigation }: ScreenProps<'SpaceSwitcher'>): ReactNode {
     const dispatch = useAppDispatch();
-    const spaces = useAppSelector(selectSpaces);
+    const spaces = useAppSelector(selectDisplayedSpaces);
     const scope = useAppSelector(selectCurrentScope);
-    const url = useAppSelector(selectCurrentUrl) ?? '';
+    const url = useAppSelector(selectOfferedUrl);
+    const summaries = useSiteSummaries(url);
     const privateCaptureStatus = useAppSelector(state =>
         selectScopeCaptureStatus(state, { ...scope, isPrivate: true }),
     );
 
     const showPrivateBrowsing = (): void => {
         dispatch(privateBrowsingShown());
-        navigation.goBack();
-    };
-    const openPageInSpace = (spaceId: string): void => {
-        dispatch(openUrlInNewTab(stripCredentials(url), { spaceId, isPrivate: false }));
         navigation.goBack();
     };
 
@@ -54,22 +60,10 @@ export function SpaceSwitcherSheet({ navigation }: ScreenProps<'SpaceSwitcher'>)
                             <SpaceIcon spaceId={scope.spaceId} isPrivate size={38} />
                         </CaptureBadge>
                     }
+                    trailing={url !== '' && <OpenHereButton url={url} scope={{ ...scope, isPrivate: true }} />}
                     onPress={showPrivateBrowsing}
                 />
-                <ItemRow
-                    title="Add a Space"
-                    leading={<IconBadge icon={Plus} size={38} />}
-                    onPress={() => navigation.replace('SpaceEditor', {})}
-                />
             </RowGroup>
-            {isHttpUrl(url) && !scope.isPrivate && (
-                <SpaceChooser
-                    title="Open this page in"
-                    labelPrefix="Open this page in"
-                    excludedSpaceId={scope.spaceId}
-                    onChooseSpace={openPageInSpace}
-                />
-            )}
         </View>
     );
 
@@ -77,12 +71,21 @@ export function SpaceSwitcherSheet({ navigation }: ScreenProps<'SpaceSwitcher'>)
         <SheetFrame
             title="Spaces"
             subtitle={spaces.length > 1 ? 'Touch and hold a Space to reorder' : undefined}
+            trailing={
+                <IconAction icon={Plus} label="Add a Space" onPress={() => navigation.replace('SpaceEditor', {})} />
+            }
             onClose={navigation.goBack}>
             <ReorderableList
                 data={spaces}
                 keyExtractor={space => space.id}
                 renderItem={({ item, index }) => (
-                    <SpaceSwitcherRow space={item} index={index} isLast={index === spaces.length - 1} />
+                    <SpaceSwitcherRow
+                        space={item}
+                        index={index}
+                        isLast={index === spaces.length - 1}
+                        pageUrl={url}
+                        accountLabel={summaries[item.id]?.accountLabel}
+                    />
                 )}
                 onReorder={({ from, to }) => dispatch(moveSpace(spaces[from].id, to))}
                 ListFooterComponent={footer}
@@ -94,5 +97,5 @@ export function SpaceSwitcherSheet({ navigation }: ScreenProps<'SpaceSwitcher'>)
 
 const styles = StyleSheet.create({
     list: { paddingHorizontal: SPACING.lg },
-    footer: { gap: SPACING.md, paddingVertical: SPACING.lg },
+    footer: { paddingVertical: SPACING.md },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { selectSpaces } from '../../store/spaces/spaceSelectors';
+import { selectDisplayedSpaces } from '../../store/spaces/spaceSelectors';
 import { ItemRow } from '../ItemRow';
 import { RowGroup } from '../RowGroup';
 import { SpaceIcon } from './SpaceIcon';
@@ -23,7 +23,7 @@ export function SpaceChooser({
     labelPrefix,
     onChooseSpace,
 }: SpaceChooserProps): ReactNode {
-    const spaces = useAppSelector(selectSpaces).filter(({ id }) => id !== excludedSpaceId);
+    const spaces = useAppSelector(selectDisplayedSpaces).filter(({ id }) => id !== excludedSpaceId);
     if (spaces.length === 0) {
         return null;
     }

@@ -16,16 +16,21 @@ import { GroupCell } from '../GroupCell';
 import { IconAction } from '../IconAction';
 import { ItemRow } from '../ItemRow';
 import type { ScreenReaderAction } from '../TapTarget';
+import { OpenHereButton } from './OpenHereButton';
 import { SpaceIcon } from './SpaceIcon';
 
 interface SpaceSwitcherRowProps {
     space: Space;
     index: number;
     isLast: boolean;
+    /** The URL that the row offers to open in its Space, or empty for none. */
+    pageUrl: string;
+    /** The Space's saved account for the site of `pageUrl`. */
+    accountLabel?: string;
 }
 
 /** A tap switches to the Space, and a long-press drags it. */
-export function SpaceSwitcherRow({ space, index, isLast }: SpaceSwitcherRowProps): ReactNode {
+export function SpaceSwitcherRow({ space, index, isLast, pageUrl, accountLabel }: SpaceSwitcherRowProps): ReactNode {
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
     const startDrag = useReorderableDrag();
@@ -35,6 +40,7 @@ export function SpaceSwitcherRow({ space, index, isLast }: SpaceSwitcherRowProps
         selectScopeCaptureStatus(state, { spaceId: space.id, isPrivate: false }),
     );
     const pageTitle = selectedTab ? formatPageTitle(selectedTab) : 'No page open';
+    const description = accountLabel ? `As ${accountLabel}` : pageTitle;
 
     const switchToSpace = (): void => {
         dispatch(spaceShown(space.id));
@@ -53,7 +59,7 @@ export function SpaceSwitcherRow({ space, index, isLast }: SpaceSwitcherRowProps
         <GroupCell isFirst={index === 0} isLast={isLast}>
             <ItemRow
                 title={space.name}
-                description={describeCapture(captureStatus) ?? pageTitle}
+                description={describeCapture(captureStatus) ?? description}
                 isSingleLine
                 kind="radio"
                 isChecked={!scope.isPrivate && scope.spaceId === space.id}
@@ -63,13 +69,17 @@ export function SpaceSwitcherRow({ space, index, isLast }: SpaceSwitcherRowProps
                     </CaptureBadge>
                 }
                 trailing={
-                    <IconAction
-                        icon={Settings2}
-                        label={`Settings for ${space.name}`}
-                        size={20}
-                        tone="secondaryText"
-                        onPress={() => navigation.replace('SpaceSettings', { spaceId: space.id })}
-                    />
+                    pageUrl !== '' && space.id !== scope.spaceId ? (
+                        <OpenHereButton url={pageUrl} scope={{ spaceId: space.id, isPrivate: false }} />
+                    ) : (
+                        <IconAction
+                            icon={Settings2}
+                            label={`Settings for ${space.name}`}
+                            size={20}
+                            tone="secondaryText"
+                            onPress={() => navigation.replace('SpaceSettings', { spaceId: space.id })}
+                        />
+                    )
                 }
                 screenReaderActions={[...(index > 0 ? [moveUpAction] : []), ...(isLast ? [] : [moveDownAction])]}
                 onPress={switchToSpace}

@@ -4,7 +4,7 @@ import type { MoveTarget } from '../../types/sidebar';
 import { moveBetweenSpaces, moveWithinSpace } from '../../utils/sidebar/moveRules';
 import { resolveItems } from '../../utils/sidebar/spaceContents';
 import type { AppThunk, RootState } from '../core/types';
-import { selectSpace } from '../spaces/spaceSelectors';
+import { selectSpaceName } from '../spaces/spaceSelectors';
 import { requireSpace } from '../spaces/spaceThunks';
 import { selectSpaceContents } from '../tabs/spaceContentsSelectors';
 import { commitWithUndo } from './undoThunks';
@@ -12,7 +12,7 @@ import { commitWithUndo } from './undoThunks';
 /** The user-facing name of a Space, folder or section. */
 export function selectTargetName(state: RootState, target: MoveTarget): string {
     if (target.kind === 'space') {
-        return selectSpace(state, target.spaceId)?.name ?? '';
+        return selectSpaceName(state, target.spaceId);
     }
     const folder = target.kind === 'folder' && target.folderId ? state.records.folders.get(target.folderId) : undefined;
     return folder?.name ?? SECTION_TITLES[target.kind];
