@@ -2,26 +2,40 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import PanelLeftClose from 'lucide-react-native/icons/panel-left-close';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 import { useDialogs, type MenuItem } from '../../context/DialogsContext';
 import { useFolderPrompt } from '../../hooks/sidebar/useFolderPrompt';
+import { useSidebar } from '../../hooks/sidebar/useSidebar';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { selectPrivateTabIds } from '../../store/browsing/openTabSelectors';
 import { privateTabsClosed } from '../../store/selection/privateTabsSlice';
 import { multiSelectStarted } from '../../store/sidebar/sidebarSlice';
-import { selectCurrentSpace } from '../../store/spaces/spaceSelectors';
+import { selectCurrentSpaceId, selectSpaceName } from '../../store/spaces/spaceSelectors';
 import { ActionButton } from '../ActionButton';
 import { IconAction } from '../IconAction';
 import { TitleBar } from '../TitleBar';
+
+function SidebarHeader({ title, children }: { title: string; children: ReactNode }): ReactNode {
+    const { canClose, closeSidebar } = useSidebar();
+    const actions = (
+        <>
+            {children}
+            {canClose && <IconAction icon={PanelLeftClose} label="Close sidebar" onPress={closeSidebar} />}
+        </>
+    );
+    return <TitleBar title={title} trailing={actions} />;
+}
 
 /** The Space's name and its menu. */
 export function SpaceHeader(): ReactNode {
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
     const dialogs = useDialogs();
-    const { id: spaceId, name } = useAppSelector(selectCurrentSpace);
+    const spaceId = useAppSelector(selectCurrentSpaceId);
+    const name = useAppSelector(state => selectSpaceName(state, spaceId));
     const askToCreateFolder = useFolderPrompt(spaceId);
     const items: MenuItem[] = [
         { label: 'New Folder', icon: FolderPlus, onPress: () => askToCreateFolder(null) },
@@ -34,7 +48,11 @@ export function SpaceHeader(): ReactNode {
         },
     ];
     const showMenu = (): void => dialogs.showMenu({ title: name, items });
-    return <TitleBar title={name} trailing={<IconAction icon={Ellipsis} label="Space menu" onPress={showMenu} />} />;
+    return (
+        <SidebarHeader title={name}>
+            <IconAction icon={Ellipsis} label="Space menu" onPress={showMenu} />
+        </SidebarHeader>
+    );
 }
 
 /** The title of Private Browsing, with Close All while it has tabs. */
@@ -43,9 +61,8 @@ export function PrivateHeader(): ReactNode {
     const tabIds = useAppSelector(selectPrivateTabIds);
     const closeTabs = (): unknown => dispatch(privateTabsClosed(tabIds));
     return (
-        <TitleBar
-            title="Private"
-            trailing={tabIds.length > 0 && <ActionButton label="Close All" variant="plain" onPress={closeTabs} />}
-        />
+        <SidebarHeader title="Private">
+            {tabIds.length > 0 && <ActionButton label="Close All" variant="plain" onPress={closeTabs} />}
+        </SidebarHeader>
     );
 }

@@ -1,17 +1,15 @@
-import PanelLeftClose from 'lucide-react-native/icons/panel-left-close';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { usePalette } from '../../context/PaletteContext';
-import { useSidebar } from '../../hooks/sidebar/useSidebar';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { selectScopeCaptureStatus } from '../../store/prompts/captureSelectors';
 import { privateBrowsingShown } from '../../store/selection/privateTabsSlice';
 import { spaceShown } from '../../store/selection/selectionSlice';
 import { selectCurrentScope, selectScopeName, selectSpaces } from '../../store/spaces/spaceSelectors';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
+import { RADIUS, SPACING } from '../../theme/tokens';
 import type { BrowsingScope } from '../../types/pages';
 import { CaptureBadge } from '../capture/CaptureBadge';
 import { describeCapture } from '../capture/captureLabels';
@@ -42,52 +40,34 @@ function ScopeButton({ isSelected, ...scope }: ScopeButtonProps): ReactNode {
     );
 }
 
-/** The row of Spaces at the top of the sidebar, with New Space and Private Browsing. */
+/** The Spaces at the foot of the sidebar, with Private Browsing and New Space. They wrap, and scroll when they must. */
 export function SpaceStrip(): ReactNode {
     const navigation = useAppNavigation();
-    const { canClose, closeSidebar } = useSidebar();
     const spaces = useAppSelector(selectSpaces);
     const { spaceId, isPrivate } = useAppSelector(selectCurrentScope);
     const scrollViewRef = useRef<ScrollView>(null);
-    const previousIndex = Math.max(spaces.findIndex(({ id }) => id === spaceId) - 1, 0);
-    const revealCurrentSpace = useCallback(
-        (animated: boolean) => {
-            scrollViewRef.current?.scrollTo({ x: previousIndex * MIN_TOUCH_SIZE, animated });
-        },
-        [previousIndex],
-    );
-    useEffect(() => revealCurrentSpace(true), [revealCurrentSpace]);
+    const scrollToButton = ({ nativeEvent }: LayoutChangeEvent): void =>
+        scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
     return (
-        <View style={styles.strip}>
-            <View style={styles.spaces}>
-                <ScrollView
-                    ref={scrollViewRef}
-                    onContentSizeChange={() => revealCurrentSpace(false)}
-                    onLayout={() => revealCurrentSpace(false)}
-                    horizontal
-                    showsHorizontalScrollIndicator={false}
-                    style={styles.scroller}>
-                    {spaces.map(({ id }) => (
-                        <ScopeButton
-                            key={id}
-                            spaceId={id}
-                            isPrivate={false}
-                            isSelected={!isPrivate && id === spaceId}
-                        />
-                    ))}
-                </ScrollView>
-                <IconAction icon={Plus} label="New Space" onPress={() => navigation.navigate('SpaceEditor', {})} />
-            </View>
+        <ScrollView
+            ref={scrollViewRef}
+            alwaysBounceVertical={false}
+            style={styles.scroller}
+            contentContainerStyle={styles.grid}>
+            {spaces.map(({ id }) => (
+                <View key={id} onLayout={id === spaceId ? scrollToButton : undefined}>
+                    <ScopeButton spaceId={id} isPrivate={false} isSelected={!isPrivate && id === spaceId} />
+                </View>
+            ))}
             <ScopeButton spaceId={spaceId} isPrivate isSelected={isPrivate} />
-            {canClose && <IconAction icon={PanelLeftClose} label="Close sidebar" onPress={closeSidebar} />}
-        </View>
+            <IconAction icon={Plus} label="New Space" onPress={() => navigation.navigate('SpaceEditor', {})} />
+        </ScrollView>
     );
 }
 
 const styles = StyleSheet.create({
-    strip: { flexDirection: 'row', padding: SPACING.sm, paddingRight: SPACING.xs },
-    spaces: { flex: 1, flexDirection: 'row' },
-    scroller: { flexGrow: 0 },
+    scroller: { flexGrow: 0, flexShrink: 0, maxHeight: '27%' },
+    grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', padding: SPACING.xs },
     scopeButton: {
         alignItems: 'center',
         justifyContent: 'center',
