@@ -7,6 +7,7 @@ import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { MostUsedPages } from '../search/MostUsedPages';
 import { SpaceIcon } from '../spaces/SpaceIcon';
+import { SetupRows } from './SetupRows';
 
 const SPACE_MESSAGE = 'Tabs, sign-ins, history and passwords stay in this Space.';
 const PRIVATE_MESSAGE =
@@ -17,6 +18,7 @@ export function NewTabPage(): ReactNode {
     const palette = usePalette();
     const scope = useAppSelector(selectCurrentScope);
     const name = useAppSelector(state => selectScopeName(state, scope));
+    const hasOneSpace = useAppSelector(state => state.records.spaces.size === 1);
     return (
         <ScrollView
             style={[StyleSheet.absoluteFill, { backgroundColor: palette.background }]}
@@ -30,12 +32,18 @@ export function NewTabPage(): ReactNode {
                     {scope.isPrivate ? PRIVATE_MESSAGE : SPACE_MESSAGE}
                 </AppText>
             </View>
-            {!scope.isPrivate && <MostUsedPages />}
+            {!scope.isPrivate && (
+                <View style={styles.column}>
+                    <MostUsedPages />
+                    {hasOneSpace && <SetupRows spaceId={scope.spaceId} />}
+                </View>
+            )}
         </ScrollView>
     );
 }
 
 const styles = StyleSheet.create({
     content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xl, padding: SPACING.lg },
+    column: { width: '100%', maxWidth: 440, gap: SPACING.lg },
     identity: { maxWidth: 290, alignItems: 'center', gap: SPACING.md },
 });

@@ -6,44 +6,25 @@ import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSuggestions } from '../../hooks/useSuggestions';
 import { openUrl } from '../../store/browsing/openAddress';
+import { showTab } from '../../store/browsing/tabThunks';
 import { selectCurrentScope } from '../../store/spaces/spaceSelectors';
+import { selectFirstPins } from '../../store/tabs/pinSelectors';
 import { RADIUS, SPACING } from '../../theme/tokens';
-import type { HistoryEntry } from '../../types/history';
-import { formatPageTitle } from '../../utils/records/tabs';
 import { AppText } from '../AppText';
-import { SiteIcon } from '../SiteIcon';
 import { TapTarget } from '../TapTarget';
+import { PageTiles } from './PageTiles';
 
 const SEARCH_LABEL = 'Search tabs, history or the web';
 
-interface PageTileProps {
-    spaceId: string;
-    entry: HistoryEntry;
-}
-
-function PageTile({ spaceId, entry }: PageTileProps): ReactNode {
-    const dispatch = useAppDispatch();
-    const title = formatPageTitle(entry);
-    return (
-        <TapTarget
-            label={`Open ${title}`}
-            accessibilityHint={entry.site}
-            onPress={() => dispatch(openUrl(entry.url, 'currentTab'))}
-            style={styles.tile}>
-            <SiteIcon spaceId={spaceId} url={entry.url} size={48} />
-            <AppText variant="caption" isCentered numberOfLines={1} style={styles.tileTitle}>
-                {title}
-            </AppText>
-        </TapTarget>
-    );
-}
-
-/** The button that opens New Tab Search, and the current Space's most used pages, on the new-tab page. */
+/** The button that opens New Tab Search, and the current Space's pins and most used pages, on the new-tab page. */
 export function MostUsedPages(): ReactNode {
+    const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
     const palette = usePalette();
     const scope = useAppSelector(selectCurrentScope);
-    const entries = useSuggestions(scope, '')?.historyEntries;
+    const pins = useAppSelector(selectFirstPins);
+    const entries = useSuggestions(scope, '')?.historyEntries ?? [];
+    const otherEntries = entries.filter(entry => pins.every(pin => pin.url !== entry.url));
     return (
         <View style={styles.column}>
             <TapTarget
@@ -55,17 +36,24 @@ export function MostUsedPages(): ReactNode {
                     {SEARCH_LABEL}
                 </AppText>
             </TapTarget>
-            <View style={styles.tiles}>
-                {entries?.map(entry => (
-                    <PageTile key={entry.id} spaceId={scope.spaceId} entry={entry} />
-                ))}
-            </View>
+            <PageTiles
+                title="Pinned"
+                spaceId={scope.spaceId}
+                pages={pins}
+                onOpenPage={({ id }) => dispatch(showTab(id))}
+            />
+            <PageTiles
+                title="Most used"
+                spaceId={scope.spaceId}
+                pages={otherEntries}
+                onOpenPage={({ url }) => dispatch(openUrl(url, 'currentTab'))}
+            />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    column: { width: '100%', maxWidth: 440, gap: SPACING.lg },
+    column: { gap: SPACING.sm },
     searchButton: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -77,13 +65,4 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.large,
     },
     searchLabel: { flex: 1 },
-    tiles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-    tile: {
-        width: '25%',
-        alignItems: 'center',
-        gap: SPACING.sm,
-        paddingHorizontal: SPACING.xs,
-        paddingVertical: SPACING.sm,
-    },
-    tileTitle: { maxWidth: '100%' },
 });
