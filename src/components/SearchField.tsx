@@ -12,33 +12,46 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
     label: string;
     /** Pass false inside a list, which has the margin already. */
     hasPageMargin?: boolean;
+    /** Drawn over the input. */
+    overlay?: ReactNode;
     value: string;
     onChangeText: (text: string) => void;
+    /** Defaults to `onChangeText` with an empty string. */
+    onClear?: () => void;
 }
 
 /** The query field above a list. */
-export function SearchField({ label, hasPageMargin = true, ...inputProps }: SearchFieldProps): ReactNode {
+export function SearchField({
+    label,
+    hasPageMargin = true,
+    overlay,
+    onClear,
+    ...inputProps
+}: SearchFieldProps): ReactNode {
     const palette = usePalette();
     return (
         <View style={[styles.box, hasPageMargin && styles.pageMargin, { backgroundColor: palette.fill }]}>
             <Search size={18} color={palette.secondaryText} />
-            <TextInput
-                {...VERBATIM_INPUT_PROPS}
-                aria-label={label}
-                placeholder={label}
-                placeholderTextColor={palette.secondaryText}
-                keyboardAppearance={palette.isDark ? 'dark' : 'light'}
-                enterKeyHint="search"
-                {...inputProps}
-                style={[styles.input, { color: palette.text }]}
-            />
+            <View style={styles.inputFrame}>
+                <TextInput
+                    {...VERBATIM_INPUT_PROPS}
+                    aria-label={label}
+                    placeholder={label}
+                    placeholderTextColor={palette.secondaryText}
+                    keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+                    enterKeyHint="search"
+                    {...inputProps}
+                    style={[styles.input, { color: palette.text }]}
+                />
+                {overlay}
+            </View>
             {inputProps.value !== '' && (
                 <IconAction
                     icon={X}
                     label="Clear text"
                     size={18}
                     tone="secondaryText"
-                    onPress={() => inputProps.onChangeText('')}
+                    onPress={onClear ?? (() => inputProps.onChangeText(''))}
                 />
             )}
         </View>
@@ -54,5 +67,6 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.medium,
     },
     pageMargin: { marginHorizontal: SPACING.lg },
-    input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.sm, fontSize: 16 },
+    inputFrame: { flex: 1 },
+    input: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.sm, fontSize: 16 },
 });

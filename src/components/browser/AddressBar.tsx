@@ -1,23 +1,23 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { usePalette } from '../../context/PaletteContext';
-import { useServices } from '../../context/ServicesContext';
 import { useAddressBarGesture } from '../../hooks/browser/useAddressBarGesture';
 import type { AddressEditor } from '../../hooks/browser/useAddressEditor';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { reloadPage } from '../../store/pages/pageNavigation';
+import { reloadPage, stopLoading } from '../../store/pages/pageNavigation';
 import { selectCurrentPage } from '../../store/pages/pageSelectors';
 import { selectCurrentScope, selectScopeName } from '../../store/spaces/spaceSelectors';
 import { RADIUS } from '../../theme/tokens';
+import type { AddressDraft } from '../../utils/addressDraft';
 import { ActionButton } from '../ActionButton';
 import { CaptureButton } from '../capture/CaptureButton';
 import { IconAction } from '../IconAction';
-import { SpaceIcon } from '../spaces/SpaceIcon';
+import { SpaceChip } from '../spaces/SpaceChip';
 import { TapTarget } from '../TapTarget';
 import { AddressField } from './AddressField';
 
@@ -28,20 +28,26 @@ interface AddressBarProps {
 
 function ReloadButton(): ReactNode {
     const dispatch = useAppDispatch();
-    const { webEngine } = useServices();
     const pageId = useAppSelector(state => selectCurrentPage(state)?.id);
     const isLoading = useAppSelector(state => selectCurrentPage(state)?.isLoading);
     if (!pageId) {
         return null;
     }
     return isLoading ? (
-        <IconAction icon={X} label="Stop loading" size={18} onPress={() => webEngine.stopLoading(pageId)} />
+        <IconAction icon={X} label="Stop loading" size={18} onPress={() => dispatch(stopLoading(pageId))} />
     ) : (
         <IconAction icon={RotateCw} label="Reload" size={18} onPress={() => dispatch(reloadPage(pageId))} />
     );
 }
 
-/** The Space's icon, the address field, and reload or stop. */
+function ClearButton({ draft }: { draft: AddressDraft }): ReactNode {
+    const hasText = useSyncExternalStore(draft.subscribe, () => draft.getState().text !== '');
+    return (
+        hasText && <IconAction icon={X} label="Clear text" size={18} tone="secondaryText" onPress={draft.clearText} />
+    );
+}
+
+/** The Space's chip, the address field, and reload or stop. */
 export function AddressBar({ editor, swipeOffset }: AddressBarProps): ReactNode {
     const navigation = useAppNavigation();
     const palette = usePalette();
@@ -70,20 +76,12 @@ export function AddressBar({ editor, swipeOffset }: AddressBarProps): ReactNode 
                         label={`Spaces, now in ${scopeName}`}
                         onPress={openSpaceSwitcher}
                         style={styles.spaceButton}>
-                        <SpaceIcon {...scope} size={30} />
+                        <SpaceChip showsName={!editor.isEditing} />
                     </TapTarget>
                     <AddressField editor={editor} />
                     {!editor.isEditing && <CaptureButton />}
                     {!editor.isEditing && <ReloadButton />}
-                    {editor.text !== '' && (
-                        <IconAction
-                            icon={X}
-                            label="Clear text"
-                            size={18}
-                            tone="secondaryText"
-                            onPress={() => editor.changeText('')}
-                        />
-                    )}
+                    <ClearButton draft={editor.draft} />
                 </Animated.View>
                 {editor.isEditing && (
                     <ActionButton label="Cancel" variant="plain" onPress={editor.stopEditing} style={styles.cancel} />
@@ -96,6 +94,7 @@ export function AddressBar({ editor, swipeOffset }: AddressBarProps): ReactNode 
 const styles = StyleSheet.create({
     row: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
     pill: { flex: 1, flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.large },
-    spaceButton: { alignItems: 'center', justifyContent: 'center' },
+    // A long name is truncated, so that the host keeps the larger share of the bar.
+    spaceButton: { maxWidth: '38%', justifyContent: 'center', paddingHorizontal: 5 },
     cancel: { paddingRight: 4 },
 });

@@ -2,13 +2,16 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import { useServices } from '../../context/ServicesContext';
+import { useDraftState } from '../../hooks/browser/useAddressDraft';
 import type { AddressEditor } from '../../hooks/browser/useAddressEditor';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { showAdjacentTab } from '../../store/browsing/tabThunks';
 import { selectCurrentUrl } from '../../store/pages/pageSelectors';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { MAX_FIELD_LENGTH, type DraftState } from '../../utils/addressDraft';
 import { VERBATIM_INPUT_PROPS } from '../inputProps';
+import { InlineCompletion } from '../search/InlineCompletion';
 import { AddressSummary } from './AddressSummary';
 
 const ACCESSIBILITY_ACTIONS = [
@@ -21,10 +24,10 @@ interface AddressFieldProps {
 }
 
 /** Selects the whole text on the render that starts editing, and then leaves the selection to the user. */
-function useInitialSelection({ isEditing, text, query }: AddressEditor): TextInputProps['selection'] {
+function useInitialSelection(isEditing: boolean, { text, isTyped }: DraftState): TextInputProps['selection'] {
     const [wasEditing, setWasEditing] = useState(false);
     useEffect(() => setWasEditing(isEditing), [isEditing]);
-    return isEditing && !wasEditing && query === '' ? { start: 0, end: text.length } : undefined;
+    return isEditing && !wasEditing && !isTyped ? { start: 0, end: text.length } : undefined;
 }
 
 /** The text field of the address bar. While idle, its container takes the touches, so that gestures can start on it. */
@@ -34,7 +37,9 @@ export function AddressField({ editor }: AddressFieldProps): ReactNode {
     const palette = usePalette();
     const { haptics } = useServices();
     const url = useAppSelector(selectCurrentUrl);
-    const selection = useInitialSelection(editor);
+    const { draft } = editor;
+    const draftState = useDraftState(draft);
+    const selection = useInitialSelection(editor.isEditing, draftState);
 
     const openSearch = (): void => {
         haptics.playFeedback('impact');
@@ -57,7 +62,8 @@ export function AddressField({ editor }: AddressFieldProps): ReactNode {
                 onAccessibilityAction={event =>
                     dispatch(showAdjacentTab(event.nativeEvent.actionName === 'nextTab' ? 1 : -1))
                 }
-                value={editor.text}
+                value={draftState.text}
+                maxLength={MAX_FIELD_LENGTH}
                 selection={selection}
                 placeholder={editor.isEditing || !url ? 'Search or enter address' : undefined}
                 placeholderTextColor={palette.secondaryText}
@@ -67,9 +73,15 @@ export function AddressField({ editor }: AddressFieldProps): ReactNode {
                 maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 disableFullscreenUI
                 onFocus={editor.startEditing}
-                onChangeText={editor.changeText}
+                onChangeText={draft.changeText}
                 onSubmitEditing={editor.submitText}
                 style={[styles.input, { color: palette.text }]}
+            />
+            <InlineCompletion
+                state={draftState}
+                inset={SPACING.xs}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                onAccept={draft.changeText}
             />
             {!editor.isEditing && url ? <AddressSummary url={url} /> : null}
         </Pressable>

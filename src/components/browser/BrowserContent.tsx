@@ -37,7 +37,7 @@ export function BrowserContent({ layout, editor, motion, showsNotices }: Browser
                 <PageLayer layout={layout} motion={motion} />
                 <View style={[styles.overPage, sideStyle]}>
                     {editor.isEditing && (
-                        <AddressSuggestions query={editor.query} onResultOpened={editor.stopEditing} />
+                        <AddressSuggestions draft={editor.draft} onResultOpened={editor.stopEditing} />
                     )}
                     {showsNotices && !editor.isEditing && <NoticeBar />}
                 </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useDraftState } from '../../hooks/browser/useAddressDraft';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { openUrl, searchWeb, type OpenTarget } from '../../store/browsing/openAddress';
 import { showTab } from '../../store/browsing/tabThunks';
@@ -7,22 +8,26 @@ import type { AppThunk } from '../../store/core/types';
 import { selectTargetSearchEngine } from '../../store/searchEngines/searchEngineSelectors';
 import { selectCurrentScope } from '../../store/spaces/spaceSelectors';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
+import type { AddressDraft } from '../../utils/addressDraft';
 import { NoticeBar } from '../NoticeBar';
+import { OtherSpaceSearch } from './OtherSpaceSearch';
 import { SearchRows } from './SearchRows';
 import { SuggestionSections } from './SuggestionSections';
 
 export interface SearchResultsProps {
-    query: string;
+    draft: AddressDraft;
     target: OpenTarget;
     onResultOpened: () => void;
 }
 
 /** The current Space's suggestions, above a search row that stays beside the keyboard while they scroll. */
-export function SearchResults({ query, target, onResultOpened }: SearchResultsProps): ReactNode {
+export function SearchResults({ draft, target, onResultOpened }: SearchResultsProps): ReactNode {
     const dispatch = useAppDispatch();
     const scope = useAppSelector(selectCurrentScope);
     const engineName = useAppSelector(state => selectTargetSearchEngine(state, target).name);
-    const text = query.trim();
+    const hasOtherSpaces = useAppSelector(state => state.records.spaces.size > 1);
+    const draftState = useDraftState(draft);
+    const text = draftState.isTyped ? draftState.text.trim() : '';
 
     const openResult = (thunk: AppThunk<unknown>): void => {
         dispatch(thunk);
@@ -42,6 +47,9 @@ export function SearchResults({ query, target, onResultOpened }: SearchResultsPr
                         scope={scope}
                         onShowTab={tabId => openResult(showTab(tabId))}
                     />
+                    {text !== '' && hasOtherSpaces && !scope.isPrivate && (
+                        <OtherSpaceSearch text={text} onOpenResult={openResult} />
+                    )}
                 </ScrollView>
                 <NoticeBar />
             </View>
@@ -50,6 +58,7 @@ export function SearchResults({ query, target, onResultOpened }: SearchResultsPr
                     <SearchRows
                         {...sharedProps}
                         engineName={engineName}
+                        completion={draftState.completion}
                         onSearch={() => openResult(searchWeb(text, target))}
                     />
                 </View>

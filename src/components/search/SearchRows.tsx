@@ -2,7 +2,8 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Globe from 'lucide-react-native/icons/globe';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, type ReactNode } from 'react';
-import { classifyAddressInput } from '../../utils/url/addressInput';
+import type { HostCompletion } from '../../utils/addressDraft';
+import { classifyAddressInput, type AddressInput } from '../../utils/url/addressInput';
 import { ItemRow } from '../ItemRow';
 import { RowGroup } from '../RowGroup';
 
@@ -10,20 +11,25 @@ interface SearchRowsProps {
     engineName: string;
     /** Trimmed, and not empty. */
     text: string;
+    completion: HostCompletion | null;
     onOpenUrl: (url: string) => void;
     onSearch: () => void;
 }
 
 /** The rows that open typed text as an address or a search. The first row does what the keyboard's Go key does. */
-export function SearchRows({ engineName, text, onOpenUrl, onSearch }: SearchRowsProps): ReactNode {
-    const input = useMemo(() => classifyAddressInput(text), [text]);
+export function SearchRows({ engineName, text, completion, onOpenUrl, onSearch }: SearchRowsProps): ReactNode {
+    const input = useMemo(
+        (): AddressInput => (completion ? { kind: 'url', url: completion.url } : classifyAddressInput(text)),
+        [text, completion],
+    );
+    const address = completion?.host ?? text;
     const isExternal = input.kind === 'externalUrl';
 
     const renderAddressRow = (url: string): ReactNode => (
         <ItemRow
             icon={isExternal ? ExternalLink : Globe}
-            title={text}
-            label={`Open ${text}`}
+            title={address}
+            label={`Open ${address}`}
             description={isExternal ? 'Open in another app' : 'Open this address'}
             isSingleLine
             onPress={() => onOpenUrl(url)}

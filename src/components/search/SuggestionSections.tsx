@@ -1,15 +1,13 @@
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useSuggestions } from '../../hooks/useSuggestions';
 import { selectScopeName } from '../../store/spaces/spaceSelectors';
-import { SPACING } from '../../theme/tokens';
 import type { BrowserTab, BrowsingScope } from '../../types/pages';
-import { AppText } from '../AppText';
 import { RowGroup } from '../RowGroup';
 import { StatusMessage } from '../StatusMessage';
 import { PageRow } from './PageRow';
+import { SearchNote } from './SearchNote';
 
 interface SuggestionSectionsProps {
     scope: BrowsingScope;
@@ -22,11 +20,7 @@ interface SuggestionSectionsProps {
 function NoSuggestions({ scope, text }: Pick<SuggestionSectionsProps, 'scope' | 'text'>): ReactNode {
     const scopeName = useAppSelector(state => selectScopeName(state, scope));
     if (text !== '') {
-        return (
-            <AppText variant="caption" tone="secondaryText" isCentered style={styles.note}>
-                Nothing in {scopeName} matches.
-            </AppText>
-        );
+        return <SearchNote>Nothing in {scopeName} matches.</SearchNote>;
     }
     const message = scope.isPrivate
         ? 'Private Browsing suggests only your open private tabs.'
@@ -61,15 +55,9 @@ export function SuggestionSections({ scope, text, onOpenUrl, onShowTab }: Sugges
                 </RowGroup>
             )}
             {historyStatus === 'failed' && (
-                <AppText role="alert" variant="caption" tone="danger" isCentered style={styles.note}>
-                    Couldn't read your history. Keep typing to try again.
-                </AppText>
+                <SearchNote isError>Couldn't read your history. Keep typing to try again.</SearchNote>
             )}
             {savedPages.length > 0 && <RowGroup title="Saved pages">{renderTabRows(savedPages)}</RowGroup>}
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    note: { padding: SPACING.lg },
-});

@@ -1,46 +1,56 @@
 import { useRef, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
-import { submitAddressInput } from '../../store/browsing/openAddress';
+import { MAX_URL_LENGTH } from '../../constants/pageLimits';
+import { noticeShown } from '../../store/notice/noticeSlice';
 import { selectCurrentUrl } from '../../store/pages/pageSelectors';
+import type { AddressDraft } from '../../utils/addressDraft';
 import { stripCredentials } from '../../utils/url/url';
 import { useAppStore } from '../storeHooks';
 import { useBackHandler } from '../useBackHandler';
+import { submitDraft, useAddressDraft } from './useAddressDraft';
 
 export interface AddressEditor {
     inputRef: RefObject<TextInput | null>;
     isEditing: boolean;
-    text: string;
-    /** `text`, or empty while that is still the page's own URL. */
-    query: string;
+    draft: AddressDraft;
     startEditing(): void;
-    changeText(text: string): void;
     stopEditing(): void;
     submitText(): void;
 }
 
-/** The editing state that the address bar and its suggestions share. */
+/** The editing state that the address bar and its suggestions share. A keystroke does not render the caller. */
 export function useAddressEditor(): AddressEditor {
-    const store = useAppStore();
+    const { dispatch, getState } = useAppStore();
     const inputRef = useRef<TextInput>(null);
-    const [draft, setDraft] = useState<{ text: string; isTyped: boolean } | null>(null);
+    const draft = useAddressDraft();
+    const [isEditing, setIsEditing] = useState(false);
 
     const stopEditing = (): void => {
         inputRef.current?.blur();
-        setDraft(null);
+        draft.resetText('');
+        setIsEditing(false);
     };
-    useBackHandler(draft !== null, stopEditing);
+    useBackHandler(isEditing, stopEditing);
 
     return {
         inputRef,
-        isEditing: draft !== null,
-        text: draft?.text ?? '',
-        query: draft?.isTyped ? draft.text : '',
-        startEditing: () =>
-            setDraft(draft ?? { text: stripCredentials(selectCurrentUrl(store.getState()) ?? ''), isTyped: false }),
-        changeText: text => setDraft({ text, isTyped: true }),
+        isEditing,
+        draft,
+        startEditing() {
+            if (isEditing) {
+                return;
+            }
+            const url = selectCurrentUrl(getState()) ?? '';
+            if (url.length > MAX_URL_LENGTH) {
+                dispatch(noticeShown({ message: "This page's address is too long to edit." }));
+            } else {
+                draft.resetText(stripCredentials(url));
+            }
+            setIsEditing(true);
+        },
         stopEditing,
         submitText() {
-            store.dispatch(submitAddressInput(draft?.text ?? '', 'currentTab'));
+            dispatch(submitDraft(draft, 'currentTab'));
             stopEditing();
         },
     };

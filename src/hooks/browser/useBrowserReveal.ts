@@ -10,7 +10,9 @@ import { useAppNavigation } from '../useAppNavigation';
 export function useBrowserReveal(stopEditing: () => void): void {
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
-    const isPending = useAppSelector(state => state.isBrowserRevealPending && state.sharedLinks.length === 0);
+    const isPending = useAppSelector(
+        state => state.isBrowserRevealPending && state.sharedLinks.length === 0 && !state.browser.isFilePickerOpen,
+    );
     // The chooser closes first, because a form beneath it may ask before it closes.
     const isChooserOpen = useNavigationState(state => state.routes.some(route => route.name === 'ShareIn'));
     const isCovered = useNavigationState(state => state.index > 0);
