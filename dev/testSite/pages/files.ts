@@ -19,7 +19,7 @@ const BODY = `
         <li><a href="/files/slow.zip">Slow file</a></li>
         <li><a id="noteLink" download="note.txt">Generated note</a></li>
     </ul>
-    <img src="/files/island.svg" alt="Island">
+    <img src="/files/island.svg" alt="Island" width="160" height="90">
     <label>Upload <input id="uploadInput" type="file"></label>
     <p id="uploadResult"></p>
     <script>
