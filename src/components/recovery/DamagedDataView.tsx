@@ -6,23 +6,21 @@ import { StatusBody } from '../StatusBody';
 
 interface DamagedDataViewProps {
     onRetry: () => Promise<void>;
-    onRecover: () => Promise<void>;
+    onRecover: () => void;
 }
 
 /** Explains that the database is damaged, and offers a recovery after a confirmation. */
 export function DamagedDataView({ onRetry, onRecover }: DamagedDataViewProps): ReactNode {
     const dialogs = useDialogs();
 
-    const askToRecover = async (): Promise<void> => {
-        const isConfirmed = await dialogs.askConfirmation({
+    const askToRecover = (): void => {
+        const confirmation = dialogs.askConfirmation({
             title: 'Recover your data?',
             message:
                 'Atoll sets the damaged file aside and keeps everything that it can still read. Then it shows you what was lost.',
             confirmLabel: 'Recover',
         });
-        if (isConfirmed) {
-            await onRecover();
-        }
+        confirmation.then(isConfirmed => isConfirmed && onRecover());
     };
 
     return (

@@ -56,9 +56,17 @@ function buildBatchQuery(table: TableDefinition, order: ScanOrder, limit: number
     return sql`select ${columns} from ${sql.id(table.name)} where ${condition} order by ${ordering} limit ${limit}`;
 }
 
-/** A partly overwritten page can yield rows whose ids are out of order, which would send a scan backwards. */
-function hasAscendingRowIds(rows: readonly Row[], lastRow: Row = { rowid: -Infinity }): boolean {
-    return rows.every((row, index) => Number(row.rowid) > Number((rows[index - 1] ?? lastRow).rowid));
+/** A partly overwritten page can yield arbitrary row ids, which would send a scan backwards or past the other rows. */
+function hasValidRowIds(rows: readonly Row[], lastRow: Row = { rowid: -1 }): boolean {
+    const rowIds = [lastRow, ...rows].map(({ rowid }) => Number(rowid));
+    return rowIds.slice(1).every((rowId, index) => rowId > rowIds[index] && rowId <= MAX_ROW_ID);
+}
+
+/** Resolves an upper limit for the table's row ids. */
+async function readMaxRowId(source: Database, table: TableDefinition): Promise<number> {
+    // The `+` makes SQLite scan an index instead of seeking in the damaged table.
+    const query = sql<{ maxRowId: number | null }>`select max(+rowid) as maxRowId from ${sql.id(table.name)}`;
+    return Math.min((await attemptQuery(source, query))?.[0].maxRowId ?? Infinity, MAX_ROW_ID);
 }
 
 /** Passes every readable row of `table` to `handleRows`, and resolves whether the table is undamaged. */
@@ -69,7 +77,7 @@ export async function readIntactRows(
 ): Promise<boolean> {
     async function readBatch(order: ScanOrder, limit: number, lastRow?: Row): Promise<Row[] | null> {
         const rows = await attemptQuery(source, buildBatchQuery(table, order, limit, lastRow));
-        return rows && hasRowId(table) && !hasAscendingRowIds(rows, lastRow) ? null : rows;
+        return rows && hasRowId(table) && !hasValidRowIds(rows, lastRow) ? null : rows;
     }
 
     /** Reads from after `startRow` up to the end of the table or the first damaged row. */
@@ -91,12 +99,12 @@ export async function readIntactRows(
     }
 
     /** A scan from after `failedRowId` fails. Resolves the next id from which one succeeds, or null. */
-    async function findResumeRowId(failedRowId: number): Promise<number | null> {
+    async function findResumeRowId(failedRowId: number, maxRowId: number): Promise<number | null> {
         let rowId = failedRowId;
-        while (rowId < MAX_ROW_ID) {
+        while (rowId < maxRowId) {
             const step = Math.ceil((rowId - failedRowId + 1) * SEARCH_STEP_RATIO);
             if (await readBatch('asc', 1, { rowid: rowId + step })) {
-                return step === 1 ? rowId + 1 : findResumeRowId(rowId);
+                return step === 1 ? rowId + 1 : findResumeRowId(rowId, maxRowId);
             }
             rowId += step;
         }
@@ -104,14 +112,18 @@ export async function readIntactRows(
     }
 
     let scan = await scanRows('asc');
-    const isUndamaged = scan.isAtEnd;
-    if (!isUndamaged && !hasRowId(table)) {
+    if (scan.isAtEnd) {
+        return true;
+    }
+    if (!hasRowId(table)) {
         // Its keys cannot be counted through, so it is read from the other end.
         await scanRows('desc');
+        return false;
     }
-    while (hasRowId(table) && !scan.isAtEnd) {
-        const rowid = await findResumeRowId(Math.max(0, Number(scan.lastRow?.rowid ?? 0)));
+    const maxRowId = await readMaxRowId(source, table);
+    while (!scan.isAtEnd) {
+        const rowid = await findResumeRowId(Number(scan.lastRow?.rowid ?? 0), maxRowId);
         scan = rowid === null ? { isAtEnd: true } : await scanRows('asc', { rowid });
     }
-    return isUndamaged;
+    return false;
 }

@@ -114,3 +114,23 @@ describe('a database that has lost its latest commits', () => {
         expect(listAccounts(await finishRecovery(restartedApp))).toContainEqual(['Work', 'bob']);
     });
 });
+
+describe('a new installation', () => {
+    function startObservedApp() {
+        return startTestApp({
+            configureServices: services => jest.spyOn(services.secretStoreMaintenance, 'markNewInstallation'),
+        });
+    }
+
+    it('is marked at the first launch', async () => {
+        const { services } = await startObservedApp();
+
+        expect(services.secretStoreMaintenance.markNewInstallation).toHaveBeenCalled();
+    });
+
+    it('is not marked after the database was lost', async () => {
+        const { services } = await finishRecovery(await restartWithDamage(await startObservedApp(), rmSync));
+
+        expect(services.secretStoreMaintenance.markNewInstallation).not.toHaveBeenCalled();
+    });
+});

@@ -23,6 +23,20 @@ describe('deleteSpace', () => {
         expect(readStoredText(app).includes(personal.marker)).toBe(true);
     });
 
+    it('shows its progress, then its result', async () => {
+        const app = await startTestApp();
+        const { work } = await fillTwoSpaces(app);
+        const notices = new Set();
+        app.store.subscribe(() => notices.add(app.getState().notice));
+
+        await app.dispatch(deleteSpace(work.id));
+
+        expect([...notices].slice(-2)).toEqual([
+            { message: 'Erasing Work…', isInProgress: true },
+            { message: 'Deleted Work' },
+        ]);
+    });
+
     it('erases all of the Space or none of it, and nothing else, when interrupted at any step', async () => {
         captureWarnings();
         await interruptAtEveryStep({
