@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { selectCurrentPage } from '../../src/store/pages/pageSelectors';
 import { selectVisibleTabIds } from '../../src/store/tabs/tabSelectors';
+import type { NavigationType } from '../../src/types/engineEvents';
 import { browseInTab, findTab, getUrl, readOutline, startAppWithOutline, type Outline } from '../fixtures/sidebar';
 import { chooseFromMenu, queryButton } from '../support/pageMenu';
 import { pressControl, renderApp, runAndSettle } from '../support/renderApp';
@@ -162,8 +163,8 @@ describe('a savedUrl that redirects', () => {
 
     async function renderRedirectedPin() {
         const { app, pageId } = await renderRecipeTab('Recipe', { pinned: ['Recipe'] });
-        const commitUrl = (url: string, commitFields = {}) =>
-            runAndSettle(() => app.engine.finishLoad(pageId, url, 'Recipe', 'newDocument', commitFields));
+        const commitUrl = (url: string, commitFields = {}, navigationType: NavigationType = 'newDocument') =>
+            runAndSettle(() => app.engine.finishLoad(pageId, url, 'Recipe', navigationType, commitFields));
         await commitUrl(TARGET_URL, { requestedUrl: getUrl('Recipe') });
         const queryBackToSavedPage = async () => {
             await runAndSettle(() => app.services.appLifecycle.changeState('background'));
@@ -194,6 +195,23 @@ describe('a savedUrl that redirects', () => {
         await commitUrl(TARGET_URL);
 
         expect(await queryBackToSavedPage()).toBeNull();
+    });
+
+    it('has not been left after the sign-in that it redirected to', async () => {
+        const { commitUrl, queryBackToSavedPage } = await renderRedirectedPin();
+
+        await commitUrl('https://recipe.example/login', { requestedUrl: getUrl('Recipe') });
+        await commitUrl(TARGET_URL, { initiator: 'user', isFormSubmission: true });
+
+        expect(await queryBackToSavedPage()).toBeNull();
+    });
+
+    it('has been left after pushState', async () => {
+        const { commitUrl, queryBackToSavedPage } = await renderRedirectedPin();
+
+        await commitUrl(`${TARGET_URL}/soup`, { initiator: 'page' }, 'sameDocument');
+
+        expect(await queryBackToSavedPage()).toBeOnTheScreen();
     });
 
     it('has been left after a tapped link', async () => {

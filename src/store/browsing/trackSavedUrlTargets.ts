@@ -1,4 +1,6 @@
+import type { EngineEventOf } from '../../types/engineEvents';
 import { matchesSavedUrl } from '../../utils/records/tabs';
+import { isSignInUrl } from '../../utils/url/signInUrl';
 import type { EffectContext } from '../core/effectContext';
 import { pagesRemoved, pageUpdated } from '../pages/pagesSlice';
 import { selectPageTab } from './shownPageSelectors';
@@ -6,27 +8,35 @@ import { selectPageTab } from './shownPageSelectors';
 /** A later navigation by a script, such as a player's next video, is not a redirect. */
 const CLIENT_REDIRECT_WINDOW_MS = 10_000;
 
-/** Records the URL at which a load of a saved page's `savedUrl` ends, after the server's and the page's redirects. */
-export function trackSavedUrlTargets({ dispatch, getState, onAction, onPageEvent }: EffectContext): void {
-    const deadlineByPageId = new Map<string, number>();
+/** True if `commit` continues a load that first committed `elapsedMs` ago: a client redirect, or a step of a sign-in. */
+function isContinuation(commit: EngineEventOf<'navigationCommitted'>, previousUrl: string, elapsedMs: number): boolean {
+    const { initiator, navigationType, isReplacement, isFormSubmission } = commit;
+    if (isSignInUrl(previousUrl)) {
+        return isFormSubmission || initiator === 'page';
+    }
+    const isPushState = navigationType === 'sameDocument' && !isReplacement;
+    return initiator === 'page' && !isPushState && elapsedMs < CLIENT_REDIRECT_WINDOW_MS;
+}
 
-    onPageEvent('navigationCommitted', ({ url, requestedUrl, initiator }, page) => {
+/** Records the URL at which a load of a saved page's `savedUrl` ends, after its redirects and any sign-in. */
+export function trackSavedUrlTargets({ dispatch, getState, onAction, onPageEvent }: EffectContext): void {
+    const loadTimeByPageId = new Map<string, number>();
+
+    onPageEvent('navigationCommitted', (commit, page) => {
         const savedUrl = selectPageTab(getState(), page.id)?.savedUrl;
         if (!savedUrl) {
             return;
         }
-        // A form that posts to `savedUrl` can redirect anywhere, so only the app's own loads count.
-        const isSavedUrlLoad = initiator === 'app' && matchesSavedUrl(requestedUrl, savedUrl);
+        // A form that posts to `savedUrl` can redirect anywhere.
+        const isSavedUrlLoad = !commit.isFormSubmission && matchesSavedUrl(commit.requestedUrl, savedUrl);
         if (isSavedUrlLoad) {
-            deadlineByPageId.set(page.id, Date.now() + CLIENT_REDIRECT_WINDOW_MS);
+            loadTimeByPageId.set(page.id, Date.now());
         }
-        const isClientRedirect =
-            initiator === 'page' &&
-            page.url === page.savedUrlTarget?.url &&
-            Date.now() < (deadlineByPageId.get(page.id) ?? 0);
-        if (isSavedUrlLoad || isClientRedirect) {
-            dispatch(pageUpdated({ id: page.id, savedUrlTarget: { savedUrl, url } }));
+        const wasAtTarget = page.savedUrlTarget?.savedUrl === savedUrl && page.savedUrlTarget.url === page.url;
+        const elapsedMs = Date.now() - (loadTimeByPageId.get(page.id) ?? 0);
+        if (isSavedUrlLoad || (wasAtTarget && isContinuation(commit, page.url, elapsedMs))) {
+            dispatch(pageUpdated({ id: page.id, savedUrlTarget: { savedUrl, url: commit.url } }));
         }
     });
-    onAction(pagesRemoved, pageIds => pageIds.forEach(pageId => deadlineByPageId.delete(pageId)));
+    onAction(pagesRemoved, pageIds => pageIds.forEach(pageId => loadTimeByPageId.delete(pageId)));
 }
