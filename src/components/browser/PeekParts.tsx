@@ -8,6 +8,7 @@ import { keepPeekAsTab } from '../../store/browsing/peekThunks';
 import { selectPage, selectPageUrl } from '../../store/pages/pageSelectors';
 import { SPACING } from '../../theme/tokens';
 import { ButtonRow } from '../ButtonRow';
+import { CaptureButton } from '../capture/CaptureButton';
 import { SpaceIcon } from '../spaces/SpaceIcon';
 import { AddressSummary } from './AddressSummary';
 import { LoadProgress } from './LoadProgress';
@@ -45,6 +46,7 @@ export function PeekHeader({ pageId }: PeekHeaderProps): ReactNode {
             <View style={styles.address}>
                 <AddressSummary url={url} />
             </View>
+            <CaptureButton />
             <View style={styles.progress}>
                 <LoadProgress pageId={pageId} />
             </View>

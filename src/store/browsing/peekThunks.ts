@@ -72,6 +72,9 @@ export function leavePeek(): AppThunk<Promise<void>> {
         if (page && isPageBusy(page, selectPages(getState()))) {
             await dispatch(attachTab(page.id));
         }
-        dispatch(closePeek());
+        // A page with typed text that could not become a tab stays, until the user closes it.
+        if (!selectPeekPage(getState())?.hasEditedFields) {
+            dispatch(closePeek());
+        }
     };
 }

@@ -80,6 +80,17 @@ it('stays open when its tab cannot be written', async () => {
     expect(selectPeekPage(app.getState())?.id).toBe(pageId);
 });
 
+it('keeps its typed text when another Space is shown and it cannot become a tab', async () => {
+    const { app, pageId } = await startPeek();
+    app.engine.finishLoad(pageId, `blob:${PEEK_ORIGIN}/editor`);
+    app.engine.postScriptMessage(pageId, PEEK_ORIGIN, { type: 'fieldEdited' });
+
+    await addSpace(app, 'Work');
+    await waitUntilIdle();
+
+    expect(selectPeekPage(app.getState())?.id).toBe(pageId);
+});
+
 it('is not restored after a restart', async () => {
     const { app } = await startPeek();
 
