@@ -1,5 +1,4 @@
-import { groupTabs, setGroupMembers } from '../../utils/records/splitGroupRules';
-import { findGroupMembers } from '../../utils/records/splitGroups';
+import { groupTabs, removeGroupMembers, setGroupMembers } from '../../utils/records/splitGroupRules';
 import { showTab } from '../browsing/tabThunks';
 import type { AppThunk } from '../core/types';
 import { attemptCommit, commitChanges } from '../records/commitChanges';
@@ -27,12 +26,8 @@ export function removeFromSplitView(tabId: string): AppThunk<Promise<void>> {
         const remainingTabId = selectVisibleTabIds(getState()).find(id => id !== tabId);
         const changes = await dispatch(
             commitChanges(({ records }) => {
-                const group = records.splitGroups.get(records.tabs.get(tabId)?.splitGroupId ?? '');
-                if (!group) {
-                    return {};
-                }
-                const members = findGroupMembers(records, group.id).filter(({ id }) => id !== tabId);
-                return setGroupMembers(records, group, members);
+                const tab = records.tabs.get(tabId);
+                return tab ? removeGroupMembers(records, [tab]) : {};
             }),
         );
         if (changes && remainingTabId && selectCurrentTabId(getState()) === tabId) {
