@@ -14,6 +14,7 @@ export const TILE_ROW_HEIGHT = 76;
 
 /** The largest text scale at which one line fits `ROW_HEIGHT`. */
 export const MAX_ROW_FONT_SCALE = 2;
+export const MAX_TWO_LINE_FONT_SCALE = 1.15;
 
 export const INDENT_WIDTH = 16;
 export const COMPACT_INDENT_WIDTH = 8;

@@ -7,7 +7,7 @@ import { ItemRow } from '../ItemRow';
 interface FolderChoiceRowProps {
     name: string;
     label: string;
-    /** The path, for a nested folder that is listed outside the tree. */
+    /** Locates a nested folder that is listed outside the tree. */
     description?: string;
     indentWidth?: number;
     /** When given, the row is a radio button. */

@@ -69,14 +69,15 @@ export function FolderPicker(props: FolderPickerProps): ReactNode {
     const getIsSelected = (folderId: string): boolean | undefined =>
         selectedFolderId === undefined ? undefined : folderId === selectedFolderId;
 
-    const renderRecentChoice = ({ folder, depth }: FolderChoice): ReactNode => {
+    const renderRecentChoice = ({ folder }: FolderChoice): ReactNode => {
         const path = formatFolderPath(tree, folder);
+        const parent = tree.parentByFolderId.get(folder.id);
         return (
             <FolderChoiceRow
                 key={folder.id}
                 name={folder.name}
                 label={`Recent: ${path}`}
-                description={depth > 0 ? path : undefined}
+                description={parent ? `In ${parent.name}` : undefined}
                 isSelected={getIsSelected(folder.id)}
                 onPress={() => onChooseFolder(folder.id)}
             />

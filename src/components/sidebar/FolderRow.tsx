@@ -5,6 +5,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
+import { useNameLineCount } from '../../hooks/sidebar/useSidebarItem';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { setFolderCollapsed } from '../../store/sidebar/folderThunks';
 import { selectIsMultiSelecting } from '../../store/sidebar/sidebarSelectors';
@@ -23,6 +24,7 @@ interface FolderRowProps {
 function FolderRowView({ folderId, depth, pageCount }: FolderRowProps): ReactNode {
     const dispatch = useAppDispatch();
     const palette = usePalette();
+    const nameLineCount = useNameLineCount();
     const isMultiSelecting = useAppSelector(selectIsMultiSelecting);
     const folder = useAppSelector(state => state.records.folders.get(folderId));
     if (!folder) {
@@ -51,7 +53,7 @@ function FolderRowView({ folderId, depth, pageCount }: FolderRowProps): ReactNod
             icon={<FolderIcon size={ROW_ICON_SIZE} strokeWidth={1.75} color={palette.text} />}
             trailing={isMultiSelecting && toggleButton}
             onPress={toggleFolder}>
-            <AppText {...ROW_TEXT_PROPS} variant="button" style={rowStyles.title}>
+            <AppText {...ROW_TEXT_PROPS} numberOfLines={nameLineCount} variant="button" style={rowStyles.title}>
                 {name}
             </AppText>
             {!isMultiSelecting && (

@@ -6,8 +6,11 @@ import { PINNED_COLUMN_COUNT, TILE_ROW_HEIGHT } from '../../constants/sidebar';
 import { usePalette } from '../../context/PaletteContext';
 import { useItemShape, useSelectAction } from '../../hooks/sidebar/useSidebarItem';
 import { useTabRow } from '../../hooks/sidebar/useTabRow';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { selectTabCaptureStatus } from '../../store/prompts/captureSelectors';
 import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
+import { describeCapture } from '../capture/captureLabels';
 import { TapTarget } from '../TapTarget';
 import { TabIcon } from './TabIcon';
 
@@ -18,6 +21,7 @@ function PinnedTile({ tabId }: { tabId: string }): ReactNode {
     const palette = usePalette();
     const shape = useItemShape();
     const selectAction = useSelectAction(tabId);
+    const captureStatus = useAppSelector(state => selectTabCaptureStatus(state, tabId));
     const content = useTabRow(tabId);
     if (!content) {
         return null;
@@ -28,6 +32,7 @@ function PinnedTile({ tabId }: { tabId: string }): ReactNode {
     return (
         <TapTarget
             label={label}
+            aria-valuetext={describeCapture(captureStatus)}
             accessibilityHint={opensGroup ? `${hint}. Opens in Split View` : hint}
             aria-selected={isCurrent}
             screenReaderActions={[selectAction, ...savedUrlActions, ...(closeAction ? [closeAction] : [])]}

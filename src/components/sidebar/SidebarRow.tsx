@@ -13,7 +13,10 @@ import { TapTarget, type TapTargetProps } from '../TapTarget';
 import { DragHandle } from './DragHandle';
 import { rowStyles } from './rowStyles';
 
-interface SidebarRowProps extends Pick<TapTargetProps, 'label' | 'accessibilityHint' | 'aria-expanded' | 'onPress'> {
+interface SidebarRowProps extends Pick<
+    TapTargetProps,
+    'label' | 'accessibilityHint' | 'aria-expanded' | 'aria-valuetext' | 'onPress'
+> {
     itemId: string;
     depth: number;
     icon: ReactNode;

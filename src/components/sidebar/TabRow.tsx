@@ -5,12 +5,16 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDialogs } from '../../context/DialogsContext';
 import { usePalette } from '../../context/PaletteContext';
+import { useNameLineCount } from '../../hooks/sidebar/useSidebarItem';
 import { useTabRow } from '../../hooks/sidebar/useTabRow';
-import { useAppSelector } from '../../hooks/storeHooks';
+import { useAppSelector, useAppStore } from '../../hooks/storeHooks';
+import { selectShownPage } from '../../store/browsing/shownPageSelectors';
+import { selectTabCaptureStatus } from '../../store/prompts/captureSelectors';
 import { selectIsMultiSelecting } from '../../store/sidebar/sidebarSelectors';
 import { SPACING } from '../../theme/tokens';
 import { toReadableUrl } from '../../utils/textSearch';
 import { AppText } from '../AppText';
+import { describeCapture } from '../capture/captureLabels';
 import { IconAction } from '../IconAction';
 import { ROW_ICON_SIZE, ROW_TEXT_PROPS, rowStyles } from './rowStyles';
 import { SidebarRow } from './SidebarRow';
@@ -24,16 +28,21 @@ interface TabRowProps {
 const CONTROL_PROPS = { size: 16, tone: 'secondaryText' } as const;
 
 function TabRowView({ tabId, depth }: TabRowProps): ReactNode {
+    const store = useAppStore();
     const dialogs = useDialogs();
     const palette = usePalette();
+    const nameLineCount = useNameLineCount();
     const isMultiSelecting = useAppSelector(selectIsMultiSelecting);
+    const captureStatus = useAppSelector(state => selectTabCaptureStatus(state, tabId));
     const content = useTabRow(tabId);
     if (!content) {
         return null;
     }
     const { tabs, title, label, isCurrent, opensGroup, openTab, closeAction, savedUrlActions } = content;
-    const showSavedUrlMenu = (): void =>
-        dialogs.showMenu({ title, subtitle: `Now at ${toReadableUrl(tabs[0].url)}`, items: savedUrlActions });
+    const showSavedUrlMenu = (): void => {
+        const { url } = selectShownPage(store.getState(), tabId) ?? tabs[0];
+        dialogs.showMenu({ title, subtitle: `Now at ${toReadableUrl(url)}`, items: savedUrlActions });
+    };
     const controls = (
         <>
             {savedUrlActions.length > 0 && (
@@ -58,6 +67,7 @@ function TabRowView({ tabId, depth }: TabRowProps): ReactNode {
         <SidebarRow
             itemId={tabId}
             label={label}
+            aria-valuetext={describeCapture(captureStatus)}
             accessibilityHint={opensGroup ? 'Opens in Split View' : undefined}
             depth={depth}
             icon={icons}
@@ -66,6 +76,7 @@ function TabRowView({ tabId, depth }: TabRowProps): ReactNode {
             onPress={openTab}>
             <AppText
                 {...ROW_TEXT_PROPS}
+                numberOfLines={nameLineCount}
                 variant={isCurrent ? 'button' : 'label'}
                 style={[rowStyles.title, styles.title]}>
                 {title}

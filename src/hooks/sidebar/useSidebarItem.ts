@@ -1,7 +1,9 @@
-import type { ViewStyle } from 'react-native';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { MAX_TWO_LINE_FONT_SCALE } from '../../constants/sidebar';
 import type { MenuItem } from '../../context/DialogsContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useServices } from '../../context/ServicesContext';
+import { selectIsMultiSelecting } from '../../store/sidebar/sidebarSelectors';
 import { multiSelectStarted } from '../../store/sidebar/sidebarSlice';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 
@@ -24,4 +26,10 @@ export function useSelectAction(itemId: string): MenuItem {
             dispatch(multiSelectStarted([itemId]));
         },
     };
+}
+
+/** The number of lines for a row's name. It wraps in multi-select, whose controls narrow it, if two lines fit. */
+export function useNameLineCount(): number {
+    const { fontScale } = useWindowDimensions();
+    return useAppSelector(selectIsMultiSelecting) && fontScale <= MAX_TWO_LINE_FONT_SCALE ? 2 : 1;
 }
