@@ -112,7 +112,7 @@ it.each([
 ])('names the engine that takes over before Docs is deleted from %j', async (engineNameByRow, expectedText) => {
     await renderWithEngines(engineNameByRow);
     await openSearchEnginesScreen();
-    await pressControl(/^(Edit )?Docs/);
+    await pressControl('https://docs.example/?q=%s');
 
     await pressControl('Delete Engine');
 

@@ -57,7 +57,7 @@ export function CaptureButton(): ReactNode {
         <TapTarget
             label={label}
             onPress={() =>
-                dialogs.showMenu({ title: deviceName, subtitle: label, items: pages.flatMap(listMenuItems) })
+                dialogs.showMenu({ title: deviceName, subtitle: 'In use now', items: pages.flatMap(listMenuItems) })
             }
             style={styles.button}>
             <CaptureIcon status={status} size={28} />

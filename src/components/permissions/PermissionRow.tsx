@@ -64,7 +64,7 @@ const CONTENT_BY_KIND: Record<PermissionKind, RowContent> = {
 interface PermissionRowProps {
     kind: PermissionKind;
     value: PermissionValue;
-    /** Shown in place of `ask`. */
+    /** Shown in place of `value`. */
     oneTimeAnswer?: OneTimeAnswer;
     onValueChange: (value: PermissionValue) => unknown;
 }
@@ -72,7 +72,7 @@ interface PermissionRowProps {
 /** One of a site's settings. */
 export function PermissionRow({ kind, value, oneTimeAnswer, onValueChange }: PermissionRowProps): ReactNode {
     const content = CONTENT_BY_KIND[kind];
-    if (value !== 'ask' || !oneTimeAnswer) {
+    if (!oneTimeAnswer) {
         return <ChoiceRow {...content} value={value} onValueChange={onValueChange} />;
     }
     return (

@@ -5,6 +5,7 @@ import type { OneTimeAnswer, PermissionKind } from '../../types/permissions';
 import { extractSite } from '../../utils/url/urlHost';
 import type { RootState } from '../core/types';
 import { selectDataStoreId, selectStorePages } from '../pages/pageSelectors';
+import { selectPageDecision } from '../permissions/permissionSelectors';
 import { findPromptHistory, isGrantOfOrigin } from './promptsSlice';
 
 function selectPageAnswer(
@@ -14,18 +15,23 @@ function selectPageAnswer(
     kind: DevicePermissionKind,
 ): OneTimeAnswer | undefined {
     const history = findPromptHistory(state.prompts, { pageId, site: extractSite(origin) });
+    const isStopped = history?.stoppedKinds[kind];
+    const storedValue = selectPageDecision(state, pageId, { kinds: [kind], origin, topOrigin: origin });
+    if (storedValue === 'deny' || (storedValue === 'allow' && !isStopped)) {
+        return undefined;
+    }
     if (history?.refusedKinds[kind]) {
         return 'deny';
     }
     const grants = state.prompts.grantsByPageId[pageId] ?? [];
     const isGranted = grants.some(grant => grant.isOneTime && grant.kind === kind && isGrantOfOrigin(grant, origin));
-    if (isGranted && !history?.stoppedKinds[kind]) {
+    if (isGranted && !isStopped) {
         return 'allow';
     }
     return (history?.withdrawalCounts.permission ?? 0) >= MAX_PROMPT_WITHDRAWAL_COUNT ? 'deny' : undefined;
 }
 
-/** The answers that `origin` gets without a prompt in any open page of `scope`, where its stored choice is `ask`. */
+/** The answers that `origin` gets in an open page of `scope`, where they differ from its stored choices. */
 export function selectOneTimeAnswers(
     state: RootState,
     scope: BrowsingScope,

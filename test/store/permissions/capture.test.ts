@@ -4,6 +4,7 @@ import {
     resetAllSiteSettings,
     resetSiteSettings,
 } from '../../../src/store/permissions/siteSettingsThunks';
+import { selectOneTimeAnswers } from '../../../src/store/prompts/oneTimeAnswerSelectors';
 import { stopCapture } from '../../../src/store/prompts/revokePermissions';
 import { addSpace } from '../../fixtures/browsing';
 import {
@@ -104,4 +105,14 @@ describe('stopCapture', () => {
 
         expect(getPage(site)).toMatchObject(RESTARTED);
     });
+});
+
+it('reports a one-time Deny of an allowed site after stopCapture', async () => {
+    await startCapture(app, site, ['camera'], { shouldRemember: true });
+    await app.dispatch(stopCapture(site.pageId));
+    await site.requestPermission(['camera']);
+
+    await answerVisiblePermission(app, 'deny');
+
+    expect(selectOneTimeAnswers(app.getState(), site.scope, SITE_ORIGIN)).toEqual({ camera: 'deny' });
 });
