@@ -17,6 +17,8 @@ export interface ItemRowProps extends Pick<TapTargetProps, 'screenReaderActions'
     description?: string;
     /** Truncates the title and the description to one line each, for text that comes from a page. */
     isSingleLine?: boolean;
+    /** Exempts the title from `isSingleLine`. */
+    wrapsTitle?: boolean;
     /** `head` keeps the end of a host, which names its site. */
     titleEllipsizeMode?: 'head' | 'tail';
     /** The accessibility label; defaults to `title`. */
@@ -52,7 +54,7 @@ export function ItemRow(props: ItemRowProps): ReactNode {
                 <AppText
                     variant="label"
                     tone={tone}
-                    numberOfLines={numberOfLines}
+                    numberOfLines={props.wrapsTitle ? undefined : numberOfLines}
                     ellipsizeMode={props.titleEllipsizeMode}>
                     {title}
                 </AppText>

@@ -22,6 +22,7 @@ export function AddressSummary({ url }: AddressSummaryProps): ReactNode {
                 </View>
             )}
             <AppText
+                testID="addressHost"
                 variant="label"
                 numberOfLines={1}
                 ellipsizeMode="head"

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useSiteSummaries } from '../../hooks/useSiteSummaries';
 import type { SiteSummary } from '../../store/links/siteSummaries';
@@ -23,12 +23,18 @@ function formatSummary(summary: SiteSummary | undefined): string {
 /** One radio button per Space, with what that Space has for the link's site, and one for Private Browsing. */
 export function LinkScopeRows({ link, scope, onChooseScope }: LinkScopeRowsProps): ReactNode {
     const spaces = useAppSelector(selectDisplayedSpaces);
+    // The preselected Space comes first, so that it is in view however many there are.
+    const [firstSpaceId] = useState(scope.spaceId);
+    const sortedSpaces = [
+        ...spaces.filter(({ id }) => id === firstSpaceId),
+        ...spaces.filter(({ id }) => id !== firstSpaceId),
+    ];
     const summaries = useSiteSummaries(link.url);
     // A link that a rule opened is already in that Space's history and website data.
     const canOpenPrivately = !link.ruleResult;
     return (
         <RowGroup>
-            {spaces.map(({ id, name }) => (
+            {sortedSpaces.map(({ id, name }) => (
                 <ItemRow
                     key={id}
                     title={name}

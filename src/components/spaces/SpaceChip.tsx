@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectCurrentColor, selectCurrentScope, selectSpaceName } from '../../store/spaces/spaceSelectors';
 import { getTextColor } from '../../theme/color';
 import { MAX_BAR_FONT_SCALE, RADIUS } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { SpaceIcon } from './SpaceIcon';
+
+/** In a narrower window the name takes the icon's room. */
+const MIN_WIDTH_FOR_ICON_AND_NAME = 360;
 
 interface SpaceChipProps {
     showsName?: boolean;
@@ -16,9 +19,10 @@ export function SpaceChip({ showsName = true }: SpaceChipProps): ReactNode {
     const scope = useAppSelector(selectCurrentScope);
     const name = useAppSelector(state => (scope.isPrivate ? 'Private' : selectSpaceName(state, scope.spaceId)));
     const color = useAppSelector(selectCurrentColor);
+    const showsIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON_AND_NAME || !showsName;
     return (
         <View testID="spaceChip" style={[styles.chip, { backgroundColor: color }]}>
-            <SpaceIcon {...scope} size={22} />
+            {showsIcon && <SpaceIcon {...scope} size={22} />}
             {showsName && (
                 // Similar names usually differ at one of their ends.
                 <AppText
@@ -35,6 +39,13 @@ export function SpaceChip({ showsName = true }: SpaceChipProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    chip: { flexDirection: 'row', alignItems: 'center', gap: 5, padding: 6, borderRadius: RADIUS.medium },
-    name: { flexShrink: 1, paddingRight: 2, fontWeight: '600' },
+    chip: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 3,
+        minHeight: 34,
+        paddingHorizontal: 6,
+        borderRadius: RADIUS.medium,
+    },
+    name: { flexShrink: 1, paddingHorizontal: 2, fontWeight: '600' },
 });

@@ -60,7 +60,9 @@ export function SpaceSwitcherRow({ space, index, isLast, pageUrl, accountLabel }
             <ItemRow
                 title={space.name}
                 description={describeCapture(captureStatus) ?? description}
-                isSingleLine
+                // Two names or accounts can differ only at their ends, so only a page's title is truncated.
+                isSingleLine={!accountLabel}
+                wrapsTitle
                 kind="radio"
                 isChecked={!scope.isPrivate && scope.spaceId === space.id}
                 leading={
