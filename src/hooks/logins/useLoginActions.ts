@@ -1,6 +1,6 @@
 import { useDialogs } from '../../context/DialogsContext';
 import { deleteLogins, moveLogins, type MoveResult } from '../../store/logins/manageThunks';
-import { selectSpaces } from '../../store/spaces/spaceSelectors';
+import { selectDisplayedSpaces } from '../../store/spaces/spaceSelectors';
 import { formatCount } from '../../utils/formatCount';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 import { useReportedAction } from '../useReportedAction';
@@ -23,7 +23,7 @@ export function useLoginActions(spaceId: string, loginIds: readonly string[], on
     const dispatch = useAppDispatch();
     const dialogs = useDialogs();
     const runAction = useReportedAction();
-    const otherSpaces = useAppSelector(selectSpaces).filter(space => space.id !== spaceId);
+    const otherSpaces = useAppSelector(selectDisplayedSpaces).filter(space => space.id !== spaceId);
     const loginCountText = formatCount(loginIds.length, 'login');
 
     const moveToSpace = (targetSpaceId: string, spaceName: string): Promise<void> =>
