@@ -34,7 +34,7 @@ export function convertKeePassEscapes(text: string): string {
 }
 
 export function isFieldValueHeader(cells: readonly string[]): boolean {
-    return /^\W*title\W+field\W+value/i.test(cells.join());
+    return [/title/i, /field/i, /value/i].every((pattern, index) => pattern.test(cells[index] ?? ''));
 }
 
 /** A label that repeats within a row gets a number. */

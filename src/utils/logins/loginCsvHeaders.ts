@@ -25,6 +25,7 @@ const METADATA_PATTERN =
 /** Returns the header's words in lower case, without a remark in parentheses or a trailing number. */
 function splitHeaderWords(header: string): string {
     return header
+        .normalize('NFKC')
         .replace(/\(.*/, '')
         .replace(/([a-z])([A-Z])/g, '$1 $2')
         .toLowerCase()

@@ -35,6 +35,8 @@ describe('reading a CSV file', () => {
         ['a BOM', `\uFEFF"url",username,password\n${ROW}`],
         ['semicolons', `${HEADER}\n${ROW}`.replaceAll(',', ';')],
         ['tabs', `${HEADER}\n${ROW}`.replaceAll(',', '\t')],
+        ['semicolons between pairs', `Title;Field;Value\nMail;URL;${ADA.origin};User;ada;Password;pw-1`],
+        ['a full-width header', `url,ｕｓｅｒ,password\n${ROW}`],
         ['a space after every comma', `${HEADER}\n${ROW}`.replaceAll(',', ', ')],
         ['spaces in the header only', `URL, User Name, PASSWORD\n${ROW}`],
         ['CRLF', `${HEADER}\r\n${ROW}\r\n`],
