@@ -10,7 +10,7 @@ interface LiveOneTimeCode {
     remainingSeconds: number;
 }
 
-/** A login's current code. It is computed again at the start of each second, which is when a period can end. */
+/** A login's current code. The time left changes at the start of each second, and the code when it expires. */
 export function useOneTimeCode(spaceId: string, loginId: string): LiveOneTimeCode {
     const [tick, setTick] = useState(() => ({ now: Date.now() }));
     useEffect(() => {
@@ -19,7 +19,13 @@ export function useOneTimeCode(spaceId: string, loginId: string): LiveOneTimeCod
     }, [tick]);
     const { now } = tick;
     const query = useMemo(() => computeOneTimeCode(spaceId, loginId), [spaceId, loginId]);
-    const { value, hasFailed } = useAsyncValue(query, now);
+    const [lastExpiredAt, setLastExpiredAt] = useState(0);
+    const { value, hasFailed } = useAsyncValue(query, lastExpiredAt);
+    useEffect(() => {
+        if (value && now >= value.expiresAt) {
+            setLastExpiredAt(value.expiresAt);
+        }
+    }, [now, value]);
 
     if (!value) {
         return { code: hasFailed ? null : value, remainingSeconds: 0 };
