@@ -1,4 +1,4 @@
-import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { importLogins } from '../../../src/store/logins/importThunks';
 import { addLogin, deleteLogins } from '../../../src/store/logins/manageThunks';
@@ -43,6 +43,28 @@ async function restartWithAda() {
     const app = await startEncryptedApp(firstApp.disk, deviceKeystore => (keystore = deviceKeystore));
     await app.dispatch(unlockPasswords(spaceId));
     return { app, spaceId, keystore };
+}
+
+function createReinstalledDisk() {
+    return { ...createFakeDisk(), secrets: new Map(RELEASE_1_ITEMS) };
+}
+
+/** Kills the app at each storage operation after the listing of the keystore, and verifies the next launch. */
+async function interruptMigrationAtEveryStep(createDisk, verifyApp) {
+    captureWarnings();
+    for (let stepCount = 0, wasInterrupted = true; wasInterrupted; stepCount++) {
+        const killedApp = await startEncryptedApp(createDisk(), (keystore, { faults }) => {
+            const { listSecretRefs } = keystore;
+            keystore.listSecretRefs = () => {
+                faults.failAfterSteps(stepCount);
+                return listSecretRefs();
+            };
+        });
+        wasInterrupted = killedApp.services.faults.hasFailed();
+        killedApp.killApp();
+        await verifyApp(await startEncryptedApp(killedApp.disk));
+        await runTestCleanups();
+    }
 }
 
 async function readPasswords(app, spaceId) {
@@ -246,23 +268,21 @@ describe('the keystore items of release 1', () => {
         expect(await readRelease1Items(app)).toEqual(RELEASE_1_ITEMS);
     });
 
-    it('are all migrated after the first launch is killed at any storage operation', async () => {
-        captureWarnings();
-        for (let stepCount = 0, wasInterrupted = true; wasInterrupted; stepCount++) {
-            const disk = createRelease1Disk();
-            const killedApp = await startEncryptedApp(disk, (_keystore, { faults }) =>
-                faults.failAfterSteps(stepCount),
-            );
-            wasInterrupted = killedApp.services.faults.hasFailed();
-            killedApp.killApp();
-
-            const app = await startEncryptedApp(disk);
-
+    it('are all migrated after the migration is killed at any storage operation', () =>
+        interruptMigrationAtEveryStep(createRelease1Disk, async app => {
             expect(await readRelease1Items(app)).toEqual(RELEASE_1_ITEMS);
             expect(await app.services.secretStoreMaintenance.listSecretRefs()).toHaveLength(RELEASE_1_ITEMS.length);
-            expect([...disk.secrets.keys()].filter(ref => ref in device.secrets)).toEqual([]);
-            await runTestCleanups();
-        }
+            expect([...app.disk.secrets.keys()].filter(ref => ref in device.secrets)).toEqual([]);
+        }));
+
+    it('stay readable if the cipher is faulty', async () => {
+        captureWarnings();
+
+        const app = await startEncryptedApp(createRelease1Disk(), (_keystore, services) => {
+            services.cryptography = { ...services.cryptography, decryptBytes: async () => new Uint8Array(0) };
+        });
+
+        expect(await readRelease1Items(app)).toEqual(RELEASE_1_ITEMS);
     });
 
     it('stay readable while the key cannot be created', async () => {
@@ -328,20 +348,20 @@ describe('a reinstall, which keeps only the keystore', () => {
         expect([...disk.secrets.keys()]).toEqual([]);
     });
 
-    it("deletes release 1's items, even if the first launch is killed at any storage operation", async () => {
+    it("deletes release 1's items after their deletion is killed at any storage operation", () =>
+        interruptMigrationAtEveryStep(createReinstalledDisk, async ({ disk }) => {
+            expect([...disk.secrets.keys()]).toEqual([]);
+        }));
+
+    it("deletes release 1's items after a first launch that failed to record the reinstall", async () => {
         captureWarnings();
-        for (let stepCount = 0, wasInterrupted = true; wasInterrupted; stepCount++) {
-            const disk = { ...createFakeDisk(), secrets: new Map(RELEASE_1_ITEMS) };
-            const killedApp = await startEncryptedApp(disk, (_keystore, { faults }) =>
-                faults.failAfterSteps(stepCount),
-            );
-            wasInterrupted = killedApp.services.faults.hasFailed();
-            killedApp.killApp();
+        const disk = createReinstalledDisk();
+        mkdirSync(getSecretDatabasePath(disk));
+        (await startEncryptedApp(disk)).killApp();
+        rmSync(getSecretDatabasePath(disk), { recursive: true });
 
-            await startEncryptedApp(disk);
+        await startEncryptedApp(disk);
 
-            expect({ stepCount, refs: [...disk.secrets.keys()] }).toEqual({ stepCount, refs: [] });
-            await runTestCleanups();
-        }
+        expect([...disk.secrets.keys()]).toEqual([]);
     });
 });
