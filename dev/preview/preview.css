@@ -24,6 +24,16 @@ body.has-insets > [style*='safe-area-inset'] {
     padding: var(--insets) !important;
 }
 
+/* react-native-web has no ellipsizeMode="head". The left-to-right marks keep the host's characters in order. */
+[data-testid='addressHost'] {
+    direction: rtl;
+}
+
+[data-testid='addressHost']::before,
+[data-testid='addressHost']::after {
+    content: '\200e';
+}
+
 .streamed-page {
     position: absolute;
     width: 100%;
