@@ -72,6 +72,8 @@ async function readSourceVersion(source: Database): Promise<number> {
 /** Fills the empty `database` with the readable rows of `source`. An interruption leaves it empty. */
 export async function salvageDatabase(source: Database, database: Database): Promise<void> {
     const sourceVersion = await readSourceVersion(source);
+    // With a small cache, the copy rewrites the same index pages over and over. No web view needs the memory yet.
+    await sql`pragma cache_size = -64000`.execute(database);
     await database.transaction().execute(async transaction => {
         await applyMigrations(transaction, MIGRATIONS.slice(0, sourceVersion));
         const completeTableNames = await copyTables(source, transaction);
