@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Space } from '../types/records';
+import type { WebEngine } from '../types/webEngine';
 import type { SpaceSnapshot } from '../utils/sync/syncSpaces';
 import type { Database } from './database';
 import { readRecordsById, readRecordsWhere, readSpaceRecords } from './records';
@@ -14,12 +15,22 @@ export async function listTablesWithSpaceId(database: Database): Promise<string[
 }
 
 /** True if any row belongs to the Space, including tombstones, history, logins and permissions. */
-export async function hasSpaceRows(database: Database, spaceId: string): Promise<boolean> {
+async function hasSpaceRows(database: Database, spaceId: string): Promise<boolean> {
     const queries = (await listTablesWithSpaceId(database)).map(
         tableName => sql`select 1 from ${sql.id(tableName)} where spaceId = ${spaceId}`,
     );
     const { rows } = await sql`${sql.join(queries, sql` union all `)} limit 1`.execute(database);
     return rows.length > 0;
+}
+
+/** True if the user has edited the Space or its theme, stored anything in it, or loaded a page in it. */
+export async function isSpaceUsed(database: Database, webEngine: WebEngine, space: Space): Promise<boolean> {
+    const themes = await readRecordsById(database, 'themes', [space.themeId]);
+    return (
+        [space, ...themes].some(({ deleted, updatedAt }) => !deleted && updatedAt > 0) ||
+        (await hasSpaceRows(database, space.id)) ||
+        (await webEngine.listStores()).includes(space.dataStoreId)
+    );
 }
 
 export async function buildSpaceSnapshot(database: Database, space: Space): Promise<SpaceSnapshot> {

@@ -3,7 +3,7 @@
 import { v4 as createUuid } from 'uuid';
 import { FIRST_SPACE_ID } from '../constants/recordIds';
 import type { Database } from '../storage/database';
-import { buildSpaceSnapshot, hasSpaceRows, readSpaceBySyncId } from '../storage/syncSpaces';
+import { buildSpaceSnapshot, isSpaceUsed, readSpaceBySyncId } from '../storage/syncSpaces';
 import type { AppThunk } from '../store/core/types';
 import { enqueueLoginTask } from '../store/logins/loginQueue';
 import type { ChangeSet, Space } from '../types/records';
@@ -11,7 +11,7 @@ import type { WebEngine } from '../types/webEngine';
 import { createFirstLaunchRecords } from '../utils/records/spaces';
 import { toSpaceTombstone } from '../utils/records/tombstones';
 import { encodeWireRecord } from '../utils/sync/syncCodec';
-import { renewSyncId, type SpaceSnapshot } from '../utils/sync/syncSpaces';
+import { renewSyncId } from '../utils/sync/syncSpaces';
 import { commitOrThrow } from './commitOrThrow';
 import type { SyncSession } from './syncSession';
 
@@ -28,18 +28,6 @@ export function claimFirstLaunchSpace(session: SyncSession): AppThunk<Promise<vo
     };
 }
 
-async function isSpaceUsed(
-    { space, themes }: SpaceSnapshot,
-    transaction: Database,
-    webEngine: WebEngine,
-): Promise<boolean> {
-    return (
-        [space, ...themes].some(({ updatedAt }) => updatedAt > 0) ||
-        (await hasSpaceRows(transaction, space.id)) ||
-        (await webEngine.listStores()).includes(space.dataStoreId)
-    );
-}
-
 async function buildReconciliation(
     accountSpace: Space,
     transaction: Database,
@@ -50,7 +38,7 @@ async function buildReconciliation(
         return {};
     }
     const snapshot = await buildSpaceSnapshot(transaction, localSpace);
-    const isKept = !localSpace.deleted && (await isSpaceUsed(snapshot, transaction, webEngine));
+    const isKept = !localSpace.deleted && (await isSpaceUsed(transaction, webEngine, localSpace));
     if (!isKept && accountSpace.deleted) {
         // The deletion is left to the pull, which knows whether another Space remains.
         return {};

@@ -1,0 +1,81 @@
+import { sql } from 'kysely';
+import * as v from 'valibot';
+import type { Database } from '../../../storage/database';
+import { insertNewRows, readRowBatches } from '../../../storage/tableBatches';
+import { createIntegerSchema } from '../../../utils/integerSchema';
+import { buildPageSearchText } from '../../../utils/textSearch';
+import { extractHost } from '../../../utils/url/urlHost';
+import {
+    buildSpaceQuery,
+    timeSchema,
+    urlSchema,
+    type FieldSchemas,
+    type LocalTableBackup,
+    type TableRow,
+} from './tableBackup';
+
+const visitFields = {
+    title: v.string(),
+    visitCount: createIntegerSchema(1),
+    lastVisitAt: timeSchema,
+    frecency: v.pipe(v.number(), v.finite()),
+} satisfies FieldSchemas<TableRow<'historySnapshots'>, 'entryId' | 'searchText'>;
+
+const entrySchema = v.object({ url: urlSchema, site: v.string(), ...visitFields } satisfies FieldSchemas<
+    TableRow<'historyEntries'>,
+    'id' | 'host' | 'searchText'
+>);
+
+/** `url` identifies the snapshot's entry, whose id is local to a database. */
+const snapshotSchema = v.object({ url: urlSchema, ...visitFields });
+
+export const historyEntryBackup: LocalTableBackup<v.InferOutput<typeof entrySchema>> = {
+    schema: entrySchema,
+    getCountKey: () => 'historyEntryCount',
+    readItems({ transaction, spaceId }, onItems) {
+        const query = buildSpaceQuery('historyEntries', Object.keys(entrySchema.entries), spaceId);
+        return readRowBatches(transaction, query, onItems);
+    },
+    writeItems(entries, { database, spaceId }) {
+        const rows = entries.map(entry => ({
+            ...entry,
+            spaceId,
+            host: extractHost(entry.url),
+            searchText: buildPageSearchText(entry.title, entry.url),
+        }));
+        return insertNewRows(database, 'historyEntries', rows);
+    },
+};
+
+async function readEntryIdByUrl(database: Database, spaceId: string, urls: string[]): Promise<Map<string, number>> {
+    const keys = JSON.stringify(urls.map(url => [extractHost(url), url]));
+    // A cross join fixes the order of the loops, so that each key is one seek in `historyByUrl`.
+    const { rows } = await sql<{ id: number; url: string }>`
+        select entries.id, url from json_each(${keys}) cross join historyEntries as entries
+        where spaceId = ${spaceId} and host = value ->> 0 and url = value ->> 1
+    `.execute(database);
+    return new Map(rows.map(({ id, url }) => [url, id]));
+}
+
+export const historySnapshotBackup: LocalTableBackup<v.InferOutput<typeof snapshotSchema>> = {
+    schema: snapshotSchema,
+    readItems({ transaction, spaceId }, onItems) {
+        const columns = [
+            sql`(select url from historyEntries where id = entryId) as url`,
+            ...Object.keys(visitFields).map(name => sql.id(name)),
+        ];
+        const condition = sql`(select spaceId from historyEntries where id = entryId) = ${spaceId}`;
+        return readRowBatches(transaction, { tableName: 'historySnapshots', columns, condition }, onItems);
+    },
+    async writeItems(snapshots, { database, spaceId }) {
+        const urls = snapshots.map(({ url }) => url);
+        const entryIdByUrl = await readEntryIdByUrl(database, spaceId, urls);
+        const rows = snapshots.flatMap(({ url, ...visit }) => {
+            const entryId = entryIdByUrl.get(url);
+            return entryId === undefined
+                ? []
+                : { ...visit, entryId, searchText: buildPageSearchText(visit.title, url) };
+        });
+        return snapshots.length - rows.length + (await insertNewRows(database, 'historySnapshots', rows));
+    },
+};
