@@ -7,6 +7,7 @@ import { useAppSelector } from '../hooks/storeHooks';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AppearanceScreen } from '../screens/AppearanceScreen';
 import { ArchiveScreen } from '../screens/ArchiveScreen';
+import { BackupScreen } from '../screens/BackupScreen';
 import { BookmarksScreen } from '../screens/BookmarksScreen';
 import { BrowserScreen } from '../screens/BrowserScreen';
 import { ClearHistorySheet } from '../screens/ClearHistorySheet';
@@ -22,6 +23,7 @@ import { MoveItemsSheet } from '../screens/MoveItemsSheet';
 import { NewTabSearchScreen } from '../screens/NewTabSearchScreen';
 import { PageMenuSheet } from '../screens/PageMenuSheet';
 import { PasswordsScreen } from '../screens/PasswordsScreen';
+import { RestoreScreen } from '../screens/RestoreScreen';
 import { SaveToFolderSheet } from '../screens/SaveToFolderSheet';
 import { SearchEngineEditorScreen } from '../screens/SearchEngineEditorScreen';
 import { SearchEnginesScreen } from '../screens/SearchEnginesScreen';
@@ -67,6 +69,7 @@ function ScreenStack(): ReactNode {
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Appearance" component={AppearanceScreen} options={SLIDER_SCREEN_OPTIONS} />
             <Stack.Screen name="Archive" component={ArchiveScreen} />
+            <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
             <Stack.Screen name="Browser" component={BrowserScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
@@ -78,6 +81,7 @@ function ScreenStack(): ReactNode {
             <Stack.Screen name="LoginImport" component={LoginImportScreen} />
             <Stack.Screen name="NewTabSearch" component={NewTabSearchScreen} options={SEARCH_SCREEN_OPTIONS} />
             <Stack.Screen name="Passwords" component={PasswordsScreen} />
+            <Stack.Screen name="Restore" component={RestoreScreen} />
             <Stack.Screen name="SearchEngineEditor" component={SearchEngineEditorScreen} />
             <Stack.Screen name="SearchEngines" component={SearchEnginesScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -5,6 +5,7 @@ import Paintbrush from 'lucide-react-native/icons/paintbrush';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
+import { BackupRows } from '../components/backup/BackupRows';
 import { ChoiceRow, type Choice } from '../components/ChoiceRow';
 import { ItemRow } from '../components/ItemRow';
 import { RowGroup } from '../components/RowGroup';
@@ -80,6 +81,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
                         onPress={() => navigation.navigate('SyncSettings')}
                     />
                 </RowGroup>
+                <BackupRows />
                 <RowGroup>
                     {externalApps.canBecomeDefaultBrowser && (
                         <ItemRow

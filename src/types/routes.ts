@@ -45,6 +45,10 @@ export type RouteParams = {
     LicenseNotice: { name: string };
 
     SyncSettings: undefined;
+
+    /** With `spaceId`, only that Space starts out chosen. */
+    Backup: { spaceId?: string };
+    Restore: undefined;
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

@@ -5,6 +5,7 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { selectCurrentScope, selectScopeName } from '../../store/spaces/spaceSelectors';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
+import { RestoreOffer } from '../backup/RestoreOffer';
 import { MostUsedPages } from '../search/MostUsedPages';
 import { SpaceIcon } from '../spaces/SpaceIcon';
 import { SetupRows } from './SetupRows';
@@ -32,12 +33,17 @@ export function NewTabPage(): ReactNode {
                     {scope.isPrivate ? PRIVATE_MESSAGE : SPACE_MESSAGE}
                 </AppText>
             </View>
+<<<<<<< Updated upstream
             {!scope.isPrivate && (
                 <View style={styles.column}>
                     <MostUsedPages />
                     {hasOneSpace && <SetupRows spaceId={scope.spaceId} />}
                 </View>
             )}
+=======
+            {!scope.isPrivate && <MostUsedPages />}
+            {!scope.isPrivate && <RestoreOffer />}
+>>>>>>> Stashed changes
         </ScrollView>
     );
 }

@@ -1,42 +1,31 @@
+import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import type { SpaceContentCounts } from '../../store/spaces/spaceDataOwner';
-import { formatCount } from '../../utils/formatCount';
 import { ActionButton } from '../ActionButton';
 import { AlertDialog } from '../AlertDialog';
 import { AppText } from '../AppText';
-
-const CONTENT_NOUNS: [keyof SpaceContentCounts, string][] = [
-    ['tabCount', 'tab'],
-    ['savedPageCount', 'saved page'],
-    ['folderCount', 'folder'],
-    ['archivedTabCount', 'archived tab'],
-    ['historyEntryCount', 'visited page'],
-    ['loginCount', 'saved login'],
-    ['permissionCount', 'site setting'],
-    ['linkRuleCount', 'link rule'],
-];
+import { listContentPhrases } from './contentPhrases';
 
 interface DeleteSpaceDialogProps {
     spaceName: string;
     counts: SpaceContentCounts;
+    onBackUp: () => void;
     onExportLogins: () => void;
     onConfirm: () => Promise<unknown>;
     onCancel: () => void;
 }
 
-/** Counts what deleting a Space erases, and offers to export its logins first. */
+/** Counts what deleting a Space erases, and offers to back it up or export its logins first. */
 export function DeleteSpaceDialog({
     spaceName,
     counts,
+    onBackUp,
     onExportLogins,
     onConfirm,
     onCancel,
 }: DeleteSpaceDialogProps): ReactNode {
-    const countPhrases = CONTENT_NOUNS.filter(([key]) => counts[key] > 0).map(([key, noun]) =>
-        formatCount(counts[key], noun),
-    );
-    const contents = [...countPhrases, 'cookies and website data'].join(', ');
+    const contents = [...listContentPhrases(counts), 'cookies and website data'].join(', ');
     return (
         <AlertDialog
             title={`Delete ${spaceName}?`}
@@ -52,6 +41,7 @@ export function DeleteSpaceDialog({
                     <ActionButton label="Export Passwords" icon={FileUp} variant="secondary" onPress={onExportLogins} />
                 </>
             )}
+            <ActionButton label="Back Up First" icon={DatabaseBackup} variant="secondary" onPress={onBackUp} />
         </AlertDialog>
     );
 }

@@ -29,6 +29,10 @@ export function DeleteSpaceRow({ spaceId, spaceName }: DeleteSpaceRowProps): Rea
             <DeleteSpaceDialog
                 spaceName={spaceName}
                 counts={counts}
+                onBackUp={() => {
+                    closeDialog();
+                    navigation.navigate('Backup', { spaceId });
+                }}
                 onExportLogins={() => {
                     closeDialog();
                     navigation.navigate('Passwords', { spaceId, startsExport: true });
