@@ -20,6 +20,6 @@ it.each([
     await runAndSettle(() => app.dispatch(noticeShown({ message: 'Exporting', isInProgress: true })));
 
     const noticeBar = screen.UNSAFE_getAllByType(NoticeBar).find(bar => within(bar).queryByText('Exporting'));
-    expect(within(noticeBar.parent).queryByText('Search with DuckDuckGo')).toBeNull();
+    expect(within(noticeBar.parent).queryByText('Search with DuckDuckGo')).not.toBeOnTheScreen();
     expect(screen.getByText('Search with DuckDuckGo')).toBeOnTheScreen();
 });

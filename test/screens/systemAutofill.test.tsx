@@ -10,7 +10,7 @@ const SWITCH_NAME = "Use this phone's password manager";
 
 async function openSpaceSettings() {
     await chooseFromMenu('Settings');
-    await pressControl(/^Personal/);
+    await pressControl('Settings for Personal');
 }
 
 async function startWithAutofill() {
