@@ -20,12 +20,12 @@ interface FillBarProps {
 
 /** Lists the Space's accounts for the focused login field, and for a password field the generator. */
 export function FillBar({ request }: FillBarProps): ReactNode {
-    const { spaceId, origin, role } = request;
+    const { pageId, spaceId, origin, role } = request;
     const dispatch = useAppDispatch();
     const runAction = useReportedAction();
     const spaceName = useAppSelector(state => selectLoginSpaceName(state, spaceId));
     const revision = useAppSelector(state => state.logins.revision);
-    const query = useMemo(() => listOfferedLogins(request), [request]);
+    const query = useMemo(() => listOfferedLogins({ pageId, spaceId, origin }), [pageId, spaceId, origin]);
     const { value: logins, hasFailed } = useAsyncValue(query, revision);
 
     const fillAccount = (loginId: string): unknown =>

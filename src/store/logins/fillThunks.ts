@@ -8,7 +8,7 @@ import { generatePassword } from '../../utils/logins/generatePassword';
 import { isSameUsername, rankLogins } from '../../utils/logins/loginMatching';
 import { patternLimitsSchema } from '../../utils/logins/loginMessageSchemas';
 import { RefusalError } from '../../utils/refusalError';
-import type { AppThunk } from '../core/types';
+import type { AppThunk, RootState } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
 import { callContentScript } from '../pages/callContentScript';
 import { getAccountHint, getRecentSignIn, setAccountHint } from './accountHints';
@@ -32,14 +32,21 @@ export function recordLoginUse({ id, spaceId }: SavedLogin): AppThunk<Promise<vo
         );
 }
 
-/** The only path by which a password reaches a page. Sends nothing if `request` has ended or been replaced. */
+/** Returns `request` or its renewal: a tap on the focused field sends the same request with a new `messageId`. */
+function selectPendingRequest(state: RootState, { pageId, origin, role }: FillRequest): FillRequest | null {
+    const pending = selectVisibleFillRequest(state);
+    return pending?.pageId === pageId && pending.origin === origin && pending.role === role ? pending : null;
+}
+
+/** The only path by which a password reaches a page. Sends nothing if `request` is no longer pending. */
 function sendReply(request: FillRequest, reply: LoginFillReply): AppThunk<Promise<boolean>> {
     return async (dispatch, getState, { services }) => {
-        if (selectVisibleFillRequest(getState()) !== request) {
+        const pending = selectPendingRequest(getState(), request);
+        if (!pending) {
             return false;
         }
-        dispatch(fillRequestEnded(request.pageId));
-        return services.webEngine.replyToMessage(request.pageId, request.messageId, JSON.stringify(reply));
+        dispatch(fillRequestEnded(pending.pageId));
+        return services.webEngine.replyToMessage(pending.pageId, pending.messageId, JSON.stringify(reply));
     };
 }
 
@@ -75,7 +82,7 @@ export function fillLogin(request: FillRequest, loginId: string): AppThunk<Promi
 function sendGeneratedPassword(request: FillRequest, patternLimits: PatternLimits | null): AppThunk<Promise<void>> {
     const { pageId, spaceId, origin, constraints } = request;
     return enqueueLoginWrite(async (dispatch, getState, { database, services }) => {
-        if (selectVisibleFillRequest(getState()) !== request) {
+        if (!selectPendingRequest(getState(), request)) {
             return;
         }
         const draftPassword = await dispatch(readPageDraft(request));

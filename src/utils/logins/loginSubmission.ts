@@ -61,12 +61,14 @@ function askForAccount(candidates: ComparedLogin[]): SubmissionDecision {
 /** A matching password outranks the hint, and an old password that differs rules an account out. */
 function decideUnnamedAccount(submission: LoginSubmission, candidates: ComparedLogin[]): SubmissionDecision {
     const { origin, username: hint, oldPassword, isNewPassword } = submission;
-    // Step two of a sign-in belongs to the account of step one, even if another has the same password.
+    const matches = filterByPassword(candidates, submission);
     if (hint && !isNewPassword) {
-        return decideNamedAccount(submission, candidates);
+        // Step two belongs to the account of step one, but another account's password suggests an abandoned step one.
+        const decision = decideNamedAccount(submission, candidates);
+        const isDoubtful = decision.kind === 'update' && matches.length > filterByUsername(matches, hint).length;
+        return isDoubtful ? askForAccount([...matches, ...filterByUsername(candidates, hint).slice(0, 1)]) : decision;
     }
 
-    const matches = filterByPassword(candidates, submission);
     if (matches.length > 0 && (oldPassword || !hint)) {
         const isOneAccount = filterByUsername(matches, matches[0].login.username).length === matches.length;
         return isOneAccount || !oldPassword ? decideForLogin(submission, matches[0]) : askForAccount(matches);

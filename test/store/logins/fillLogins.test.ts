@@ -100,6 +100,16 @@ describe('fillLogin', () => {
         expect(frame.listReplies()).toEqual([ADA_REPLY]);
     });
 
+    it('still replies if the field renews its request after the tap', async () => {
+        const { app, frame, loginIds } = await startOnLoginPage([ADA]);
+        const request = await frame.focusField();
+
+        await frame.focusField();
+        await app.dispatch(fillLogin(request, loginIds[0]));
+
+        expect(frame.listReplies()).toEqual([ADA_REPLY]);
+    });
+
     it('still replies after a same-document navigation', async () => {
         const { app, frame, loginIds } = await startOnLoginPage([ADA]);
         const request = await frame.focusField();
