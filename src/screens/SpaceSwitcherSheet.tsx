@@ -70,7 +70,7 @@ export function SpaceSwitcherSheet({ navigation }: ScreenProps<'SpaceSwitcher'>)
     return (
         <SheetFrame
             title="Spaces"
-            subtitle={spaces.length > 1 ? 'Touch and hold a Space to reorder' : undefined}
+            subtitle={spaces.length > 1 ? 'Touch and hold to reorder' : undefined}
             trailing={
                 <IconAction icon={Plus} label="Add a Space" onPress={() => navigation.replace('SpaceEditor', {})} />
             }
