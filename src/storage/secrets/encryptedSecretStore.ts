@@ -30,6 +30,7 @@ export function createSecretServices(
     const keyManager = createKeyManager(database, keystore, cryptography);
     // While an item migrates, a concurrent read could miss both copies, and a concurrent deletion could leave one.
     const enqueueLegacyTask = createSerialQueue();
+    let pendingDeletionCount = 0;
 
     /** `secretRef` is the associated data, so a ciphertext cannot be read as another login's. */
     async function encryptSecret(secretRef: string, secret: string): Promise<SecretRow> {
@@ -52,6 +53,20 @@ export function createSecretServices(
     async function readEncryptedSecret(secretRef: string): Promise<string | null> {
         const row = await database.readSecretRow(secretRef);
         return row ? decryptSecret(row) : null;
+    }
+
+    /** Concurrent deletions share one truncation of the log, which costs more than a deletion. */
+    async function deleteSecret(secretRef: string): Promise<void> {
+        pendingDeletionCount += 1;
+        try {
+            await enqueueLegacyTask(() => keystore.deleteSecret(secretRef));
+            await database.deleteSecretRow(secretRef);
+        } finally {
+            pendingDeletionCount -= 1;
+        }
+        if (pendingDeletionCount === 0) {
+            await database.truncateWriteAheadLog();
+        }
     }
 
     /** The item is deleted only after its ciphertext has been verified and stored. An existing row is newer. */
@@ -93,10 +108,7 @@ export function createSecretServices(
             async writeSecret(secretRef, secret) {
                 await database.writeSecretRow(await encryptSecret(secretRef, secret), 'replace');
             },
-            async deleteSecret(secretRef) {
-                await enqueueLegacyTask(() => keystore.deleteSecret(secretRef));
-                await database.deleteSecretRow(secretRef);
-            },
+            deleteSecret,
         },
         secretStoreMaintenance: {
             markNewInstallation: database.markNewInstallation,

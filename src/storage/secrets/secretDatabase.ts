@@ -18,7 +18,9 @@ export interface SecretDatabase {
     readSecretRow(secretRef: string): Promise<SecretRow | undefined>;
     /** `onConflict` applies if a row with this `secretRef` exists. */
     writeSecretRow(row: SecretRow, onConflict: 'replace' | 'ignore'): Promise<void>;
+    /** The write-ahead log keeps the row until it is truncated. */
     deleteSecretRow(secretRef: string): Promise<void>;
+    truncateWriteAheadLog(): Promise<void>;
     listSecretRefs(keyRef: string): Promise<string[]>;
     /** Oldest first. */
     listKeyRefs(): Promise<string[]>;
@@ -71,7 +73,8 @@ export function createSecretDatabase(sqlConnection: SecretSqlConnection): Secret
         },
         async deleteSecretRow(secretRef) {
             await runQuery('delete from secrets where secretRef = ?', secretRef);
-            // The write-ahead log keeps the row until it is truncated.
+        },
+        async truncateWriteAheadLog() {
             await runQuery('pragma wal_checkpoint(truncate)');
         },
         async listSecretRefs(keyRef) {
