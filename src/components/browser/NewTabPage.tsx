@@ -33,17 +33,13 @@ export function NewTabPage(): ReactNode {
                     {scope.isPrivate ? PRIVATE_MESSAGE : SPACE_MESSAGE}
                 </AppText>
             </View>
-<<<<<<< Updated upstream
             {!scope.isPrivate && (
                 <View style={styles.column}>
                     <MostUsedPages />
                     {hasOneSpace && <SetupRows spaceId={scope.spaceId} />}
+                    <RestoreOffer />
                 </View>
             )}
-=======
-            {!scope.isPrivate && <MostUsedPages />}
-            {!scope.isPrivate && <RestoreOffer />}
->>>>>>> Stashed changes
         </ScrollView>
     );
 }
