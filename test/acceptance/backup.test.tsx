@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { cleanupAsync, screen } from '@testing-library/react-native';
 import { createBackupBytes, PASSPHRASE, readSavedBackup } from '../fixtures/backup/backupFiles';
 import { startFilledApp } from '../fixtures/backup/filledApp';
 import { readUserData } from '../fixtures/backup/userData';
@@ -63,7 +63,7 @@ it('moves to a new phone with the same data, field for field, in at most 10 taps
     await submitBackupForm();
     await tapControl('Done');
     const backupTapCount = tapCount;
-    screen.unmount();
+    await cleanupAsync();
     tapCount = 0;
 
     const newPhone = await chooseFileOnNewPhone(readSavedBackup(oldPhone));
