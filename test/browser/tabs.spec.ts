@@ -51,5 +51,4 @@ test('multi-select shows the whole name of a nested folder at 320 dp', async ({ 
         .getByText('Travel journals')
         .evaluate(text => ({ x: text.scrollWidth - text.clientWidth, y: text.scrollHeight - text.clientHeight }));
     expect(overflow).toEqual({ x: 0, y: 0 });
-    await page.waitForTimeout(800); await page.screenshot({ path: '/tmp/tabs-scratch/n1.png' }); await app.pressControl('Done'); await page.waitForTimeout(500); await page.screenshot({ path: '/tmp/tabs-scratch/n2.png' }); // SCRATCH
 });

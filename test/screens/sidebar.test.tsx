@@ -13,6 +13,12 @@ import { measureSidebarRendering } from '../support/sidebarRendering';
 import { checkRows, chooseRowAction, OUTLINE, renderSidebar } from '../support/sidebarScreen';
 import type { TestApp } from '../support/testApp';
 
+function layOutSpaceButton(spaceName: string, y: number) {
+    const layout = { x: 0, y, width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE };
+    const button = screen.getByLabelText(`Switch to ${spaceName}`);
+    return runAndSettle(() => fireEvent(button, 'layout', { nativeEvent: { layout } }));
+}
+
 describe('the sidebar', () => {
     it('shows a tapped tile and closes', async () => {
         const app = await renderSidebar();
@@ -87,16 +93,22 @@ describe('the sidebar', () => {
         expect(readOutline(app)).toEqual({ folders: [{ Trips: [] }] });
     });
 
+    it('opens the Space strip at the current Space', async () => {
+        await renderSidebar();
+
+        await layOutSpaceButton('Personal', 88);
+
+        expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 88, animated: false });
+    });
+
     it('scrolls the Space strip to a Space that becomes current', async () => {
-        await renderSidebar(OUTLINE, async app => {
-            await addSpace(app, 'Work');
-            await addSpace(app, 'Club');
-            await addSpace(app, 'School');
-        });
+        await renderSidebar(OUTLINE, app => addSpace(app, 'Club'));
+        await pressControl('Switch to Personal');
+        await layOutSpaceButton('Club', 132);
 
         await pressControl('Switch to Club');
 
-        expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ x: MIN_TOUCH_SIZE, animated: true });
+        expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 132, animated: false });
     });
 
     it('applies the corner radius and border settings', async () => {

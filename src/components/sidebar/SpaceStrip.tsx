@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
@@ -46,8 +46,16 @@ export function SpaceStrip(): ReactNode {
     const spaces = useAppSelector(selectSpaces);
     const { spaceId, isPrivate } = useAppSelector(selectCurrentScope);
     const scrollViewRef = useRef<ScrollView>(null);
-    const scrollToButton = ({ nativeEvent }: LayoutChangeEvent): void =>
-        scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+    const offsetBySpaceId = useRef(new Map<string, number>());
+    useEffect(() => {
+        scrollViewRef.current?.scrollTo({ y: offsetBySpaceId.current.get(spaceId) ?? 0, animated: false });
+    }, [spaceId]);
+    const recordOffset = (id: string, y: number): void => {
+        offsetBySpaceId.current.set(id, y);
+        if (id === spaceId) {
+            scrollViewRef.current?.scrollTo({ y, animated: false });
+        }
+    };
     return (
         <ScrollView
             ref={scrollViewRef}
@@ -55,7 +63,7 @@ export function SpaceStrip(): ReactNode {
             style={styles.scroller}
             contentContainerStyle={styles.grid}>
             {spaces.map(({ id }) => (
-                <View key={id} onLayout={id === spaceId ? scrollToButton : undefined}>
+                <View key={id} onLayout={({ nativeEvent }) => recordOffset(id, nativeEvent.layout.y)}>
                     <ScopeButton spaceId={id} isPrivate={false} isSelected={!isPrivate && id === spaceId} />
                 </View>
             ))}
