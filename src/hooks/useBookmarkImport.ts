@@ -1,16 +1,21 @@
 import { useState } from 'react';
-import { importBookmarks, previewBookmarkImport, type BookmarkImportPreview } from '../store/bookmarks/bookmarkThunks';
-import { describeFailure } from '../store/notice/reportFailure';
+import {
+    importBookmarks,
+    pickBookmarkFile,
+    previewBookmarkImport,
+    type BookmarkImportPreview,
+} from '../store/bookmarks/bookmarkThunks';
+import { noticeShown } from '../store/notice/noticeSlice';
+import { describeFailure, reportFailure, SAVE_FAILURE_MESSAGE } from '../store/notice/reportFailure';
 import type { BookmarkImportSummary } from '../types/bookmarks';
+import { CancellationError } from '../utils/cancellation';
 import { useAppDispatch } from './storeHooks';
-import { useImportGuard } from './useImportGuard';
+import type { Transfer } from './useTransfer';
 
-const READ_FAILURE_MESSAGE =
-    "Check that it's an HTML file in UTF-8 and that it has finished downloading. If it's a ZIP archive, unzip it first.";
+const READ_FAILURE_MESSAGE = "Check that it's an HTML file in UTF-8 and that it has finished downloading.";
 
 type BookmarkImportStep =
     | { name: 'start' }
-    | { name: 'reading' | 'importing'; progress: number }
     | { name: 'refused'; message: string }
     | { name: 'preview'; preview: BookmarkImportPreview }
     | { name: 'summary'; summary: BookmarkImportSummary };
@@ -22,30 +27,39 @@ interface BookmarkImport {
     cancelImport(): void;
 }
 
-/** The steps of an import. A failed write returns to the preview, so that the user can try again. */
-export function useBookmarkImport(spaceId: string): BookmarkImport {
+/** The steps of an import. A failed or cancelled write returns to the preview, so that the user can try again. */
+export function useBookmarkImport(spaceId: string, { runTransfer }: Transfer): BookmarkImport {
     const dispatch = useAppDispatch();
     const [step, setStep] = useState<BookmarkImportStep>({ name: 'start' });
-    useImportGuard(step.name === 'importing');
 
     return {
         step,
         async chooseFile() {
             try {
-                const showProgress = (progress: number): void => setStep({ name: 'reading', progress });
-                const preview = await dispatch(previewBookmarkImport(spaceId, showProgress));
-                if (preview) {
+                const file = await dispatch(pickBookmarkFile());
+                if (file) {
+                    const preview = await runTransfer(options =>
+                        dispatch(previewBookmarkImport(spaceId, file, options)),
+                    );
                     setStep({ name: 'preview', preview });
                 }
             } catch (error) {
-                setStep({ name: 'refused', message: describeFailure(error, READ_FAILURE_MESSAGE) });
+                if (!(error instanceof CancellationError)) {
+                    setStep({ name: 'refused', message: describeFailure(error, READ_FAILURE_MESSAGE) });
+                }
             }
         },
-        async startImport(preview) {
-            const showProgress = (progress: number): void => setStep({ name: 'importing', progress });
-            showProgress(0);
-            const summary = await dispatch(importBookmarks(spaceId, preview.bookmarks, showProgress));
-            setStep(summary ? { name: 'summary', summary } : { name: 'preview', preview });
+        async startImport({ bookmarks }) {
+            try {
+                const summary = await runTransfer(options => dispatch(importBookmarks(spaceId, bookmarks, options)));
+                setStep({ name: 'summary', summary });
+            } catch (error) {
+                if (error instanceof CancellationError) {
+                    dispatch(noticeShown({ message: 'Cancelled. No bookmarks were imported.' }));
+                } else {
+                    dispatch(reportFailure(error, SAVE_FAILURE_MESSAGE));
+                }
+            }
         },
         cancelImport: () => setStep({ name: 'start' }),
     };

@@ -8,6 +8,7 @@ import { ScreenFrame } from '../components/ScreenFrame';
 import { TransferProgress } from '../components/TransferProgress';
 import { useBookmarkImport } from '../hooks/useBookmarkImport';
 import { useRouteSpace } from '../hooks/useRouteSpace';
+import { useTransfer } from '../hooks/useTransfer';
 import type { Space } from '../types/records';
 import type { ScreenProps } from '../types/routes';
 
@@ -15,7 +16,18 @@ import type { ScreenProps } from '../types/routes';
 export function BookmarksScreen({ navigation, route }: ScreenProps<'Bookmarks'>): ReactNode {
     const { spaceId } = route.params;
     const chosenSpace = useRouteSpace(spaceId);
-    const { step, chooseFile, startImport, cancelImport } = useBookmarkImport(spaceId);
+    const transfer = useTransfer();
+    const { step, chooseFile, startImport, cancelImport } = useBookmarkImport(spaceId, transfer);
+    const canImport = step.name === 'preview' && step.preview.summary.linkCount > 0;
+
+    if (transfer.progress !== null) {
+        const label = canImport ? 'Importing bookmarks' : 'Reading the file';
+        return (
+            <ScreenFrame title="Bookmarks" subtitle={chosenSpace?.name}>
+                <TransferProgress label={label} progress={transfer.progress} onCancel={transfer.cancelTransfer} />
+            </ScreenFrame>
+        );
+    }
 
     const renderContent = (space: Space): ReactNode => {
         switch (step.name) {
@@ -27,16 +39,12 @@ export function BookmarksScreen({ navigation, route }: ScreenProps<'Bookmarks'>)
                         onImport={chooseFile}
                     />
                 );
-            case 'reading':
-                return <TransferProgress label="Reading the file" progress={step.progress} />;
             case 'refused':
                 return <ImportRefusal message={step.message} onChooseFile={chooseFile} />;
             case 'preview':
                 return (
                     <BookmarkImportReport summary={step.preview.summary} spaceName={space.name} isImported={false} />
                 );
-            case 'importing':
-                return <TransferProgress label="Importing bookmarks" progress={step.progress} />;
             case 'summary':
                 return <BookmarkImportReport summary={step.summary} spaceName={space.name} isImported />;
         }
@@ -44,7 +52,7 @@ export function BookmarksScreen({ navigation, route }: ScreenProps<'Bookmarks'>)
 
     const getFooterActions = (): ActionButtonProps[] | null => {
         const cancelAction = { label: 'Cancel', onPress: cancelImport };
-        if (step.name === 'preview' && step.preview.summary.linkCount > 0) {
+        if (canImport) {
             return [cancelAction, { label: 'Import', onPress: () => startImport(step.preview) }];
         }
         if (step.name === 'preview') {

@@ -71,15 +71,10 @@ function buildUpsert(tableName: RecordTableName, records: readonly SyncedRecord[
     );
 }
 
-export async function writeChanges(
-    transaction: Database,
-    changes: ChangeSet,
-    onRecordsWritten?: (recordCount: number) => void,
-): Promise<void> {
+export async function writeChanges(transaction: Database, changes: ChangeSet): Promise<void> {
     for (const tableName of RECORD_TABLE_NAMES) {
         for (const records of splitIntoChunks<SyncedRecord>(changes[tableName] ?? [], MAX_ROWS_PER_STATEMENT)) {
             await transaction.executeQuery(buildUpsert(tableName, records));
-            onRecordsWritten?.(records.length);
         }
     }
     await writeServerVersions(transaction, changes.serverVersions ?? []);

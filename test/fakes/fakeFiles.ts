@@ -22,6 +22,12 @@ function createPickedFile(name: string, byteCount: number, readRange: (offset: n
     };
 }
 
+export function createMemoryFile(name: string, content: string | Uint8Array): PickedFile {
+    const bytes = Buffer.from(content);
+    const readRange = (offset: number, length: number) => new Uint8Array(bytes.subarray(offset, offset + length));
+    return createPickedFile(name, bytes.length, readRange);
+}
+
 /** Text stays in memory. Appended bytes go to a real file, so that a benchmark does not count them as the app's. */
 export function createFakeFiles(disk: FakeDisk) {
     const createDiskPath = () => path.join(path.dirname(disk.databasePath), createUuid());
@@ -63,10 +69,7 @@ export function createFakeFiles(disk: FakeDisk) {
             await Promise.all([...files.temporaryFiles.keys()].map(deleteFile));
         },
         setPickedFile(name: string, content: string | Uint8Array) {
-            const bytes = Buffer.from(content);
-            const readRange = (offset: number, length: number) =>
-                new Uint8Array(bytes.subarray(offset, offset + length));
-            files.pickFile = async () => createPickedFile(name, bytes.length, readRange);
+            files.pickFile = async () => createMemoryFile(name, content);
         },
         setPickedDiskPath(diskPath: string) {
             const readRange = (offset: number, length: number) => readFileRange(diskPath, offset, length);

@@ -1,11 +1,14 @@
 import type { BookmarkImportSummary, ParsedBookmarks } from '../../types/bookmarks';
-import type { ProgressListener } from '../../types/progress';
+import type { TransferOptions } from '../../types/progress';
+import type { PickedFile } from '../../types/sharing';
 import { toBookmarkNodes } from '../../utils/bookmarks/bookmarkExport';
-import { assertBookmarkFileSize, formatBookmarkHtml, parseBookmarkHtml } from '../../utils/bookmarks/bookmarkHtml';
+import { formatBookmarkHtml, parseBookmarkHtml } from '../../utils/bookmarks/bookmarkHtml';
 import { buildImportRecords, planBookmarkImport } from '../../utils/bookmarks/bookmarkImport';
+import { throwIfAborted } from '../../utils/cancellation';
+import { createFileSource } from '../../utils/files/byteSource';
 import { saveTextFile } from '../browsing/saveTextFile';
 import type { AppThunk } from '../core/types';
-import { commitChanges, type ChangeRule } from '../records/commitChanges';
+import { commitBatches } from '../records/commitBatches';
 import { requireSpace } from '../spaces/spaceThunks';
 import { selectSpaceContents } from '../tabs/spaceContentsSelectors';
 import { runWithSheetsHeld } from '../ui/runWithSheetsHeld';
@@ -16,51 +19,43 @@ export interface BookmarkImportPreview {
     summary: BookmarkImportSummary;
 }
 
-/** Lets the user pick a file, and stores nothing. Resolves null if the user cancels; rejects for an unusable file. */
+/** Resolves null if the user cancels. */
+export function pickBookmarkFile(): AppThunk<Promise<PickedFile | null>> {
+    return (dispatch, _getState, { services }) => dispatch(runWithSheetsHeld(() => services.files.pickFile()));
+}
+
+/** Reads and closes `file`, and stores nothing. Rejects for an unusable file. */
 export function previewBookmarkImport(
     spaceId: string,
-    onProgress?: ProgressListener,
-): AppThunk<Promise<BookmarkImportPreview | null>> {
-    return async (dispatch, getState, { services }) => {
-        const file = await dispatch(runWithSheetsHeld(() => services.files.pickFile()));
-        if (!file) {
-            return null;
-        }
-        assertBookmarkFileSize(file.byteCount);
-        onProgress?.(0);
-        const bookmarks = await parseBookmarkHtml(await file.readText(), onProgress);
-        const { summary } = planBookmarkImport(selectSpaceContents(getState(), spaceId), bookmarks);
+    file: PickedFile,
+    options: TransferOptions = {},
+): AppThunk<Promise<BookmarkImportPreview>> {
+    return async (_dispatch, getState) => {
+        const bookmarks = await parseBookmarkHtml(createFileSource(file), options).finally(() => file.close());
+        const { summary } = await planBookmarkImport(getState().records, spaceId, bookmarks, options.signal);
         return { fileName: file.name, bookmarks, summary };
     };
 }
 
-/** Stores the new links in one transaction. Resolves null after a failure, which it has shown. */
+/** Stores the new links in one transaction. After a failure or a cancellation it rejects, and has stored nothing. */
 export function importBookmarks(
     spaceId: string,
     bookmarks: ParsedBookmarks,
-    onProgress?: ProgressListener,
-): AppThunk<Promise<BookmarkImportSummary | null>> {
-    return async dispatch => {
-        let summary: BookmarkImportSummary | null = null;
-        let totalRecordCount = 0;
-        let writtenRecordCount = 0;
-
-        // The Space may have changed since the preview, so the plan is made again inside the commit.
-        const buildChanges: ChangeRule = async state => {
-            const tree = selectSpaceContents(state, requireSpace(state, spaceId).id);
-            const plan = planBookmarkImport(tree, bookmarks);
-            const records = await buildImportRecords(tree, spaceId, plan);
-            summary = plan.summary;
-            totalRecordCount = records.folders.length + records.tabs.length;
-            return records;
-        };
-        const onRecordsWritten = (recordCount: number): void => {
-            writtenRecordCount += recordCount;
-            onProgress?.(writtenRecordCount / totalRecordCount);
-        };
-        const changes = await dispatch(commitChanges(buildChanges, { onRecordsWritten }));
-        return changes && summary;
-    };
+    { signal, onProgress }: TransferOptions = {},
+): AppThunk<Promise<BookmarkImportSummary>> {
+    // The Space may have changed since the preview, so the plan is made again inside the commit.
+    return commitBatches(async (state, writeBatch) => {
+        const plan = await planBookmarkImport(state.records, requireSpace(state, spaceId).id, bookmarks, signal);
+        const { linkCount, folderCount } = plan.summary;
+        let writtenCount = 0;
+        await buildImportRecords(plan, async batch => {
+            await writeBatch(batch);
+            writtenCount += batch.folders.length + batch.tabs.length;
+            onProgress?.(Math.min(writtenCount / (linkCount + folderCount), 1));
+            throwIfAborted(signal);
+        });
+        return plan.summary;
+    });
 }
 
 /** Offers a Space's pins and folders in the system's save sheet. Resolves false if the user cancels. */

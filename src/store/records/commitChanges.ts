@@ -17,26 +17,28 @@ export type ChangeRule = (state: RootState, now: number, transaction: Database) 
 export interface CommitOptions {
     /** Defaults to `user`. */
     origin?: ChangeOrigin;
-    /** Receives the number of records that each statement wrote. */
-    onRecordsWritten?: (recordCount: number) => void;
 }
 
-const getCommitQueue = definePerStoreValue(createSerialQueue);
+export const getCommitQueue = definePerStoreValue(createSerialQueue);
+
+/** The time with which a user commit at `now` stamps its records. */
+export function getServerTime(state: RootState, now: number): number {
+    return Math.round(now + state.settings.serverClockOffsetMs);
+}
 
 /**
- * The only way to change stored records. Runs `rule` on a serial queue, writes its result in one transaction, then
+ * Changes stored records. Runs `rule` on a serial queue, writes its result in one transaction, then
  * updates Redux. Resolves the committed changes, or null after a refusal or failure, which it has shown to the user.
  */
 export function commitChanges(rule: ChangeRule, options: CommitOptions = {}): AppThunk<Promise<ChangeSet | null>> {
-    const { origin = 'user', onRecordsWritten } = options;
+    const { origin = 'user' } = options;
     return (dispatch, getState, { database }) => {
         const writeRuleResult = async (transaction: Database): Promise<ChangeSet> => {
             const state = getState();
             const now = Date.now();
-            const serverTime = Math.round(now + state.settings.serverClockOffsetMs);
             const result = await rule(state, now, transaction);
-            const changes = origin === 'user' ? stampChanges(result, serverTime) : result;
-            await writeChanges(transaction, changes, onRecordsWritten);
+            const changes = origin === 'user' ? stampChanges(result, getServerTime(state, now)) : result;
+            await writeChanges(transaction, changes);
             return changes;
         };
         const enqueueTask = dispatch(getCommitQueue());

@@ -6,16 +6,15 @@ import type {
     BookmarkNode,
     ParsedBookmarks,
 } from '../../types/bookmarks';
-import type { Folder, RecordLists, Tab } from '../../types/records';
-import { groupByKey } from '../collections';
-import { getOrderAfterAll, ORDER_GAP } from '../records/order';
+import type { Folder, RecordLists, RecordMaps, Tab } from '../../types/records';
+import { compareByOrder, ORDER_GAP } from '../records/order';
 import { createTodayTab } from '../records/tabs';
 import { createRootFolder } from '../sidebar/folders';
-import { filterTabs, getChildren, isFolder, listTreeItems, type FolderTree } from '../sidebar/folderTree';
+import { createYielder } from '../timeSlicing';
 import { stripCredentials } from '../url/url';
-import { yieldToEventLoop } from '../yieldToEventLoop';
+import { getFolderKey, indexSavedItems, type SavedItemIndex } from './savedItemIndex';
 
-const RECORDS_PER_CHUNK = 2000;
+const RECORDS_PER_BATCH = 2000;
 
 interface PlannedFolder {
     name: string;
@@ -26,38 +25,68 @@ interface PlannedFolder {
 
 type PlannedNode = PlannedFolder | BookmarkLink;
 
-export interface BookmarkImportPlan {
+type RecordBatch = Pick<RecordLists, 'folders' | 'tabs'>;
+
+export interface BookmarkImportPlan extends Pick<SavedItemIndex, 'nextOrderByParentId'> {
+    spaceId: string;
     /** The pins and the top-level folders. Empty if the file has no new link. */
     rootNodes: PlannedNode[];
     summary: BookmarkImportSummary;
 }
 
 /**
- * Decides what a file adds to the Space of `tree`. A URL that is saved anywhere in the Space is skipped, so repeating
- * an import adds nothing even after its pages were moved or its folders renamed.
+ * Decides what a file adds to a Space. A URL that is saved anywhere in the Space is skipped, so repeating an import
+ * adds nothing even after its pages were moved or its folders renamed.
  */
-export function planBookmarkImport(tree: FolderTree, bookmarks: ParsedBookmarks): BookmarkImportPlan {
+export async function planBookmarkImport(
+    records: RecordMaps,
+    spaceId: string,
+    bookmarks: ParsedBookmarks,
+    signal?: AbortSignal,
+): Promise<BookmarkImportPlan> {
+    const yieldIfDue = createYielder(signal);
+    const { savedUrls, foldersByKey, nextOrderByParentId } = await indexSavedItems(records, spaceId, yieldIfDue);
     const { isAtollExport } = bookmarks;
-    const savedUrls = new Set(filterTabs(listTreeItems(tree)).map(tab => tab.savedUrl));
+    const importFolder = { name: IMPORT_FOLDER_NAME, children: bookmarks.nodes };
     const skippedEntries = [...bookmarks.skippedEntries];
+    const matchCountByKey = new Map<string, number>();
     let linkCount = 0;
+    let folderCount = 0;
 
-    /** Returns null for a folder whose links are all saved already. One that is empty in the file is kept. */
-    function planFolder(folder: BookmarkFolder, existingFolder: Folder | undefined): PlannedFolder | null {
-        const [previousLinkCount, previousSkippedCount] = [linkCount, skippedEntries.length];
-        const subfolders = existingFolder ? getChildren(tree, existingFolder.id).filter(isFolder) : [];
-        const children = planNodes(folder.children, subfolders);
-        const hasOnlySavedLinks = linkCount === previousLinkCount && skippedEntries.length > previousSkippedCount;
-        return hasOnlySavedLinks ? null : { name: folder.name, existingFolder, children };
+    /** Each existing folder matches once, in sidebar order, so siblings of the same name stay apart. */
+    function matchExistingFolder(parentId: string | null, name: string): Folder | undefined {
+        const key = getFolderKey(parentId, name);
+        const candidates = foldersByKey.get(key) ?? [];
+        const matchCount = matchCountByKey.get(key) ?? 0;
+        if (matchCount === 0) {
+            candidates.sort(compareByOrder);
+        }
+        matchCountByKey.set(key, matchCount + 1);
+        return candidates.at(matchCount);
     }
 
-    function planNodes(nodes: readonly BookmarkNode[], existingFolders: readonly Folder[]): PlannedNode[] {
-        const unmatchedFoldersByName = groupByKey(existingFolders, ({ name }) => name);
+    /** Returns null for a folder whose links are all saved already. One that is empty in the file is kept. */
+    async function planFolder(folder: BookmarkFolder, existingFolder?: Folder): Promise<PlannedFolder | null> {
+        const previous = { linkCount, folderCount, skippedCount: skippedEntries.length };
+        const children = await planNodes(folder.children, existingFolder?.id);
+        if (linkCount === previous.linkCount && skippedEntries.length > previous.skippedCount) {
+            folderCount = previous.folderCount;
+            return null;
+        }
+        if (!existingFolder && folder !== importFolder) {
+            folderCount += 1;
+        }
+        return { name: folder.name, existingFolder, children };
+    }
+
+    /** `parentId` is null at the top level, and undefined in a new folder. */
+    async function planNodes(nodes: readonly BookmarkNode[], parentId?: string | null): Promise<PlannedNode[]> {
         const plannedNodes: PlannedNode[] = [];
         for (const node of nodes) {
+            await yieldIfDue();
             if ('children' in node) {
-                // Each existing folder matches once, so siblings of the same name stay apart.
-                const folder = planFolder(node, unmatchedFoldersByName.get(node.name)?.shift());
+                const existingFolder = parentId === undefined ? undefined : matchExistingFolder(parentId, node.name);
+                const folder = await planFolder(node, existingFolder);
                 if (folder) {
                     plannedNodes.push(folder);
                 }
@@ -71,27 +100,13 @@ export function planBookmarkImport(tree: FolderTree, bookmarks: ParsedBookmarks)
         return plannedNodes;
     }
 
-    const fileNodes = isAtollExport ? bookmarks.nodes : [{ name: IMPORT_FOLDER_NAME, children: bookmarks.nodes }];
-    const rootNodes = planNodes(fileNodes, tree.rootFolders);
-    if (linkCount === 0) {
-        return { rootNodes: [], summary: { linkCount, folderCount: 0, skippedEntries, isAtollExport } };
-    }
-    const countedNodes = isAtollExport ? rootNodes : filterFolders(rootNodes).flatMap(({ children }) => children);
+    const rootNodes = await planNodes(isAtollExport ? bookmarks.nodes : [importFolder], null);
     return {
-        rootNodes,
-        summary: { linkCount, folderCount: countNewFolders(countedNodes), skippedEntries, isAtollExport },
+        spaceId,
+        nextOrderByParentId,
+        rootNodes: linkCount > 0 ? rootNodes : [],
+        summary: { linkCount, folderCount: linkCount > 0 ? folderCount : 0, skippedEntries, isAtollExport },
     };
-}
-
-function filterFolders(nodes: readonly PlannedNode[]): PlannedFolder[] {
-    return nodes.filter(node => 'children' in node);
-}
-
-function countNewFolders(nodes: readonly PlannedNode[]): number {
-    return filterFolders(nodes).reduce(
-        (count, folder) => count + (folder.existingFolder ? 0 : 1) + countNewFolders(folder.children),
-        0,
-    );
 }
 
 function createSavedTab({ title, url }: BookmarkLink, spaceId: string, folderId: string | null, order: number): Tab {
@@ -100,20 +115,29 @@ function createSavedTab({ title, url }: BookmarkLink, spaceId: string, folderId:
     return { ...tab, state: 'pinned', savedUrl: tab.url, folderId, title };
 }
 
-/** Creates the records of a plan. New folders are collapsed, and new items follow the existing ones of their list. */
+/**
+ * Passes the records of a plan to `onBatch`, each folder before its children. New folders are collapsed, and new items
+ * follow the existing ones of their list.
+ */
 export async function buildImportRecords(
-    tree: FolderTree,
-    spaceId: string,
-    { rootNodes }: BookmarkImportPlan,
-): Promise<Pick<RecordLists, 'folders' | 'tabs'>> {
+    { spaceId, rootNodes, nextOrderByParentId }: BookmarkImportPlan,
+    onBatch: (batch: RecordBatch) => Promise<void>,
+): Promise<void> {
     const folders: Folder[] = [];
     const tabs: Tab[] = [];
+    const yieldIfDue = createYielder();
+
+    async function flushBatch(minRecordCount: number): Promise<void> {
+        if (folders.length + tabs.length >= minRecordCount) {
+            await onBatch({ folders: folders.splice(0), tabs: tabs.splice(0) });
+        }
+    }
 
     async function appendNodes(nodes: readonly PlannedNode[], parentId: string | null): Promise<void> {
-        let order = getOrderAfterAll(
-            parentId === null ? [...tree.pinnedTabs, ...tree.rootFolders] : getChildren(tree, parentId),
-        );
+        let order = nextOrderByParentId.get(parentId) ?? 0;
         for (const node of nodes) {
+            await yieldIfDue();
+            await flushBatch(RECORDS_PER_BATCH);
             if ('children' in node) {
                 const { name, existingFolder, children } = node;
                 const folder = existingFolder ?? {
@@ -128,14 +152,11 @@ export async function buildImportRecords(
                 await appendNodes(children, folder.id);
             } else {
                 tabs.push(createSavedTab(node, spaceId, parentId, order));
-                if (tabs.length % RECORDS_PER_CHUNK === 0) {
-                    await yieldToEventLoop();
-                }
             }
             order += ORDER_GAP;
         }
     }
 
     await appendNodes(rootNodes, null);
-    return { folders, tabs };
+    await flushBatch(1);
 }

@@ -1,8 +1,7 @@
 import { exportBookmarks } from '../../../src/store/bookmarks/bookmarkThunks';
 import { renameTab } from '../../../src/store/browsing/editTabThunks';
 import { renameFolder } from '../../../src/store/sidebar/folderThunks';
-import { parseBookmarkHtml } from '../../../src/utils/bookmarks/bookmarkHtml';
-import { createLink, importBookmarkFile, readSavedNodes } from '../../fixtures/bookmarks';
+import { createLink, importBookmarkFile, parseBookmarkText, readSavedNodes } from '../../fixtures/bookmarks';
 import { addSpace } from '../../fixtures/browsing';
 import { browseInTab, readOutline, startAppWithOutline } from '../../fixtures/sidebar';
 import type { TestApp } from '../../support/testApp';
@@ -19,7 +18,7 @@ async function exportHtml(app: TestApp, spaceId: string) {
 }
 
 async function exportNodes(app: TestApp, spaceId: string) {
-    return (await parseBookmarkHtml(await exportHtml(app, spaceId))).nodes;
+    return (await parseBookmarkText(await exportHtml(app, spaceId))).nodes;
 }
 
 describe('exportBookmarks', () => {

@@ -5,6 +5,8 @@ import { importBookmarks, previewBookmarkImport } from '../../../src/store/bookm
 import { renameFolder } from '../../../src/store/sidebar/folderThunks';
 import { selectSpaceContents, selectSpaceFolders } from '../../../src/store/tabs/spaceContentsSelectors';
 import type { BookmarkNode } from '../../../src/types/bookmarks';
+import { CancellationError } from '../../../src/utils/cancellation';
+import { createMemoryFile } from '../../fakes/fakeFiles';
 import {
     createLink,
     createLinks,
@@ -14,6 +16,7 @@ import {
 } from '../../fixtures/bookmarks';
 import { addSpace } from '../../fixtures/browsing';
 import { browseInTab, findTab } from '../../fixtures/sidebar';
+import { cancelAtProgress } from '../../support/cancelAtProgress';
 import { captureWarnings } from '../../support/expectedWarnings';
 import {
     interruptAtEveryStep,
@@ -43,21 +46,21 @@ function wrapInImportFolder(children: BookmarkNode[]) {
 describe('previewBookmarkImport', () => {
     it('counts links and folders, and stores nothing', async () => {
         const app = await startTestApp();
-        app.services.files.setPickedFile('bookmarks.html', formatBrowserExport(NODES));
+        const file = createMemoryFile('bookmarks.html', formatBrowserExport(NODES));
 
-        const preview = await app.dispatch(previewBookmarkImport(FIRST_SPACE_ID));
+        const preview = await app.dispatch(previewBookmarkImport(FIRST_SPACE_ID, file));
 
-        expect(preview?.summary).toEqual({ linkCount: 3, folderCount: 2, skippedEntries: [], isAtollExport: false });
+        expect(preview.summary).toEqual({ linkCount: 3, folderCount: 2, skippedEntries: [], isAtollExport: false });
         expect(readSavedNodes(app, FIRST_SPACE_ID)).toEqual([]);
     });
 
     it('refuses a file over 50 MB without reading it', async () => {
         const app = await startTestApp();
-        const readText = jest.fn();
-        app.services.files.pickFile = async () => ({ name: 'large.html', byteCount: 51 * 2 ** 20, readText });
+        const readBytes = jest.fn();
+        const file = { ...createMemoryFile('large.html', ''), byteCount: 51 * 2 ** 20, readBytes };
 
-        await expect(app.dispatch(previewBookmarkImport(FIRST_SPACE_ID))).rejects.toThrow('larger than 50 MB');
-        expect(readText).not.toHaveBeenCalled();
+        await expect(app.dispatch(previewBookmarkImport(FIRST_SPACE_ID, file))).rejects.toThrow('larger than 50 MB');
+        expect(readBytes).not.toHaveBeenCalled();
     });
 });
 
@@ -109,15 +112,31 @@ describe('importBookmarks', () => {
         expect(readStoredText(app).includes('hunter2')).toBe(false);
     });
 
-    it('reports progress after each statement, ending at 1', async () => {
+    it('reports progress after each batch, ending at 1', async () => {
         const app = await startTestApp();
         const onProgress = jest.fn();
 
         await app.dispatch(
-            importBookmarks(FIRST_SPACE_ID, { nodes: createLinks(999), skippedEntries: [] }, onProgress),
+            importBookmarks(FIRST_SPACE_ID, { nodes: createLinks(2500), skippedEntries: [] }, { onProgress }),
         );
 
-        expect(onProgress.mock.calls.flat()).toEqual([0.001, 0.501, 1]);
+        expect(onProgress.mock.calls.flat()).toEqual([0.8, 1]);
+    });
+
+    it('shows the pages of several batches in the order of the file', async () => {
+        const nodes = [{ name: 'Reading', children: createLinks(2500) }, MAIL];
+
+        expect(readSavedNodes(await startWithImport(nodes), FIRST_SPACE_ID)).toEqual(wrapInImportFolder(nodes));
+    });
+
+    it('stores nothing if it is cancelled after a batch', async () => {
+        const app = await startTestApp();
+        const bookmarks = { nodes: createLinks(2500), skippedEntries: [] };
+
+        const result = app.dispatch(importBookmarks(FIRST_SPACE_ID, bookmarks, cancelAtProgress(0)));
+
+        await expect(result).rejects.toThrow(CancellationError);
+        expect(readSavedNodes(await restartTestApp(app), FIRST_SPACE_ID)).toEqual([]);
     });
 
     it('refuses a Space that was deleted after the preview', async () => {
@@ -125,19 +144,19 @@ describe('importBookmarks', () => {
         const workId = await addSpace(app, 'Work');
         await app.dispatch(deleteSpace(workId));
 
-        await app.dispatch(importBookmarks(workId, { nodes: NODES, skippedEntries: [] }));
+        const result = app.dispatch(importBookmarks(workId, { nodes: NODES, skippedEntries: [] }));
 
-        expect(app.getState().notice?.message).toBe('That Space has been deleted.');
+        await expect(result).rejects.toThrow('That Space has been deleted.');
         expect(app.getState().records.tabs.size).toBe(0);
     });
 
     it('stores all of a file or none of it when interrupted at any step', async () => {
         captureWarnings();
-        // More links than one statement writes.
-        const nodes = [{ name: 'Reading', children: createLinks(501) }];
+        // More links than one batch holds.
+        const nodes = [{ name: 'Reading', children: createLinks(2001) }];
         await interruptAtEveryStep({
             arrange: async () => {},
-            act: app => importNodes(app, nodes),
+            act: app => importNodes(app, nodes).catch(() => null),
             verify: (app, _fixture, summary) =>
                 expect(readSavedNodes(app, FIRST_SPACE_ID)).toEqual(summary ? wrapInImportFolder(nodes) : []),
         });
@@ -158,7 +177,7 @@ describe('a repeated import', () => {
     it('reports each link as already saved', async () => {
         const summary = await importNodes(await startWithImport(NODES), NODES);
 
-        expect(summary?.skippedEntries).toEqual([MAIL, NEWS, WIKI].map(link => ({ ...link, reason: 'alreadySaved' })));
+        expect(summary.skippedEntries).toEqual([MAIL, NEWS, WIKI].map(link => ({ ...link, reason: 'alreadySaved' })));
     });
 
     it('adds nothing after the import folder was renamed', async () => {

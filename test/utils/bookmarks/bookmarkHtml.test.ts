@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import type { BookmarkNode } from '../../../src/types/bookmarks';
-import { formatBookmarkHtml, parseBookmarkHtml } from '../../../src/utils/bookmarks/bookmarkHtml';
-import { createLink, createLinks } from '../../fixtures/bookmarks';
+import { formatBookmarkHtml } from '../../../src/utils/bookmarks/bookmarkHtml';
+import { createLink, createLinks, parseBookmarkText } from '../../fixtures/bookmarks';
 
 const DOCTYPE = '<!DOCTYPE NETSCAPE-Bookmark-file-1>';
 const [MAIL, NEWS] = [createLink('Mail'), createLink('News')];
@@ -9,7 +9,7 @@ const MAIL_HTML = '<DT><A HREF="https://mail.example/">Mail</A>';
 const NEWS_HTML = '<DT><A HREF="https://news.example/">News</A>';
 
 function parseEntries(entries: string) {
-    return parseBookmarkHtml(`${DOCTYPE}<DL><p>${entries}</DL><p>`);
+    return parseBookmarkText(`${DOCTYPE}<DL><p>${entries}</DL><p>`);
 }
 
 function nestInFolders(depth: number): BookmarkNode {
@@ -40,7 +40,7 @@ describe('parseBookmarkHtml', () => {
             `${DOCTYPE}<DT><H3>Work<DL><DT><A HREF=${MAIL.url}>Mail</DL><DT><A HREF='${NEWS.url}'>News<DD>Note`,
         ],
     ])('reads a file with %s', async (_description, html) => {
-        expect(await parseBookmarkHtml(html)).toEqual({
+        expect(await parseBookmarkText(html)).toEqual({
             nodes: [{ name: 'Work', children: [MAIL] }, NEWS],
             skippedEntries: [],
             isAtollExport: false,
@@ -86,7 +86,7 @@ describe('parseBookmarkHtml', () => {
     });
 
     it('reads the complete links of a truncated file, and reports the truncation', async () => {
-        const bookmarks = await parseBookmarkHtml(`${DOCTYPE}<DL>${MAIL_HTML}<DT><A HREF="https://news.exa`);
+        const bookmarks = await parseBookmarkText(`${DOCTYPE}<DL>${MAIL_HTML}<DT><A HREF="https://news.exa`);
 
         expect(bookmarks).toMatchObject({ nodes: [MAIL], skippedEntries: [{ reason: 'truncatedFile' }] });
     });
@@ -99,25 +99,23 @@ describe('parseBookmarkHtml', () => {
         expect(nodes).toEqual([MAIL, NEWS]);
     });
 
-    it('lets timers run between the chunks of a large file', async () => {
-        const handleTimer = jest.fn();
-        setTimeout(handleTimer, 0);
+    it('reads the characters and icons that the boundary of a chunk splits', async () => {
+        const links = createLinks(2000).map(link => ({ ...link, title: '日本語のページ' }));
+        const html = formatBookmarkHtml(links).replaceAll('<A ', '<A ICON="data:image/png;base64,AAAA" ');
 
-        await parseBookmarkHtml(formatBookmarkHtml(createLinks(5000)));
-
-        expect(handleTimer).toHaveBeenCalled();
+        expect((await parseBookmarkText(html)).nodes).toEqual(links);
     });
 
     it.each([
         ['is empty', ' \n'],
         ['ZIP archive', 'PK\u0003\u0004'],
         ['JSON backup', '{"guid":"root________","children":[]}'],
-        ['UTF-16', Buffer.from(`\uFEFF${DOCTYPE}${MAIL_HTML}`, 'utf16le').toString()],
-        ["isn't saved as UTF-8", Buffer.from(`${DOCTYPE}<DT><H3>Café</H3>`, 'latin1').toString()],
+        ['UTF-16', Buffer.from(`\uFEFF${DOCTYPE}${MAIL_HTML}`, 'utf16le')],
+        ["isn't saved as UTF-8", Buffer.from(`${DOCTYPE}<DT><H3>Café</H3>`, 'latin1')],
         ['web page', `<!DOCTYPE html><a href="${NEWS.url}">News</a><dl>${MAIL_HTML}</dl>`],
         ["isn't an HTML file", 'title,url\nMail,https://mail.example/'],
     ])('refuses another kind of file with a message that says "%s"', async (expectedText, text) => {
-        await expect(parseBookmarkHtml(text)).rejects.toThrow(expectedText);
+        await expect(parseBookmarkText(text)).rejects.toThrow(expectedText);
     });
 
     it.each([
@@ -126,7 +124,7 @@ describe('parseBookmarkHtml', () => {
     ])('accepts exactly %s', async (_description, createNodes) => {
         const nodes = createNodes();
 
-        expect((await parseBookmarkHtml(formatBookmarkHtml(nodes))).nodes).toEqual(nodes);
+        expect((await parseBookmarkText(formatBookmarkHtml(nodes))).nodes).toEqual(nodes);
     });
 
     it.each([
@@ -135,7 +133,7 @@ describe('parseBookmarkHtml', () => {
         ['more than 50,000 folders', () => DOCTYPE + '<DT><H3>Folder</H3>'.repeat(50_001)],
         ['deeper than 32 levels', () => formatBookmarkHtml([nestInFolders(33)])],
     ])('refuses a file with the reason "%s"', async (expectedText, createText) => {
-        await expect(parseBookmarkHtml(createText())).rejects.toThrow(expectedText);
+        await expect(parseBookmarkText(createText())).rejects.toThrow(expectedText);
     });
 });
 
@@ -157,7 +155,7 @@ describe('formatBookmarkHtml', () => {
             fc.asyncProperty(texts, async text => {
                 const nodes = [{ name: text, children: [{ title: text, url: `https://example.com/${text}` }] }];
 
-                expect((await parseBookmarkHtml(formatBookmarkHtml(nodes))).nodes).toEqual(nodes);
+                expect((await parseBookmarkText(formatBookmarkHtml(nodes))).nodes).toEqual(nodes);
             }),
             { seed: 1 },
         );
