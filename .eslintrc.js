@@ -25,7 +25,7 @@ const STORE_LAYERS = [
     'downloads',
     'prompts',
     ['archive', 'bookmarks', 'history', 'links', 'logins', 'pageTools', 'syncStatus'],
-    'backup',
+    ['backup', 'browserImport'],
     'app',
 ];
 

@@ -1,6 +1,6 @@
-export const MAX_LOGIN_CSV_BYTE_COUNT = 10 * 1024 * 1024;
+export const MAX_LOGIN_FILE_MEGABYTES = 10;
 
-export const MAX_LOGIN_CSV_ROW_COUNT = 5_000;
+export const MAX_LOGIN_FILE_ROW_COUNT = 5_000;
 
 export const MAX_LOGIN_CSV_COLUMN_COUNT = 500;
 

@@ -1,12 +1,8 @@
 import { useState } from 'react';
-import {
-    importBookmarks,
-    pickBookmarkFile,
-    previewBookmarkImport,
-    type BookmarkImportPreview,
-} from '../store/bookmarks/bookmarkThunks';
+import { importBookmarks, previewBookmarkImport, type BookmarkImportPreview } from '../store/bookmarks/bookmarkThunks';
 import { noticeShown } from '../store/notice/noticeSlice';
 import { describeFailure, reportFailure, SAVE_FAILURE_MESSAGE } from '../store/notice/reportFailure';
+import { pickFile } from '../store/ui/pickFile';
 import type { BookmarkImportSummary } from '../types/bookmarks';
 import { CancellationError } from '../utils/cancellation';
 import { useAppDispatch } from './storeHooks';
@@ -36,7 +32,7 @@ export function useBookmarkImport(spaceId: string, { runTransfer }: Transfer): B
         step,
         async chooseFile() {
             try {
-                const file = await dispatch(pickBookmarkFile());
+                const file = await dispatch(pickFile());
                 if (file) {
                     const preview = await runTransfer(options =>
                         dispatch(previewBookmarkImport(spaceId, file, options)),

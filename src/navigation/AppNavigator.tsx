@@ -12,6 +12,7 @@ import { BookmarksScreen } from '../screens/BookmarksScreen';
 import { BrowserScreen } from '../screens/BrowserScreen';
 import { ClearHistorySheet } from '../screens/ClearHistorySheet';
 import { HistoryScreen } from '../screens/HistoryScreen';
+import { ImportScreen } from '../screens/ImportScreen';
 import { LaunchScreen } from '../screens/LaunchScreen';
 import { LicenseNoticeScreen } from '../screens/LicenseNoticeScreen';
 import { LinkRulesScreen } from '../screens/LinkRulesScreen';
@@ -73,6 +74,7 @@ function ScreenStack(): ReactNode {
             <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
             <Stack.Screen name="Browser" component={BrowserScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="LicenseNotice" component={LicenseNoticeScreen} />
             <Stack.Screen name="LinkRules" component={LinkRulesScreen} />
             <Stack.Screen name="LoginDetails" component={LoginDetailsScreen} />

@@ -15,6 +15,7 @@ import { TransferProgress } from '../components/TransferProgress';
 import { useDialogs } from '../context/DialogsContext';
 import { useLoginImport } from '../hooks/logins/useLoginImport';
 import { useAppSelector } from '../hooks/storeHooks';
+import { useTransfer } from '../hooks/useTransfer';
 import { selectLoginSpaceName } from '../store/logins/loginSelectors';
 import type { ScreenProps } from '../types/routes';
 import { formatCount } from '../utils/formatCount';
@@ -26,9 +27,22 @@ export function LoginImportScreen({ navigation, route }: ScreenProps<'LoginImpor
     const { spaceId } = route.params;
     const spaceName = useAppSelector(state => selectLoginSpaceName(state, spaceId));
     const dialogs = useDialogs();
-    const loginImport = useLoginImport(spaceId);
+    const transfer = useTransfer();
+    const loginImport = useLoginImport(spaceId, transfer);
     const { step, selectedEntries, setSelectedEntries, chooseFile, showColumns } = loginImport;
     const chooseFileAction = { label: 'Choose Another File', onPress: chooseFile };
+
+    if (transfer.progress !== null) {
+        return (
+            <LockedScreenFrame spaceId={spaceId} title="Import Passwords">
+                <TransferProgress
+                    label="Importing passwords"
+                    progress={transfer.progress}
+                    onCancel={transfer.cancelTransfer}
+                />
+            </LockedScreenFrame>
+        );
+    }
 
     const renderContent = (): ReactNode => {
         switch (step.name) {
@@ -58,14 +72,13 @@ export function LoginImportScreen({ navigation, route }: ScreenProps<'LoginImpor
                         onSelectionChange={setSelectedEntries}
                     />
                 );
-            case 'importing':
-                return <TransferProgress label="Importing passwords" progress={step.progress} />;
             case 'summary':
                 return (
                     <ImportSummaryView
                         preview={step.preview}
                         selectedEntries={selectedEntries}
                         summary={step.summary}
+                        isCancelled={step.isCancelled}
                     />
                 );
         }

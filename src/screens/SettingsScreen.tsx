@@ -6,6 +6,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { BackupRows } from '../components/backup/BackupRows';
+import { ImportLinkRow } from '../components/browserImport/ImportLinkRow';
 import { ChoiceRow, type Choice } from '../components/ChoiceRow';
 import { ItemRow } from '../components/ItemRow';
 import { RowGroup } from '../components/RowGroup';
@@ -83,6 +84,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
                 </RowGroup>
                 <BackupRows />
                 <RowGroup>
+                    <ImportLinkRow />
                     {externalApps.canBecomeDefaultBrowser && (
                         <ItemRow
                             title="Set as Default Browser"

@@ -1,6 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Clock from 'lucide-react-native/icons/clock';
+import FileDown from 'lucide-react-native/icons/file-down';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Link from 'lucide-react-native/icons/link';
 import Palette from 'lucide-react-native/icons/palette';
@@ -27,6 +28,7 @@ const DATA_LINKS = [
     { routeName: 'History', title: 'History', icon: Clock },
     { routeName: 'Archive', title: 'Archive', icon: Archive },
     { routeName: 'Bookmarks', title: 'Import or Export Bookmarks', icon: Bookmark },
+    { routeName: 'Import', title: 'Import from Another Browser', icon: FileDown },
 ] as const;
 
 /** Everything that belongs to one Space. */

@@ -36,3 +36,22 @@ export interface RetentionPolicy {
     /** When the latest such gap ended. */
     gapEndedAt: number;
 }
+
+/** One URL of another browser's history. */
+export interface ImportedPage extends Pick<HistoryEntry, 'url' | 'title' | 'visitCount' | 'lastVisitAt'> {
+    frecency: number;
+}
+
+export interface ParsedHistory {
+    pages: ImportedPage[];
+    /** The items that are unreadable, are not web pages, or are redirects or failed loads. */
+    skippedCount: number;
+}
+
+/** Each page of a file is in exactly one of these counts. */
+export interface HistoryImportCounts {
+    newCount: number;
+    existingCount: number;
+    /** Older than the Space's retention period. */
+    expiredCount: number;
+}

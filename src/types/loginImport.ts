@@ -3,7 +3,7 @@ import type { LoginCredentials } from './logins';
 
 /** What tells the user which item of a file is meant. */
 export interface RowLabel {
-    /** One-based, as a spreadsheet numbers the rows of a CSV file. */
+    /** One-based, as a spreadsheet numbers the rows of a CSV file. In a JSON file, the item's position. */
     rowNumber: number;
     /** The item's name in the exporting app, or empty. */
     title: string;
@@ -21,14 +21,20 @@ export interface LoginRecord extends RowLabel {
     hasCustomFields: boolean;
     /** True if the values may be in the wrong fields. */
     isMalformed?: boolean;
+    /** Set if the file itself rules the item out. Its values are then left empty. */
+    skipReason?: SkipReason;
+    /** What else the item has that a login cannot hold. */
+    omissions?: PartialReason[];
 }
 
 export interface FileLogin extends Required<LoginCredentials>, RowLabel {}
 
-export type SkipReason = 'malformed' | 'notLogin' | 'noWebAddress' | 'noPassword' | 'tooLong' | 'invalidEncoding';
+export type SkipReason =
+    'malformed' | 'unreadable' | 'trashed' | 'notLogin' | 'noWebAddress' | 'noPassword' | 'tooLong' | 'invalidEncoding';
 
 /** Why a row whose login is imported still leaves something behind. */
-export type PartialReason = 'customFields' | 'unsupportedCode' | 'invalidNote';
+export type PartialReason =
+    'customFields' | 'unsupportedCode' | 'invalidNote' | 'passkey' | 'oldPasswords' | 'attachments';
 
 export interface OmittedRow extends RowLabel {
     reasons: (SkipReason | PartialReason | 'unselected')[];
@@ -63,6 +69,6 @@ export interface ImportPreview extends RowOmissions {
 export interface ImportSummary {
     addedCount: number;
     updatedCount: number;
-    /** The entries that were not stored because a write failed. */
+    /** The entries that were not stored because a write failed or the user cancelled. */
     failedCount: number;
 }

@@ -49,6 +49,7 @@ export type RouteParams = {
     /** With `spaceId`, only that Space starts out chosen. */
     Backup: { spaceId?: string };
     Restore: undefined;
+    Import: { spaceId: string };
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

@@ -38,13 +38,12 @@ describe('the new-tab page', () => {
         expect(screen.getByLabelText('Space name')).toBeOnTheScreen();
     });
 
-    it('leads to the bookmark import while there is one Space', async () => {
+    it('leads to the import while there is one Space', async () => {
         await renderApp(await startTestApp());
 
         await pressControl('Import from another browser');
-        await pressControl('Bookmarks');
 
-        expect(screen.getByText('Import into Personal')).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: 'Choose File' })).toBeOnTheScreen();
     });
 
     it('has no setup rows with two Spaces', async () => {

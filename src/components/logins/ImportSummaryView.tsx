@@ -8,24 +8,27 @@ import { ItemRow } from '../ItemRow';
 import { RowGroup } from '../RowGroup';
 import { ScrollBody } from '../ScrollBody';
 import { StatusMessage, type StatusMessageProps } from '../StatusMessage';
-import { OmittedRowItem } from './OmittedRowItem';
-
-const MAX_NAMED_ROW_COUNT = 5;
+import { UnsavedRowGroup } from './UnsavedRowGroup';
 
 interface ImportSummaryViewProps {
     preview: ImportPreview;
     selectedEntries: ReadonlySet<ImportEntry>;
     summary: ImportSummary;
+    isCancelled: boolean;
 }
 
-function describeResult(failedCount: number, unsavedRowCount: number): StatusMessageProps {
-    if (failedCount > 0) {
-        return {
-            icon: TriangleAlert,
-            title: 'The import stopped early',
-            message: 'Check that your device has free storage, then go back to the list and import the rest.',
-        };
-    }
+function describeEarlyStop(isCancelled: boolean): StatusMessageProps {
+    return isCancelled
+        ? { icon: TriangleAlert, title: 'Import cancelled', message: 'Go back to the list to import the rest.' }
+        : {
+              icon: TriangleAlert,
+              title: 'The import stopped early',
+              message: 'Check that your device has free storage, then go back to the list and import the rest.',
+          };
+}
+
+/** Says what to do with a file whose selected logins are all stored. */
+export function describeFinishedImport(unsavedRowCount: number): StatusMessageProps {
     if (unsavedRowCount > 0) {
         return {
             icon: TriangleAlert,
@@ -42,10 +45,14 @@ function describeResult(failedCount: number, unsavedRowCount: number): StatusMes
 }
 
 /** Accounts for every login and row of an imported file, starting with the secrets that only the file has. */
-export function ImportSummaryView({ preview, selectedEntries, summary }: ImportSummaryViewProps): ReactNode {
+export function ImportSummaryView({
+    preview,
+    selectedEntries,
+    summary,
+    isCancelled,
+}: ImportSummaryViewProps): ReactNode {
     const { addedCount, updatedCount, failedCount } = summary;
     const unsavedRows = listRowsWithUnsavedSecrets(preview, selectedEntries);
-    const unnamedRowCount = unsavedRows.length - MAX_NAMED_ROW_COUNT;
     const duplicateCount = preview.entries.filter(entry => entry.status === 'duplicate').length;
     const unselectedCount = preview.entries.length - addedCount - updatedCount - failedCount - duplicateCount;
     const outcomes: [count: number, noun: string, outcome: string][] = [
@@ -58,16 +65,10 @@ export function ImportSummaryView({ preview, selectedEntries, summary }: ImportS
     ];
     return (
         <ScrollBody>
-            <StatusMessage {...describeResult(failedCount, unsavedRows.length)} />
-            {unsavedRows.length > 0 && (
-                <RowGroup
-                    title="Only in the file"
-                    footnote={unnamedRowCount > 0 ? `The list has ${formatCount(unnamedRowCount, 'more row')}.` : ''}>
-                    {unsavedRows.slice(0, MAX_NAMED_ROW_COUNT).map(row => (
-                        <OmittedRowItem key={row.rowNumber} row={row} />
-                    ))}
-                </RowGroup>
-            )}
+            <StatusMessage
+                {...(failedCount > 0 ? describeEarlyStop(isCancelled) : describeFinishedImport(unsavedRows.length))}
+            />
+            <UnsavedRowGroup rows={unsavedRows} />
             <RowGroup>
                 {outcomes.map(
                     ([count, noun, outcome]) =>

@@ -5,6 +5,8 @@ import { ItemRow } from '../ItemRow';
 
 const TEXT_BY_REASON: Record<OmittedRow['reasons'][number], string> = {
     malformed: 'Has a stray comma or quotation mark',
+    unreadable: "Has a form that Atoll can't read",
+    trashed: 'In the trash',
     notLogin: 'Not a login, such as a note or a card',
     noWebAddress: 'No web address',
     noPassword: 'No password',
@@ -13,6 +15,9 @@ const TEXT_BY_REASON: Record<OmittedRow['reasons'][number], string> = {
     customFields: "The login's custom fields are left out",
     unsupportedCode: "The login's one-time code is invalid, or of a kind that Atoll can't make",
     invalidNote: "The login's note is too long, or isn't in UTF-8",
+    passkey: "The login's passkey is left out",
+    oldPasswords: "The login's old passwords are left out",
+    attachments: "The login's attachments are left out",
     unselected: 'Not selected',
 };
 

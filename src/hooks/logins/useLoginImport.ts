@@ -4,33 +4,23 @@ import { importLogins } from '../../store/logins/importThunks';
 import { describeFailure } from '../../store/notice/reportFailure';
 import type { ImportEntry, ImportPreview, ImportSummary, LoginRecord } from '../../types/loginImport';
 import { selectSafeEntries } from '../../utils/logins/importEntries';
-import { readCsvRecords } from '../../utils/logins/loginCsv';
-import { detectColumns } from '../../utils/logins/loginCsvColumns';
-import type { ColumnRole } from '../../utils/logins/loginCsvHeaders';
-import type { CsvTable } from '../../utils/logins/loginCsvTable';
+import {
+    readConfirmedColumns,
+    readDetectedColumns,
+    type CsvColumns,
+    type ImportSource,
+} from '../../utils/logins/importSource';
 import { useAppDispatch } from '../storeHooks';
-import { useImportGuard } from '../useImportGuard';
+import type { Transfer } from '../useTransfer';
 
 const READ_FAILURE_MESSAGE = "Check that it's a CSV file in UTF-8 and that it has finished downloading.";
-
-interface CsvColumns {
-    table: CsvTable;
-    roles: ColumnRole[];
-}
-
-export interface ImportSource {
-    records: LoginRecord[];
-    /** Present if the records came from a CSV file, whose columns the user can assign again. */
-    columns?: CsvColumns;
-}
 
 type ImportStep =
     | { name: 'start' }
     | { name: 'refused'; message: string }
     | { name: 'columns'; columns: CsvColumns }
     | { name: 'preview'; source: ImportSource; preview: ImportPreview }
-    | { name: 'importing'; progress: number }
-    | { name: 'summary'; source: ImportSource; preview: ImportPreview; summary: ImportSummary };
+    | { name: 'summary'; source: ImportSource; preview: ImportPreview; summary: ImportSummary; isCancelled: boolean };
 
 interface LoginImport {
     step: ImportStep;
@@ -44,11 +34,10 @@ interface LoginImport {
 }
 
 /** The steps of an import. The file's passwords stay in this state, and are gone when the screen closes. */
-export function useLoginImport(spaceId: string): LoginImport {
+export function useLoginImport(spaceId: string, { runTransfer }: Transfer): LoginImport {
     const dispatch = useAppDispatch();
     const [step, setStep] = useState<ImportStep>({ name: 'start' });
     const [selectedEntries, setSelectedEntries] = useState<ReadonlySet<ImportEntry>>(new Set());
-    useImportGuard(step.name === 'importing');
 
     const showRefusal = (error: unknown): void =>
         setStep({ name: 'refused', message: describeFailure(error, READ_FAILURE_MESSAGE) });
@@ -64,24 +53,24 @@ export function useLoginImport(spaceId: string): LoginImport {
         }
     }
 
-    function acceptColumns(columns: CsvColumns): Promise<void> {
-        return showPreview({ records: readCsvRecords(columns.table, columns.roles), columns });
+    async function acceptColumns(columns: CsvColumns): Promise<void> {
+        return showPreview(await readConfirmedColumns(columns));
     }
 
     async function chooseFile(): Promise<void> {
         const table = await dispatch(pickLoginCsv()).catch(showRefusal);
         if (table) {
-            const { roles, isUncertain } = detectColumns(table);
-            return isUncertain ? showColumns({ table, roles }) : acceptColumns({ table, roles });
+            const source = await readDetectedColumns(table);
+            return source.records ? showPreview(source) : showColumns(source.columns);
         }
     }
 
     async function startImport(source: ImportSource, preview: ImportPreview): Promise<void> {
         const entries = preview.entries.filter(entry => selectedEntries.has(entry));
-        const showProgress = (progress: number): void => setStep({ name: 'importing', progress });
-        showProgress(0);
-        const summary = await dispatch(importLogins(spaceId, entries, showProgress));
-        setStep({ name: 'summary', source, preview, summary });
+        await runTransfer(async options => {
+            const summary = await dispatch(importLogins(spaceId, entries, options));
+            setStep({ name: 'summary', source, preview, summary, isCancelled: options.signal?.aborted === true });
+        });
     }
 
     return {

@@ -11,17 +11,11 @@ import type { AppThunk } from '../core/types';
 import { commitBatches } from '../records/commitBatches';
 import { requireSpace } from '../spaces/spaceThunks';
 import { selectSpaceContents } from '../tabs/spaceContentsSelectors';
-import { runWithSheetsHeld } from '../ui/runWithSheetsHeld';
 
 export interface BookmarkImportPreview {
     fileName: string;
     bookmarks: ParsedBookmarks;
     summary: BookmarkImportSummary;
-}
-
-/** Resolves null if the user cancels. */
-export function pickBookmarkFile(): AppThunk<Promise<PickedFile | null>> {
-    return (dispatch, _getState, { services }) => dispatch(runWithSheetsHeld(() => services.files.pickFile()));
 }
 
 /** Reads and closes `file`, and stores nothing. Rejects for an unusable file. */

@@ -7,7 +7,7 @@ import {
     writePasswords,
 } from '../../storage/loginSecrets';
 import type { ImportEntry, ImportSummary } from '../../types/loginImport';
-import type { ProgressListener } from '../../types/progress';
+import type { TransferOptions } from '../../types/progress';
 import { splitIntoChunks } from '../../utils/collections';
 import { logError } from '../../utils/log';
 import { keepFirstPerAccount } from '../../utils/logins/importEntries';
@@ -41,11 +41,11 @@ function importChunk(spaceId: string, entries: ImportEntry[]): AppThunk<Promise<
     });
 }
 
-/** Stores one of `chosenEntries` for each account, and stops at the first failure. */
+/** Stores one of `chosenEntries` for each account, and stops at the first failure or a cancellation. */
 export function importLogins(
     spaceId: string,
     chosenEntries: readonly ImportEntry[],
-    onProgress?: ProgressListener,
+    { signal, onProgress }: TransferOptions = {},
 ): AppThunk<Promise<ImportSummary>> {
     return async dispatch => {
         // A second update of one login would push its saved password out of `previousSecretRef`.
@@ -53,6 +53,9 @@ export function importLogins(
         const summary = { addedCount: 0, updatedCount: 0, failedCount: entries.length };
         try {
             for (const chunk of splitIntoChunks(entries, ENTRIES_PER_CHUNK)) {
+                if (signal?.aborted) {
+                    break;
+                }
                 const { addedCount, updatedCount } = await dispatch(importChunk(spaceId, chunk));
                 summary.addedCount += addedCount;
                 summary.updatedCount += updatedCount;

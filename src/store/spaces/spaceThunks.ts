@@ -19,16 +19,18 @@ export function requireSpace(state: RootState, spaceId: string): Space {
     return space;
 }
 
+/** Creates a Space after the others, without showing it. */
+export function addSpace(id: string, draft: SpaceDraft): AppThunk<Promise<boolean>> {
+    return attemptCommit(state =>
+        createSpaceRecords(draft, { id, themeId: createUuid(), order: getOrderAfterAll(selectSpaces(state)) }),
+    );
+}
+
 /** Creates a Space and shows its new-tab page. Resolves its id, or null if the commit failed. */
 export function createSpace(draft: SpaceDraft): AppThunk<Promise<string | null>> {
     return async dispatch => {
         const id = createUuid();
-        const changes = await dispatch(
-            commitChanges(state =>
-                createSpaceRecords(draft, { id, themeId: createUuid(), order: getOrderAfterAll(selectSpaces(state)) }),
-            ),
-        );
-        if (!changes) {
+        if (!(await dispatch(addSpace(id, draft)))) {
             return null;
         }
         dispatch(spaceShown(id));

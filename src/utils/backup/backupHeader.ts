@@ -8,7 +8,9 @@ import { BackupFileError } from './backupErrors';
 
 const BACKUP_FORMAT_VERSION = 1;
 
-const MAGIC = utf8fromStringLoose('ATOLLBAK');
+export const BACKUP_SIGNATURE = 'ATOLLBAK';
+
+const MAGIC = utf8fromStringLoose(BACKUP_SIGNATURE);
 const SALT_BYTE_COUNT = 16;
 
 const VERSION_OFFSET = MAGIC.length;

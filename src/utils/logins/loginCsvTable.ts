@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
-import { MAX_LOGIN_CSV_BYTE_COUNT, MAX_LOGIN_CSV_ROW_COUNT } from '../../constants/loginLimits';
+import { MAX_LOGIN_FILE_MEGABYTES, MAX_LOGIN_FILE_ROW_COUNT } from '../../constants/loginLimits';
+import { assertFileSize } from '../files/byteSource';
 import { formatCount } from '../formatCount';
 import { RefusalError } from '../refusalError';
 import {
@@ -28,6 +29,9 @@ const DELIMITERS = [',', ';', '\t'];
 
 /** The header, or else the first login, must start within this many characters of the start of the file. */
 const SAMPLE_LENGTH = 4_096;
+
+/** In an archive, a file is recognized only if its header is among this many rows. */
+const MAX_HEADER_ROW_NUMBER = 10;
 
 export function hasContent(cell: string): boolean {
     return cell.trim() !== '';
@@ -61,10 +65,14 @@ function detectPadding(text: string, delimiter: string, rows: string[][]): strin
     return ' ';
 }
 
+function detectNewline(sample: string): CsvLayout['newline'] {
+    return /^[^\r\n]*\r(?!\r*\n)/.test(sample) ? '\r' : '\n';
+}
+
 /** Papa Parse's own detection is quadratic on fully quoted files, and a title above the header misleads it. */
 function detectLayout(text: string): CsvLayout {
     const sample = text.slice(0, SAMPLE_LENGTH);
-    const newline = /^[^\r\n]*\r(?!\r*\n)/.test(sample) ? '\r' : '\n';
+    const newline = detectNewline(sample);
     const candidates = DELIMITERS.map(delimiter => {
         const rows = Papa.parse<string[]>(sample, { delimiter, newline }).data;
         return { delimiter, rows, headerIndex: findHeaderIndex(rows), loginCount: rows.filter(isLoginRow).length };
@@ -103,8 +111,8 @@ function readRows(text: string, layout: CsvLayout): HeadedRows {
             } else if (rowIndex > layout.headerIndex && cells.some(hasContent)) {
                 result.rows.push(createRow(cells, rowIndex + 1, errors.length > 0, layout));
             }
-            if (result.rows.length > MAX_LOGIN_CSV_ROW_COUNT) {
-                const limit = formatCount(MAX_LOGIN_CSV_ROW_COUNT, 'row');
+            if (result.rows.length > MAX_LOGIN_FILE_ROW_COUNT) {
+                const limit = formatCount(MAX_LOGIN_FILE_ROW_COUNT, 'row');
                 throw new RefusalError(`This file has more than ${limit}. Split it and import each part.`);
             }
             rowIndex += 1;
@@ -114,10 +122,16 @@ function readRows(text: string, layout: CsvLayout): HeadedRows {
 }
 
 export function assertLoginCsvSize(byteCount: number): void {
-    if (byteCount > MAX_LOGIN_CSV_BYTE_COUNT) {
-        const megabyteCount = MAX_LOGIN_CSV_BYTE_COUNT / 2 ** 20;
-        throw new RefusalError(`This file is larger than ${megabyteCount} MB. Split it and import each part.`);
-    }
+    assertFileSize(byteCount, MAX_LOGIN_FILE_MEGABYTES, 'Split it and import each part.');
+}
+
+/** True if `sample`, the start of a file, has a header row with a password column. */
+export function hasPasswordHeader(sample: string): boolean {
+    const newline = detectNewline(sample);
+    return DELIMITERS.some(delimiter => {
+        const rows = Papa.parse<string[]>(sample, { delimiter, newline, preview: MAX_HEADER_ROW_NUMBER }).data;
+        return rows[findHeaderIndex(rows)]?.some(header => classifyHeader(header) === 'password');
+    });
 }
 
 /** Reads a password manager's CSV export. Throws a `RefusalError` if the file as a whole cannot be used. */

@@ -1,6 +1,6 @@
 import { MAX_NOTE_LENGTH, MAX_PASSWORD_LENGTH, MAX_USERNAME_LENGTH } from '../../constants/loginLimits';
 import type { FileLogin, LoginRecord, PartialReason, RowOmissions, SkipReason } from '../../types/loginImport';
-import { yieldToEventLoop } from '../yieldToEventLoop';
+import { createYielder } from '../timeSlicing';
 import { parseLoginOrigin } from './loginOrigin';
 import { parseTotpSecret } from './totp';
 
@@ -11,8 +11,6 @@ export interface ValidatedRecords extends RowOmissions {
 
 /** Decoding as UTF-8 puts this character in place of bytes from another encoding. */
 const REPLACEMENT_CHARACTER = '\uFFFD';
-
-const RECORDS_PER_CHUNK = 250;
 
 function findSkipReason({ isMalformed, username, password }: LoginRecord, origins: string[]): SkipReason | null {
     if (isMalformed) {
@@ -39,6 +37,7 @@ function readOptionalFields(record: LoginRecord): { note: string; totpUri: strin
         record.hasCustomFields && 'customFields',
         totpUri === null && 'unsupportedCode',
         !isNoteValid && 'invalidNote',
+        ...(record.omissions ?? []),
     ];
     return {
         note: isNoteValid ? note : '',
@@ -51,10 +50,11 @@ function addRecord(result: ValidatedRecords, record: LoginRecord): void {
     const { rowNumber, password } = record;
     const label = { rowNumber, title: record.title.trim() };
     const origins = [...new Set(record.addresses.flatMap(address => parseLoginOrigin(address) ?? []))];
-    const skipReason = findSkipReason(record, origins);
+    const skipReason = record.skipReason ?? findSkipReason(record, origins);
     const { note, totpUri, reasons } = readOptionalFields(record);
     if (skipReason) {
-        const hasSecret = Boolean(record.isMalformed || password || note || totpUri) || reasons.length > 0;
+        const hasSecret =
+            Boolean(record.skipReason || record.isMalformed || password || note || totpUri) || reasons.length > 0;
         result.skippedRows.push({ ...label, reasons: [skipReason], hasSecret });
         return;
     }
@@ -68,11 +68,10 @@ function addRecord(result: ValidatedRecords, record: LoginRecord): void {
 /** Turns the records of an export into logins, and reports whatever a login cannot hold. */
 export async function validateLoginRecords(records: readonly LoginRecord[]): Promise<ValidatedRecords> {
     const result: ValidatedRecords = { logins: [], skippedRows: [], partialRows: [] };
-    for (const [index, record] of records.entries()) {
+    const yieldIfDue = createYielder();
+    for (const record of records) {
+        await yieldIfDue();
         addRecord(result, record);
-        if ((index + 1) % RECORDS_PER_CHUNK === 0) {
-            await yieldToEventLoop();
-        }
     }
     return result;
 }

@@ -85,7 +85,7 @@ describe('importing logins', () => {
         const onProgress = jest.fn();
 
         await app.dispatch(
-            importLogins(spaceId, await previewEntries(app, spaceId, buildCredentials(100)), onProgress),
+            importLogins(spaceId, await previewEntries(app, spaceId, buildCredentials(100)), { onProgress }),
         );
 
         expect(onProgress.mock.calls).toEqual([[0.5], [1]]);

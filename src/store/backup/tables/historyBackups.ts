@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
 import * as v from 'valibot';
-import type { Database } from '../../../storage/database';
+import { insertHistoryEntries, readEntryIdByUrl } from '../../../storage/historyBatches';
 import { insertNewRows, readRowBatches } from '../../../storage/tableBatches';
 import { createIntegerSchema } from '../../../utils/integerSchema';
 import { buildPageSearchText } from '../../../utils/textSearch';
-import { extractHost } from '../../../utils/url/urlHost';
 import {
     buildSpaceQuery,
     timeSchema,
@@ -36,26 +35,8 @@ export const historyEntryBackup: LocalTableBackup<v.InferOutput<typeof entrySche
         const query = buildSpaceQuery('historyEntries', Object.keys(entrySchema.entries), spaceId);
         return readRowBatches(transaction, query, onItems);
     },
-    writeItems(entries, { database, spaceId }) {
-        const rows = entries.map(entry => ({
-            ...entry,
-            spaceId,
-            host: extractHost(entry.url),
-            searchText: buildPageSearchText(entry.title, entry.url),
-        }));
-        return insertNewRows(database, 'historyEntries', rows);
-    },
+    writeItems: (entries, { database, spaceId }) => insertHistoryEntries(database, spaceId, entries),
 };
-
-async function readEntryIdByUrl(database: Database, spaceId: string, urls: string[]): Promise<Map<string, number>> {
-    const keys = JSON.stringify(urls.map(url => [extractHost(url), url]));
-    // A cross join fixes the order of the loops, so that each key is one seek in `historyByUrl`.
-    const { rows } = await sql<{ id: number; url: string }>`
-        select entries.id, url from json_each(${keys}) cross join historyEntries as entries
-        where spaceId = ${spaceId} and host = value ->> 0 and url = value ->> 1
-    `.execute(database);
-    return new Map(rows.map(({ id, url }) => [url, id]));
-}
 
 export const historySnapshotBackup: LocalTableBackup<v.InferOutput<typeof snapshotSchema>> = {
     schema: snapshotSchema,
