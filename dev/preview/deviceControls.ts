@@ -6,6 +6,7 @@ import type {
     Fold,
     FoldMonitor,
     LifecycleState,
+    ScreenReader,
 } from '../../src/types/device';
 import type { AppShortcut, IncomingLinks } from '../../src/types/sharing';
 import { createEmitter } from '../emitter';
@@ -60,6 +61,14 @@ export const foldMonitor: FoldMonitor = {
     subscribe(listener) {
         listener(getFold());
         return foldChanges.subscribe(() => listener(getFold()));
+    },
+};
+
+/** A web page cannot detect a screen reader. */
+export const screenReader: ScreenReader = {
+    subscribe(listener) {
+        listener(false);
+        return () => {};
     },
 };
 

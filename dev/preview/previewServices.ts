@@ -13,6 +13,7 @@ import {
     getAuthenticationResult,
     incomingLinks,
     isSystemPermissionGranted,
+    screenReader,
 } from './deviceControls';
 import { downloadFile, files } from './files';
 import { bindQuery } from './hostConnection';
@@ -75,6 +76,7 @@ export const previewServices: Services = {
     incomingLinks,
     keyValueStore: { getItem: bindQuery('getItem'), setItem: bindQuery('setItem') },
     screenPrivacy: { setProtected: () => {}, setKeyboardPrivate: () => {} },
+    screenReader,
     sharing: {
         shareUrl: url => showSystemNotice(`A phone shows the share sheet for ${url}`),
         shareFile: downloadFile,

@@ -12,10 +12,12 @@ export interface StatusMessageProps {
     /** Says what to do next. */
     message: string;
     action?: ActionButtonProps;
+    /** Follows the action. */
+    children?: ReactNode;
 }
 
 /** The centered content of an empty, locked or failed state. */
-export function StatusMessage({ icon, title, message, action }: StatusMessageProps): ReactNode {
+export function StatusMessage({ icon, title, message, action, children }: StatusMessageProps): ReactNode {
     return (
         <View style={styles.container}>
             <IconBadge icon={icon} tone="accent" size={56} />
@@ -26,6 +28,7 @@ export function StatusMessage({ icon, title, message, action }: StatusMessagePro
                 {message}
             </AppText>
             {action && <ActionButton style={styles.action} {...action} />}
+            {children}
         </View>
     );
 }

@@ -1,5 +1,5 @@
 import type { DevicePermissionKind } from '../types/pageRequests';
-import type { PermissionKind } from '../types/permissions';
+import type { PermissionKind, SiteChoices } from '../types/permissions';
 
 export const DEVICE_PERMISSION_KINDS: readonly DevicePermissionKind[] = ['camera', 'mic', 'location', 'protectedMedia'];
 
@@ -10,6 +10,8 @@ export const PERMISSION_KINDS: readonly PermissionKind[] = [
     'popups',
     'blocking',
 ];
+
+export const SITE_CHOICE_KINDS: readonly (keyof SiteChoices)[] = [...PERMISSION_KINDS, 'contentMode', 'certificate'];
 
 /** The serialization of an origin without a host, such as a sandboxed frame's. */
 export const OPAQUE_ORIGIN = 'null';

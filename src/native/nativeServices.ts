@@ -13,6 +13,7 @@ import { haptics } from './haptics';
 import { incomingLinks } from './incomingLinks';
 import { keyValueStore } from './keyValueStore';
 import { screenPrivacy } from './screenPrivacy';
+import { screenReader } from './screenReader';
 import { sharing } from './sharing';
 import { databaseQuarantine, sqlConnection } from './sqlConnection';
 import { systemPermissions } from './systemPermissions';
@@ -35,6 +36,7 @@ export const nativeServices: Omit<Services, 'secretStore' | 'secretStoreMaintena
     incomingLinks,
     keyValueStore,
     screenPrivacy,
+    screenReader,
     sharing,
     sqlConnection,
     systemPermissions,

@@ -18,6 +18,7 @@ import { useBrowserMotion } from '../hooks/browser/useBrowserMotion';
 import { useBrowserReveal } from '../hooks/browser/useBrowserReveal';
 import { usePageBackHandler } from '../hooks/browser/usePageBackHandler';
 import { usePageKeyboardDismissal } from '../hooks/browser/usePageKeyboardDismissal';
+import { useTabletWindowReporting } from '../hooks/browser/useTabletWindowReporting';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useUnconfirmedDeletion } from '../hooks/useUnconfirmedDeletion';
 import { useWindowLayout } from '../hooks/useWindowLayout';
@@ -71,6 +72,7 @@ export function BrowserScreen(): ReactNode {
     usePageBackHandler();
     usePageKeyboardDismissal(!isFocused || isDrawerOpen || isLinkMenuOpen);
     useLayoutReporting(layout);
+    useTabletWindowReporting(layout);
     useEditingReset(editor, isPeekOpen);
     useBrowserReveal(editor.stopEditing);
 

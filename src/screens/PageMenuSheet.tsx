@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { IconAction } from '../components/IconAction';
 import { ItemRow } from '../components/ItemRow';
 import { ActionGrid, type GridAction } from '../components/pageTools/ActionGrid';
+import { ContentModeAction } from '../components/pageTools/ContentModeAction';
 import { PageToolGrid } from '../components/pageTools/PageToolGrid';
 import { TabActions } from '../components/pageTools/TabActions';
 import { RowGroup } from '../components/RowGroup';
@@ -54,6 +55,7 @@ export function PageMenuSheet({ navigation }: ScreenProps<'PageMenu'>): ReactNod
             onClose={navigation.goBack}>
             <ScrollBody>
                 {page && <PageToolGrid key={page.id} page={page} />}
+                {page && <ContentModeAction page={page} />}
                 <TabActions />
                 {isCompact ? (
                     <ActionGrid actions={shortcuts} />

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { ItemRow } from '../components/ItemRow';
+import { CertificateGroups } from '../components/permissions/CertificateGroups';
+import { ContentModeRow } from '../components/permissions/ContentModeRow';
 import { PermissionRow } from '../components/permissions/PermissionRow';
 import { RowGroup } from '../components/RowGroup';
 import { ScreenFrame } from '../components/ScreenFrame';
@@ -14,6 +16,7 @@ import { useDialogs } from '../context/DialogsContext';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useReportedAction } from '../hooks/useReportedAction';
 import { useRouteSpace } from '../hooks/useRouteSpace';
+import { selectSiteBlockingLevel } from '../store/permissions/applyBlockingPolicy';
 import { selectScopeChoices } from '../store/permissions/permissionSelectors';
 import { changeSiteSetting, clearSiteData, resetSiteSettings } from '../store/permissions/siteSettingsThunks';
 import { selectOneTimeAnswers } from '../store/prompts/oneTimeAnswerSelectors';
@@ -31,6 +34,7 @@ export function SiteSettingsScreen({ route }: ScreenProps<'SiteSettings'>): Reac
     const scopeName = useAppSelector(state => selectScopeName(state, scope));
     const choices = useAppSelector(state => selectScopeChoices(state, scope).get(origin));
     const oneTimeAnswers = useAppSelector(state => selectOneTimeAnswers(state, scope, origin), shallowEqual);
+    const blockingLevel = useAppSelector(state => selectSiteBlockingLevel(state, scope, origin));
     const currentSpaceId = useAppSelector(selectCurrentSpaceId);
     // A private tab outlives the Space that it was opened from.
     if (!useRouteSpace(scope.isPrivate ? currentSpaceId : scope.spaceId)) {
@@ -66,7 +70,9 @@ export function SiteSettingsScreen({ route }: ScreenProps<'SiteSettings'>): Reac
                         description={`In ${scopeName}`}
                         leading={<SiteIcon {...scope} url={origin} size={44} />}
                     />
+                    <ContentModeRow scope={scope} origin={origin} />
                 </RowGroup>
+                <CertificateGroups scope={scope} origin={origin} />
                 <RowGroup title="Permissions" footnote={footnote}>
                     {kinds.map(kind => (
                         <PermissionRow
@@ -74,6 +80,7 @@ export function SiteSettingsScreen({ route }: ScreenProps<'SiteSettings'>): Reac
                             kind={kind}
                             value={choices?.[kind] ?? 'ask'}
                             oneTimeAnswer={oneTimeAnswers[kind]}
+                            blockingLevel={blockingLevel}
                             onValueChange={value => dispatch(changeSiteSetting(scope, origin, kind, value))}
                         />
                     ))}

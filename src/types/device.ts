@@ -35,6 +35,11 @@ export interface ScreenPrivacy {
     setKeyboardPrivate(isPrivate: boolean): void;
 }
 
+export interface ScreenReader {
+    /** Calls `listener` with the current value and at each change. */
+    subscribe(listener: (isEnabled: boolean) => void): Unsubscribe;
+}
+
 export interface LocaleSettings {
     /** The locale of the device's formats in BCP 47, such as `en-GB`. */
     languageTag: string;

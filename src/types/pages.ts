@@ -22,10 +22,12 @@ export interface BrowsingScope {
 
 export interface PageFailure {
     url: string;
-    /** `stopped`: the user stopped the page's first load. */
+    /** `stopped`: the load of `url` has not committed, and the page has no document to show. It may still be running. */
     reason: LoadFailureReason | 'crashed' | 'stopped';
     /** True if the request was a POST, which loading `url` would not repeat. */
     isFormSubmission?: boolean;
+    httpStatus?: number | null;
+    certificateFingerprint?: string | null;
 }
 
 /** A browsing session in the engine. It is never stored, and its scope never changes. */

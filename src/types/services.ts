@@ -8,6 +8,7 @@ import type {
     FoldMonitor,
     Haptics,
     ScreenPrivacy,
+    ScreenReader,
     SystemPermissions,
 } from './device';
 import type { DatabaseQuarantine, KeyValueStore, SecretStore, SqlConnection } from './persistence';
@@ -34,6 +35,7 @@ export interface Services {
     incomingLinks: IncomingLinks;
     keyValueStore: KeyValueStore;
     screenPrivacy: ScreenPrivacy;
+    screenReader: ScreenReader;
     secretStore: SecretStore;
     secretStoreMaintenance: SecretStoreMaintenance;
     sharing: Sharing;

@@ -1,7 +1,7 @@
-import { OPAQUE_ORIGIN } from '../constants/permissions';
+import { OPAQUE_ORIGIN, PERMISSION_KINDS } from '../constants/permissions';
 import type { DevicePermissionKind } from '../types/pageRequests';
 import type { PermissionKind, SiteChoices } from '../types/permissions';
-import { listStoredChoices } from './permissions';
+import type { ContentMode } from '../types/webEngine';
 import { formatOrigin } from './url/formatOrigin';
 
 const NOUN_BY_KIND: Record<PermissionKind, string> = {
@@ -13,6 +13,8 @@ const NOUN_BY_KIND: Record<PermissionKind, string> = {
     popups: 'pop-ups',
     blocking: 'ads and trackers',
 };
+
+export const LABEL_BY_CONTENT_MODE: Record<ContentMode, string> = { mobile: 'Mobile site', desktop: 'Desktop site' };
 
 /** Names the origin of a request at the start of a sentence. */
 export function formatRequester(origin: string): string {
@@ -26,10 +28,20 @@ export function formatDeviceKinds(kinds: readonly DevicePermissionKind[]): strin
 
 /** For example, "Allowed: camera, microphone" and "Denied: pop-ups" on two lines. */
 export function summarizeChoices(choices: SiteChoices): string {
-    const storedChoices = listStoredChoices(choices);
     const formatLine = (heading: string, lineValue: 'allow' | 'deny'): string[] => {
-        const nouns = storedChoices.filter(({ value }) => value === lineValue).map(({ kind }) => NOUN_BY_KIND[kind]);
+        const nouns = PERMISSION_KINDS.filter(kind => choices[kind] === lineValue).map(kind => NOUN_BY_KIND[kind]);
         return nouns.length === 0 ? [] : [`${heading}: ${nouns.join(', ')}`];
     };
-    return [...formatLine('Allowed', 'allow'), ...formatLine('Denied', 'deny')].join('\n');
+    return [
+        ...formatLine('Allowed', 'allow'),
+        ...formatLine('Denied', 'deny'),
+        ...(choices.contentMode ? [LABEL_BY_CONTENT_MODE[choices.contentMode]] : []),
+        ...(choices.certificate ? ['Trusts an unverified certificate'] : []),
+    ].join('\n');
+}
+
+/** Upper-case pairs, as a server's own settings show a fingerprint, eight to a line. */
+export function formatFingerprint(fingerprint: string): string {
+    const lines = fingerprint.toUpperCase().match(/.{1,16}/g) ?? [];
+    return lines.map(line => line.replace(/..(?!$)/g, '$& ')).join('\n');
 }

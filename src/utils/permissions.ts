@@ -1,4 +1,4 @@
-import { OPAQUE_ORIGIN, PERMISSION_KINDS } from '../constants/permissions';
+import { OPAQUE_ORIGIN, SITE_CHOICE_KINDS } from '../constants/permissions';
 import type {
     ChoicesByOrigin,
     PermissionKind,
@@ -46,7 +46,7 @@ export function listSiteBlockingLevels(choicesByOrigin: ChoicesByOrigin): Blocki
 
 /** Returns the choices other than `ask`, in display order. */
 export function listStoredChoices(choices: SiteChoices): Pick<SitePermission, 'kind' | 'value'>[] {
-    return PERMISSION_KINDS.flatMap(kind => {
+    return SITE_CHOICE_KINDS.flatMap(kind => {
         const value = choices[kind] ?? 'ask';
         return value === 'ask' ? [] : { kind, value };
     });

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { openUrl } from '../../src/store/browsing/openAddress';
 import { selectCurrentPage } from '../../src/store/pages/pageSelectors';
 import { PAGE_URL, queryButton, renderWithPage } from '../support/pageMenu';
-import { pressControl, runAndSettle } from '../support/renderApp';
+import { pressControl, runAndSettle, submitAddress } from '../support/renderApp';
 
 const TARGET_URL = 'https://shop.example/order';
 
@@ -102,5 +102,41 @@ describe('Retry', () => {
         await pressControl('Stop loading');
 
         expect(queryButton('Retry')).toBeNull();
+    });
+});
+
+it.each([
+    ['handshake', null, /couldn't agree on a secure connection/],
+    ['clientCertificate', null, /asks for a certificate from your device/],
+    ['redirectLoop', null, /redirected too many times/],
+    ['httpError', 403, /error 403. Sign in/],
+    ['httpError', 404, /error 404. Check the address/],
+    ['httpError', 502, /error 502/],
+] as const)('explains reason=%s with httpStatus=%s', async (reason, httpStatus, expectedText) => {
+    const { app, pageId } = await renderWithPage();
+
+    await runAndSettle(() => app.engine.emitEvent({ type: 'loadFailed', pageId, url: TARGET_URL, reason, httpStatus }));
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+describe('an address that is entered on an error page', () => {
+    beforeEach(async () => {
+        const { app, pageId } = await renderWithPage();
+        await runAndSettle(() =>
+            app.engine.emitEvent({ type: 'loadFailed', pageId, url: TARGET_URL, reason: 'unreachable' }),
+        );
+        await submitAddress('https://slow.example/');
+    });
+
+    it('replaces the error before it commits', () => {
+        expect(queryButton('Retry')).toBeNull();
+        expect(screen.getByTestId('addressHost')).toHaveTextContent('slow.example');
+    });
+
+    it('is offered again when its load is stopped', async () => {
+        await pressControl('Stop loading');
+
+        expect(screen.getByText('Retry to open slow.example.')).toBeOnTheScreen();
     });
 });

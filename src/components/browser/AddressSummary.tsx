@@ -1,26 +1,16 @@
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../../context/PaletteContext';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { formatHost } from '../../utils/url/url';
 import { AppText } from '../AppText';
-
-interface AddressSummaryProps {
-    url: string;
-}
+import { ConnectionMark, type ConnectionMarkProps } from './ConnectionMark';
 
 /** The host of `url`, over its parent. It is truncated from the left, so a long subdomain cannot hide the site. */
-export function AddressSummary({ url }: AddressSummaryProps): ReactNode {
-    const palette = usePalette();
+export function AddressSummary({ url, pageId }: ConnectionMarkProps): ReactNode {
     const host = useMemo(() => formatHost(url), [url]);
     return (
         <View style={styles.summary}>
-            {url.startsWith('http:') && (
-                <View accessible role="img" aria-label="Not secure">
-                    <LockOpen size={15} color={palette.danger} />
-                </View>
-            )}
+            <ConnectionMark url={url} pageId={pageId} />
             <AppText
                 testID="addressHost"
                 variant="label"

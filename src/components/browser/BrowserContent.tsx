@@ -15,6 +15,7 @@ import { PaneView } from '../PaneView';
 import { PromptBars } from '../prompts/PromptBars';
 import { AddressSuggestions } from '../search/AddressSuggestions';
 import { BrowserControls } from './BrowserControls';
+import { CollapsibleBar } from './CollapsibleBar';
 import { PageLayer } from './PageLayer';
 import { PeekActions } from './PeekParts';
 
@@ -52,12 +53,14 @@ export function BrowserContent({ layout, editor, motion, showsNotices }: Browser
                 )}
                 {isPeekOpen && <PeekActions />}
                 {!isPeekOpen && controlsPosition !== 'sidebar' && (
-                    <BrowserControls
-                        editor={editor}
-                        motion={motion}
-                        availableWidth={sideStyle.width}
-                        hasOneRow={controlsPosition === 'oneRowBar'}
-                    />
+                    <CollapsibleBar isEditing={editor.isEditing} bottomInset={content.insets.bottom}>
+                        <BrowserControls
+                            editor={editor}
+                            motion={motion}
+                            availableWidth={sideStyle.width}
+                            hasOneRow={controlsPosition === 'oneRowBar'}
+                        />
+                    </CollapsibleBar>
                 )}
             </View>
         </PaneView>

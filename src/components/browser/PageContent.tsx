@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
-import { usePageRetry } from '../../hooks/browser/usePageRetry';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectPage } from '../../store/pages/pageSelectors';
 import { PageFailureView } from './PageFailureView';
@@ -12,17 +11,16 @@ interface PageContentProps extends Pick<ViewProps, 'onStartShouldSetResponderCap
 
 /** A page's web view, and the error page that covers it after a failure. */
 export function PageContent({ pageId, ...viewProps }: PageContentProps): ReactNode {
-    const retryLoad = usePageRetry(pageId);
     const { PageView } = useServices().webEngine;
     const isCreated = useAppSelector(state => selectPage(state, pageId)?.isCreated);
     const viewGeneration = useAppSelector(state => selectPage(state, pageId)?.viewGeneration);
-    const failure = useAppSelector(state => selectPage(state, pageId)?.failure);
+    const hasFailed = useAppSelector(state => Boolean(selectPage(state, pageId)?.failure));
     return (
         <View {...viewProps} collapsable={false} style={styles.content}>
-            <View collapsable={false} aria-hidden={Boolean(failure)} style={StyleSheet.absoluteFill}>
+            <View collapsable={false} aria-hidden={hasFailed} style={StyleSheet.absoluteFill}>
                 {isCreated && <PageView key={viewGeneration} pageId={pageId} />}
             </View>
-            {failure && <PageFailureView failure={failure} onRetry={retryLoad} />}
+            {hasFailed && <PageFailureView pageId={pageId} />}
         </View>
     );
 }

@@ -44,7 +44,7 @@ export function PeekHeader({ pageId }: PeekHeaderProps): ReactNode {
         <View style={[styles.header, { backgroundColor: chrome }]}>
             {page && <SpaceIcon spaceId={page.spaceId} isPrivate={page.isPrivate} size={SPACE_ICON_SIZE} />}
             <View style={styles.address}>
-                <AddressSummary url={url} />
+                <AddressSummary url={url} pageId={pageId} />
             </View>
             <CaptureButton />
             <View style={styles.progress}>

@@ -8,6 +8,7 @@ import Shield from 'lucide-react-native/icons/shield';
 import Tv from 'lucide-react-native/icons/tv';
 import type { ReactNode } from 'react';
 import type { OneTimeAnswer, PermissionKind, PermissionValue } from '../../types/permissions';
+import type { BlockingLevel } from '../../types/records';
 import { ChoiceRow, type Choice } from '../ChoiceRow';
 
 const STANDARD_CHOICES: Choice<PermissionValue>[] = [
@@ -27,6 +28,12 @@ const BLOCKING_CHOICES: Choice<PermissionValue>[] = [
     { value: 'allow', label: 'Allow ads and trackers' },
     { value: 'deny', label: 'Block', description: 'Blocks ads and trackers, whatever the Space setting is.' },
 ];
+
+const NOTE_BY_BLOCKING_LEVEL: Record<BlockingLevel, string> = {
+    off: 'Off: nothing is blocked',
+    standard: 'Standard: ads are blocked',
+    strict: 'Strict: ads and trackers are blocked',
+};
 
 /** Its value is null, because choosing it again changes nothing. */
 const CHOICE_BY_ONE_TIME_ANSWER: Record<OneTimeAnswer, Choice<null>> = {
@@ -66,12 +73,23 @@ interface PermissionRowProps {
     value: PermissionValue;
     /** Shown in place of `value`. */
     oneTimeAnswer?: OneTimeAnswer;
+    /** The level in force for the site, which the row of `blocking` shows. */
+    blockingLevel: BlockingLevel;
     onValueChange: (value: PermissionValue) => unknown;
 }
 
 /** One of a site's settings. */
-export function PermissionRow({ kind, value, oneTimeAnswer, onValueChange }: PermissionRowProps): ReactNode {
-    const content = CONTENT_BY_KIND[kind];
+export function PermissionRow({
+    kind,
+    value,
+    oneTimeAnswer,
+    blockingLevel,
+    onValueChange,
+}: PermissionRowProps): ReactNode {
+    const content =
+        kind === 'blocking'
+            ? { ...CONTENT_BY_KIND.blocking, note: NOTE_BY_BLOCKING_LEVEL[blockingLevel] }
+            : CONTENT_BY_KIND[kind];
     if (!oneTimeAnswer) {
         return <ChoiceRow {...content} value={value} onValueChange={onValueChange} />;
     }

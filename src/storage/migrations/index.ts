@@ -6,7 +6,7 @@ import { SYNC_STATEMENTS } from './v1/syncStatements';
 import { LINK_STATEMENTS } from './v2/linkStatements';
 import { LOGIN_SECRET_STATEMENTS } from './v2/loginStatements';
 import { MERGE_STATEMENTS } from './v2/mergeStatements';
-import { PROTECTED_MEDIA_STATEMENTS } from './v2/permissionStatements';
+import { SITE_CHOICE_STATEMENTS } from './v2/permissionStatements';
 import { RECOVERY_STATEMENTS } from './v2/recoveryStatements';
 import { RETENTION_STATEMENTS } from './v2/retentionStatements';
 
@@ -20,7 +20,7 @@ export const MIGRATIONS: readonly Migration[] = [
         ...RECOVERY_STATEMENTS,
         ...LOGIN_SECRET_STATEMENTS,
         ...LINK_STATEMENTS,
-        ...PROTECTED_MEDIA_STATEMENTS,
+        ...SITE_CHOICE_STATEMENTS,
         ...RETENTION_STATEMENTS,
     ],
 ];

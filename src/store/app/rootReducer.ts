@@ -11,6 +11,7 @@ import { redirectChainsReducer } from '../pages/redirectChains';
 import { readerReducer } from '../pageTools/readerSlice';
 import { toolPanelReducer } from '../pageTools/toolPanelSlice';
 import { translationsReducer } from '../pageTools/translationsSlice';
+import { unverifiedHostsReducer } from '../permissions/certificateExceptions';
 import { reducePermissions } from '../permissions/permissionsReducer';
 import { pendingPopupsReducer } from '../popups/pendingPopupsSlice';
 import { promptsReducer } from '../prompts/promptsSlice';
@@ -22,12 +23,14 @@ import { sidebarReducer } from '../sidebar/sidebarSlice';
 import { syncReducer } from '../syncStatus/syncSlice';
 import { browserRevealReducer } from '../ui/browserRevealSlice';
 import { browserReducer } from '../ui/browserSlice';
+import { displayReducer } from '../ui/displaySlice';
 import { launchReducer } from '../ui/launchSlice';
 import { layoutReducer } from '../ui/layoutSlice';
 
 export const rootReducer = combineReducers({
     archiveRevision: reduceArchiveRevision,
     browser: browserReducer,
+    display: displayReducer,
     downloads: downloadsReducer,
     history: reduceHistory,
     isBrowserRevealPending: browserRevealReducer,
@@ -51,4 +54,5 @@ export const rootReducer = combineReducers({
     sync: syncReducer,
     totpLink: totpLinkReducer,
     translations: translationsReducer,
+    unverifiedHosts: unverifiedHostsReducer,
 });

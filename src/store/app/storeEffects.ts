@@ -1,5 +1,6 @@
 import { autoArchiveTabs } from '../archive/autoArchiveTabs';
 import { confineSavedPages } from '../browsing/confineSavedPages';
+import { handleWebSearches } from '../browsing/handleWebSearches';
 import { mirrorPagesToTabs } from '../browsing/mirrorPagesToTabs';
 import { protectScreen } from '../browsing/protectScreen';
 import { repairSelection } from '../browsing/repairSelection';
@@ -28,11 +29,14 @@ import { reconcilePages } from '../pages/reconcilePages';
 import { trackRedirectChains } from '../pages/redirectChains';
 import { applySystemAutofill } from '../pages/systemAutofill';
 import { trackPageState } from '../pages/trackPageState';
+import { collapseBarOnScroll } from '../pageTools/collapseBarOnScroll';
 import { endDocumentTools } from '../pageTools/endDocumentTools';
 import { pollLanguageDownloads } from '../pageTools/pollLanguageDownloads';
 import { trackToolPanel } from '../pageTools/trackToolPanel';
 import { applyZoom } from '../pageTools/zoom';
 import { applyBlockingPolicy } from '../permissions/applyBlockingPolicy';
+import { applyCertificateExceptions } from '../permissions/certificateExceptions';
+import { applyContentModes } from '../permissions/contentModes';
 import { discardPrivateChoices } from '../permissions/discardPrivateChoices';
 import { closeExternalLinkPopups } from '../popups/closeExternalLinkPopups';
 import { handlePopups } from '../popups/handlePopups';
@@ -79,6 +83,7 @@ export const storeEffects: Effect[] = [
     trackFold,
     recordActiveIndex,
     handleLinkPresses,
+    handleWebSearches,
     recoverInterruptedLoginWrites,
     migrateKeystoreItems,
     handleTotpLinks,
@@ -86,11 +91,14 @@ export const storeEffects: Effect[] = [
     lockPasswordsInBackground,
     applyZoom,
     trackToolPanel,
+    collapseBarOnScroll,
     endDocumentTools,
     pollLanguageDownloads,
     receiveSharedLinks,
     publishSpaceShortcuts,
     applyBlockingPolicy,
+    applyContentModes,
+    applyCertificateExceptions,
     discardPrivateChoices,
     queuePrompts,
     grantPermissions,

@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { PERMISSION_KINDS } from '../../constants/permissions';
 import type { TableName } from '../../storage/tableBatches';
 import { isValidFavicon } from '../../utils/favicons';
 import { createIntegerSchema } from '../../utils/integerSchema';
@@ -8,6 +7,7 @@ import { SPACE_DATA_OWNERS } from './spaceDataOwners';
 import { historyEntryBackup, historySnapshotBackup } from './tables/historyBackups';
 import { loginBackup } from './tables/loginBackup';
 import { folderBackup, splitGroupBackup, tabBackup } from './tables/recordBackups';
+import { siteChoiceBackup } from './tables/siteChoiceBackup';
 import { definePlainBackup, originSchema, timeSchema, type TableBackup } from './tables/tableBackup';
 
 /** How a backup holds each table. A new table is a type error until it has an entry. */
@@ -26,11 +26,7 @@ export const TABLE_BACKUPS: Record<TableName, TableBackup | 'inManifest' | 'devi
         uncountedMs: createIntegerSchema(0),
         gapEndedAt: timeSchema,
     }),
-    sitePermissions: definePlainBackup(
-        'sitePermissions',
-        { origin: originSchema, kind: v.picklist(PERMISSION_KINDS), value: v.picklist(['allow', 'deny']) },
-        'permissionCount',
-    ),
+    sitePermissions: siteChoiceBackup,
     linkRules: definePlainBackup(
         'linkRules',
         {

@@ -8,9 +8,11 @@ import { generatePassword } from '../../utils/logins/generatePassword';
 import { isSameUsername, rankLogins } from '../../utils/logins/loginMatching';
 import { patternLimitsSchema } from '../../utils/logins/loginMessageSchemas';
 import { RefusalError } from '../../utils/refusalError';
+import { extractHostname } from '../../utils/url/urlHost';
 import type { AppThunk, RootState } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
 import { callContentScript } from '../pages/callContentScript';
+import { selectIsUrlUnverified } from '../permissions/certificateExceptions';
 import { getAccountHint, getRecentSignIn, setAccountHint } from './accountHints';
 import { enqueueLoginWrite } from './loginQueue';
 import { selectLoginSpaceName, selectVisibleFillRequest } from './loginSelectors';
@@ -18,10 +20,18 @@ import { fillRequestEnded } from './loginsSlice';
 import { computeOneTimeCode } from './oneTimeCodes';
 import { readPageDraft, setPageDraft } from './pageDrafts';
 
-/** Lists the logins that a target may be given, best match first. Reads no secret. */
+/**
+ * Lists the logins that a target may be given, best match first. Reads no secret. An unverified certificate does not
+ * show that its host belongs to a site, so such a host gets only its own logins.
+ */
 export function listOfferedLogins({ pageId, spaceId, origin }: LoginTarget): AppThunk<Promise<SavedLogin[]>> {
-    return async (dispatch, _getState, { database }) =>
-        rankLogins(await readSiteLogins(database, spaceId, [origin]), origin, dispatch(getAccountHint(pageId, origin)));
+    return async (dispatch, getState, { database }) => {
+        const siteLogins = await readSiteLogins(database, spaceId, [origin]);
+        const logins = selectIsUrlUnverified(getState(), pageId, origin)
+            ? siteLogins.filter(login => extractHostname(login.origin) === extractHostname(origin))
+            : siteLogins;
+        return rankLogins(logins, origin, dispatch(getAccountHint(pageId, origin)));
+    };
 }
 
 /** The time of last use only orders the offered logins, so a failure to store it is not shown. */

@@ -18,7 +18,10 @@ export function loadUrlInPage(pageId: string, url: string): AppThunk {
         } else if (page) {
             services.webEngine.loadUrl(pageId, url);
             dispatch(pageUpdated({ id: pageId, isRestoring: false }));
-            dispatch(replaceUnusableView(pageId));
+            if (page.failure && !dispatch(replaceUnusableView(pageId))) {
+                // The view stays covered until the commit: it holds an earlier document, or the engine's own error page.
+                dispatch(pageUpdated({ id: pageId, isLoading: true, failure: { url, reason: 'stopped' } }));
+            }
         }
     };
 }
@@ -70,7 +73,9 @@ export function stopLoading(pageId: string): AppThunk {
     return (dispatch, getState, { services }) => {
         services.webEngine.stopLoading(pageId);
         const page = selectPage(getState(), pageId);
-        if (page && !page.hasCommitted && !page.failure) {
+        if (page?.failure) {
+            dispatch(pageUpdated({ id: pageId, isLoading: false }));
+        } else if (page && !page.hasCommitted) {
             // Until a pop-up commits, only its tab has the requested URL.
             const url = isHttpUrl(page.url) ? page.url : (selectTab(getState(), page.tabId)?.url ?? page.url);
             dispatch(pageUpdated({ id: pageId, isLoading: false, failure: { url, reason: 'stopped' } }));

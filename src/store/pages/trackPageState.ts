@@ -28,8 +28,8 @@ export function trackPageState({ dispatch, getState, onPageEvent, onScriptMessag
         dispatch(pageUpdated({ id, title: truncatedTitle, canGoBack, canGoForward, isLoading, captureKinds }));
     });
     onPageEvent('loadProgressed', ({ pageId, progress }) => dispatch(loadProgressed({ pageId, progress })));
-    onPageEvent('loadFailed', ({ url, reason, isFormSubmission }, page) => {
-        const failure = { url: url || page.url, reason, isFormSubmission };
+    onPageEvent('loadFailed', ({ url, reason, isFormSubmission, httpStatus, certificateFingerprint }, page) => {
+        const failure = { url: url || page.url, reason, isFormSubmission, httpStatus, certificateFingerprint };
         dispatch(pageUpdated({ id: page.id, isLoading: false, failure }));
     });
     onPageEvent('rendererCrashed', (_event, { id, url }) => {

@@ -3,9 +3,11 @@ import { deleteSpaceChoices, writeSiteChoices } from '../../storage/permissions'
 import { readSpaceIdOfStore } from '../../storage/records';
 import type { BrowsingScope } from '../../types/pages';
 import type { ChoicesByOrigin, SiteChoices } from '../../types/permissions';
+import type { ContentMode } from '../../types/webEngine';
 import { listStoredChoices } from '../../utils/permissions';
 import { RefusalError } from '../../utils/refusalError';
 import { createSerialQueue } from '../../utils/serialQueue';
+import { extractSite } from '../../utils/url/urlHost';
 import { definePerStoreValue } from '../core/perStoreValue';
 import type { AppThunk } from '../core/types';
 import { reportFailure, SAVE_FAILURE_MESSAGE } from '../notice/reportFailure';
@@ -56,22 +58,38 @@ function commitChoices(scope: BrowsingScope, rule: ChoiceRule): AppThunk<Promise
     };
 }
 
+/** Replaces the choices of each origin that `getChanges` returns, in one transaction. */
+function replaceChoices(
+    scope: BrowsingScope,
+    getChanges: (currentChoices: ChoicesByOrigin) => ChoicesByOrigin,
+): AppThunk<Promise<boolean>> {
+    return commitChoices(scope, currentChoices => {
+        const changes = getChanges(currentChoices);
+        const choicesByOrigin = new Map(currentChoices);
+        for (const [origin, choices] of changes) {
+            if (listStoredChoices(choices).length === 0) {
+                choicesByOrigin.delete(origin);
+            } else {
+                choicesByOrigin.set(origin, choices);
+            }
+        }
+        return {
+            choicesByOrigin,
+            async writeRows(transaction, spaceId) {
+                for (const [origin, choices] of changes) {
+                    await writeSiteChoices(transaction, spaceId, origin, choices);
+                }
+            },
+        };
+    });
+}
+
 function replaceSiteChoices(
     scope: BrowsingScope,
     origin: string,
     getChoices: (currentChoices: SiteChoices | undefined) => SiteChoices,
 ): AppThunk<Promise<boolean>> {
-    return commitChoices(scope, currentChoices => {
-        const choices = getChoices(currentChoices.get(origin));
-        const choicesByOrigin = new Map(currentChoices).set(origin, choices);
-        if (listStoredChoices(choices).length === 0) {
-            choicesByOrigin.delete(origin);
-        }
-        return {
-            choicesByOrigin,
-            writeRows: (transaction, spaceId) => writeSiteChoices(transaction, spaceId, origin, choices),
-        };
-    });
+    return replaceChoices(scope, currentChoices => new Map([[origin, getChoices(currentChoices.get(origin))]]));
 }
 
 /** Sets the kinds in `changes`, and leaves the others. Resolves whether it succeeded. */
@@ -81,6 +99,24 @@ export function updateSiteChoices(
     changes: SiteChoices,
 ): AppThunk<Promise<boolean>> {
     return replaceSiteChoices(scope, origin, currentChoices => ({ ...currentChoices, ...changes }));
+}
+
+/** Stores the content mode of a site at `origin`, and removes it from the site's other origins. */
+export function updateContentMode(
+    scope: BrowsingScope,
+    origin: string,
+    contentMode: ContentMode | undefined,
+): AppThunk<Promise<boolean>> {
+    const site = extractSite(origin);
+    return replaceChoices(scope, currentChoices => {
+        const changes = new Map<string, SiteChoices>();
+        currentChoices.forEach((choices, otherOrigin) => {
+            if (choices.contentMode && extractSite(otherOrigin) === site) {
+                changes.set(otherOrigin, { ...choices, contentMode: undefined });
+            }
+        });
+        return changes.set(origin, { ...currentChoices.get(origin), contentMode });
+    });
 }
 
 /** Sets the kinds in `previousChoices`, except those that have been chosen since. */

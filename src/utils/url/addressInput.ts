@@ -29,7 +29,7 @@ function toUrlInput(parsedUrl: ParsedUrl | null, text: string): AddressInput {
     return parsedUrl ? { kind: 'url', url: parsedUrl.href } : toSearchInput(text);
 }
 
-function hasPublicSuffix(hostname: string): boolean {
+export function hasPublicSuffix(hostname: string): boolean {
     // Validation would reject hosts that resolve, such as one with a label that ends in a hyphen.
     return parseHostname(hostname, { validateHostname: false }).isIcann === true;
 }

@@ -12,12 +12,17 @@ export function extractHost(url: string): string {
     return HTTP_HOST.exec(url)?.[1].toLowerCase() ?? '';
 }
 
+/** As `extractHost`, without the port. */
+export function extractHostname(url: string): string {
+    return extractHost(url).replace(/:\d+$/, '');
+}
+
 /**
  * Returns the registrable domain of a URL or origin that is already normalized, or its hostname if it has none. The
  * opaque origin is its own site.
  */
 export function extractSite(normalizedUrl: string): string {
-    return getSite(extractHost(normalizedUrl).replace(/:\d+$/, '') || OPAQUE_ORIGIN);
+    return getSite(extractHostname(normalizedUrl) || OPAQUE_ORIGIN);
 }
 
 /** Decodes the Punycode labels of `host`. The result can imitate another host, so never show it as an address. */

@@ -1,0 +1,102 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { chooseFromMenu, queryButton, renderWithPage } from '../support/pageMenu';
+import { pressControl, runAndSettle } from '../support/renderApp';
+
+const ROUTER_URL = 'https://192.168.1.1:8443/status';
+const FINGERPRINT = '0f'.repeat(32);
+const NEW_FINGERPRINT = 'e4'.repeat(32);
+
+let page: Awaited<ReturnType<typeof renderWithPage>>;
+
+beforeEach(async () => {
+    page = await renderWithPage();
+});
+
+function refuseCertificate(certificateFingerprint: string | null, url = ROUTER_URL) {
+    const { app, pageId } = page;
+    return runAndSettle(() =>
+        app.engine.emitEvent({ type: 'loadFailed', pageId, url, reason: 'certificate', certificateFingerprint }),
+    );
+}
+
+/** `pressControl` would wait for the handler, which waits for the dialog's answer. */
+function pressContinue() {
+    return runAndSettle(() => {
+        fireEvent.press(screen.getByRole('button', { name: 'Continue Anyway' }));
+    });
+}
+
+async function trustAndLoad(fingerprint: string) {
+    await refuseCertificate(fingerprint);
+    await pressContinue();
+    await pressControl('Trust');
+    await runAndSettle(() => page.app.engine.finishLoad(page.pageId, ROUTER_URL, 'Router'));
+}
+
+it.each([
+    ['a public host', FINGERPRINT, 'https://bank.example.com/'],
+    ['a certificate that the engine could not read', null, ROUTER_URL],
+])('offers no way on for %s', async (_name, fingerprint, url) => {
+    await refuseCertificate(fingerprint, url);
+
+    expect(screen.getByText("This connection isn't private")).toBeOnTheScreen();
+    expect(queryButton('Continue Anyway')).toBeNull();
+});
+
+it('names the Space and the fingerprint in the confirmation', async () => {
+    await refuseCertificate(FINGERPRINT);
+
+    await pressContinue();
+
+    expect(screen.getByText(/in Personal only.*(0F\s){31}0F$/s)).toBeOnTheScreen();
+});
+
+it('trusts nothing after Cancel', async () => {
+    await refuseCertificate(FINGERPRINT);
+
+    await pressContinue();
+    await pressControl('Cancel');
+
+    expect(page.enginePage.certificateExceptions).toEqual([]);
+});
+
+it('loads the page with the exception after Trust', async () => {
+    await trustAndLoad(FINGERPRINT);
+
+    expect(page.enginePage.certificateExceptions).toEqual([{ host: '192.168.1.1', fingerprint: FINGERPRINT }]);
+    expect(page.enginePage.requestedUrls.at(-1)).toBe(ROUTER_URL);
+});
+
+it('marks the address of that host only', async () => {
+    await trustAndLoad(FINGERPRINT);
+    expect(screen.getByLabelText('Certificate not verified')).toBeOnTheScreen();
+
+    await runAndSettle(() => page.app.engine.finishLoad(page.pageId, 'https://192.168.1.10/'));
+
+    expect(screen.queryByLabelText('Certificate not verified')).toBeNull();
+});
+
+it('says that a certificate has changed', async () => {
+    await trustAndLoad(FINGERPRINT);
+
+    await refuseCertificate(NEW_FINGERPRINT);
+
+    expect(screen.getByText("This site's certificate has changed")).toBeOnTheScreen();
+});
+
+it('stops trusting the old certificate when the new one is trusted', async () => {
+    await trustAndLoad(FINGERPRINT);
+
+    await trustAndLoad(NEW_FINGERPRINT);
+
+    expect(page.enginePage.certificateExceptions).toEqual([{ host: '192.168.1.1', fingerprint: NEW_FINGERPRINT }]);
+});
+
+it('revokes the exception in Site Settings', async () => {
+    await trustAndLoad(FINGERPRINT);
+
+    await chooseFromMenu('Site Settings');
+    await pressControl('Stop Trusting');
+
+    expect(page.enginePage).toMatchObject({ certificateExceptions: [], mountCount: 2 });
+});
