@@ -69,6 +69,8 @@ export function captureClick(eventPath: EventTarget[]): void {
     const label = readButtonLabel(control);
     const isField = !isButton(control) && control.matches('input, label');
     const isCertain = (isButton(control) || control.matches('a')) && isSubmitLabel(label);
+    const form = findOwnerForm(editedInput);
+    const isOutsideForm = form !== null && !eventPath.includes(form) && !isButton(control);
 
     // After a rejection, a click that closes the form must not look like a success.
     if (
@@ -77,7 +79,7 @@ export function captureClick(eventPath: EventTarget[]): void {
         (wasSubmitted && !isCertain && isRejectionShown(editedInput))
     ) {
         endAttempt();
-    } else if (!isField) {
+    } else if (isCertain || !(isField || isOutsideForm)) {
         reportSubmission(isCertain);
     }
 }

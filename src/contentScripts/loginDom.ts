@@ -18,6 +18,9 @@ const MAX_NORMALIZED_LENGTH = 2_000;
 const MAX_PRECEDING_TEXT_LENGTH = 30;
 const MAX_LABEL_DISTANCE = 10;
 
+/** Hexadecimal, as in a UUID. Without its digits it would read as words such as "cc". */
+const GENERATED_ID_PATTERN = /(?<![a-z\d])(?=[a-f]*\d)[a-f\d]{4,}(?![a-z\d])/gi;
+
 export function isTextInput(target: EventTarget | null): target is HTMLInputElement {
     const input = target as HTMLInputElement | null;
     return (
@@ -76,6 +79,8 @@ export function findOwnerForm(element: Element): HTMLFormElement | null {
 export function normalizeWords(text: string | null | undefined): string {
     return (text ?? '')
         .slice(0, MAX_NORMALIZED_LENGTH)
+        .replace(GENERATED_ID_PATTERN, '')
+        .replace(/2fa/gi, ' mfa ')
         .replace(/([a-z])([A-Z])/g, '$1 $2')
         .replace(/[^\p{L}\p{M}]+/gu, ' ')
         .trim()

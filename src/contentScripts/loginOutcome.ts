@@ -1,13 +1,17 @@
 // Reports the forms that a page shows after a submission. The app decides from them whether it succeeded.
-import type { LoginFormsShownMessage, LoginSignalMessage } from '../types/loginMessages';
+import type { LoginError, LoginFormsShownMessage, LoginSignalMessage } from '../types/loginMessages';
 import { postEvent } from './appBridge';
 import { listElements, normalizeWords } from './loginDom';
 import { findLoginForm } from './loginFields';
+import { matchesAny } from './loginInputKinds';
 import { summarizeForm } from './loginValues';
 import { isVisible } from './loginVisibility';
-import { PASSWORD_PATTERN } from './loginVocabulary';
+import { PASSWORD_PATTERN, REJECTION_PATTERN } from './loginVocabulary';
 
 const ERROR_SELECTOR = '[class*=error i], [class*=invalid i], [class*=danger i], [id*=error i]';
+const ALERT_SELECTOR = '[role=alert], [class*=alert i]';
+
+const MAX_MESSAGE_LENGTH = 500;
 
 /** Bounds the work on a page that has very many password fields. */
 const MAX_PASSWORD_FIELD_COUNT = 6;
@@ -28,16 +32,32 @@ let pollTimer: ReturnType<typeof setInterval> | undefined;
 /** Posts the page's forms if they have changed. Null while nothing is observed. */
 let postReport: (() => void) | null = null;
 
-function isPasswordError(element: Element): boolean {
-    return (
-        isVisible(element) &&
-        !element.querySelector('input') &&
-        PASSWORD_PATTERN.test(normalizeWords(element.textContent))
-    );
+/** Returns the words of each visible match of `selector` that is a message, and not a form or a page around one. */
+function readMessages(selector: string): string[] {
+    return listElements(document, selector)
+        .filter(element => isVisible(element) && !element.querySelector('input'))
+        .map(element => normalizeWords(element.textContent))
+        .filter(message => message.length <= MAX_MESSAGE_LENGTH);
 }
 
 function isInvalid(input: HTMLInputElement): boolean {
     return input.ariaInvalid === 'true' || (input.value !== '' && !input.validity.valid);
+}
+
+/** An alert can also announce a success, so it counts only if it is worded as a rejection. */
+function findError(passwordInputs: HTMLInputElement[]): LoginError | null {
+    const rejections = readMessages(`${ERROR_SELECTOR}, ${ALERT_SELECTOR}`).filter(message =>
+        REJECTION_PATTERN.test(message),
+    );
+    if (matchesAny(rejections, PASSWORD_PATTERN)) {
+        return 'wrongPassword';
+    }
+    const hasFormError =
+        passwordInputs.length > 0 &&
+        (rejections.length > 0 ||
+            passwordInputs.some(isInvalid) ||
+            matchesAny(readMessages(ERROR_SELECTOR), PASSWORD_PATTERN));
+    return hasFormError ? 'invalidForm' : null;
 }
 
 /** `submittedInput` counts too, because a revealed password has `type=text`. It is null in a new document. */
@@ -50,9 +70,7 @@ function readShownForms(submittedInput: HTMLInputElement | null): LoginFormsShow
         .map(findLoginForm)
         .filter(({ fields }) => fields.some(({ role, element }) => role !== 'username' && isVisible(element)))
         .map(summarizeForm);
-    const hasPasswordError =
-        forms.length > 0 && (inputs.some(isInvalid) || listElements(document, ERROR_SELECTOR).some(isPasswordError));
-    return { type: 'loginFormsShown', forms, hasPasswordError, isNewDocument: !submittedInput };
+    return { type: 'loginFormsShown', forms, error: findError(inputs), isNewDocument: !submittedInput };
 }
 
 /** Posts each new result of `readReport`, and calls `onTimeout` after `timeoutMs`. */
@@ -86,7 +104,7 @@ export function finishPolling(): void {
 }
 
 export function isRejectionShown(input: HTMLInputElement): boolean {
-    return !input.value || readShownForms(input).hasPasswordError;
+    return !input.value || readShownForms(input).error !== null;
 }
 
 export function postSignal(type: LoginSignalMessage['type']): void {

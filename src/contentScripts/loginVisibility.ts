@@ -5,23 +5,44 @@ const MIN_FIELD_SIZE = 4;
 
 const MIN_OPACITY = 0.1;
 
-/** Computed values of `clip` and `clip-path` that leave nothing of an element. */
-const EMPTY_CLIP_PATTERN = /rect\(([01]px,? ?){4}|inset\((50|100)%|circle\(0/;
+/** Computed values of `clip`, `clip-path` and `filter` that leave nothing of an element. */
+const ERASING_STYLE_PATTERN = /rect\(([01]px,? ?){4}|inset\((50|100)%|circle\(0|opacity\(0\)/;
 
-/** True if `element` is rendered, has an area, and is not positioned before the start of the document. */
+/** How far the content of `container` extends to its left. Right-to-left content overflows on that side. */
+function getLeftOverflow(container: Element): number {
+    const isRightToLeft = getComputedStyle(container).direction === 'rtl';
+    return container.scrollLeft + (isRightToLeft ? container.scrollWidth - container.clientWidth : 0);
+}
+
+function getScrollingElement(): Element {
+    return document.scrollingElement ?? document.documentElement;
+}
+
+/** True if `element` is rendered, has an area, and is not positioned to the left of the document. */
 export function isVisible(element: Element): boolean {
     if (!element.checkVisibility({ checkVisibilityCSS: true })) {
         return false;
     }
     const { width, height, right } = element.getBoundingClientRect();
-    return width >= MIN_FIELD_SIZE && height >= MIN_FIELD_SIZE && right + scrollX > 0;
+    return width >= MIN_FIELD_SIZE && height >= MIN_FIELD_SIZE && right + getLeftOverflow(getScrollingElement()) > 0;
 }
 
-/** True if scrolling `container`, whose content starts at `left` and `top`, can bring `box` into view. */
+/** True if scrolling `container`, which is at `left` and `top`, can bring `box` into view. */
 function isInScrollRange(box: DOMRect, container: Element, left: number, top: number): boolean {
-    const x = box.left - left + container.scrollLeft;
+    const x = box.left - left + getLeftOverflow(container);
     const y = box.top - top + container.scrollTop;
     return x + box.width > 0 && y + box.height > 0 && x < container.scrollWidth && y < container.scrollHeight;
+}
+
+/** The keyboard shortens the viewport, so its full height is estimated from the screen's proportions. */
+function getFullViewport(): DOMRect {
+    return new DOMRect(0, 0, innerWidth, Math.max(innerHeight, (innerWidth * screen.height) / screen.width));
+}
+
+/** The root's `overflow` applies to the viewport. So does the body's, if the root has none. */
+function isViewportOverflow(node: Element): boolean {
+    const { documentElement, body } = document;
+    return node === documentElement || (node === body && getComputedStyle(documentElement).overflow === 'visible');
 }
 
 function hasOverlap(first: DOMRect, second: DOMRect): boolean {
@@ -34,13 +55,19 @@ function hasOverlap(first: DOMRect, second: DOMRect): boolean {
 function isConcealed(input: HTMLInputElement): boolean {
     let box = input.getBoundingClientRect();
     let position = 'static';
-    for (let node: Element | null = input; node && node !== document.body; node = getParentElement(node)) {
+    for (let node: Element | null = input; node; node = getParentElement(node)) {
         const style = getComputedStyle(node);
-        if (Number(style.opacity) < MIN_OPACITY || EMPTY_CLIP_PATTERN.test(style.clip + style.clipPath)) {
+        if (
+            Number(style.opacity) < MIN_OPACITY ||
+            ERASING_STYLE_PATTERN.test(style.clip + style.clipPath + style.filter)
+        ) {
             return true;
         }
         // A positioned box escapes the overflow of the ancestors that are not its containing block.
-        if (position === 'fixed' || (position === 'absolute' && style.position === 'static')) {
+        const isEscaped =
+            style.transform === 'none' &&
+            (position === 'fixed' || (position === 'absolute' && style.position === 'static'));
+        if (isEscaped || isViewportOverflow(node)) {
             continue;
         }
         position = style.position;
@@ -54,7 +81,9 @@ function isConcealed(input: HTMLInputElement): boolean {
             return true;
         }
     }
-    return !isInScrollRange(box, document.scrollingElement ?? document.documentElement, 0, 0);
+    return position === 'fixed'
+        ? !hasOverlap(box, getFullViewport())
+        : !isInScrollRange(box, getScrollingElement(), 0, 0);
 }
 
 /** True if an opaque part of the input's own form is drawn over it. A banner outside the form can be scrolled past. */

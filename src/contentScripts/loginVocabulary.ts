@@ -33,7 +33,7 @@ export const UNRELATED_FIELD_PATTERN =
 /** Unlike the fields above, a "customer code" can be a username, but only next to a password. */
 export const CODE_PATTERN = /code|token|\bpin\b|código|код|验证码/;
 
-export const ONE_TIME_CODE_PATTERN = /\b(t?otp|[mt]fa)\b|one time|(two|second) (factor|step)|authenticator/;
+export const ONE_TIME_CODE_PATTERN = /\b(t?otp|[mt]fa)\b|one time|(two|second) ?(fa|step)|authenticator/;
 
 /** Codes that no authenticator computes. */
 export const OTHER_CODE_PATTERN =
@@ -52,6 +52,8 @@ export const SIGN_IN_TEXT_PATTERN =
 export const SIGN_UP_TEXT_PATTERN = /already|i (agree|accept)|by (creating|signing up|registering|joining)/;
 
 export const PASSWORD_REQUIREMENT_PATTERN = /(least|min\w*) char|characters min|upper ?case|strength/;
+
+export const REJECTION_PATTERN = /incorre|wrong|inv[aá]lid|(not|n t) match|falsch|errat|неверн|错误/;
 
 /** Buttons and forms that take an account name by itself: step one of a sign-in, or an account recovery. */
 export const ACCOUNT_STEP_PATTERN =

@@ -48,12 +48,15 @@ export interface LoginSubmittedMessage {
     isPasswordFilled: boolean;
 }
 
+/** `wrongPassword`: a message says so. `invalidForm`: any other error is shown beside a password field. */
+export type LoginError = 'wrongPassword' | 'invalidForm';
+
 /** Sent after a document loads, and after a submission that loads none. */
 export interface LoginFormsShownMessage {
     type: 'loginFormsShown';
     /** The visible forms that have a password field. */
     forms: LoginFormSummary[];
-    hasPasswordError: boolean;
+    error: LoginError | null;
     isNewDocument: boolean;
 }
 

@@ -17,6 +17,9 @@ test.describe('a saved login', () => {
         'one pixel wide': '<input type="password" style="width: 1px; padding: 0; border: 0">',
         'in a collapsed box': '<div style="height: 0; overflow: hidden"><input type="password"></div>',
         clipped: '<input type="password" style="clip-path: inset(50%)">',
+        'filtered away': '<input type="password" style="filter: opacity(0)">',
+        'in a closed bottom sheet':
+            '<p style="height: 5000px"><input type="password" style="position: fixed; top: 110%"></p>',
         inert: '<div inert><input type="password"></div>',
         covered:
             '<p style="position: relative"><input type="password"><b style="position: absolute; inset: 0; background: white"></b></p>',
@@ -35,6 +38,11 @@ test.describe('a saved login', () => {
         'below the fold': '<p style="margin-top: 3000px"><input type="password"></p>',
         'scrolled out of a dialog':
             '<div style="height: 50px; overflow: auto"><input type="password" style="margin-top: 3000px"></div>',
+        'scrolled out of the body': `<style>html, body { height: 100%; overflow: auto }</style>
+            <p style="margin-top: 3000px"><input type="password"></p>`,
+        'to the left in a right-to-left page': `<style>html { direction: rtl }</style>
+            <p style="width: 1500px; text-align: left"><input type="password"></p>`,
+        'in a fixed dialog': '<p style="position: fixed; bottom: 0"><input type="password"></p>',
         'in a menu that escapes its bar':
             '<div style="height: 0; overflow: hidden"><input type="password" style="position: absolute"></div>',
     };
@@ -47,6 +55,16 @@ test.describe('a saved login', () => {
             expect(await readInputValues(page)).toEqual(['ada', 'pw-1']);
         });
     }
+
+    test('goes into a username field whose generated id spells a word', async ({ page, logins }) => {
+        await logins.loadHtml(
+            `<form><input name="email" id="f-41cc9e07"><input name="q"><input type="password"></form>`,
+        );
+
+        await logins.fillFirstLogin(page.locator('[type=password]'));
+
+        expect(await readInputValues(page)).toEqual(['ada', '', 'pw-1']);
+    });
 
     test('arrives with the events of typing', async ({ page, logins }) => {
         const eventTypes = ['focus', 'keydown', 'beforeinput', 'input', 'keyup', 'change', 'blur'];
@@ -128,6 +146,7 @@ test.describe('a one-time code', () => {
     const CODE_FIELDS = {
         'a declared field': '<input autocomplete="one-time-code">',
         'a masked field': '<label>Code from your app <input type="password" maxlength="6"></label>',
+        'a field labelled 2FA': '<label>2FA <input></label>',
         'a row of boxes': '<input maxlength="1" oninput="nextElementSibling?.focus()">'.repeat(6),
         'a row of narrow number fields': '<input type="number" style="width: 30px">'.repeat(6),
     };

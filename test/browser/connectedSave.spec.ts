@@ -103,6 +103,11 @@ test.describe('a rejected sign-in brings no offer', () => {
             `<body><script>setTimeout(() => (document.body.innerHTML = '${FIELDS}'), 1200)</script>`,
             200,
         ],
+        'an error and no form': ['<p class="error">Incorrect password.</p><a href="/start">Try again</a>', 200],
+        'an alert above step one': [
+            `<p role="alert">Wrong username or password</p>${buildForm('<input name="user"><button>Next</button>')}`,
+            200,
+        ],
         'an HTTP error': ['Access denied', 403],
     };
     for (const [responseKind, [html, status]] of Object.entries(RESPONSES)) {
@@ -169,10 +174,32 @@ test('a click on an unlabelled reveal button brings no offer', async ({ page, lo
     expect(await logins.listFinalOffers()).toEqual([]);
 });
 
+test('a click outside the form that leaves the page brings no offer', async ({ page, logins }) => {
+    await logins.loadHtml(`<h1 onclick="location = '/news'">News</h1>${buildForm(FIELDS)}`);
+    await page.locator('[type=password]').fill('pw');
+
+    await page.getByText('News').click();
+    await page.waitForURL('**/news');
+
+    expect(await logins.listFinalOffers()).toEqual([]);
+});
+
+test('a warning about the password on the next page does not stop the offer', async ({ page, logins }) => {
+    await logins.serveHtml('**/home', '<p class="alert-danger">Your password expires in 3 days</p>');
+    await logins.loadHtml(buildForm(FIELDS));
+
+    await submitValues(page, 'ada', 'pw-1');
+
+    expect(await logins.waitForOffer()).toMatchObject({ username: 'ada' });
+});
+
 test.describe('a password change whose form is shown again', () => {
     for (const [message, offerCount] of [
         ['<p class="success">Your password was changed</p>', 1],
         ['<p class="field-error">Your old password is wrong</p>', 0],
+        ['<p role="alert">Your password was changed</p>', 1],
+        ['<p role="alert">Your current password is incorrect</p>', 0],
+        ['<p class="error">The two fields do not match</p>', 0],
     ]) {
         test(`brings ${offerCount} offers with ${message}`, async ({ page, logins }) => {
             await logins.addLogin(ADA);

@@ -48,7 +48,7 @@ export const submissionSchema: v.GenericSchema<unknown, LoginSubmittedMessage> =
 export const shownFormsSchema: v.GenericSchema<unknown, LoginFormsShownMessage> = v.object({
     type: v.literal('loginFormsShown'),
     forms: v.array(formSchema),
-    hasPasswordError: v.boolean(),
+    error: v.nullable(v.picklist(['wrongPassword', 'invalidForm'])),
     isNewDocument: v.boolean(),
 });
 

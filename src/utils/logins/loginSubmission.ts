@@ -93,10 +93,10 @@ export function decideSubmission(submission: LoginSubmission, candidates: Compar
     return (submission.isUsernameCertain ? decideNamedAccount : decideUnnamedAccount)(submission, candidates);
 }
 
-/** A site rejects a form by showing it again. A password change usually stays either way, so that takes an error too. */
+/** A site rejects a form by showing it again, or by saying that the password is wrong. */
 export function isFormRejected(
     submitted: LoginFormSummary,
-    { forms, hasPasswordError, isNewDocument }: LoginFormsShownMessage,
+    { forms, error, isNewDocument }: LoginFormsShownMessage,
 ): boolean {
     // A sign-in form with no username and another password field is the next step.
     const isShownAgain = forms.some(
@@ -105,5 +105,7 @@ export function isFormRejected(
     );
     // A "Create account" tab reads like a submit button, but only swaps the form.
     const isSwapped = !isNewDocument && submitted.kind === 'signIn' && forms.some(({ kind }) => kind === 'signUp');
-    return isSwapped || (isShownAgain && (submitted.kind !== 'passwordChange' || hasPasswordError));
+    // A password change usually stays after a success too.
+    const isRepeated = isShownAgain && (submitted.kind !== 'passwordChange' || error !== null);
+    return error === 'wrongPassword' || isRepeated || isSwapped;
 }
