@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { pickLoginCsv, previewLoginImport } from '../../store/logins/importPreview';
 import { importLogins } from '../../store/logins/importThunks';
 import { describeFailure } from '../../store/notice/reportFailure';
-import type { ImportEntry, ImportPreview, ImportSummary, LoginRecord } from '../../types/loginImport';
+import type { ImportEntry, ImportPreview, ImportSummary } from '../../types/loginImport';
 import { selectSafeEntries } from '../../utils/logins/importEntries';
 import {
     readConfirmedColumns,
