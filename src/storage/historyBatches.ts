@@ -12,8 +12,8 @@ export function insertHistoryEntries(
     entries: readonly (ImportedPage & { site: string })[],
 ): Promise<number> {
     const rows = entries.map(entry => ({
-        ...entry,
         spaceId,
+        ...entry,
         host: extractHost(entry.url),
         searchText: buildPageSearchText(entry.title, entry.url),
     }));

@@ -66,7 +66,7 @@ export function importHistory(
         const writeBatch = (batch: ImportedPage[]): Promise<void> =>
             enqueueTask(async () => {
                 requireSpace(getState(), spaceId);
-                const entries = batch.map(page => ({ ...page, site: extractSite(page.url) }));
+                const entries = batch.map(page => ({ site: extractSite(page.url), ...page }));
                 onPagesAdded(entries.length - (await insertHistoryEntries(database, spaceId, entries)));
             });
         return dispatch(visitRetainedBatches(spaceId, pages, writeBatch, options));

@@ -14,7 +14,7 @@ import { createYielder } from '../timeSlicing';
 import { stripCredentials } from '../url/url';
 import { getFolderKey, indexSavedItems, type SavedItemIndex } from './savedItemIndex';
 
-const RECORDS_PER_BATCH = 2000;
+const RECORDS_PER_BATCH = 4000;
 
 interface PlannedFolder {
     name: string;
@@ -91,7 +91,7 @@ export async function planBookmarkImport(
                     plannedNodes.push(folder);
                 }
             } else if (savedUrls.has(node.url) || savedUrls.has(stripCredentials(node.url))) {
-                skippedEntries.push({ ...node, reason: 'alreadySaved' });
+                skippedEntries.push({ reason: 'alreadySaved', ...node });
             } else {
                 plannedNodes.push(node);
                 linkCount += 1;

@@ -18,15 +18,18 @@ const NORMALIZED_URL = /^https?:\/\/([a-z\d-]+\.)+[a-z]+\/[!-~]*$/;
 
 const MAX_VISIT_COUNT = 1_000_000;
 
-const positiveNumberSchema = v.pipe(v.union([v.number(), v.string()]), v.transform(Number), v.minValue(0));
+const unsignedNumberSchema = v.union([
+    v.pipe(v.number(), v.minValue(0)),
+    v.pipe(v.string(), v.digits(), v.transform(Number)),
+]);
 
 const itemSchema = v.object({
     url: v.string(),
     title: v.nullish(v.string(), ''),
-    time_usec: positiveNumberSchema,
+    time_usec: unsignedNumberSchema,
     // Apple documents the first name, and Safari writes the second.
-    visits_count: v.nullish(positiveNumberSchema),
-    visit_count: v.nullish(positiveNumberSchema),
+    visits_count: v.nullish(unsignedNumberSchema),
+    visit_count: v.nullish(unsignedNumberSchema),
     destination_url: v.nullish(v.string()),
     latest_visit_was_load_failure: v.nullish(v.boolean()),
 });

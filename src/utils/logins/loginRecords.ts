@@ -59,7 +59,7 @@ function addRecord(result: ValidatedRecords, record: LoginRecord): void {
         return;
     }
     const username = record.username.trim();
-    origins.forEach(origin => result.logins.push({ ...label, origin, username, password, note, totpUri }));
+    origins.forEach(origin => result.logins.push({ origin, username, password, note, totpUri, ...label }));
     if (reasons.length > 0) {
         result.partialRows.push({ ...label, reasons, hasSecret: true });
     }

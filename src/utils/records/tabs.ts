@@ -15,10 +15,11 @@ export function formatPageTitle({ title, url }: { title: string; url: string }):
 }
 
 export function createTodayTab(spaceId: string, url: string, order: number, now: number): Tab {
+    // In V8, a literal that starts with a spread and then adds fields allocates new hidden classes for every object.
     return {
+        id: createUuid(),
         ...UNSTAMPED_FIELDS,
         ...EMPTY_TAB_FIELDS,
-        id: createUuid(),
         spaceId,
         url: stripCredentials(url),
         order,

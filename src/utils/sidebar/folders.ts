@@ -23,7 +23,7 @@ export function validateFolderName(name: string): string | null {
 }
 
 export function createRootFolder(spaceId: string, name: string): Folder {
-    return { ...UNSTAMPED_FIELDS, id: createUuid(), spaceId, parentId: null, name, order: 0, isCollapsed: false };
+    return { id: createUuid(), ...UNSTAMPED_FIELDS, spaceId, parentId: null, name, order: 0, isCollapsed: false };
 }
 
 export function formatFolderPath(tree: FolderTree, folder: Folder): string {

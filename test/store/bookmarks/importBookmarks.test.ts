@@ -117,21 +117,21 @@ describe('importBookmarks', () => {
         const onProgress = jest.fn();
 
         await app.dispatch(
-            importBookmarks(FIRST_SPACE_ID, { nodes: createLinks(2500), skippedEntries: [] }, { onProgress }),
+            importBookmarks(FIRST_SPACE_ID, { nodes: createLinks(5000), skippedEntries: [] }, { onProgress }),
         );
 
         expect(onProgress.mock.calls.flat()).toEqual([0.8, 1]);
     });
 
     it('shows the pages of several batches in the order of the file', async () => {
-        const nodes = [{ name: 'Reading', children: createLinks(2500) }, MAIL];
+        const nodes = [{ name: 'Reading', children: createLinks(5000) }, MAIL];
 
         expect(readSavedNodes(await startWithImport(nodes), FIRST_SPACE_ID)).toEqual(wrapInImportFolder(nodes));
     });
 
     it('stores nothing if it is cancelled after a batch', async () => {
         const app = await startTestApp();
-        const bookmarks = { nodes: createLinks(2500), skippedEntries: [] };
+        const bookmarks = { nodes: createLinks(5000), skippedEntries: [] };
 
         const result = app.dispatch(importBookmarks(FIRST_SPACE_ID, bookmarks, cancelAtProgress(0)));
 
@@ -152,8 +152,8 @@ describe('importBookmarks', () => {
 
     it('stores all of a file or none of it when interrupted at any step', async () => {
         captureWarnings();
-        // More links than one batch holds.
-        const nodes = [{ name: 'Reading', children: createLinks(2001) }];
+        // More links than one statement writes.
+        const nodes = [{ name: 'Reading', children: createLinks(501) }];
         await interruptAtEveryStep({
             arrange: async () => {},
             act: app => importNodes(app, nodes).catch(() => null),
