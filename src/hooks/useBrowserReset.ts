@@ -1,4 +1,4 @@
-import { closePeek } from '../store/browsing/peekThunks';
+import { leavePeek } from '../store/browsing/peekThunks';
 import { sidebarClosed } from '../store/ui/browserSlice';
 import { useAppDispatch } from './storeHooks';
 import { useAppNavigation } from './useAppNavigation';
@@ -9,7 +9,7 @@ export function useBrowserReset(): () => void {
     const navigation = useAppNavigation();
     return () => {
         dispatch(sidebarClosed());
-        dispatch(closePeek());
+        dispatch(leavePeek());
         navigation.popTo('Browser');
     };
 }

@@ -1,9 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { selectPageTab } from '../../src/store/browsing/shownPageSelectors';
 import { selectCurrentPage, selectPeekPage } from '../../src/store/pages/pageSelectors';
 import { selectCurrentTab } from '../../src/store/tabs/tabSelectors';
+import { buildSpaceShortcutUrl } from '../../src/utils/url/incomingText';
 import { addSpace, openLoadedTab } from '../fixtures/browsing';
 import { LINK_URL, longPressLink } from '../fixtures/links';
 import { pressControl, renderApp, runAndSettle } from '../support/renderApp';
+import { shareTexts } from '../support/spaceScreens';
 import { readStoredText, startTestApp } from '../support/testApp';
 
 async function peekAtLink(isPrivate = false) {
@@ -90,6 +93,23 @@ describe('a Peek with typed text', () => {
 
         expect(screen.getByText('Close this page?')).toBeOnTheScreen();
         expect(peekPage.isMounted).toBe(true);
+    });
+
+    it("becomes a tab when the app icon's shortcut shows its Space", async () => {
+        const { app, peekPage } = await typeInPeek();
+
+        await shareTexts(app, buildSpaceShortcutUrl(peekPage.dataStoreId));
+
+        expect(selectPageTab(app.getState(), peekPage.id)).toMatchObject({ state: 'today', url: LINK_URL });
+    });
+
+    it('becomes a tab when a link from another app shows the page behind it', async () => {
+        const { app, peekPage } = await typeInPeek();
+
+        await shareTexts(app, 'https://news.example/');
+        await pressControl('Open in Work');
+
+        expect(selectPageTab(app.getState(), peekPage.id)).toMatchObject({ state: 'today', url: LINK_URL });
     });
 
     it.each([

@@ -1,6 +1,6 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { closePeek } from '../../store/browsing/peekThunks';
+import { leavePeek } from '../../store/browsing/peekThunks';
 import { browserRevealed } from '../../store/ui/browserRevealSlice';
 import { sidebarClosed } from '../../store/ui/browserSlice';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
@@ -20,7 +20,7 @@ export function useBrowserReveal(stopEditing: () => void): void {
     const revealBrowser = useEffectEvent(() => {
         dispatch(browserRevealed());
         dispatch(sidebarClosed());
-        dispatch(closePeek());
+        dispatch(leavePeek());
         stopEditing();
         if (isCovered) {
             navigation.popToTop();

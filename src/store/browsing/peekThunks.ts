@@ -14,6 +14,7 @@ import { addTab, showTab } from './tabThunks';
 /** Serial, so that two requests that overlap a write give the page one tab. */
 const getAttachmentQueue = definePerStoreValue(createSerialQueue);
 
+/** Discards the page with any text typed in it, so the caller asks first. */
 export function closePeek(): AppThunk {
     return (dispatch, getState) => {
         const page = selectPeekPage(getState());
@@ -65,7 +66,7 @@ export function keepPeekAsTab(): AppThunk<Promise<void>> {
     };
 }
 
-/** Ends Peek because another page is shown. A busy page, such as the opener of a sign-in pop-up, becomes a tab. */
+/** Ends Peek without asking the user. A busy page, such as the opener of a sign-in pop-up, becomes a tab. */
 export function leavePeek(): AppThunk<Promise<void>> {
     return async (dispatch, getState) => {
         const page = selectPeekPage(getState());
