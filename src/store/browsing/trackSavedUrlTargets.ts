@@ -1,12 +1,10 @@
 import type { EngineEventOf } from '../../types/engineEvents';
 import { matchesSavedUrl } from '../../utils/records/tabs';
+import { MAX_CLIENT_REDIRECT_DELAY_MS } from '../../utils/url/redirectChain';
 import { isSignInUrl } from '../../utils/url/signInUrl';
 import type { EffectContext } from '../core/effectContext';
 import { pagesRemoved, pageUpdated } from '../pages/pagesSlice';
 import { selectPageTab } from './shownPageSelectors';
-
-/** A later navigation by a script, such as a player's next video, is not a redirect. */
-const CLIENT_REDIRECT_WINDOW_MS = 10_000;
 
 /** True if `commit` continues a load that first committed `elapsedMs` ago: a client redirect, or a step of a sign-in. */
 function isContinuation(commit: EngineEventOf<'navigationCommitted'>, previousUrl: string, elapsedMs: number): boolean {
@@ -15,7 +13,7 @@ function isContinuation(commit: EngineEventOf<'navigationCommitted'>, previousUr
         return isFormSubmission || initiator === 'page';
     }
     const isPushState = navigationType === 'sameDocument' && !isReplacement;
-    return initiator === 'page' && !isPushState && elapsedMs < CLIENT_REDIRECT_WINDOW_MS;
+    return initiator === 'page' && !isPushState && elapsedMs <= MAX_CLIENT_REDIRECT_DELAY_MS;
 }
 
 /** Records the URL at which a load of a saved page's `savedUrl` ends, after its redirects and any sign-in. */

@@ -1,4 +1,5 @@
 import type { EngineEventOf } from '../../types/engineEvents';
+import { isSignInUrl } from './signInUrl';
 import { isStorableUrl } from './url';
 
 /** A navigation that a page starts by itself this soon after a commit is a redirect, and a later one is new content. */
@@ -23,7 +24,8 @@ function isRepeatableUrl(url: string): boolean {
 function continuesChain(chain: RedirectChain, commit: Commit, now: number): boolean {
     const isClientRedirect = commit.initiator === 'page' && now - chain.committedAt <= MAX_CLIENT_REDIRECT_DELAY_MS;
     const isReload = commit.requestedUrl === chain.committedUrl && !commit.isFormSubmission;
-    return isRepeatableUrl(chain.requestedUrl) && (isClientRedirect || isReload);
+    const isSignInStep = !isSignInUrl(chain.requestedUrl) && isSignInUrl(chain.committedUrl) && isSignInUrl(commit.url);
+    return isRepeatableUrl(chain.requestedUrl) && (isClientRedirect || isReload || isSignInStep);
 }
 
 /** Returns a page's chain after `commit`. `chain` is undefined before its first. */

@@ -22,6 +22,8 @@ describe('addCommitToChain', () => {
         ['a script redirect', { initiator: 'page' }],
         ['a form that the page submits', { initiator: 'page', isFormSubmission: true }],
         ['a reload', { initiator: 'app', url: LOGIN_URL, requestedUrl: LOGIN_URL }],
+        ['a rejected password', { url: LOGIN_URL, requestedUrl: LOGIN_URL, isFormSubmission: true }],
+        ['a tap that leads to an identity provider', { url: 'https://b.example/start?client_id=a' }],
     ])('keeps the requested URL across %s', (_name, commitFields) => {
         expect(getUrlAfterCommit(commitFields)).toBe(TICKET_URL);
     });
