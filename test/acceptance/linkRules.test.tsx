@@ -75,6 +75,17 @@ describe('the chooser', () => {
         expect(await readRules(app)).toMatchObject([{ host: 'tracker.example', pathPrefix: '/acme' }]);
     });
 
+    it('applies a new rule to the other waiting links', async () => {
+        const { app, personalId } = await renderWithTwoSpaces();
+        await shareTexts(app, TICKET_URL, 'https://news.example/', 'https://tracker.example/8');
+
+        await pressControl(ALWAYS_LABEL, 'switch');
+        await pressControl('Open in Personal');
+
+        expect(listTabUrls(app, personalId)).toEqual([TICKET_URL, 'https://tracker.example/8']);
+        expect(screen.getByText('https://news.example/')).toBeOnTheScreen();
+    });
+
     it('stores no rule for Private Browsing', async () => {
         const { app } = await renderWithTwoSpaces();
         await shareTexts(app, TICKET_URL);
@@ -138,6 +149,22 @@ describe('a link that matches a rule', () => {
         const { app, workId } = await renderWithRule();
         await shareTexts(app, TICKET_URL);
         await shareTexts(app, TICKET_URL);
+
+        await pressControl('Change Space');
+        await pressControl('Personal', 'radio');
+        await pressControl('Open in Personal');
+
+        expect(listTabUrls(app, workId)).toEqual([TICKET_URL]);
+    });
+
+    it('keeps a tab with typed text when another Space is chosen', async () => {
+        const { app, workId } = await renderWithRule();
+        await shareTexts(app, TICKET_URL);
+        const pageId = selectCurrentPage(app.getState())!.id;
+        await runAndSettle(() => {
+            app.engine.finishLoad(pageId, TICKET_URL, 'Ticket');
+            app.engine.postScriptMessage(pageId, 'https://tracker.example', { type: 'fieldEdited' });
+        });
 
         await pressControl('Change Space');
         await pressControl('Personal', 'radio');

@@ -137,6 +137,23 @@ describe('a link shared from another app', () => {
         expect(selectCurrentTabId(app.getState())).toBe(tabId);
     });
 
+    it.each([
+        { captureKinds: [], expectedLoadCount: 2 },
+        { captureKinds: ['camera' as const], expectedLoadCount: 1 },
+    ])('has $expectedLoadCount loads in a redirected tab that captures $captureKinds', async testCase => {
+        const { app } = await renderWithTwoSpaces();
+        const { pageId } = await runAndSettle(() => openLoadedTab(app, SHARED_URL));
+        await runAndSettle(() => {
+            app.engine.finishLoad(pageId, `${SHARED_URL}?user=0`, 'Call', 'newDocument', { initiator: 'page' });
+            app.engine.emitEvent({ type: 'pageStateChanged', pageId, captureKinds: testCase.captureKinds });
+        });
+
+        await shareTexts(app, SHARED_URL);
+        await pressControl('Open in Personal');
+
+        expect(app.engine.getPage(pageId).requestedUrls).toHaveLength(testCase.expectedLoadCount);
+    });
+
     it('is offered again after a kill', async () => {
         const { app } = await startWithTwoSpaces();
         app.services.incomingLinks.shareText(SHARED_URL);

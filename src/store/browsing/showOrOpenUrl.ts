@@ -1,7 +1,8 @@
 import type { BrowserTab, BrowsingScope } from '../../types/pages';
+import { isPageBusy } from '../../utils/livePages';
 import type { AppThunk, RootState } from '../core/types';
 import { loadUrlInPage } from '../pages/pageNavigation';
-import { selectTabPage } from '../pages/pageSelectors';
+import { selectPages, selectTabPage } from '../pages/pageSelectors';
 import { selectRequestedUrl } from '../pages/redirectChains';
 import { selectSpaceTabs } from '../tabs/tabSelectors';
 import { openUrlInNewTab, showTab } from './tabThunks';
@@ -32,7 +33,7 @@ export function showOrOpenUrl(
         const page = selectTabPage(getState(), tab.id);
         dispatch(showTab(tab.id));
         // The earlier request failed or was redirected, for example to a sign-in that the user has completed since.
-        if (page && (page.failure || page.url !== url) && !page.hasEditedFields) {
+        if (page && (page.failure || page.url !== url) && !isPageBusy(page, selectPages(getState()))) {
             dispatch(loadUrlInPage(page.id, url));
         }
         return { tabId: tab.id, isNew: false };

@@ -1,6 +1,5 @@
 import type { Database } from '../../storage/database';
 import { readSiteLogins } from '../../storage/logins';
-import type { Tab } from '../../types/records';
 import { rankLogins } from '../../utils/logins/loginMatching';
 import { getHttpOrigin } from '../../utils/url/url';
 import { extractHost } from '../../utils/url/urlHost';
@@ -25,11 +24,9 @@ async function readAccountLabel(database: Database, spaceId: string, origin: str
     return otherUsernames.length > 0 ? `${username} +${otherUsernames.length}` : username;
 }
 
-/** Compares hosts and not registrable domains, because each client of a service often has its own subdomain. */
-function filterTabsByHost(tabs: readonly Tab[], url: string): Tab[] {
-    const getShortHost = (hostUrl: string): string => extractHost(hostUrl).replace(/^www\./, '');
-    const host = getShortHost(url);
-    return tabs.filter(tab => getShortHost(tab.url) === host);
+/** Not the registrable domain, because each client of a service often has its own subdomain. */
+function extractShortHost(url: string): string {
+    return extractHost(url).replace(/^www\./, '');
 }
 
 /** Resolves each Space's summary by its id, or none unless `url` is an http(s) URL. It reads no password. */
@@ -40,12 +37,13 @@ export function summarizeSiteBySpace(url: string): AppThunk<Promise<SiteSummarie
         if (!origin) {
             return summaries;
         }
+        const host = extractShortHost(url);
         for (const { id } of selectSpaces(getState())) {
-            const tabs = filterTabsByHost(selectSpaceTabs(getState(), id), url);
+            const tabs = selectSpaceTabs(getState(), id);
             summaries[id] = {
                 accountLabel: await readAccountLabel(database, id, origin),
-                hasOpenTab: tabs.some(tab => tab.state === 'today'),
-                hasSavedPage: tabs.some(tab => tab.state === 'pinned'),
+                hasOpenTab: tabs.some(tab => tab.state === 'today' && extractShortHost(tab.url) === host),
+                hasSavedPage: tabs.some(tab => tab.savedUrl !== null && extractShortHost(tab.savedUrl) === host),
             };
         }
         return summaries;

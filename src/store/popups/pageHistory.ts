@@ -1,23 +1,14 @@
 import type { Page } from '../../types/pages';
-import { isPageBusy } from '../../utils/livePages';
-import { selectPageTab } from '../browsing/shownPageSelectors';
+import { selectIsPageUsed } from '../browsing/shownPageSelectors';
 import { discardTab, showTab } from '../browsing/tabThunks';
 import type { AppThunk, RootState } from '../core/types';
-import { selectCurrentPage, selectPage, selectPages } from '../pages/pageSelectors';
+import { selectCurrentPage, selectPage } from '../pages/pageSelectors';
 import { archiveItems } from '../sidebar/removalThunks';
 
 /** A pop-up with no back entry goes back to its opener. */
 export function selectCanGoBack(state: RootState): boolean {
     const page = selectCurrentPage(state);
     return page !== undefined && (page.canGoBack || selectPage(state, page.openerPageId) !== undefined);
-}
-
-/** True if a pop-up is busy, or the user has browsed in it, or saved, renamed or grouped its tab. */
-function selectIsPopupUsed(state: RootState, popup: Page): boolean {
-    const tab = selectPageTab(state, popup.id);
-    const isTabEdited =
-        tab !== undefined && (tab.state === 'pinned' || tab.hasCustomTitle || tab.splitGroupId !== null);
-    return isTabEdited || popup.canGoForward || isPageBusy(popup, selectPages(state));
 }
 
 /** Shows a pop-up's opener. An unused pop-up is archived, or closed if it is private. */
@@ -28,7 +19,7 @@ function returnToOpener(popup: Page): AppThunk<Promise<void>> {
             return;
         }
         dispatch(showTab(openerTabId));
-        if (selectIsPopupUsed(getState(), popup)) {
+        if (selectIsPageUsed(getState(), popup)) {
             return;
         }
         if (popup.isPrivate) {
