@@ -4,6 +4,9 @@ import { postEvent } from './appBridge';
 const ICON_LINK_SELECTOR = 'link[rel~="icon" i][href], link[rel~="apple-touch-icon" i][href]';
 const MAX_DECLARED_ICON_COUNT = 3;
 
+/** One stalled image or frame delays the `load` event indefinitely. */
+const LOAD_TIMEOUT_MS = 2000;
+
 /** An animated icon changes faster than this, and so is sent only once it stops. */
 const CHANGE_DEBOUNCE_MS = 300;
 /** Later changes are usually unread counts. */
@@ -110,9 +113,16 @@ function postIcons(): void {
     observer.observe(document.head ?? document, { subtree: true, childList: true, attributeFilter: ['href', 'rel'] });
 }
 
+function waitForLoad(): Promise<unknown> {
+    return new Promise(resolve => {
+        addEventListener('load', resolve, { once: true });
+        addEventListener('DOMContentLoaded', () => setTimeout(resolve, LOAD_TIMEOUT_MS), { once: true });
+    });
+}
+
 /** Sends the main frame's favicon to the app. The page fetches it, so the request uses the page's own data store. */
 export function observeFavicon(): void {
     if (window === window.top && location.protocol.startsWith('http')) {
-        addEventListener('load', postIcons, { once: true });
+        waitForLoad().then(postIcons);
     }
 }
