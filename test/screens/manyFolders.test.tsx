@@ -48,6 +48,14 @@ describe('a sidebar with 100 folders', () => {
     });
 });
 
+it('opens the sidebar below the pinned tiles that push the current tab out of view', async () => {
+    const pinned = Array.from({ length: 28 }, (_, index) => `Pin${index}`);
+
+    await renderSidebar({ pinned, today: ['News'] }, app => browseInTab(app, 'News'));
+
+    expect(screen.getByTestId('sidebarList').props.initialScrollIndex).toBeGreaterThan(0);
+});
+
 describe('the folder picker with 100 folders', () => {
     async function openSaveSheet() {
         const app = await renderSidebar({ folders: FOLDERS, today: ['News', 'Old'] }, async startedApp => {
@@ -67,6 +75,12 @@ describe('the folder picker with 100 folders', () => {
 
         expect(firstFolder).toHaveAccessibleName('Recent: Area40 / Topic40');
         expect(firstFolder).toBeChecked();
+    });
+
+    it('names the selected folder in the header without its ancestors', async () => {
+        await openSaveSheet();
+
+        expect(screen.getByText('In Topic40')).toBeOnTheScreen();
     });
 
     it('starts with subfolders hidden', async () => {

@@ -1,12 +1,12 @@
 import Pin from 'lucide-react-native/icons/pin';
 import { useState, type ReactNode } from 'react';
 import { MAX_TITLE_LENGTH } from '../../constants/pageLimits';
+import { SECTION_TITLES } from '../../constants/sidebar';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { AppThunk } from '../../store/core/types';
 import type { SaveRequest } from '../../store/sidebar/savedPageThunks';
-import { selectSavedLocationName } from '../../store/tabs/folderSelectors';
 import type { SavablePage } from '../../types/sidebar';
 import { formatHost } from '../../utils/url/url';
 import { FormField } from '../FormField';
@@ -33,10 +33,9 @@ export function SavePageForm({ sheetTitle, page, initialFolderId, savePage }: Sa
     const [chosenFolderId, setChosenFolderId] = useState(initialFolderId);
     const markSaved = useDiscardGuard(title !== page.title);
     // The last used folder may have been deleted, or moved to another Space.
-    const folderId = useAppSelector(({ records }) =>
-        chosenFolderId !== null && records.folders.get(chosenFolderId)?.spaceId === spaceId ? chosenFolderId : null,
-    );
-    const locationName = useAppSelector(state => selectSavedLocationName(state, spaceId, folderId));
+    const chosenFolder = useAppSelector(({ records }) => records.folders.get(chosenFolderId ?? ''));
+    const folder = chosenFolder?.spaceId === spaceId ? chosenFolder : undefined;
+    const folderId = folder?.id ?? null;
 
     const submitForm = async (): Promise<void> => {
         if (await dispatch(savePage({ spaceId, folderId, title }))) {
@@ -68,7 +67,7 @@ export function SavePageForm({ sheetTitle, page, initialFolderId, savePage }: Sa
     return (
         <SheetFrame
             title={sheetTitle}
-            subtitle={`In ${locationName}`}
+            subtitle={`In ${folder?.name ?? SECTION_TITLES.pinned}`}
             trailing={<SaveAction onPress={submitForm} />}
             onClose={navigation.goBack}>
             <FolderPicker

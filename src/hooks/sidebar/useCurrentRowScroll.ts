@@ -1,8 +1,9 @@
 import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 import { useWindowDimensions, type FlatList, type FlatListProps, type ViewToken } from 'react-native';
-import { ROW_HEIGHT } from '../../constants/sidebar';
+import { ROW_HEIGHT, TILE_ROW_HEIGHT } from '../../constants/sidebar';
+import type { RootState } from '../../store/core/types';
 import { selectTabPage } from '../../store/pages/pageSelectors';
-import { selectCurrentRowIndex } from '../../store/sidebar/sidebarSelectors';
+import { selectCurrentRowIndex, selectSidebarRows } from '../../store/sidebar/sidebarSelectors';
 import { selectCurrentTabId } from '../../store/tabs/tabSelectors';
 import type { SidebarRowModel } from '../../types/sidebar';
 import { useAppSelector, useAppStore } from '../storeHooks';
@@ -17,15 +18,21 @@ type ScrollProps = Pick<
     'initialScrollIndex' | 'viewabilityConfig' | 'onViewableItemsChanged'
 >;
 
+/** Centers the current row. Undefined if that row is in view with the list at its top. */
+function selectInitialScrollIndex(state: RootState, windowHeight: number): number | undefined {
+    const index = selectCurrentRowIndex(state);
+    const listHeight = Math.max(windowHeight - SIDEBAR_BARS_HEIGHT, TILE_ROW_HEIGHT);
+    const rowEndOffset = selectSidebarRows(state)
+        .slice(0, index + 1)
+        .reduce((offset, row) => offset + (row.kind === 'pinnedTiles' ? TILE_ROW_HEIGHT : ROW_HEIGHT), 0);
+    return rowEndOffset <= listHeight ? undefined : index - Math.floor(listHeight / ROW_HEIGHT / 2);
+}
+
 /** Returns the props that open the sidebar's list at the current tab, and scrolls it to a tab that is shown later. */
 export function useCurrentRowScroll(listRef: RefObject<FlatList<SidebarRowModel> | null>): ScrollProps {
     const store = useAppStore();
     const { height } = useWindowDimensions();
-    const [initialScrollIndex] = useState(() => {
-        const index = selectCurrentRowIndex(store.getState());
-        const visibleRowCount = Math.max(Math.floor((height - SIDEBAR_BARS_HEIGHT) / ROW_HEIGHT), 1);
-        return index < visibleRowCount ? undefined : index - Math.floor(visibleRowCount / 2);
-    });
+    const [initialScrollIndex] = useState(() => selectInitialScrollIndex(store.getState(), height));
     const viewableRows = useRef<ViewToken[]>([]);
     const onViewableItemsChanged = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
         viewableRows.current = viewableItems;
