@@ -79,9 +79,7 @@ export function NoticeBar(): ReactNode {
 const styles = StyleSheet.create({
     container: {
         position: 'absolute',
-        left: 0,
-        right: 0,
-        bottom: 0,
+        inset: 0,
         alignItems: 'center',
         padding: SPACING.sm,
         pointerEvents: 'box-none',
@@ -91,6 +89,8 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         width: '100%',
         maxWidth: 480,
+        // A bar that is taller than its parent overflows downward, and so stays on the screen.
+        marginTop: 'auto',
         paddingLeft: SPACING.lg,
         borderWidth: StyleSheet.hairlineWidth,
         borderRadius: RADIUS.large,

@@ -53,7 +53,13 @@ export function SheetFrame({
 
 const styles = StyleSheet.create({
     scrimContent: { paddingBottom: 0 },
-    spacer: { flexGrow: 1, minHeight: SPACING.xxl + SPACING.xl, alignSelf: 'stretch', pointerEvents: 'box-none' },
+    spacer: {
+        flexGrow: 1,
+        minHeight: SPACING.xxl + SPACING.xl,
+        alignSelf: 'stretch',
+        zIndex: 1,
+        pointerEvents: 'box-none',
+    },
     panel: {
         flexShrink: 1,
         width: '100%',
