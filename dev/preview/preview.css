@@ -34,6 +34,11 @@ body.has-insets > [style*='safe-area-inset'] {
     content: '\200e';
 }
 
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(+ input[role='switch']) {
+    background-color: #fff !important;
+}
+
 .streamed-page {
     position: absolute;
     width: 100%;
