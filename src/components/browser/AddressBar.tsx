@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
     row: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
     pill: { flex: 1, flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.large },
     // A long name is truncated, so that the host keeps the larger share of the bar.
-    spaceButton: { maxWidth: '38%', justifyContent: 'center', paddingHorizontal: 5 },
+    spaceButton: { flexShrink: 1, maxWidth: '38%', justifyContent: 'center', paddingHorizontal: 5 },
     cancel: { paddingRight: 4 },
 });

@@ -90,6 +90,7 @@ export function AddressField({ editor }: AddressFieldProps): ReactNode {
 
 const styles = StyleSheet.create({
     field: { flex: 1 },
-    idle: { pointerEvents: 'box-only' },
+    // With more buttons in the bar, the Space's chip shrinks before the host does.
+    idle: { minWidth: 120, pointerEvents: 'box-only' },
     input: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.xs, fontSize: 16, pointerEvents: 'auto' },
 });

@@ -34,7 +34,7 @@ export function Sidebar({ controls, showsNotices = false }: SidebarProps): React
                 <PaletteContext value={neutralPalette}>{showsNotices && <NoticeBar />}</PaletteContext>
             </View>
             {!isMultiSelecting && <NewTabRow />}
-            <SpaceStrip />
+            {!isMultiSelecting && <SpaceStrip />}
             {isMultiSelecting ? <MultiSelectBar spaceId={spaceId} /> : <SidebarFooter />}
             {controls}
         </SidebarSurface>
