@@ -139,7 +139,7 @@ export interface WebEngine {
     stopFinding(pageId: string): void;
     /** Resolves the path of a temporary file that the caller deletes, or null if the system's print dialog took over. */
     exportPdf(pageId: string, fileName: string): Promise<string | null>;
-    /** Shows the system's print dialog. */
+    /** Shows the system's print dialog. On iOS, where it is a modal of the app, resolves when it closes. */
     printPage(pageId: string, jobName: string): Promise<void>;
     /** Ends the page's camera and microphone tracks. Resolves false on Android, where only replacing the view can. */
     stopCapture(pageId: string): Promise<boolean>;
