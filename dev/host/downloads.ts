@@ -10,8 +10,9 @@ export type DownloadSource = (directory: string, signal: AbortSignal) => Promise
 const PARTIAL_DIRECTORY_NAME = 'partial';
 const PATH_SEGMENT_PATTERN = /^[\w-]+$/;
 
-const MIME_TYPE_BY_EXTENSION: Record<string, string | undefined> = {
+export const MIME_TYPE_BY_EXTENSION: Record<string, string | undefined> = {
     '.csv': 'text/csv',
+    '.html': 'text/html',
     '.jpg': 'image/jpeg',
     '.pdf': 'application/pdf',
     '.png': 'image/png',

@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
 import { useDateFormats } from '../hooks/useDateFormats';
@@ -12,6 +12,8 @@ import { StatusMessage, type StatusMessageProps } from './StatusMessage';
 
 interface ListStatusProps<Item> {
     query: PagedQuery<Item>;
+    /** Rows above the first day. With them, the list is not empty. */
+    header?: ReactElement;
     emptyMessage: StatusMessageProps;
     /** The heading of the error state, which offers to try again. */
     failureTitle: string;
@@ -26,7 +28,7 @@ interface DateGroupedListProps<Item> extends ListStatusProps<Item> {
 }
 
 /** What follows the rows: a failure, a spinner, or the empty state. */
-function ListStatus<Item>({ query, emptyMessage, failureTitle }: ListStatusProps<Item>): ReactNode {
+function ListStatus<Item>({ query, header, emptyMessage, failureTitle }: ListStatusProps<Item>): ReactNode {
     const palette = usePalette();
     if (query.status === 'failed') {
         return (
@@ -41,7 +43,7 @@ function ListStatus<Item>({ query, emptyMessage, failureTitle }: ListStatusProps
     if (query.status === 'loading' || query.hasMore) {
         return <ActivityIndicator aria-label="Loading" color={palette.secondaryText} style={styles.spinner} />;
     }
-    return query.items.length === 0 ? <StatusMessage {...emptyMessage} /> : null;
+    return query.items.length === 0 && !header ? <StatusMessage {...emptyMessage} /> : null;
 }
 
 /** A paged list under a heading for each day, with its loading, empty and error states. */
@@ -65,6 +67,7 @@ export function DateGroupedList<Item>({
                     {renderRow(item)}
                 </GroupCell>
             )}
+            ListHeaderComponent={statusProps.header}
             ListFooterComponent={<ListStatus {...statusProps} />}
             ListFooterComponentStyle={styles.footer}
             onEndReached={loadNextBatch}

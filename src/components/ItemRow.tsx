@@ -19,8 +19,8 @@ export interface ItemRowProps extends Pick<TapTargetProps, 'screenReaderActions'
     isSingleLine?: boolean;
     /** Exempts the title from `isSingleLine`. */
     wrapsTitle?: boolean;
-    /** `head` keeps the end of a host, which names its site. */
-    titleEllipsizeMode?: 'head' | 'tail';
+    /** `head` keeps the end of a host, which names its site, and `middle` a file's extension. */
+    titleEllipsizeMode?: 'head' | 'middle' | 'tail';
     /** The accessibility label; defaults to `title`. */
     label?: string;
     icon?: LucideIcon;

@@ -1,9 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
+import { CommonActions, useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { useAppNavigation } from '../hooks/useAppNavigation';
 import { noticeDismissed, type Notice } from '../store/notice/noticeSlice';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { ActionButton } from './ActionButton';
@@ -19,7 +20,7 @@ const expiryByNotice = new WeakMap<Notice, number>();
 function startNotice(notice: Notice): number {
     let expiresAt = expiryByNotice.get(notice);
     if (expiresAt === undefined) {
-        expiresAt = Date.now() + (notice.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
+        expiresAt = Date.now() + (notice.action || notice.link ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
         expiryByNotice.set(notice, expiresAt);
         AccessibilityInfo.announceForAccessibility(notice.message);
     }
@@ -30,6 +31,7 @@ function startNotice(notice: Notice): number {
 export function NoticeBar(): ReactNode {
     const dispatch = useAppDispatch();
     const palette = usePalette();
+    const navigation = useAppNavigation();
     const isFocused = useIsFocused();
     const notice = useAppSelector(state => (isFocused ? state.notice : null));
 
@@ -47,22 +49,22 @@ export function NoticeBar(): ReactNode {
     if (!notice) {
         return null;
     }
+    const { action, link } = notice;
+    const actionLabel = action?.label ?? link?.label;
     const runAction = (): void => {
         dispatch(noticeDismissed());
-        notice.action?.onPress();
+        action?.onPress();
+        if (link) {
+            navigation.dispatch(CommonActions.navigate(link.route.name, link.route.params));
+        }
     };
     return (
         <View style={styles.container}>
             <View style={[styles.bar, { backgroundColor: palette.surface, borderColor: palette.border }]}>
                 {notice.isInProgress && <ActivityIndicator color={palette.accent} style={styles.spinner} />}
                 <AppText style={styles.message}>{notice.message}</AppText>
-                {notice.action && (
-                    <ActionButton
-                        label={notice.action.label}
-                        variant="plain"
-                        onPress={runAction}
-                        style={styles.action}
-                    />
+                {actionLabel !== undefined && (
+                    <ActionButton label={actionLabel} variant="plain" onPress={runAction} style={styles.action} />
                 )}
                 <IconAction
                     icon={X}

@@ -11,6 +11,7 @@ import { BackupScreen } from '../screens/BackupScreen';
 import { BookmarksScreen } from '../screens/BookmarksScreen';
 import { BrowserScreen } from '../screens/BrowserScreen';
 import { ClearHistorySheet } from '../screens/ClearHistorySheet';
+import { DownloadsScreen } from '../screens/DownloadsScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { ImportScreen } from '../screens/ImportScreen';
 import { LaunchScreen } from '../screens/LaunchScreen';
@@ -73,6 +74,7 @@ function ScreenStack(): ReactNode {
             <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
             <Stack.Screen name="Browser" component={BrowserScreen} />
+            <Stack.Screen name="Downloads" component={DownloadsScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="LicenseNotice" component={LicenseNoticeScreen} />

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import type { ReactNode } from 'react';
+import { FileActions } from '../components/downloads/FileActions';
 import { IconAction } from '../components/IconAction';
 import { ItemRow } from '../components/ItemRow';
 import { ActionGrid, type GridAction } from '../components/pageTools/ActionGrid';
@@ -67,6 +68,7 @@ export function PageMenuSheet({ navigation }: ScreenProps<'PageMenu'>): ReactNod
                         <ItemRow icon={Settings} title="Settings" onPress={openSettings} />
                     </RowGroup>
                 )}
+                <FileActions />
             </ScrollBody>
         </SheetFrame>
     );

@@ -1,6 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Clock from 'lucide-react-native/icons/clock';
+import Download from 'lucide-react-native/icons/download';
 import FileDown from 'lucide-react-native/icons/file-down';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Link from 'lucide-react-native/icons/link';
@@ -68,6 +69,12 @@ export function SpaceSettingsScreen({ navigation, route }: ScreenProps<'SpaceSet
                             onPress={() => navigation.navigate(routeName, { spaceId })}
                         />
                     ))}
+                    <ItemRow
+                        title="Downloads"
+                        icon={Download}
+                        kind="link"
+                        onPress={() => navigation.navigate('Downloads', { spaceId, isPrivate: false })}
+                    />
                 </RowGroup>
                 <SpaceBrowsingRows fields={space} onChangeFields={fields => dispatch(updateSpace(spaceId, fields))} />
                 <SystemAutofillRow spaceId={spaceId} />

@@ -22,8 +22,11 @@ export interface BrowsingScope {
 
 export interface PageFailure {
     url: string;
-    /** `stopped`: the load of `url` has not committed, and the page has no document to show. It may still be running. */
-    reason: LoadFailureReason | 'crashed' | 'stopped';
+    /**
+     * `stopped`: the load of `url` has not committed, and the page has no document to show. It may still be running.
+     * `download`: the page's first load became a download.
+     */
+    reason: LoadFailureReason | 'crashed' | 'stopped' | 'download';
     /** True if the request was a POST, which loading `url` would not repeat. */
     isFormSubmission?: boolean;
     httpStatus?: number | null;

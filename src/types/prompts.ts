@@ -31,13 +31,3 @@ export interface PendingPopup {
     /** True while it waits for the user; false while its tab is being committed. */
     isBlocked: boolean;
 }
-
-export interface Download {
-    requestId: string;
-    pageId: string;
-    dataStoreId: string;
-    fileName: string;
-    mimeType: string;
-    /** The complete temporary file, or null while the transfer runs. */
-    filePath: string | null;
-}

@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SavedLogin, TotpLink } from './logins';
+import type { BrowsingScope } from './pages';
 
 export type RouteParams = {
     Browser: undefined;
@@ -22,6 +23,7 @@ export type RouteParams = {
 
     Archive: { spaceId: string };
     Bookmarks: { spaceId: string };
+    Downloads: BrowsingScope;
 
     /** The only entry point of the login screens: it owns the lock that they depend on. */
     Passwords: { spaceId: string; startsExport?: boolean; totpLink?: TotpLink };
@@ -51,5 +53,7 @@ export type RouteParams = {
     Restore: undefined;
     Import: { spaceId: string };
 };
+
+export type AppRoute = { [Name in keyof RouteParams]: { name: Name; params: RouteParams[Name] } }[keyof RouteParams];
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

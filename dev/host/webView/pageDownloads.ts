@@ -1,12 +1,12 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { unescape } from 'node:querystring';
-import type { Download, Page } from '@playwright/test';
+import type { APIResponse, Download, Page } from '@playwright/test';
 import { OPAQUE_ORIGIN } from '../../../src/constants/permissions';
 import type { DownloadRequest } from '../../../src/types/pageRequests';
 import { sanitizeFileName } from '../../../src/utils/fileName';
 import { getHttpOrigin, isHttpUrl } from '../../../src/utils/url/url';
-import type { DownloadSource } from '../downloads';
+import { MIME_TYPE_BY_EXTENSION, type DownloadSource } from '../downloads';
 import { ignoreTeardownError, type PageSession } from './pageSession';
 import type { Requests } from './requests';
 
@@ -17,6 +17,17 @@ export interface PageDownloads {
 async function discardDownload(download: Download): Promise<void> {
     await download.cancel();
     await download.delete();
+}
+
+/** As on a phone, a web page gets `.html` whatever its URL says, and a name without an extension gets its type's. */
+function chooseFileName(response: APIResponse): string {
+    const { 'content-disposition': disposition = '', 'content-type': contentType = '' } = response.headers();
+    const urlName = unescape(path.posix.basename(new URL(response.url()).pathname));
+    const name = /filename="?([^";]+)/i.exec(disposition)?.[1] ?? urlName;
+    const [mimeType] = contentType.split(';');
+    const extension = Object.keys(MIME_TYPE_BY_EXTENSION).find(key => MIME_TYPE_BY_EXTENSION[key] === mimeType) ?? '';
+    const needsExtension = extension === '.html' ? path.extname(name) !== extension : path.extname(name) === '';
+    return sanitizeFileName(needsExtension ? name + extension : name);
 }
 
 /** Requests an http(s) URL with the store's cookies, and reads any other in the page. */
@@ -30,10 +41,9 @@ async function fetchFile(page: Page, url: string): Promise<{ fileName: string; c
         return { fileName: `download.${/\/(\w+)/.exec(mimeType)?.[1] ?? 'bin'}`, content: Buffer.from(bytes) };
     }
     const response = await page.request.get(url, { failOnStatusCode: true, timeout: 0 });
-    const fileName = unescape(path.posix.basename(new URL(response.url()).pathname));
     const content = await response.body();
     await response.dispose();
-    return { fileName: sanitizeFileName(fileName), content };
+    return { fileName: chooseFileName(response), content };
 }
 
 /** Asks the app about each download that the page starts. Chromium transfers it meanwhile, to a temporary file. */

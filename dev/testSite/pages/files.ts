@@ -17,6 +17,9 @@ const BODY = `
         <li><a href="/files/report.csv">Report</a></li>
         <li><a href="/files/report.csv" target="_blank">Report in a new tab</a></li>
         <li><a href="/files/slow.zip">Slow file</a></li>
+        <li><a href="/files/thanks">Report, then another page</a></li>
+        <li><a href="/files/island.svg">Image by itself</a></li>
+        <li><a href="/files/missing.pdf">Missing file</a></li>
         <li><a id="noteLink" download="note.txt">Generated note</a></li>
     </ul>
     <img src="/files/island.svg" alt="Island" width="160" height="90">
@@ -30,6 +33,11 @@ const BODY = `
         };
     </script>`;
 
+/** Starts a download and then leaves, as a thank-you page does. */
+const THANKS_BODY = `
+    <iframe src="/files/report.csv" hidden></iframe>
+    <meta http-equiv="refresh" content="1; url=/article">`;
+
 async function* generateChunks(): AsyncGenerator<Buffer> {
     for (let index = 0; index < CHUNK_COUNT; index++) {
         yield await waitForTimeout(CHUNK_INTERVAL_MS, Buffer.alloc(CHUNK_BYTE_COUNT));
@@ -42,6 +50,7 @@ function markAttachment(reply: FastifyReply, mimeType: string): FastifyReply {
 
 export function registerFilePages(site: FastifyInstance): void {
     site.get('/files', (_request, reply) => sendPage(reply, { title: 'Files', body: BODY }));
+    site.get('/files/thanks', (_request, reply) => sendPage(reply, { title: 'Thank you', body: THANKS_BODY }));
     site.get('/files/island.svg', (_request, reply) => reply.type('image/svg+xml').send(IMAGE));
     site.get('/files/report.csv', (request, reply) =>
         markAttachment(reply, 'text/csv').send(`account\n${findSessionLogin(request)?.username ?? 'nobody'}\n`),

@@ -1,4 +1,5 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
+import Download from 'lucide-react-native/icons/download';
 import Lock from 'lucide-react-native/icons/lock';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -75,6 +76,11 @@ export function describePageFailure({ reason, url, httpStatus }: PageFailure): S
             message: "Atoll couldn't reach this Space's own storage, and never loads a page outside it.",
         },
         stopped: { icon: CircleStop, title: 'Loading was stopped', message: `Retry to open ${host}.` },
+        download: {
+            icon: Download,
+            title: 'This address is a file',
+            message: `${host} offers a download instead of a page. Find your files under Downloads in the menu.`,
+        },
         crashed: {
             icon: TriangleAlert,
             title: 'This page stopped working',

@@ -7,14 +7,14 @@ import Link from 'lucide-react-native/icons/link';
 import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useIsArticle } from '../../hooks/browser/useIsArticle';
 import { useReaderColors } from '../../hooks/browser/useReader';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSheetDispatch } from '../../hooks/useSheetDispatch';
+import { useSystemSheet } from '../../hooks/useSystemSheet';
 import { copyUrl, shareCurrentPage } from '../../store/browsing/shareUrl';
-import type { AppThunk } from '../../store/core/types';
 import { openAppLink } from '../../store/links/externalAppThunks';
 import { exportPdf } from '../../store/pageTools/exportPdf';
 import { closeReader, openReader, selectIsReaderOpen } from '../../store/pageTools/readerThunks';
@@ -31,26 +31,16 @@ type SystemSheet = 'share' | 'export';
 
 /** The page menu's tools. Those that need a document are disabled on an error page. */
 export function PageToolGrid({ page }: PageToolGridProps): ReactNode {
-    const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
     const closeAndDispatch = useSheetDispatch();
     const isArticle = useIsArticle(page);
     const isReaderOpen = useAppSelector(state => selectIsReaderOpen(state, page.id));
     const readerColors = useReaderColors();
-    const [pendingSheet, setPendingSheet] = useState<SystemSheet | null>(null);
+    const { pendingSheet, presentSystemSheet } = useSystemSheet<SystemSheet>();
     const { id: pageId, spaceId, isPrivate, failure } = page;
     const url = failure?.url ?? page.url;
     const origin = getHttpOrigin(url);
     const isDisabled = failure !== null;
-
-    // The menu closes last, because iOS dismisses a system sheet together with the modal that presented it.
-    const presentSystemSheet = async (sheet: SystemSheet, thunk: AppThunk<Promise<void>>): Promise<void> => {
-        setPendingSheet(sheet);
-        await dispatch(thunk);
-        if (navigation.isFocused()) {
-            navigation.goBack();
-        }
-    };
 
     const actions: GridAction[] = [
         { title: 'Find', icon: Search, isDisabled, onPress: () => closeAndDispatch(openToolPanel('find', pageId)) },

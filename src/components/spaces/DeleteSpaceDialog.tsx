@@ -2,6 +2,7 @@ import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import type { SpaceContentCounts } from '../../store/spaces/spaceDataOwner';
+import { formatCount } from '../../utils/formatCount';
 import { ActionButton } from '../ActionButton';
 import { AlertDialog } from '../AlertDialog';
 import { AppText } from '../AppText';
@@ -10,6 +11,7 @@ import { listContentPhrases } from './contentPhrases';
 interface DeleteSpaceDialogProps {
     spaceName: string;
     counts: SpaceContentCounts;
+    downloadCount: number;
     onBackUp: () => void;
     onExportLogins: () => void;
     onConfirm: () => Promise<unknown>;
@@ -20,12 +22,14 @@ interface DeleteSpaceDialogProps {
 export function DeleteSpaceDialog({
     spaceName,
     counts,
+    downloadCount,
     onBackUp,
     onExportLogins,
     onConfirm,
     onCancel,
 }: DeleteSpaceDialogProps): ReactNode {
-    const contents = [...listContentPhrases(counts), 'cookies and website data'].join(', ');
+    const downloadPhrases = downloadCount > 0 ? [formatCount(downloadCount, 'download')] : [];
+    const contents = [...listContentPhrases(counts), ...downloadPhrases, 'cookies and website data'].join(', ');
     return (
         <AlertDialog
             title={`Delete ${spaceName}?`}
@@ -42,6 +46,11 @@ export function DeleteSpaceDialog({
                 </>
             )}
             <ActionButton label="Back Up First" icon={DatabaseBackup} variant="secondary" onPress={onBackUp} />
+            {downloadCount > 0 && (
+                <AppText variant="caption" tone="secondaryText">
+                    A backup holds no downloads. Save the ones you need from Downloads.
+                </AppText>
+            )}
         </AlertDialog>
     );
 }

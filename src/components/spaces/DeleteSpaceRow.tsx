@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useReportedAction } from '../../hooks/useReportedAction';
 import { deleteSpace } from '../../store/app/spaceDeletion';
 import { countSpaceContents } from '../../store/backup/spaceDataOwners';
+import { listDownloadedFiles } from '../../store/downloads/downloadedFileThunks';
 import { ItemRow } from '../ItemRow';
 import { RowGroup } from '../RowGroup';
 import { DeleteSpaceDialog } from './DeleteSpaceDialog';
@@ -25,10 +26,12 @@ export function DeleteSpaceRow({ spaceId, spaceName }: DeleteSpaceRowProps): Rea
 
     const askToDelete = async (): Promise<void> => {
         const counts = await dispatch(countSpaceContents(spaceId));
+        const downloadedFiles = await dispatch(listDownloadedFiles({ spaceId, isPrivate: false }));
         dialogs.showDialog(closeDialog => (
             <DeleteSpaceDialog
                 spaceName={spaceName}
                 counts={counts}
+                downloadCount={downloadedFiles.length}
                 onBackUp={() => {
                     closeDialog();
                     navigation.navigate('Backup', { spaceId });

@@ -1,26 +1,31 @@
-import type { Download } from '../../types/prompts';
+import type { Transfer } from '../../types/downloads';
+import { isHtmlMimeType } from '../../utils/downloads';
 import { createListSelector } from '../core/createListSelector';
 import type { RootState } from '../core/types';
-import { selectCurrentDataStoreId } from '../pages/pageSelectors';
-import { selectSpaces } from '../spaces/spaceSelectors';
+import { selectCurrentDataStoreId, selectDataStoreId } from '../pages/pageSelectors';
 
-/** The running downloads of the Space on screen, or of Private Browsing. */
-export const selectVisibleDownloads = createListSelector(
-    [(state: RootState) => state.downloads, selectCurrentDataStoreId],
-    (downloads, dataStoreId): Download[] =>
-        downloads.filter(download => download.dataStoreId === dataStoreId && download.filePath === null),
-);
-
-/** What a notice calls `download`. Its file name appears only in its own Space. */
-export function selectDownloadLabel(state: RootState, download: Download): string {
-    return download.dataStoreId === selectCurrentDataStoreId(state) ? download.fileName : 'a file';
+export function selectTransfers(state: RootState): Transfer[] {
+    return state.downloads.transfers;
 }
 
-/** The first download whose Space was deleted or whose private session ended. */
-export function selectOrphanedDownload(state: RootState): Download | undefined {
-    return state.downloads.find(
-        ({ dataStoreId }) =>
-            dataStoreId !== state.privateTabs.dataStoreId &&
-            !selectSpaces(state).some(space => space.dataStoreId === dataStoreId),
-    );
+export function selectTransfer(state: RootState, downloadId: string): Transfer | undefined {
+    return selectTransfers(state).find(transfer => transfer.downloadId === downloadId);
+}
+
+/** The running transfers of the Space on screen, or of Private Browsing. */
+export const selectVisibleTransfers = createListSelector(
+    [selectTransfers, selectCurrentDataStoreId],
+    (transfers, dataStoreId): Transfer[] =>
+        transfers.filter(transfer => transfer.dataStoreId === dataStoreId && transfer.failureReason === null),
+);
+
+/** The first transfer whose Space was deleted or whose private session ended. */
+export function selectOrphanedTransfer(state: RootState): Transfer | undefined {
+    return selectTransfers(state).find(transfer => selectDataStoreId(state, transfer) !== transfer.dataStoreId);
+}
+
+/** True if the page shows a file, such as a PDF or an image, instead of a web page. */
+export function selectIsInlineFile(state: RootState, pageId: string): boolean {
+    const mimeType = state.downloads.mimeTypeByPageId[pageId];
+    return mimeType ? !isHtmlMimeType(mimeType) : false;
 }

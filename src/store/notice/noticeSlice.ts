@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { AppRoute } from '../../types/routes';
 
 /** A short message at the bottom of the screen. A new one replaces the current one. */
 export interface Notice {
@@ -6,6 +7,8 @@ export interface Notice {
     /** Shows a spinner, and keeps the notice until the operation replaces it with its result. */
     isInProgress?: boolean;
     action?: { label: string; onPress: () => unknown };
+    /** An action that opens a screen. A notice has either this or `action`. */
+    link?: { label: string; route: AppRoute };
 }
 
 const noticeSlice = createSlice({

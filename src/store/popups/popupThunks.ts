@@ -68,12 +68,15 @@ export function closePopup(popup: Page): AppThunk<Promise<void>> {
     };
 }
 
-/** Closes a pop-up that never showed a document, unless it has a download, which closing would cancel on Android. */
+/** True for a pop-up that never showed a document. */
+export function isBlankPopup(page: Page): boolean {
+    return page.openerPageId !== null && page.url === BLANK_URL && page.title === '';
+}
+
 export function closeBlankPopup(pageId: string): AppThunk<Promise<void>> {
     return async (dispatch, getState) => {
         const page = selectPage(getState(), pageId);
-        const isDownloading = getState().downloads.some(download => download.pageId === pageId && !download.filePath);
-        if (page?.openerPageId && page.url === BLANK_URL && page.title === '' && !isDownloading) {
+        if (page && isBlankPopup(page)) {
             await dispatch(closePopup(page));
         }
     };

@@ -2,10 +2,10 @@ import type { PermissionRequest, RequestAnswer } from '../../types/pageRequests'
 import type { Prompt } from '../../types/prompts';
 import { sanitizeFileName } from '../../utils/fileName';
 import type { AppThunk } from '../core/types';
-import { downloadStarted } from '../downloads/downloadsSlice';
+import { closeDownloadPage } from '../downloads/closeDownloadPage';
+import { trackRequestedDownload } from '../downloads/transferThunks';
 import { selectPage } from '../pages/pageSelectors';
 import { updateSiteChoices } from '../permissions/permissionThunks';
-import { closeBlankPopup } from '../popups/popupThunks';
 import { selectPrompt, selectUndecidedKinds } from './promptSelectors';
 import { answerRecorded, captureResumed, grantRecorded, promptRemoved, refusalRecorded } from './promptsSlice';
 
@@ -28,12 +28,13 @@ export function answerPrompt(prompt: Prompt, answer: RequestAnswer): AppThunk {
             return;
         }
         dispatch(answerRecorded(prompt));
-        dispatch(sendAnswer(prompt, answer));
         if (request.kind === 'download' && answer.isAccepted) {
-            const file = { fileName: sanitizeFileName(request.fileName), mimeType: request.mimeType, filePath: null };
-            dispatch(downloadStarted({ requestId, pageId, dataStoreId: page.dataStoreId, ...file }));
-        } else if (request.kind === 'download') {
-            dispatch(closeBlankPopup(pageId));
+            dispatch(trackRequestedDownload(page, requestId, sanitizeFileName(request.fileName)));
+        }
+        dispatch(sendAnswer(prompt, answer));
+        const hasOtherPrompts = getState().prompts.queue.some(queuedPrompt => queuedPrompt.pageId === pageId);
+        if (request.kind === 'download' && !hasOtherPrompts) {
+            dispatch(closeDownloadPage(pageId));
         }
     };
 }

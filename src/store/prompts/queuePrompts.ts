@@ -20,8 +20,10 @@ export function queuePrompts({ dispatch, getState, onDocumentEnded, onPageEvent,
     function endDocument(pageId: string): void {
         const visiblePrompt = selectVisiblePrompt(getState());
         const { queue } = getState().prompts;
-        queue.filter(prompt => prompt.pageId === pageId).forEach(denyPrompt);
-        if (visiblePrompt?.pageId === pageId) {
+        // A download request outlasts its document, which often moves on to a confirmation page.
+        const endedPrompts = queue.filter(prompt => prompt.pageId === pageId && prompt.request.kind !== 'download');
+        endedPrompts.forEach(denyPrompt);
+        if (visiblePrompt && endedPrompts.includes(visiblePrompt)) {
             dispatch(withdrawalRecorded(visiblePrompt));
         }
         dispatch(grantsEnded(pageId));

@@ -4,14 +4,20 @@ import type { BrowsingScope } from '../../types/pages';
 
 /** A link that the user long-pressed, and the scope of its page. */
 export interface PressedLink extends BrowsingScope {
+    pageId: string;
     url: string;
     text: string;
+    /** The image inside the link, if there is one. */
+    imageUrl: string | null;
 }
 
-interface LinkMenuState {
-    link: PressedLink;
-    step: 'actions' | 'spaces';
+/** An image outside any link that the user long-pressed. */
+export interface PressedImage {
+    pageId: string;
+    url: string;
 }
+
+type LinkMenuState = { step: 'actions' | 'spaces'; link: PressedLink } | { step: 'image'; image: PressedImage };
 
 interface LayoutState {
     fold: Fold | null;

@@ -5,14 +5,7 @@ import { selectCurrentPage } from '../../../src/store/pages/pageSelectors';
 import { selectVisibleBlockedPopups } from '../../../src/store/popups/popupSelectors';
 import { acceptPopup } from '../../../src/store/popups/popupThunks';
 import { addSpace } from '../../fixtures/browsing';
-import {
-    answerVisiblePrompt,
-    DOWNLOAD_REQUEST,
-    openSite,
-    OTHER_ORIGIN,
-    SITE_ORIGIN,
-    type TestSite,
-} from '../../fixtures/prompts';
+import { openSite, OTHER_ORIGIN, SITE_ORIGIN, type TestSite } from '../../fixtures/prompts';
 import { startTestApp, waitUntilIdle, type TestApp } from '../../support/testApp';
 
 let app: TestApp;
@@ -144,19 +137,6 @@ describe('a pop-up that never shows a document', () => {
         await waitUntilIdle();
 
         expect(app.getState().browser.pendingExternalUrl).toBe('mailto:a@example.com');
-        expect(listTabIds()).toEqual([site.tabId]);
-    });
-
-    it('closes when its download ends, and not before', async () => {
-        const pageId = await openBlankPopup();
-        app.engine.emitEvent({ type: 'requestOpened', pageId, requestId: 'download', request: DOWNLOAD_REQUEST });
-        answerVisiblePrompt(app, { isAccepted: true });
-        await waitUntilIdle();
-        expect(listTabIds()).toHaveLength(2);
-
-        app.engine.emitEvent({ type: 'downloadEnded', pageId, requestId: 'download', filePath: '/temporary/a.pdf' });
-        await waitUntilIdle();
-
         expect(listTabIds()).toEqual([site.tabId]);
     });
 });

@@ -1,0 +1,20 @@
+import type { DownloadFailureReason } from './engineEvents';
+import type { BrowsingScope } from './pages';
+
+/** A download that has no file: it is running, or it failed. Its scope is that of the page that started it. */
+export interface Transfer extends BrowsingScope {
+    downloadId: string;
+    dataStoreId: string;
+    /** Null until the server has answered. */
+    fileName: string | null;
+    /** Null while it runs. */
+    failureReason: TransferFailureReason | null;
+}
+
+export type TransferFailureReason = Exclude<DownloadFailureReason, 'cancelled'>;
+
+export interface TransferByteCounts {
+    receivedByteCount: number;
+    /** Null when the response has no Content-Length. */
+    byteCount: number | null;
+}
