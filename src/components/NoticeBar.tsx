@@ -11,6 +11,11 @@ import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { IconAction } from './IconAction';
 
+interface NoticeBarProps {
+    /** Pass false in a sheet, over which no screen may open, and on the screen that links lead to. */
+    showsLink?: boolean;
+}
+
 const MESSAGE_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 10_000;
 
@@ -28,7 +33,7 @@ function startNotice(notice: Notice): number {
 }
 
 /** Shows the current notice at the bottom of its parent, on the focused screen only. */
-export function NoticeBar(): ReactNode {
+export function NoticeBar({ showsLink = true }: NoticeBarProps): ReactNode {
     const dispatch = useAppDispatch();
     const palette = usePalette();
     const navigation = useAppNavigation();
@@ -49,7 +54,8 @@ export function NoticeBar(): ReactNode {
     if (!notice) {
         return null;
     }
-    const { action, link } = notice;
+    const { action } = notice;
+    const link = showsLink ? notice.link : undefined;
     const actionLabel = action?.label ?? link?.label;
     const runAction = (): void => {
         dispatch(noticeDismissed());

@@ -37,7 +37,7 @@ export function SheetFrame({
     );
     return (
         <Scrim title={title} onClose={onClose} closesOnTap contentStyle={styles.scrimContent}>
-            <View style={styles.spacer}>{showsNotices && <NoticeBar />}</View>
+            <View style={styles.spacer}>{showsNotices && <NoticeBar showsLink={false} />}</View>
             <Animated.View
                 entering={FadeInDown.duration(MOTION_DURATION_MS)}
                 style={[

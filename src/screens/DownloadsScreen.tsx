@@ -6,6 +6,7 @@ import { AppText } from '../components/AppText';
 import { DateGroupedList } from '../components/DateGroupedList';
 import { DownloadedFileRow } from '../components/downloads/DownloadedFileRow';
 import { TransferRow } from '../components/downloads/TransferRow';
+import { NoticeBar } from '../components/NoticeBar';
 import { RowGroup } from '../components/RowGroup';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { StatusBody } from '../components/StatusBody';
@@ -76,6 +77,7 @@ export function DownloadsScreen({ route: { params: scope } }: ScreenProps<'Downl
         <ScreenFrame
             title="Downloads"
             subtitle={scopeName}
+            showsNotices={false}
             trailing={<ActionButton label="Clear…" variant="plain" isDisabled={!hasFiles} onPress={askToClear} />}>
             {scope.isPrivate && hasFiles && (
                 <AppText variant="caption" tone="secondaryText" style={styles.retention}>
@@ -91,6 +93,7 @@ export function DownloadsScreen({ route: { params: scope } }: ScreenProps<'Downl
                 emptyMessage={emptyMessage}
                 failureTitle="Couldn't read the downloads"
             />
+            <NoticeBar showsLink={false} />
         </ScreenFrame>
     );
 }

@@ -5,8 +5,8 @@ import type { BrowsingScope } from './pages';
 export interface Transfer extends BrowsingScope {
     downloadId: string;
     dataStoreId: string;
-    /** Null until the server has answered. */
-    fileName: string | null;
+    /** A guess from the URL until the server has answered. */
+    fileName: string;
     /** Null while it runs. */
     failureReason: TransferFailureReason | null;
 }

@@ -1,5 +1,7 @@
 import type { TransferByteCounts, TransferFailureReason } from '../types/downloads';
+import { sanitizeFileName } from './fileName';
 import { formatByteCount } from './formatByteCount';
+import { stripCredentials } from './url/url';
 
 /** The engine does not tell the causes of `failed` apart. */
 export const TRANSFER_FAILURE_MESSAGES: Record<TransferFailureReason, string> = {
@@ -10,6 +12,17 @@ export const TRANSFER_FAILURE_MESSAGES: Record<TransferFailureReason, string> = 
 /** Tests the scheme only, because parsing a `data:` URL of several megabytes is slow. */
 export function isDownloadableUrl(url: string): boolean {
     return /^(https?|blob|data):/i.test(url);
+}
+
+/** Names a download until its server does: the URL's last path segment, or else its host. */
+export function guessFileName(url: string): string {
+    const [urlWithoutQuery] = /^https?:/i.test(url) ? stripCredentials(url).split(/[?#]/) : [''];
+    const name = urlWithoutQuery.split('/').filter(Boolean).at(-1) ?? '';
+    try {
+        return sanitizeFileName(decodeURIComponent(name));
+    } catch {
+        return sanitizeFileName(name);
+    }
 }
 
 export function isHtmlMimeType(mimeType: string): boolean {

@@ -20,7 +20,7 @@ export function DownloadBar(): ReactNode {
     return (
         <PromptBar
             title={`Downloading ${formatCount(transfers.length, 'file')}`}
-            detail={transfers.flatMap(({ fileName }) => fileName ?? []).join(', ') || 'Waiting for the site…'}
+            detail={transfers.map(({ fileName }) => fileName).join(', ')}
             leading={<ActivityIndicator aria-hidden color={palette.accent} style={styles.spinner} />}>
             <ActionButton
                 label="Show"

@@ -22,10 +22,9 @@ const REMOVE_BUTTON_PROPS = { icon: X, tone: 'secondaryText', size: 20 } as cons
 
 /** A running download with its progress and Cancel, or a failed one with the reason. */
 export function TransferRow({ transfer }: TransferRowProps): ReactNode {
-    const { downloadId, failureReason } = transfer;
+    const { downloadId, fileName, failureReason } = transfer;
     const dispatch = useAppDispatch();
     const byteCounts = useAppSelector(state => state.downloads.byteCountsById[downloadId]);
-    const fileName = transfer.fileName ?? 'File';
 
     if (failureReason) {
         const dismissFailure = (): unknown => dispatch(transferRemoved(downloadId));

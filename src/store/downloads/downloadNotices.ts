@@ -8,7 +8,7 @@ import { selectIsPrivateShown, selectScopeName } from '../spaces/spaceSelectors'
 /** A file's name appears only in its own Space. */
 function selectFileLabel(state: RootState, transfer: Transfer): string {
     if (transfer.dataStoreId === selectCurrentDataStoreId(state)) {
-        return transfer.fileName ?? 'that file';
+        return transfer.fileName;
     }
     return `a file in ${selectScopeName(state, transfer)}`;
 }

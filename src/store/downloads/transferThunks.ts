@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import type { Transfer } from '../../types/downloads';
 import type { EngineEventOf } from '../../types/engineEvents';
 import type { Page } from '../../types/pages';
+import { guessFileName } from '../../utils/downloads';
 import type { AppThunk } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
 import { selectPage } from '../pages/pageSelectors';
@@ -35,7 +36,7 @@ function waitForEnd(downloadId: string): AppThunk<Promise<EngineEventOf<'downloa
 }
 
 /** Lists a transfer in the scope of `page`. Resolves it once complete, or null if it was cancelled or has failed. */
-function trackTransfer(page: Page, downloadId: string, fileName: string | null): AppThunk<Promise<Transfer | null>> {
+function trackTransfer(page: Page, downloadId: string, fileName: string): AppThunk<Promise<Transfer | null>> {
     return async (dispatch, getState) => {
         const { spaceId, isPrivate, dataStoreId } = page;
         dispatch(transferStarted({ downloadId, spaceId, isPrivate, dataStoreId, fileName, failureReason: null }));
@@ -75,7 +76,7 @@ export function transferUrl(pageId: string, url: string): AppThunk<Promise<Trans
             return null;
         }
         const downloadId = createUuid();
-        const completion = dispatch(trackTransfer(page, downloadId, null));
+        const completion = dispatch(trackTransfer(page, downloadId, guessFileName(url)));
         services.webEngine.downloadUrl(pageId, downloadId, url);
         return completion;
     };
