@@ -1,4 +1,5 @@
 import { createRemoteJWKSet, decodeJwt, errors, jwtVerify } from 'jose';
+import { normalizeIssuer } from '../src/utils/sync/syncIdToken';
 import { HttpError } from './httpError';
 import type { IdentityProvider } from './settings';
 
@@ -24,23 +25,24 @@ const INVALID_TOKEN_ERRORS = [
 
 export function createIdTokenVerifier(identityProviders: readonly IdentityProvider[]): IdTokenVerifier {
     const providers = identityProviders.map(provider => ({
-        ...provider,
+        issuer: normalizeIssuer(provider.issuer),
+        audience: provider.audience,
         keySet: createRemoteJWKSet(new URL(provider.jwksUrl)),
     }));
 
     return async idToken => {
         try {
             // The unverified claims only select the provider.
-            const { iss, aud } = decodeJwt(idToken);
+            const { iss = '', aud } = decodeJwt(idToken);
             const provider = providers.find(
-                ({ issuer, audience }) => issuer === iss && [aud].flat().includes(audience),
+                ({ issuer, audience }) => issuer === normalizeIssuer(iss) && [aud].flat().includes(audience),
             );
             if (!provider) {
                 return null;
             }
             const { issuer, audience, keySet } = provider;
             const { payload } = await jwtVerify(idToken, keySet, {
-                issuer,
+                issuer: iss,
                 audience,
                 algorithms: ['RS256', 'ES256'],
                 requiredClaims: ['exp'],

@@ -9,8 +9,9 @@ const MAX_STAMP_LEAD_MS = 60_000;
 interface PushContext {
     /** The stored versions of the pushed records. */
     storedRecords: readonly WireRecord[];
-    /** How many more records the account may hold. */
+    /** How many more live records the account may hold. */
     remainingRecordCount: number;
+    remainingTombstoneCount: number;
     serverTime: number;
     isInsertOnly: boolean;
 }
@@ -18,17 +19,20 @@ interface PushContext {
 export interface PushPlan {
     results: PushResult[];
     recordsToWrite: WireRecord[];
-    insertedRecordCount: number;
+    /** The change in the number of live records. */
+    recordCountDelta: number;
+    tombstoneCountDelta: number;
 }
 
 /** Decides the result of each pushed record, and which of them to write. */
 export function planPush(
     parsedRecords: readonly SafeParseResult<typeof pushedRecordSchema>[],
-    { storedRecords, remainingRecordCount, serverTime, isInsertOnly }: PushContext,
+    { storedRecords, remainingRecordCount, remainingTombstoneCount, serverTime, isInsertOnly }: PushContext,
 ): PushPlan {
     const storedByKey = new Map(storedRecords.map(record => [getRecordKey(record), record]));
     const writesByKey = new Map<string, WireRecord>();
-    let insertedRecordCount = 0;
+    let recordCountDelta = 0;
+    let tombstoneCountDelta = 0;
 
     const results = parsedRecords.map((parseResult): PushResult => {
         if (!parseResult.success) {
@@ -45,24 +49,28 @@ export function planPush(
         }
         const key = getRecordKey(record);
         const currentRecord = writesByKey.get(key) ?? storedByKey.get(key);
-        if (!currentRecord) {
-            if (insertedRecordCount >= remainingRecordCount) {
-                return { status: 'rejected', reason: 'recordLimit', message: 'Account is at MAX_RECORDS_PER_ACCOUNT' };
+        if (currentRecord) {
+            const comparison = compareVersions(record, currentRecord);
+            const hasStaleBase = baseChangeId !== undefined && baseChangeId !== currentRecord.changeId;
+            if (isInsertOnly || comparison < 0 || (comparison > 0 && hasStaleBase)) {
+                return { status: 'superseded', record: currentRecord };
             }
-            insertedRecordCount += 1;
-            writesByKey.set(key, record);
+            if (comparison === 0) {
+                return { status: 'accepted' };
+            }
+        } else if (record.deleted && tombstoneCountDelta >= remainingTombstoneCount) {
+            // It deletes nothing here. If it displaced another, devices that resync would displace each other's forever.
             return { status: 'accepted' };
         }
-        const comparison = compareVersions(record, currentRecord);
-        const hasStaleBase = baseChangeId !== undefined && baseChangeId !== currentRecord.changeId;
-        if (isInsertOnly || comparison < 0 || (comparison > 0 && hasStaleBase)) {
-            return { status: 'superseded', record: currentRecord };
+        const liveCountChange = Number(!record.deleted) - Number(currentRecord?.deleted === false);
+        if (liveCountChange > 0 && recordCountDelta >= remainingRecordCount) {
+            return { status: 'rejected', reason: 'recordLimit', message: 'Account is at MAX_RECORDS_PER_ACCOUNT' };
         }
-        if (comparison > 0) {
-            writesByKey.set(key, record);
-        }
+        recordCountDelta += liveCountChange;
+        tombstoneCountDelta += Number(record.deleted) - Number(currentRecord?.deleted === true);
+        writesByKey.set(key, record);
         return { status: 'accepted' };
     });
 
-    return { results, recordsToWrite: [...writesByKey.values()], insertedRecordCount };
+    return { results, recordsToWrite: [...writesByKey.values()], recordCountDelta, tombstoneCountDelta };
 }

@@ -1,7 +1,25 @@
 import type { PullRequest, PullResponse } from '../src/types/syncClient';
 import { MAX_PAGE_RECORD_COUNT, takePage } from '../src/utils/sync/syncProtocol';
+import { createAccountDeletedError } from './accounts';
 import { formatChangeToken, verifyChangeToken } from './changeToken';
 import { type Database, WIRE_RECORD_COLUMNS } from './database';
+
+/** A push without a response is newer than `pulledChangeNumber`, which bounds the scan. */
+async function readStoredRecordKeys(
+    database: Database,
+    accountId: number,
+    pulledChangeNumber: number,
+    pushId: string,
+): Promise<string[]> {
+    const commits = await database
+        .selectFrom('commits')
+        .select('recordKeys')
+        .where('accountId', '=', accountId)
+        .where('lastChangeNumber', '>', pulledChangeNumber)
+        .where('pushId', '=', pushId)
+        .execute();
+    return commits.flatMap(({ recordKeys }) => recordKeys);
+}
 
 export async function pullChanges(database: Database, accountId: number, request: PullRequest): Promise<PullResponse> {
     const previousChangeNumber = await verifyChangeToken(database, accountId, request.changeToken);
@@ -18,7 +36,7 @@ export async function pullChanges(database: Database, accountId: number, request
         .selectFrom('accounts')
         .select('lastCommitId')
         .where('id', '=', accountId)
-        .executeTakeFirstOrThrow();
+        .executeTakeFirstOrThrow(createAccountDeletedError);
 
     const page = takePage(rows);
     const pulledChangeNumber = page.at(-1)?.changeNumber ?? previousChangeNumber;
@@ -27,5 +45,8 @@ export async function pullChanges(database: Database, accountId: number, request
         changeToken: formatChangeToken({ pulledChangeNumber, commitId: lastCommitId }),
         hasMore: page.length < rows.length,
         serverTime: Date.now(),
+        storedRecordKeys: request.pendingPushId
+            ? await readStoredRecordKeys(database, accountId, previousChangeNumber, request.pendingPushId)
+            : undefined,
     };
 }

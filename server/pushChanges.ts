@@ -1,30 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import * as v from 'valibot';
 import type { PushResponse, WireRecord } from '../src/types/syncClient';
-import { type pushRequestSchema, pushedRecordSchema } from '../src/utils/sync/syncProtocol';
+import { getRecordKey, type pushRequestSchema, pushedRecordSchema } from '../src/utils/sync/syncProtocol';
+import { type Account, lockAccount } from './accounts';
 import { formatChangeToken, verifyChangeToken } from './changeToken';
 import { type Database, WIRE_RECORD_COLUMNS } from './database';
 import { planPush, type PushPlan } from './planPush';
+import type { ServerSettings } from './settings';
 
 /** A device that falls more changes behind than this finds its commit pruned, and resyncs in full. */
 const RETAINED_CHANGE_COUNT = 100_000;
 
-interface Account {
-    id: number;
-    lastChangeNumber: number;
-    lastCommitId: string;
-    recordCount: number;
-}
-
-/** The row lock makes an account's changes commit in the order of their numbers, so that a reader skips none. */
-function lockAccount(transaction: Database, accountId: number): Promise<Account> {
-    return transaction
-        .selectFrom('accounts')
-        .select(['id', 'lastChangeNumber', 'lastCommitId', 'recordCount'])
-        .where('id', '=', accountId)
-        .forNoKeyUpdate()
-        .executeTakeFirstOrThrow();
-}
+type AccountLimits = Pick<ServerSettings, 'maxRecordsPerAccount' | 'maxTombstonesPerAccount'>;
 
 function readRecords(transaction: Database, accountId: number, recordIds: string[]): Promise<WireRecord[]> {
     return transaction
@@ -35,14 +23,10 @@ function readRecords(transaction: Database, accountId: number, recordIds: string
         .execute();
 }
 
-/** Returns the id of the new commit. */
-async function writeCommit(transaction: Database, account: Account, plan: PushPlan): Promise<string> {
-    const accountId = account.id;
-    const commitId = randomUUID();
-    const lastChangeNumber = account.lastChangeNumber + plan.recordsToWrite.length;
-    const rows = plan.recordsToWrite.map((record, index) => ({
+async function writeRecords(transaction: Database, account: Account, records: readonly WireRecord[]): Promise<void> {
+    const rows = records.map((record, index) => ({
         ...record,
-        accountId,
+        accountId: account.id,
         changeNumber: account.lastChangeNumber + index + 1,
     }));
 
@@ -60,15 +44,61 @@ async function writeCommit(transaction: Database, account: Account, plan: PushPl
             })),
         )
         .execute();
-    await transaction.insertInto('commits').values({ accountId, id: commitId, lastChangeNumber }).execute();
+}
+
+/**
+ * Deletes the oldest tombstones, and returns the highest change number among them. Those of Spaces go last, because
+ * every new device brings the first-launch Space's id again.
+ */
+async function pruneTombstones(transaction: Database, accountId: number, pruneCount: number): Promise<number> {
+    const { rows } = await sql<{ changeNumber: number }>`
+        WITH pruned AS (
+            DELETE FROM records WHERE account_id = ${accountId} AND change_number = ANY (ARRAY(
+                SELECT change_number FROM records WHERE account_id = ${accountId} AND deleted
+                ORDER BY type = 'spaces', change_number LIMIT ${pruneCount}
+            ))
+            RETURNING change_number
+        )
+        SELECT coalesce(max(change_number), 0) AS change_number FROM pruned
+    `.execute(transaction);
+    return rows[0].changeNumber;
+}
+
+/** Returns the id of the new commit. */
+async function writeCommit(
+    transaction: Database,
+    account: Account,
+    plan: PushPlan,
+    pushId: string | null | undefined,
+    maxTombstoneCount: number,
+): Promise<string> {
+    const accountId = account.id;
+    const commitId = randomUUID();
+    const lastChangeNumber = account.lastChangeNumber + plan.recordsToWrite.length;
+    const recordKeys = pushId ? plan.recordsToWrite.map(getRecordKey) : [];
+    await writeRecords(transaction, account, plan.recordsToWrite);
+    await transaction
+        .insertInto('commits')
+        .values({ accountId, id: commitId, lastChangeNumber, pushId, recordKeys })
+        .execute();
+
+    const tombstoneCount = account.tombstoneCount + plan.tombstoneCountDelta;
+    const pruneCount = Math.max(tombstoneCount - maxTombstoneCount, 0);
+    const prunedChangeNumber = pruneCount > 0 ? await pruneTombstones(transaction, accountId, pruneCount) : 0;
+    // A device that has missed a pruned tombstone loses its commit too, so that its resync makes the devices agree.
     await transaction
         .deleteFrom('commits')
         .where('accountId', '=', accountId)
-        .where('lastChangeNumber', '<', lastChangeNumber - RETAINED_CHANGE_COUNT)
+        .where('lastChangeNumber', '<', Math.max(lastChangeNumber - RETAINED_CHANGE_COUNT, prunedChangeNumber))
         .execute();
     await transaction
         .updateTable('accounts')
-        .set({ lastChangeNumber, lastCommitId: commitId, recordCount: account.recordCount + plan.insertedRecordCount })
+        .set({
+            lastChangeNumber,
+            lastCommitId: commitId,
+            recordCount: account.recordCount + plan.recordCountDelta,
+            tombstoneCount: tombstoneCount - pruneCount,
+        })
         .where('id', '=', accountId)
         .execute();
     return commitId;
@@ -78,7 +108,7 @@ export function pushChanges(
     database: Database,
     accountId: number,
     request: v.InferOutput<typeof pushRequestSchema>,
-    maxRecordCount: number,
+    { maxRecordsPerAccount, maxTombstonesPerAccount }: AccountLimits,
 ): Promise<PushResponse> {
     const parsedRecords = request.records.map(record => v.safeParse(pushedRecordSchema, record));
     const recordIds = parsedRecords.flatMap(result => (result.success ? result.output.id : []));
@@ -89,12 +119,16 @@ export function pushChanges(
         const serverTime = Date.now();
         const plan = planPush(parsedRecords, {
             storedRecords: await readRecords(transaction, accountId, recordIds),
-            remainingRecordCount: maxRecordCount - account.recordCount,
+            remainingRecordCount: maxRecordsPerAccount - account.recordCount,
+            remainingTombstoneCount: maxTombstonesPerAccount - account.tombstoneCount,
             serverTime,
             isInsertOnly: request.isInsertOnly,
         });
         const writeCount = plan.recordsToWrite.length;
-        const commitId = writeCount > 0 ? await writeCommit(transaction, account, plan) : account.lastCommitId;
+        const commitId =
+            writeCount > 0
+                ? await writeCommit(transaction, account, plan, request.pushId, maxTombstonesPerAccount)
+                : account.lastCommitId;
         // A device that had pulled every earlier change need not pull its own.
         const isUpToDate = pulledChangeNumber === account.lastChangeNumber;
         const changeToken = formatChangeToken({

@@ -1,11 +1,12 @@
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import * as v from 'valibot';
 import { pullRequestSchema, pushRequestSchema } from '../src/utils/sync/syncProtocol';
+import { deleteAccount } from './accounts';
 import type { Database } from './database';
 import { describeIssues } from './describeIssues';
-import { authenticateDevice } from './deviceRegistrations';
+import { authenticateDevice, unregisterDevice } from './deviceRegistrations';
 import { HttpError } from './httpError';
 import { createIdTokenVerifier } from './idTokenVerifier';
 import { pullChanges } from './pullChanges';
@@ -49,14 +50,18 @@ export async function registerRoutes(
     database: Database,
     settings: ServerSettings,
 ): Promise<void> {
-    const { identityProviders, maxRecordsPerAccount, maxRequestsPerMinute } = settings;
+    const { identityProviders, maxRequestsPerMinute } = settings;
     const verifyIdToken = createIdTokenVerifier(identityProviders);
     await app.register(rateLimit, { global: false });
     app.decorateRequest('accountId', 0);
 
     // These hooks run before the body is read.
     const onRequest = [
-        createRateLimitHook(app, maxRequestsPerMinute * ADDRESS_LIMIT_FACTOR, request => `address/${request.ip}`),
+        createRateLimitHook(
+            app,
+            maxRequestsPerMinute * ADDRESS_LIMIT_FACTOR,
+            request => `address/${normalizeIP(request.ip)}`,
+        ),
         async (request: FastifyRequest): Promise<void> => {
             request.accountId = await authenticateDevice(database, verifyIdToken, request.headers.authorization);
         },
@@ -67,8 +72,16 @@ export async function registerRoutes(
         pullChanges(database, request.accountId, parseBody(pullRequestSchema, request)),
     );
     app.post('/sync/push', { onRequest }, async request =>
-        pushChanges(database, request.accountId, parseBody(pushRequestSchema, request), maxRecordsPerAccount),
+        pushChanges(database, request.accountId, parseBody(pushRequestSchema, request), settings),
     );
+    app.post('/sync/unregister', { onRequest }, async request => {
+        await unregisterDevice(database, request.headers.authorization);
+        return {};
+    });
+    app.post('/sync/delete-account', { onRequest }, async request => {
+        await deleteAccount(database, request.accountId);
+        return {};
+    });
     app.get('/health', async () => {
         await sql`SELECT 1`.execute(database).catch(() => {
             throw new HttpError(503, 'databaseUnavailable', 'PostgreSQL is unreachable');

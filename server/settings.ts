@@ -32,6 +32,7 @@ const environmentSchema = v.object(
         HOST: v.optional(requiredString, '127.0.0.1'),
         TRUSTED_PROXIES: v.optional(requiredString, 'loopback'),
         MAX_RECORDS_PER_ACCOUNT: v.optional(positiveInteger, '250000'),
+        MAX_TOMBSTONES_PER_ACCOUNT: v.optional(positiveInteger, '250000'),
         MAX_REQUESTS_PER_MINUTE: v.optional(positiveInteger, '600'),
     },
     NOT_SET_MESSAGE,
@@ -46,6 +47,7 @@ const settingsSchema = v.pipe(
         host: environment.HOST,
         trustedProxies: environment.TRUSTED_PROXIES,
         maxRecordsPerAccount: environment.MAX_RECORDS_PER_ACCOUNT,
+        maxTombstonesPerAccount: environment.MAX_TOMBSTONES_PER_ACCOUNT,
         maxRequestsPerMinute: environment.MAX_REQUESTS_PER_MINUTE,
     })),
 );

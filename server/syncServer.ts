@@ -1,13 +1,14 @@
 import Fastify, { type FastifyError, type FastifyReply, type FastifyRequest, type FastifyServerOptions } from 'fastify';
 import { openDatabase } from './database';
 import { HttpError } from './httpError';
-import { runMigrations } from './migrations';
+import { runMigrations } from './migrations/runMigrations';
 import { registerRoutes } from './routes';
 import type { ServerSettings } from './settings';
 
 /** A full page of records, plus the rest of the request. */
 const MAX_BODY_BYTES = 1024 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
+const LOCK_TIMEOUT_SQLSTATE = '55P03';
 
 export interface SyncServer {
     url: string;
@@ -23,6 +24,8 @@ function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyR
     reply.code(statusCode);
     if (statusCode === 413) {
         reply.send({ code: 'bodyLimit', message: `Request body exceeds ${MAX_BODY_BYTES} bytes` });
+    } else if (code === LOCK_TIMEOUT_SQLSTATE) {
+        reply.code(503).send({ code: 'accountBusy', message: "Another request holds the account's lock" });
     } else if (error instanceof HttpError) {
         reply.send({ code, message });
     } else if (statusCode < 500) {
@@ -45,9 +48,12 @@ export async function startSyncServer(
         trustProxy: settings.trustedProxies,
     });
     app.addHook('onClose', () => database.destroy());
+    app.addHook('onRequest', async (_request, reply) => {
+        reply.header('Cache-Control', 'no-store');
+    });
     app.setErrorHandler(sendError);
     try {
-        await runMigrations(database);
+        await runMigrations(settings.databaseUrl);
         await registerRoutes(app, database, settings);
         const url = await app.listen({ host: settings.host, port: settings.port });
         return { url, close: () => app.close() };

@@ -28,7 +28,10 @@ async function startDevSyncServer(identityProvider: IdentityProvider): Promise<S
 export async function createDevSyncPlugin(): Promise<Plugin> {
     const issuer = await startTestTokenIssuer();
     const server = await startDevSyncServer(issuer.identityProvider);
-    const proxy = { [TEST_TOKEN_PATH]: issuer.url, ...(server && { '^/sync/(pull|push)$': server.url }) };
+    const proxy = {
+        [TEST_TOKEN_PATH]: issuer.url,
+        ...(server && { '^/sync/(pull|push|unregister|delete-account)$': server.url }),
+    };
     return {
         name: 'atoll-dev-sync',
         config: () => ({ server: { proxy } }),

@@ -1,4 +1,4 @@
-import type { GenericSchema } from 'valibot';
+import * as v from 'valibot';
 import type { SyncClient } from '../types/syncClient';
 import { parseJsonAs } from '../utils/json';
 import { pullResponseSchema, pushResponseSchema } from '../utils/sync/syncProtocol';
@@ -13,13 +13,24 @@ const ERROR_KIND_BY_STATUS: Partial<Record<number, SyncRequestErrorKind>> = {
     409: 'unknownCommit',
 };
 
+const emptyResponseSchema = v.object({});
+const accountDeletedSchema = v.object({ code: v.literal('accountDeleted') });
+
+function getErrorKind(status: number, bodyText: string): SyncRequestErrorKind {
+    return parseJsonAs(accountDeletedSchema, bodyText) ? 'accountDeleted' : (ERROR_KIND_BY_STATUS[status] ?? 'refused');
+}
+
 async function sendRequest(url: string, idToken: string, body: object): Promise<{ response: Response; text: string }> {
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
     try {
         const response = await fetch(url, {
             method: 'POST',
-            headers: { Authorization: `Bearer ${idToken}`, 'Content-Type': 'application/json' },
+            headers: {
+                Authorization: `Bearer ${idToken}`,
+                'Cache-Control': 'no-store',
+                'Content-Type': 'application/json',
+            },
             body: JSON.stringify(body),
             credentials: 'omit',
             signal: controller.signal,
@@ -38,7 +49,7 @@ async function postJson<Result>(
     url: string,
     idToken: string,
     body: object,
-    schema: GenericSchema<unknown, Result>,
+    schema: v.GenericSchema<unknown, Result>,
 ): Promise<Result> {
     const { response, text } = await sendRequest(url, idToken, body);
     // React Native's fetch always follows redirects. Both platforms drop Authorization on one to another origin.
@@ -46,10 +57,7 @@ async function postJson<Result>(
         throw new SyncRequestError('refused', 'Request was redirected to another origin');
     }
     if (!response.ok) {
-        throw new SyncRequestError(
-            ERROR_KIND_BY_STATUS[response.status] ?? 'refused',
-            `HTTP status ${response.status}`,
-        );
+        throw new SyncRequestError(getErrorKind(response.status, text), `HTTP status ${response.status}`);
     }
     const result = parseJsonAs(schema, text);
     if (result === undefined) {
@@ -67,5 +75,7 @@ export function createHttpSyncClient(serverUrl: string): SyncClient {
     return {
         pull: (idToken, request) => postJson(`${baseUrl}/sync/pull`, idToken, request, pullResponseSchema),
         push: (idToken, request) => postJson(`${baseUrl}/sync/push`, idToken, request, pushResponseSchema),
+        unregisterDevice: idToken => postJson(`${baseUrl}/sync/unregister`, idToken, {}, emptyResponseSchema),
+        deleteAccount: idToken => postJson(`${baseUrl}/sync/delete-account`, idToken, {}, emptyResponseSchema),
     };
 }

@@ -12,6 +12,8 @@ export interface WireRecord extends SyncedRecord {
 export interface PullRequest {
     /** Null requests every record of the account. */
     changeToken: string | null;
+    /** The `pushId` of a push that got no response. */
+    pendingPushId?: string | null;
 }
 
 export interface PullResponse {
@@ -19,6 +21,8 @@ export interface PullResponse {
     changeToken: string;
     hasMore: boolean;
     serverTime: number;
+    /** The `type/id` of each record that the push with `pendingPushId` stored. */
+    storedRecordKeys?: string[];
 }
 
 export interface PushedRecord extends WireRecord {
@@ -34,6 +38,8 @@ export interface PushRequest {
     records: PushedRecord[];
     /** When true, a stored version always wins. */
     isInsertOnly?: boolean;
+    /** A UUID by which a later pull can ask what this push stored. */
+    pushId?: string;
 }
 
 export type RejectionReason = 'invalidRecord' | 'futureStamp' | 'recordLimit';
@@ -51,8 +57,12 @@ export interface PushResponse {
     serverTime: number;
 }
 
-/** Both methods reject with a `SyncRequestError`. */
+/** All methods reject with a `SyncRequestError`. */
 export interface SyncClient {
     pull(idToken: string, request: PullRequest): Promise<PullResponse>;
     push(idToken: string, request: PushRequest): Promise<PushResponse>;
+    /** Ends the token's registration for good. */
+    unregisterDevice(idToken: string): Promise<unknown>;
+    /** Erases the account with its records, and ends the registration of each of its devices. */
+    deleteAccount(idToken: string): Promise<unknown>;
 }

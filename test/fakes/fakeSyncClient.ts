@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import * as v from 'valibot';
 import { planPush } from '../../server/planPush';
 import type {
@@ -15,14 +16,17 @@ interface Account {
     /** In order of `changeNumber`. */
     rowsByKey: Map<string, WireRecord & { changeNumber: number }>;
     lastChangeNumber: number;
+    /** Identifies this account's history in its change tokens. */
+    generation: number;
+    idTokens: Set<string>;
 }
 
 const DEFAULT_SUBJECT = 'default';
 
-/** Builds an unsigned JWT, which only the fake accepts. */
-export function buildIdToken(subject = DEFAULT_SUBJECT) {
-    const claims = Buffer.from(JSON.stringify({ iss: 'https://issuer.test', sub: subject })).toString('base64url');
-    return `header.${claims}.signature`;
+/** Builds an unsigned JWT, which only the fake accepts. No two are equal. */
+export function buildIdToken(subject = DEFAULT_SUBJECT, issuer = 'https://issuer.test') {
+    const claims = Buffer.from(JSON.stringify({ iss: issuer, sub: subject })).toString('base64url');
+    return `header.${claims}.${randomUUID()}`;
 }
 
 function readSubject(idToken: string): string {
@@ -38,23 +42,27 @@ export class FakeSyncClient implements SyncClient {
     readonly requests: (PullRequest | PushRequest)[] = [];
 
     private accounts = new Map<string, Account>();
-    private generation = 0;
+    private lastGeneration = 0;
+    private errorKindByEndedToken = new Map<string, SyncRequestErrorKind>();
+    private recordKeysByPushId = new Map<string | undefined, string[]>();
 
     async pull(idToken: string, request: PullRequest): Promise<PullResponse> {
-        const previousChangeNumber = this.acceptRequest(request);
-        const { rowsByKey } = this.getAccount(readSubject(idToken));
+        const previousChangeNumber = this.acceptRequest(idToken, request);
+        const { pendingPushId } = request;
+        const { rowsByKey, generation } = this.getAccount(readSubject(idToken));
         const rows = [...rowsByKey.values()].filter(row => row.changeNumber > previousChangeNumber);
         const page = takePage(rows);
         return {
             records: page.map(({ changeNumber: _changeNumber, ...record }) => record),
-            changeToken: `${page.at(-1)?.changeNumber ?? previousChangeNumber}.${this.generation}`,
+            changeToken: `${page.at(-1)?.changeNumber ?? previousChangeNumber}.${generation}`,
             hasMore: page.length < rows.length,
             serverTime: this.getServerTime(),
+            storedRecordKeys: pendingPushId ? (this.recordKeysByPushId.get(pendingPushId) ?? []) : undefined,
         };
     }
 
     async push(idToken: string, request: PushRequest): Promise<PushResponse> {
-        const pulledChangeNumber = this.acceptRequest(request);
+        const pulledChangeNumber = this.acceptRequest(idToken, request);
         const subject = readSubject(idToken);
         const storedRecords = this.listRecords(subject);
         const serverTime = this.getServerTime();
@@ -62,13 +70,26 @@ export class FakeSyncClient implements SyncClient {
             request.records.map(record => v.safeParse(pushedRecordSchema, record)),
             {
                 storedRecords,
-                remainingRecordCount: this.maxRecordCount - storedRecords.length,
+                remainingRecordCount: this.maxRecordCount - storedRecords.filter(({ deleted }) => !deleted).length,
+                remainingTombstoneCount: Infinity,
                 serverTime,
                 isInsertOnly: request.isInsertOnly ?? false,
             },
         );
         this.writeRecords(recordsToWrite, subject);
-        return { results, changeToken: `${pulledChangeNumber}.${this.generation}`, serverTime };
+        this.recordKeysByPushId.set(request.pushId, recordsToWrite.map(getRecordKey));
+        return { results, changeToken: `${pulledChangeNumber}.${this.getAccount(subject).generation}`, serverTime };
+    }
+
+    async unregisterDevice(idToken: string) {
+        this.authenticateDevice(idToken).idTokens.delete(idToken);
+        this.errorKindByEndedToken.set(idToken, 'unauthorized');
+    }
+
+    async deleteAccount(idToken: string) {
+        const { idTokens } = this.authenticateDevice(idToken);
+        idTokens.forEach(token => this.errorKindByEndedToken.set(token, 'accountDeleted'));
+        this.accounts.delete(readSubject(idToken));
     }
 
     listRecords(subject = DEFAULT_SUBJECT): WireRecord[] {
@@ -90,23 +111,35 @@ export class FakeSyncClient implements SyncClient {
     /** Loses every record and invalidates every change token. */
     restoreEmptyBackup() {
         this.accounts.clear();
-        this.generation += 1;
     }
 
     private getAccount(subject: string) {
-        const account = this.accounts.get(subject) ?? { rowsByKey: new Map(), lastChangeNumber: 0 };
+        const account = this.accounts.get(subject) ?? {
+            rowsByKey: new Map(),
+            lastChangeNumber: 0,
+            generation: ++this.lastGeneration,
+            idTokens: new Set(),
+        };
         this.accounts.set(subject, account);
         return account;
     }
 
-    /** Returns the change number that the device has pulled. */
-    private acceptRequest(request: PullRequest | PushRequest) {
-        this.requests.push(request);
-        if (this.failure) {
-            throw new SyncRequestError(this.failure, `Simulated failure=${this.failure}`);
+    private authenticateDevice(idToken: string) {
+        const errorKind = this.failure ?? this.errorKindByEndedToken.get(idToken);
+        if (errorKind) {
+            throw new SyncRequestError(errorKind, `Simulated failure=${errorKind}`);
         }
-        const [pulledChangeNumber, generation] = request.changeToken?.split('.').map(Number) ?? [0, this.generation];
-        if (generation !== this.generation) {
+        const account = this.getAccount(readSubject(idToken));
+        account.idTokens.add(idToken);
+        return account;
+    }
+
+    /** Returns the change number that the device has pulled. */
+    private acceptRequest(idToken: string, request: PullRequest | PushRequest) {
+        this.requests.push(request);
+        const account = this.authenticateDevice(idToken);
+        const [pulledChangeNumber, generation] = request.changeToken?.split('.').map(Number) ?? [0, account.generation];
+        if (generation !== account.generation) {
             throw new SyncRequestError('unknownCommit', `changeToken=${request.changeToken} is unknown`);
         }
         return pulledChangeNumber;

@@ -1,8 +1,10 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { UnsecuredJWT } from 'jose';
 import { startTestTokenIssuer } from '../../dev/sync/testTokenIssuer';
 import { buildWireRecord } from '../fixtures/wireRecords';
 import { startTestServer, type TestServer } from './support/testServer';
+
+const GOOGLE_ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
 
 let server: TestServer;
 
@@ -69,6 +71,20 @@ describe('first use of a token', () => {
 
         await expect(response).rejects.toThrow('HTTP status 503');
     });
+
+    it.each(GOOGLE_ISSUERS)(
+        "treats both spellings of Google's issuer as one account when configured with %s",
+        async issuer => {
+            const providers = [{ ...server.issuer.identityProvider, issuer }];
+            const { client } = await server.startInstance({ IDENTITY_PROVIDERS: JSON.stringify(providers) });
+            const subject = randomUUID();
+            const idTokens = await Promise.all(GOOGLE_ISSUERS.map(iss => server.issuer.issueToken(subject, { iss })));
+
+            await client.push(idTokens[0], { changeToken: null, records: [buildWireRecord()] });
+
+            expect((await client.pull(idTokens[1], { changeToken: null })).records).toHaveLength(1);
+        },
+    );
 
     it('treats one subject of two issuers as two accounts', async () => {
         const providers = [server.issuer.identityProvider, { ...server.issuer.identityProvider, issuer: 'other' }];

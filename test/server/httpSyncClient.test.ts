@@ -24,6 +24,14 @@ it.each(['http://sync.example', 'http://127.0.0.1.example', 'sync.example'])('re
     expect(() => createHttpSyncClient(serverUrl)).toThrow('must use https');
 });
 
+it('sends Cache-Control: no-store', async () => {
+    const handleRequest = jest.fn((_request, response) => response.end(EMPTY_PAGE));
+
+    await pullPage(await startHttpServer(handleRequest));
+
+    expect(handleRequest.mock.calls[0][0].headers['cache-control']).toBe('no-store');
+});
+
 it('times out after 15 seconds', async () => {
     jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
     const url = await startHttpServer(() => jest.advanceTimersByTime(15_000));

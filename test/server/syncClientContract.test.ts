@@ -200,6 +200,56 @@ describe.each([
         expect(results).toMatchObject([{ status: 'rejected', reason: 'recordLimit' }, { status: 'accepted' }]);
     });
 
+    it('makes room for a new record when one is deleted', async () => {
+        const [storedRecord] = await fillAccount();
+        await pushRecords([{ ...storedRecord, deleted: true }]);
+
+        const { results } = await pushRecords([buildWireRecord({ id: 'first' }), buildWireRecord({ id: 'second' })]);
+
+        expect(results).toMatchObject([{ status: 'accepted' }, { reason: 'recordLimit' }]);
+    });
+
+    it('counts an edit that replaces a tombstone toward the record limit', async () => {
+        await pushRecords([buildWireRecord({ id: 'deleted', deleted: true })]);
+        await fillAccount();
+
+        const { results } = await pushRecords([
+            buildWireRecord({ id: 'deleted', updatedAt: NOON_UTC + millisecondsInDay }),
+        ]);
+
+        expect(results).toMatchObject([{ reason: 'recordLimit' }]);
+    });
+
+    it('tells a pull which records the push with pendingPushId stored', async () => {
+        const pushId = randomUUID();
+        await pushRecords([buildWireRecord({ id: 'record-0', updatedAt: NOON_UTC + 1 })]);
+        await server.client.push(idToken, { changeToken: null, records: buildWireRecords(2), pushId });
+
+        const page = await server.client.pull(idToken, { changeToken: null, pendingPushId: pushId });
+
+        expect(page.storedRecordKeys).toEqual(['tabs/record-1']);
+    });
+
+    it('tells a pull that a push which never arrived stored nothing', async () => {
+        await pushRecords([buildWireRecord()]);
+
+        const page = await server.client.pull(idToken, { changeToken: null, pendingPushId: randomUUID() });
+
+        expect(page.storedRecordKeys).toEqual([]);
+    });
+
+    it.each([
+        ['unregisterDevice', 'unauthorized'],
+        ['deleteAccount', 'accountDeleted'],
+    ])('refuses an unexpired token after %s as %s', async (methodName, kind) => {
+        await pullPage();
+
+        await server.client[methodName](idToken);
+
+        await expect(pullPage()).rejects.toMatchObject({ kind });
+        await expect(pushRecords([buildWireRecord()])).rejects.toMatchObject({ kind });
+    });
+
     it.each(['malformed', `1.${randomUUID()}`])(
         'reports a token that it did not issue as unknownCommit',
         async token => {

@@ -6,13 +6,18 @@ let idToken: string;
 
 const pushRecords = (records, client = server.client) => client.push(idToken, { changeToken: null, records });
 
-async function postBody(body, url = server.url, token = idToken) {
+async function postBody(body, url = server.url, token = idToken, headers = {}) {
     const response = await fetch(`${url}/sync/push`, {
         method: 'POST',
-        headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
+        headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json', ...headers },
         body: typeof body === 'string' ? body : JSON.stringify({ changeToken: null, records: [], ...body }),
     });
-    return { status: response.status, retryAfter: response.headers.get('Retry-After'), ...(await response.json()) };
+    return {
+        status: response.status,
+        retryAfter: response.headers.get('Retry-After'),
+        cacheControl: response.headers.get('Cache-Control'),
+        ...(await response.json()),
+    };
 }
 
 beforeAll(async () => {
@@ -92,6 +97,27 @@ it('limits the rate of unauthenticated requests per address', async () => {
     const responses = await Promise.all(Array.from({ length: 11 }, () => postBody({}, url, 'invalid')));
 
     expect(responses.map(({ status }) => status).sort()).toEqual([...Array(10).fill(401), 429]);
+});
+
+it.each([
+    ['another address of its IPv6 /64', '2001:db8:0:1::1', '2001:db8:0:1:ffff::2', 429],
+    ['the IPv4-mapped form of its address', '192.0.2.1', '::ffff:192.0.2.1', 429],
+    ['another IPv6 /64', '2001:db8:0:1::1', '2001:db8:0:2::1', 401],
+])('answers a client at the address limit that uses %s', async (_description, firstAddress, nextAddress, status) => {
+    const { url } = await server.startInstance({ MAX_REQUESTS_PER_MINUTE: '1' });
+    const postForwarded = (address: string) => postBody({}, url, 'invalid', { 'X-Forwarded-For': address });
+    await Promise.all(Array.from({ length: 10 }, () => postForwarded(firstAddress)));
+
+    expect(await postForwarded(nextAddress)).toMatchObject({ status });
+});
+
+it('forbids caching of a result and of an error', async () => {
+    const responses = [await postBody({}), await postBody({}, server.url, 'invalid')];
+
+    expect(responses).toMatchObject([
+        { status: 200, cacheControl: 'no-store' },
+        { status: 401, cacheControl: 'no-store' },
+    ]);
 });
 
 it('logs neither the token nor the payload of a failed write', async () => {

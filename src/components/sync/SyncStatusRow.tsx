@@ -30,7 +30,11 @@ function describeErrorKind(errorKind: SyncErrorKind, providerName: string): stri
         refused: `The sync server refused the request. ${RETRY_NOTE}`,
         unknownCommit: `The sync server is being restored. ${RETRY_NOTE}`,
         unauthorized: `Reconnect your ${providerName} to keep syncing.`,
-        recordLimit: 'Your account has reached its sync limit. New items stay on this device.',
+        tokenUnreadable: `Atoll can't read your sign-in while this device is locked. ${RETRY_NOTE} If this continues, turn sync off and on.`,
+        accountDeleted: 'Your sync data was deleted from another device. Everything on this device is still here.',
+        credentialRevoked: `This device's ${providerName} has changed, or no longer signs in to Atoll. Everything on this device is still here.`,
+        recordLimit:
+            'Your account has reached its sync limit. New items stay on this device until you delete some saved pages or archived tabs.',
         rejectedRecords:
             "Some items couldn't be synced, such as a page with a very long address. They stay on this device.",
         skippedRecords: "Some items from your other devices couldn't be read. Check for an update to Atoll.",

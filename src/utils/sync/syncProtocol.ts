@@ -32,11 +32,15 @@ export const pushedRecordSchema: v.GenericSchema<unknown, PushedRecord> = v.obje
     baseChangeId: v.nullish(changeIdSchema),
 });
 
-export const pullRequestSchema = v.object({ changeToken: v.nullable(v.pipe(v.string(), v.maxLength(128))) });
+const changeTokenSchema = v.nullable(v.pipe(v.string(), v.maxLength(128)));
+const pushIdSchema = v.nullish(v.pipe(v.string(), v.uuid()));
+
+export const pullRequestSchema = v.object({ changeToken: changeTokenSchema, pendingPushId: pushIdSchema });
 
 /** Leaves the records unchecked, so that an invalid one is rejected by itself. */
 export const pushRequestSchema = v.object({
-    ...pullRequestSchema.entries,
+    changeToken: changeTokenSchema,
+    pushId: pushIdSchema,
     records: v.pipe(v.array(v.unknown()), v.maxLength(MAX_PAGE_RECORD_COUNT)),
     isInsertOnly: v.optional(v.boolean(), false),
 });
@@ -46,6 +50,7 @@ export const pullResponseSchema: v.GenericSchema<unknown, PullResponse> = v.obje
     changeToken: v.string(),
     hasMore: v.boolean(),
     serverTime: createIntegerSchema(),
+    storedRecordKeys: v.optional(v.array(v.string())),
 });
 
 export const pushResponseSchema: v.GenericSchema<unknown, PushResponse> = v.object({

@@ -40,6 +40,7 @@ export async function startTestServer(environment: Record<string, string> = {}) 
     return {
         ...(await startInstance()),
         database,
+        databaseUrl,
         issuer,
         logLines,
         startInstance,
