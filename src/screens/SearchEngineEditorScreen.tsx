@@ -13,6 +13,7 @@ import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { selectDefaultSearchEngine, selectSearchEngines } from '../store/searchEngines/searchEngineSelectors';
 import { deleteSearchEngine, saveSearchEngine } from '../store/searchEngines/searchEngineThunks';
 import type { ScreenProps } from '../types/routes';
+import { pickChangedFields } from '../utils/pickChangedFields';
 import { validateSearchEngine, type SearchEngineDraft } from '../utils/searchEngines';
 
 const EMPTY_DRAFT: SearchEngineDraft = { name: '', template: '' };
@@ -39,7 +40,9 @@ export function SearchEngineEditorScreen({ navigation, route }: ScreenProps<'Sea
 
     const saveEngine = async (): Promise<void> => {
         setWasSubmitted(true);
-        if (!errors.name && !errors.template && (await dispatch(saveSearchEngine({ name, template }, engineId)))) {
+        const storedDraft = selectSearchEngines(getState()).find(({ id }) => id === engineId) ?? initialDraft;
+        const draft = { ...storedDraft, ...pickChangedFields({ name, template }, initialDraft) };
+        if (!errors.name && !errors.template && (await dispatch(saveSearchEngine(draft, engineId)))) {
             closeEditor();
         }
     };

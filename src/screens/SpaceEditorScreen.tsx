@@ -17,6 +17,7 @@ import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { selectDisplayedSpaces, selectSpaceDraft } from '../store/spaces/spaceSelectors';
 import { createSpace, updateSpace } from '../store/spaces/spaceThunks';
 import type { ScreenProps } from '../types/routes';
+import { pickChangedFields } from '../utils/pickChangedFields';
 import { validateUnusedSpaceName } from '../utils/records/spaceNames';
 import { resolveIconValue, type SpaceDraft } from '../utils/records/spaces';
 
@@ -41,10 +42,11 @@ export function SpaceEditorScreen({ navigation, route }: ScreenProps<'SpaceEdito
 
     const saveSpace = async (): Promise<void> => {
         const finalFields = { name: draft.name.trim(), iconKind: draft.iconKind, iconValue };
+        const changedFields = pickChangedFields({ ...draft, ...finalFields }, initialDraft);
         if (nameError) {
             setWasSubmitted(true);
             nameInputRef.current?.focus();
-        } else if (spaceId && (await dispatch(updateSpace(spaceId, { ...edits, ...finalFields })))) {
+        } else if (spaceId && (await dispatch(updateSpace(spaceId, changedFields)))) {
             markSaved();
             navigation.goBack();
         } else if (!spaceId && (await dispatch(createSpace({ ...draft, ...finalFields })))) {

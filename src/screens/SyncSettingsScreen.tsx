@@ -3,6 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Lock from 'lucide-react-native/icons/lock';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { ActionButton } from '../components/ActionButton';
 import { ItemRow } from '../components/ItemRow';
@@ -12,24 +13,43 @@ import { ScrollBody } from '../components/ScrollBody';
 import { StatusBody } from '../components/StatusBody';
 import { SwitchRow } from '../components/SwitchRow';
 import { SyncStatusRow } from '../components/sync/SyncStatusRow';
+import { useDialogs } from '../context/DialogsContext';
 import { useServices } from '../context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useDateFormats } from '../hooks/useDateFormats';
 import { syncRequested } from '../store/syncStatus/syncSlice';
+import { deleteSyncData } from '../sync/deleteSyncData';
 import { disableSync, enableSync } from '../sync/syncAccount';
 
-/** The sync toggle, the status, and what sync does and does not send. */
+/** The sync toggle, the status, what sync does and does not send, and Delete Sync Data. */
 export function SyncSettingsScreen(): ReactNode {
     const dispatch = useAppDispatch();
     const { cloudAccount, syncClient } = useServices();
     const { isEnabled, isSyncing, lastSyncAt, errorKind } = useAppSelector(state => state.sync);
     const { formatDateTime } = useDateFormats();
     const [isTogglePending, setIsTogglePending] = useState(false);
+    const [isDeleting, setIsDeleting] = useState(false);
+    const dialogs = useDialogs();
 
     const handleToggle = async (shouldEnable: boolean): Promise<void> => {
         setIsTogglePending(true);
         await dispatch(shouldEnable ? enableSync() : disableSync());
         setIsTogglePending(false);
+    };
+
+    const handleDeletion = async (): Promise<void> => {
+        const isConfirmed = await dialogs.askConfirmation({
+            title: 'Delete your sync data?',
+            message:
+                'This erases your account and everything in it from the sync server, and turns sync off on all your devices. Each device keeps its Spaces and tabs.',
+            confirmLabel: 'Delete',
+            isDestructive: true,
+        });
+        if (isConfirmed) {
+            setIsDeleting(true);
+            await dispatch(deleteSyncData());
+            setIsDeleting(false);
+        }
     };
 
     if (!syncClient) {
@@ -52,7 +72,7 @@ export function SyncSettingsScreen(): ReactNode {
                         title="Sync Spaces and tabs"
                         icon={TabletSmartphone}
                         value={isEnabled}
-                        isDisabled={isTogglePending}
+                        isDisabled={isTogglePending || isDeleting}
                         onValueChange={handleToggle}
                     />
                 </RowGroup>
@@ -86,6 +106,15 @@ export function SyncSettingsScreen(): ReactNode {
                         title="Never sent"
                         icon={Lock}
                         description="Private tabs, history, passwords, site permissions, cookies and other website data."
+                    />
+                </RowGroup>
+                <RowGroup footnote="Erases your account from the sync server. Nothing on your devices is deleted.">
+                    <ItemRow
+                        title={isDeleting ? 'Deleting…' : 'Delete Sync Data'}
+                        icon={Trash}
+                        isDestructive
+                        isDisabled={isDeleting}
+                        onPress={handleDeletion}
                     />
                 </RowGroup>
             </ScrollBody>

@@ -5,14 +5,18 @@ import type { Database } from './database';
 import { decodeRows, encodeRecords, getRecordColumns } from './recordRows';
 import { buildValueList } from './valueList';
 
-/** For an upsert: the first edit of a synced row keeps that row as its base, and a deletion drops the base. */
+/**
+ * For an upsert. The first edit of a synced row keeps that row as its base, and the first edit of a row that is being
+ * pushed keeps it as `sentVersion`, which is the base if the push turns out to be stored. A deletion drops both.
+ */
 export function buildSyncBaseAssignment(tableName: RecordTableName): string {
     const keysAndValues = getRecordColumns(tableName).map(column => `'${column}', "${column}"`);
-    return `syncBase = case
+    const buildAssignment = (versionColumn: string, changeIdColumn: string): string => `${versionColumn} = case
         when excluded.deleted then null
-        when syncedChangeId = changeId and excluded.changeId != changeId then json_object(${keysAndValues.join(', ')})
-        else syncBase
+        when ${changeIdColumn} = changeId and excluded.changeId != changeId then json_object(${keysAndValues.join(', ')})
+        else ${versionColumn}
     end`;
+    return `${buildAssignment('syncBase', 'syncedChangeId')}, ${buildAssignment('sentVersion', 'sentChangeId')}`;
 }
 
 export async function readSyncBases<Name extends RecordTableName>(
@@ -39,7 +43,8 @@ export async function writeServerVersions(transaction: Database, versions: reado
     for (const [tableName, entries] of groupByKey(versions, entry => entry.tableName)) {
         const changeIdById = Object.fromEntries(entries.map(({ record }) => [record.id, record.changeId]));
         const { rows } = await sql<{ id: string; needsBase: number }>`
-            update ${sql.id(tableName)} set syncedChangeId = versions.value, syncBase = null
+            update ${sql.id(tableName)}
+            set syncedChangeId = versions.value, syncBase = null, sentChangeId = null, sentVersion = null
             from (select key, value from json_each(${JSON.stringify(changeIdById)})) as versions
             where id = versions.key
             returning id, changeId != syncedChangeId and not deleted as needsBase

@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import { RECORD_TABLE_NAMES } from '../constants/records';
 import type { RecordEntry, RecordTableName } from '../types/records';
+import { getRecordKey } from '../utils/sync/syncProtocol';
 import type { Database } from './database';
 import { readRecordsById } from './records';
 import { updateSyncState } from './syncState';
+import { buildValueList } from './valueList';
 
 export interface QueuedRecord extends RecordEntry {
     syncedChangeId: string | null;
@@ -29,10 +31,34 @@ export async function readQueuedRecords(transaction: Database): Promise<QueuedRe
     return queues.flat();
 }
 
+/** Notes which version of each queued record is about to be pushed. */
+export async function markQueueAsSent(transaction: Database): Promise<void> {
+    for (const tableName of RECORD_TABLE_NAMES) {
+        await sql`
+            update ${sql.id(tableName)} set sentChangeId = changeId, sentVersion = null
+            where syncedChangeId is not changeId and sentChangeId is not changeId
+        `.execute(transaction);
+    }
+    await updateSyncState(transaction, { pendingPushId: null });
+}
+
+/** Does for the records that a push stored what its response would have done, had it arrived. */
+export async function acknowledgeSentRecords(transaction: Database, recordKeys: readonly string[]): Promise<void> {
+    for (const tableName of recordKeys.length > 0 ? RECORD_TABLE_NAMES : []) {
+        const keyPrefix = getRecordKey({ type: tableName, id: '' });
+        const ids = recordKeys.filter(key => key.startsWith(keyPrefix)).map(key => key.slice(keyPrefix.length));
+        await sql`
+            update ${sql.id(tableName)}
+            set syncedChangeId = sentChangeId, syncBase = sentVersion, sentChangeId = null, sentVersion = null
+            where id in ${buildValueList(ids)} and sentChangeId is not null
+        `.execute(transaction);
+    }
+}
+
 /** Makes the next sync pull and push every record. */
 export async function resetSyncProgress(transaction: Database): Promise<void> {
     for (const tableName of RECORD_TABLE_NAMES) {
         await transaction.updateTable(tableName).set({ syncedChangeId: null, syncBase: null }).execute();
     }
-    await updateSyncState(transaction, { changeToken: null });
+    await updateSyncState(transaction, { changeToken: null, pendingPushId: null });
 }

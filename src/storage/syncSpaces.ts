@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Space } from '../types/records';
+import type { Space, Tab } from '../types/records';
 import type { WebEngine } from '../types/webEngine';
 import type { SpaceSnapshot } from '../utils/sync/syncSpaces';
 import type { Database } from './database';
@@ -43,11 +43,25 @@ export async function buildSpaceSnapshot(database: Database, space: Space): Prom
     };
 }
 
-export async function writeSpaceSnapshot(database: Database, snapshot: SpaceSnapshot): Promise<void> {
+export async function writeSpaceSnapshot(
+    database: Database,
+    snapshot: SpaceSnapshot,
+    unseenPages: readonly Tab[],
+): Promise<void> {
     await database
         .replaceInto('spaceSnapshots')
-        .values({ id: snapshot.space.id, records: JSON.stringify(snapshot) })
+        .values({ id: snapshot.space.id, records: JSON.stringify(snapshot), unseenPages: JSON.stringify(unseenPages) })
         .execute();
+}
+
+/** Reads the saved pages of an unconfirmed deletion that the deleting device had not seen. */
+export async function readUnseenPages(database: Database, spaceId: string): Promise<Tab[]> {
+    const row = await database
+        .selectFrom('spaceSnapshots')
+        .select('unseenPages')
+        .where('id', '=', spaceId)
+        .executeTakeFirst();
+    return row ? JSON.parse(row.unseenPages) : [];
 }
 
 /** Removes the stored snapshot and returns it, or null if the Space has no unconfirmed deletion. */
@@ -59,6 +73,11 @@ export async function takeSpaceSnapshot(transaction: Database, spaceId: string):
         .executeTakeFirst();
     await transaction.deleteFrom('spaceSnapshots').where('id', '=', spaceId).execute();
     return row ? JSON.parse(row.records) : null;
+}
+
+export function readQueuedSavedPages(database: Database, spaceId: string): Promise<Tab[]> {
+    const isSavedPage = sql`deleted = 0 and state = 'pinned' and spaceId = ${spaceId}`;
+    return readRecordsWhere(database, 'tabs', sql`${isSavedPage} and syncedChangeId is not changeId`);
 }
 
 /** Reads the records of deleted Spaces that the server may still hold as live. */

@@ -6,12 +6,12 @@ import type { Database } from '../storage/database';
 import { buildSpaceSnapshot, isSpaceUsed, readSpaceBySyncId } from '../storage/syncSpaces';
 import type { AppThunk } from '../store/core/types';
 import { enqueueLoginTask } from '../store/logins/loginQueue';
-import type { ChangeSet, Space } from '../types/records';
+import type { ChangeSet, RecordLists, Space } from '../types/records';
 import type { WebEngine } from '../types/webEngine';
 import { createFirstLaunchRecords } from '../utils/records/spaces';
 import { toSpaceTombstone } from '../utils/records/tombstones';
 import { encodeWireRecord } from '../utils/sync/syncCodec';
-import { renewSyncId } from '../utils/sync/syncSpaces';
+import { renewSyncId, type SpaceSnapshot } from '../utils/sync/syncSpaces';
 import { commitOrThrow } from './commitOrThrow';
 import type { SyncSession } from './syncSession';
 
@@ -28,8 +28,15 @@ export function claimFirstLaunchSpace(session: SyncSession): AppThunk<Promise<vo
     };
 }
 
+/** True if the two Spaces have synced before, as they have when sync is turned on again after Delete Sync Data. */
+function sharesTabs(snapshot: SpaceSnapshot, pages: readonly RecordLists[]): boolean {
+    const tabIds = new Set(snapshot.tabs.map(({ id }) => id));
+    return pages.some(({ tabs }) => tabs.some(({ id, spaceId }) => spaceId === FIRST_SPACE_ID && tabIds.has(id)));
+}
+
 async function buildReconciliation(
     accountSpace: Space,
+    pages: readonly RecordLists[],
     transaction: Database,
     webEngine: WebEngine,
 ): Promise<ChangeSet> {
@@ -38,6 +45,9 @@ async function buildReconciliation(
         return {};
     }
     const snapshot = await buildSpaceSnapshot(transaction, localSpace);
+    if (sharesTabs(snapshot, pages)) {
+        return {};
+    }
     const isKept = !localSpace.deleted && (await isSpaceUsed(transaction, webEngine, localSpace));
     if (!isKept && accountSpace.deleted) {
         // The deletion is left to the pull, which knows whether another Space remains.
@@ -52,15 +62,19 @@ async function buildReconciliation(
 }
 
 /**
- * Merges with `accountSpace` only if that is live and has the same name. Otherwise this device's Space is a different
- * one, so that its cookies never end up under another name, and is deleted if it was never used.
+ * Merges with the account's Space only if that has the same name or some of the same tabs. Otherwise this device's Space
+ * is a different one, so that its cookies never end up under another name, and is deleted if it was never used.
  */
-export function reconcileFirstLaunchSpace(accountSpace: Space): AppThunk<Promise<void>> {
+export function reconcileFirstLaunchSpace(pages: readonly RecordLists[]): AppThunk<Promise<void>> {
+    const accountSpace = pages.flatMap(({ spaces }) => spaces.filter(({ id }) => id === FIRST_SPACE_ID)).pop();
     // A login that is being saved must get its row before the Space is checked for use.
     return enqueueLoginTask(async (dispatch, _getState, { services: { webEngine } }) => {
+        if (!accountSpace) {
+            return;
+        }
         await dispatch(
             commitOrThrow('passive', (_state, _now, transaction) =>
-                buildReconciliation(accountSpace, transaction, webEngine),
+                buildReconciliation(accountSpace, pages, transaction, webEngine),
             ),
         );
     });

@@ -1,7 +1,8 @@
+import { v4 as createUuid } from 'uuid';
 import { RECORD_TABLE_NAMES } from '../constants/records';
 import type { Database } from '../storage/database';
 import { readRecordsById } from '../storage/records';
-import { readQueuedRecords } from '../storage/syncQueue';
+import { markQueueAsSent, readQueuedRecords } from '../storage/syncQueue';
 import { readAllSpaces } from '../storage/syncSpaces';
 import { readSyncState, updateSyncState } from '../storage/syncState';
 import type { AppThunk } from '../store/core/types';
@@ -25,10 +26,15 @@ interface PushOutcome extends RecordEntry {
     status: 'accepted' | 'superseded' | RejectionReason;
 }
 
-async function readOutgoingRecords(transaction: Database): Promise<OutgoingRecord[]> {
+async function prepareOutgoingRecords(transaction: Database): Promise<OutgoingRecord[]> {
+    const queuedRecords = await readQueuedRecords(transaction);
+    if (queuedRecords.length === 0) {
+        return [];
+    }
+    await markQueueAsSent(transaction);
     const { skippedRecordIds } = await readSyncState(transaction);
     const syncIdBySpaceId = new Map((await readAllSpaces(transaction)).map(({ id, syncId }) => [id, syncId]));
-    return (await readQueuedRecords(transaction)).map(({ syncedChangeId, ...entry }) => {
+    return queuedRecords.map(({ syncedChangeId, ...entry }) => {
         const wireRecord = encodeWireRecord(entry, syncIdBySpaceId);
         // A version that this release cannot read cannot be merged, so the server keeps the newer of the two.
         const baseChangeId = skippedRecordIds.includes(wireRecord.id) ? undefined : syncedChangeId;
@@ -45,7 +51,9 @@ function pushPage(session: SyncSession, entries: OutgoingRecord[]): AppThunk<Pro
     return async (dispatch, _getState, { database }) => {
         const syncState = await readSyncState(database);
         const records = entries.map(({ wireRecord }) => wireRecord);
-        const { results, changeToken } = await session.push({ changeToken: syncState.changeToken, records });
+        const pushId = createUuid();
+        await updateSyncState(database, { pendingPushId: pushId });
+        const { results, changeToken } = await session.push({ changeToken: syncState.changeToken, records, pushId });
         if (results.length !== records.length) {
             throw new SyncRequestError('refused', `resultCount=${results.length}; expected ${records.length}`);
         }
@@ -54,30 +62,59 @@ function pushPage(session: SyncSession, entries: OutgoingRecord[]): AppThunk<Pro
         const skippedRecordIds = JSON.stringify(syncState.skippedRecordIds.filter(id => !acceptedIds.has(id)));
         const supersedingRecords = results.flatMap(result => (result.status === 'superseded' ? result.record : []));
         await dispatch(
-            commitOrThrow('sync', async (state, _now, transaction) => {
-                await updateSyncState(transaction, { changeToken, skippedRecordIds });
-                const changes = await mergeRemoteRecords(state, transaction, [decodeWireRecords(supersedingRecords)]);
-                return { ...changes, serverVersions: [...changes.serverVersions, ...acceptedEntries] };
+            commitOrThrow('sync', async (state, now, transaction) => {
+                await updateSyncState(transaction, { changeToken, pendingPushId: null, skippedRecordIds });
+                const changes = await mergeRemoteRecords(state, now, transaction, [
+                    decodeWireRecords(supersedingRecords),
+                ]);
+                return { ...changes, serverVersions: [...(changes.serverVersions ?? []), ...acceptedEntries] };
             }),
         );
         return entries.map((entry, index) => toOutcome(entry, results[index]));
     };
 }
 
+function isNewRecord({ wireRecord }: OutgoingRecord): boolean {
+    return wireRecord.baseChangeId === null && !wireRecord.deleted;
+}
+
+/** Splits off all new records but one, which tests whether the account has room again after the deletions. */
+function splitAfterProbe(entries: readonly OutgoingRecord[]): OutgoingRecord[][] {
+    const newEntries = entries.filter(isNewRecord);
+    return [[...entries.filter(entry => !isNewRecord(entry)), ...newEntries.slice(0, 1)], newEntries.slice(1)];
+}
+
+/** Sends no further new record once the server has rejected one for the record limit. */
+function pushBatches(session: SyncSession, batches: OutgoingRecord[][]): AppThunk<Promise<PushOutcome[]>> {
+    return async dispatch => {
+        const outcomes: PushOutcome[] = [];
+        let isAtLimit = false;
+        for (const unsentEntries of batches) {
+            while (unsentEntries.length > 0) {
+                const candidates = unsentEntries.splice(0, MAX_PAGE_RECORD_COUNT);
+                const entries = isAtLimit ? candidates.filter(entry => !isNewRecord(entry)) : candidates;
+                const pageLength = takePage(entries.map(({ wireRecord }) => wireRecord)).length;
+                unsentEntries.unshift(...entries.splice(pageLength));
+                const pageOutcomes: PushOutcome[] = pageLength > 0 ? await dispatch(pushPage(session, entries)) : [];
+                isAtLimit ||= pageOutcomes.some(({ status }) => status === 'recordLimit');
+                outcomes.push(...pageOutcomes);
+            }
+        }
+        return outcomes;
+    };
+}
+
 function pushQueuedRecords(session: SyncSession): AppThunk<Promise<PushOutcome[]>> {
-    return async (dispatch, _getState, { database }) => {
-        const entries = await database.transaction().execute(readOutgoingRecords);
+    return async (dispatch, getState, { database }) => {
+        const entries = await database.transaction().execute(prepareOutgoingRecords);
         // An oversized record might fit in no page, so it is rejected here.
         const isOversized = ({ wireRecord }: OutgoingRecord): boolean => wireRecord.payload.length > MAX_PAYLOAD_LENGTH;
         const outcomes = entries
             .filter(isOversized)
             .map((entry): PushOutcome => ({ ...entry, status: 'invalidRecord' }));
-        const unsentEntries = entries.filter(entry => !isOversized(entry));
-        while (unsentEntries.length > 0) {
-            const page = takePage(unsentEntries.slice(0, MAX_PAGE_RECORD_COUNT).map(({ wireRecord }) => wireRecord));
-            outcomes.push(...(await dispatch(pushPage(session, unsentEntries.splice(0, page.length)))));
-        }
-        return outcomes;
+        const validEntries = entries.filter(entry => !isOversized(entry));
+        const batches = getState().sync.errorKind === 'recordLimit' ? splitAfterProbe(validEntries) : [validEntries];
+        return outcomes.concat(await dispatch(pushBatches(session, batches)));
     };
 }
 

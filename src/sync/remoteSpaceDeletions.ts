@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { readRecordsById } from '../storage/records';
 import { readUnconfirmedDeletions, removeSpaceDeletion, writeSpaceDeletion } from '../storage/spaceDeletions';
-import { readOrphanedRecords, takeSpaceSnapshot } from '../storage/syncSpaces';
+import { readOrphanedRecords, readUnseenPages, takeSpaceSnapshot } from '../storage/syncSpaces';
 import { finishSpaceDeletions } from '../store/app/spaceDeletion';
 import type { AppThunk } from '../store/core/types';
 import { loginSpaceData } from '../store/logins/loginSpaceData';
@@ -36,15 +36,16 @@ function confirmSpaceDeletion(spaceId: string): AppThunk<Promise<unknown>> {
     });
 }
 
-/** Wipes each Space that another device deleted, unless it has saved logins here; those are listed for the prompt. */
+/** Wipes each Space that another device deleted, except that one with logins or unseen pages is listed for the prompt. */
 export function processRemoteDeletions(): AppThunk<Promise<void>> {
     return async (dispatch, _getState, { database }) => {
         try {
             const unconfirmedDeletions: UnconfirmedSpaceDeletion[] = [];
             for (const { spaceId, name } of await readUnconfirmedDeletions(database)) {
                 const { loginCount = 0 } = await dispatch(loginSpaceData.countItems(spaceId));
-                if (loginCount > 0) {
-                    unconfirmedDeletions.push({ spaceId, name, loginCount });
+                const unseenPageCount = (await readUnseenPages(database, spaceId)).length;
+                if (loginCount + unseenPageCount > 0) {
+                    unconfirmedDeletions.push({ spaceId, name, loginCount, unseenPageCount });
                 } else {
                     await dispatch(confirmSpaceDeletion(spaceId));
                 }

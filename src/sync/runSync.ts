@@ -9,6 +9,7 @@ import { SyncRequestError } from '../utils/sync/syncRequestError';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
 import { deleteOrphanedRecords, processRemoteDeletions } from './remoteSpaceDeletions';
+import { handleEndedAccount } from './syncAccount';
 import { getSessionQueue, openSyncSession } from './syncSession';
 
 function exchangeChanges(): AppThunk<Promise<RejectionReason[]>> {
@@ -42,16 +43,18 @@ function findErrorKind(reasons: readonly RejectionReason[], skippedRecordIds: re
     return reasons.includes('recordLimit') ? 'recordLimit' : 'rejectedRecords';
 }
 
-function reportSyncFailure(error: unknown): AppThunk {
-    return (dispatch, getState) => {
+function reportSyncFailure(error: unknown): AppThunk<Promise<void>> {
+    return async (dispatch, getState) => {
         if (!selectIsSyncEnabled(getState())) {
             return;
         }
-        if (error instanceof SyncRequestError) {
-            dispatch(syncStateChanged({ errorKind: error.kind }));
-        } else {
+        if (!(error instanceof SyncRequestError)) {
             logError('Sync failed on this device', error);
             dispatch(syncStateChanged({ errorKind: 'storage' }));
+        } else if (error.kind === 'accountDeleted' || error.kind === 'credentialRevoked') {
+            await dispatch(handleEndedAccount(error.kind));
+        } else {
+            dispatch(syncStateChanged({ errorKind: error.kind }));
         }
     };
 }
@@ -75,7 +78,7 @@ export function runSync(): AppThunk<Promise<boolean>> {
                 );
                 return true;
             } catch (error) {
-                dispatch(reportSyncFailure(error));
+                await dispatch(reportSyncFailure(error));
                 return false;
             } finally {
                 await dispatch(processRemoteDeletions());

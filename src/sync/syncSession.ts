@@ -1,3 +1,4 @@
+import { readSyncState } from '../storage/syncState';
 import { definePerStoreValue } from '../store/core/perStoreValue';
 import type { AppThunk } from '../store/core/types';
 import { settingsChanged } from '../store/settings/settingsSlice';
@@ -20,13 +21,32 @@ export interface SyncSession {
 /** Serializes syncs and account changes, so that no response is applied under another account. */
 export const getSessionQueue = definePerStoreValue(createSerialQueue);
 
+/** Resolves null if there is no token, or if its key is gone, as on a device that was restored from a backup. */
+export function readIdToken(): AppThunk<Promise<string | null>> {
+    return async (_dispatch, _getState, { services: { secretStore, secretStoreMaintenance } }) => {
+        try {
+            return await secretStore.readSecret(ID_TOKEN_SECRET_REF);
+        } catch {
+            // `canWrite` is false while the keystore refuses to answer.
+            const keyStatus = await secretStoreMaintenance.readKeyStatus().catch(() => null);
+            if (keyStatus?.canWrite && keyStatus.unreadableSecretRefs.includes(ID_TOKEN_SECRET_REF)) {
+                return null;
+            }
+            throw new SyncRequestError('tokenUnreadable', `Failed to read secretRef=${ID_TOKEN_SECRET_REF}`);
+        }
+    };
+}
+
 /** Each request of the session throws once sync is off, and each response corrects the clock that stamps edits. */
 export function openSyncSession(): AppThunk<Promise<SyncSession>> {
-    return async (dispatch, getState, { services: { secretStore, syncClient } }) => {
-        // A backup restored to another device has no token, and an unreadable one is replaced in the same way.
-        const idToken = await secretStore.readSecret(ID_TOKEN_SECRET_REF).catch(() => null);
+    return async (dispatch, getState, { database, services: { cloudAccount, syncClient } }) => {
+        const idToken = await dispatch(readIdToken());
         if (!idToken || !syncClient) {
-            throw new SyncRequestError('unauthorized', 'The keystore has no readable ID token');
+            throw new SyncRequestError('unauthorized', 'The keystore has no ID token');
+        }
+        const { cloudUserId } = await readSyncState(database);
+        if (cloudUserId && (await cloudAccount.getCredentialState(cloudUserId)) === 'revoked') {
+            throw new SyncRequestError('credentialRevoked', 'The cloud account has credentialState=revoked');
         }
 
         async function sendRequest<Result extends { serverTime: number }>(

@@ -6,14 +6,13 @@ import { isPageBusy } from '../utils/livePages';
 
 /** Destroys the hidden page of a tab that another device navigated, so that opening the tab loads the new URL. */
 export function unloadStalePages({ dispatch, getState, onAction }: EffectContext): void {
-    onAction(changesCommitted, ({ changes, origin }) => {
+    onAction(changesCommitted, ({ origin }) => {
         if (origin !== 'sync') {
             return;
         }
         const pages = selectPages(getState());
         for (const page of pages) {
-            const isStale = changes.tabs?.some(tab => tab.id === page.tabId && tab.url !== page.url);
-            if (isStale && !selectIsPageVisible(getState(), page.id) && !isPageBusy(page, pages)) {
+            if (page.isSuperseded && !selectIsPageVisible(getState(), page.id) && !isPageBusy(page, pages)) {
                 dispatch(destroyPages([page.id]));
             }
         }

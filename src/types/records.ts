@@ -106,10 +106,19 @@ export interface RecordEntry {
     record: SyncedRecord;
 }
 
+/** Gives the live page and the selection of `sourceTabId` to `tabId`. */
+export interface PageTransfer {
+    spaceId: string;
+    sourceTabId: string;
+    tabId: string;
+}
+
 /** The complete new value of each record that one commit inserts, updates or deletes. */
 export interface ChangeSet extends Partial<RecordLists> {
     /** The versions that the sync server is now known to hold. A record stays queued unless it is that version. */
     serverVersions?: RecordEntry[];
+    /** For tabs that this commit removes, whose pages would otherwise be destroyed with them. */
+    pageTransfers?: PageTransfer[];
 }
 
 /**

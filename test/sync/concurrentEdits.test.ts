@@ -4,11 +4,14 @@ import { renameTab } from '../../src/store/browsing/editTabThunks';
 import { commitChanges } from '../../src/store/records/commitChanges';
 import { moveItems } from '../../src/store/sidebar/moveThunks';
 import { archiveItems, closeItems } from '../../src/store/sidebar/removalThunks';
-import { saveLink, saveTab } from '../../src/store/sidebar/savedPageThunks';
+import { pinTab, saveLink, saveTab } from '../../src/store/sidebar/savedPageThunks';
 import { selectSidebarRows } from '../../src/store/sidebar/sidebarSelectors';
+import { selectSpaceDraft } from '../../src/store/spaces/spaceSelectors';
+import { updateSpace } from '../../src/store/spaces/spaceThunks';
 import { selectSpaceContents } from '../../src/store/tabs/spaceContentsSelectors';
 import { groupTabs } from '../../src/utils/records/splitGroupRules';
 import { openLoadedTab } from '../fixtures/browsing';
+import { readOutline } from '../fixtures/sidebar';
 import { insertFolder, insertTab, readTab, startSyncedDevices, syncInOrder } from '../fixtures/syncDevices';
 import { installFakeClock } from '../support/fakeClock';
 
@@ -129,4 +132,46 @@ it('shows the fifth tab of a group as a plain tab', async () => {
     const groups = [...selectSpaceContents(phone.getState(), spaceId).membersByGroupId.values()];
     expect(groups.map(members => members.length)).toEqual([4]);
     expect(selectSidebarRows(phone.getState())).toHaveLength(expectedRowCount);
+});
+
+it('has one pin when both devices pin a tab offline', async () => {
+    const tabId = await insertTab(phone, { title: 'Mail' });
+    await syncBothWays();
+    await phone.dispatch(pinTab(tabId));
+    await tablet.dispatch(pinTab(tabId));
+
+    await syncBothWays();
+
+    expect([phone, tablet].map(device => readOutline(device))).toEqual([{ pinned: ['Mail'] }, { pinned: ['Mail'] }]);
+});
+
+it.each([
+    [
+        'theme',
+        { theme: { templateName: '', emblemColors: ['#111111', '#222222', '#333333'], sidebarColor: '#444444' } },
+    ],
+    ['blocking level', { blockingLevel: 'strict' }],
+])("keeps a Space's new name when another device changes its %s offline", async (_description, edits) => {
+    await phone.dispatch(updateSpace(spaceId, { name: 'Home' }));
+    jest.setSystemTime(Date.now() + 60_000);
+    await tablet.dispatch(updateSpace(spaceId, edits));
+
+    await syncBothWays();
+
+    expect(selectSpaceDraft(phone.getState(), spaceId)).toMatchObject({ name: 'Home', ...edits });
+    expect(selectSpaceDraft(tablet.getState(), spaceId)).toMatchObject({ name: 'Home', ...edits });
+});
+
+it("keeps a tab's new name when another device groups it offline", async () => {
+    const tabIds = [await insertTab(phone, { order: 0 }), await insertTab(phone, { order: 1 })];
+    await syncBothWays();
+    await phone.dispatch(renameTab(tabIds[0], 'Renamed'));
+    jest.setSystemTime(Date.now() + 60_000);
+    await commitGroup(tablet, tabIds);
+
+    await syncBothWays();
+
+    const expectedFields = { title: 'Renamed', splitGroupId: expect.any(String) };
+    expect(await readTab(phone, tabIds[0])).toMatchObject(expectedFields);
+    expect(await readTab(tablet, tabIds[0])).toMatchObject(expectedFields);
 });

@@ -1,5 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { FIRST_SPACE_ID } from '../../src/constants/recordIds';
+import { commitChanges } from '../../src/store/records/commitChanges';
+import { createTodayTab } from '../../src/utils/records/tabs';
 import { SyncRequestError } from '../../src/utils/sync/syncRequestError';
 import { FakeSyncClient } from '../fakes/fakeSyncClient';
 import { openLoadedTab } from '../fixtures/browsing';
@@ -199,6 +201,56 @@ it('keeps a record queued while the account is at its record limit', async () =>
     await syncInOrder(phone);
 
     expect(findServerRecord(server, tabId)).toBeDefined();
+});
+
+describe('with 1,200 new records at the record limit', () => {
+    async function startAtLimit() {
+        const { server, phone } = await startSyncedDevices();
+        const storedTabId = await insertTab(phone);
+        await syncInOrder(phone);
+        server.maxRecordCount = server.listRecords().length;
+        const tabs = Array.from({ length: 1200 }, (_, order) =>
+            createTodayTab(FIRST_SPACE_ID, SAVED_PAGE.savedUrl, order, Date.now()),
+        );
+        await phone.dispatch(commitChanges(() => ({ tabs })));
+
+        async function countRecordsSentBySync() {
+            server.requests.length = 0;
+            await syncInOrder(phone);
+            return server.requests.flatMap(request => ('records' in request ? request.records : [])).length;
+        }
+        return { server, phone, storedTabId, countRecordsSentBySync };
+    }
+
+    it('sends one page of them, and then one record per sync', async () => {
+        const { countRecordsSentBySync } = await startAtLimit();
+
+        expect([
+            await countRecordsSentBySync(),
+            await countRecordsSentBySync(),
+            await countRecordsSentBySync(),
+        ]).toEqual([500, 1, 1]);
+    });
+
+    it('still sends an edit of a stored record', async () => {
+        const { server, phone, storedTabId } = await startAtLimit();
+        await syncInOrder(phone);
+        await updateTab(phone, storedTabId, { title: 'Edited' });
+
+        await syncInOrder(phone);
+
+        expect(findServerRecord(server, storedTabId).payload).toContain('Edited');
+    });
+
+    it('sends all of them in the first sync after there is room', async () => {
+        const { server, phone, countRecordsSentBySync } = await startAtLimit();
+        await syncInOrder(phone);
+
+        server.maxRecordCount = Infinity;
+
+        expect(await countRecordsSentBySync()).toBe(1200);
+        expect(phone.getState().sync.errorKind).toBeNull();
+    });
 });
 
 it('uploads every record again after the server is restored', async () => {

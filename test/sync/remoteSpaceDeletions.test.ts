@@ -2,11 +2,14 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { FIRST_SPACE_ID } from '../../src/constants/recordIds';
 import { deleteSpace } from '../../src/store/app/spaceDeletion';
 import { addLogin } from '../../src/store/logins/manageThunks';
+import { deleteTab } from '../../src/store/sidebar/removalThunks';
+import { pinTab, saveLink } from '../../src/store/sidebar/savedPageThunks';
 import { selectSpaces } from '../../src/store/spaces/spaceSelectors';
 import { updateSpace } from '../../src/store/spaces/spaceThunks';
 import { eraseDeletedSpace, keepDeletedSpace } from '../../src/sync/remoteSpaceDeletions';
 import { addSpace, openLoadedTab } from '../fixtures/browsing';
 import { ADA, pauseKeystoreWrites, readCredentials } from '../fixtures/logins';
+import { readOutline } from '../fixtures/sidebar';
 import {
     findSpace,
     insertFolder,
@@ -132,6 +135,76 @@ describe('a deleted Space that has saved logins', () => {
         expect(tablet.getState().sync.unconfirmedDeletions).toEqual([]);
         expect(await readLocalData(tablet, findSpace(tablet, 'Office'))).toEqual(SIGNED_IN_DATA);
     });
+});
+
+const savePage = () =>
+    tablet.dispatch(saveLink('https://saved.example/', { spaceId: workSpace.id, folderId: null, title: 'Saved' }));
+
+describe.each([
+    ['the deletion', () => syncInOrder(phone, tablet, phone, tablet)],
+    ['the saved page', () => syncInOrder(tablet, phone, tablet)],
+])('a page saved offline in a Space that another device deletes, when %s syncs first', (_firstChange, syncDevices) => {
+    async function deleteWorkAndSync() {
+        jest.setSystemTime(Date.now() + 60_000);
+        await phone.dispatch(deleteSpace(workSpace.id));
+        await syncDevices();
+    }
+
+    it('makes its device ask, also after a restart', async () => {
+        await savePage();
+
+        await deleteWorkAndSync();
+
+        expect((await restartTestApp(tablet)).getState().sync.unconfirmedDeletions).toMatchObject([
+            { name: 'Work', loginCount: 0, unseenPageCount: 1 },
+        ]);
+    });
+
+    it('makes its device ask if it was a Today tab on both', async () => {
+        const tabId = await insertTab(tablet, { spaceId: workSpace.id });
+        await syncInOrder(tablet, phone);
+        await tablet.dispatch(pinTab(tabId));
+
+        await deleteWorkAndSync();
+
+        expect(tablet.getState().sync.unconfirmedDeletions).toMatchObject([{ unseenPageCount: 1 }]);
+    });
+
+    it('reaches the other device when the user keeps the Space', async () => {
+        await savePage();
+        await deleteWorkAndSync();
+
+        await tablet.dispatch(keepDeletedSpace(workSpace.id));
+        await syncInOrder(tablet, phone);
+
+        expect(readOutline(phone, findSpace(phone, 'Work').id)).toEqual({ pinned: ['Saved'] });
+    });
+
+    it('returns with the Space when an edit on a later day wins over the deletion', async () => {
+        const offlineDevice = await turnOnSync(await startDevice(server));
+        await savePage();
+        await deleteWorkAndSync();
+        jest.setSystemTime(Date.now() + millisecondsInDay);
+        await offlineDevice.dispatch(updateSpace(workSpace.id, { name: 'Office' }));
+
+        await syncInOrder(offlineDevice, tablet, phone);
+
+        expect(readOutline(phone, workSpace.id)).toEqual({ pinned: ['Saved'] });
+    });
+});
+
+it.each([
+    ['with the Space', async () => {}],
+    ['before the Space', (tabId: string) => phone.dispatch(deleteTab(workSpace.id, tabId))],
+])('does not ask about a saved page that the other device deleted %s', async (_description, editPage) => {
+    const tabId = await insertTab(tablet, { spaceId: workSpace.id, state: 'pinned', savedUrl: 'https://example.com/' });
+    await syncInOrder(tablet, phone);
+    await editPage(tabId);
+    jest.setSystemTime(Date.now() + 60_000);
+
+    await deleteWorkOnPhone();
+
+    expect(tablet.getState().sync.unconfirmedDeletions).toEqual([]);
 });
 
 it('keeps a login that is being saved when the deletion arrives', async () => {

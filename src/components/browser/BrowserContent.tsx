@@ -14,6 +14,7 @@ import { PageToolPanels } from '../pageTools/PageToolPanels';
 import { PaneView } from '../PaneView';
 import { PromptBars } from '../prompts/PromptBars';
 import { AddressSuggestions } from '../search/AddressSuggestions';
+import { NewerPageBar } from '../sync/NewerPageBar';
 import { BrowserControls } from './BrowserControls';
 import { CollapsibleBar } from './CollapsibleBar';
 import { PageLayer } from './PageLayer';
@@ -46,6 +47,7 @@ export function BrowserContent({ layout, editor, motion, showsNotices }: Browser
             <View style={[sideStyle, { paddingBottom: content.insets.bottom, backgroundColor: palette.chrome }]}>
                 {!editor.isEditing && (
                     <>
+                        {!isPeekOpen && <NewerPageBar />}
                         <PromptBars />
                         {!isPeekOpen && <PageToolPanels />}
                         <LoginBars />

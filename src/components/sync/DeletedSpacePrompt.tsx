@@ -11,21 +11,31 @@ interface DeletedSpacePromptProps {
     onPostpone: (spaceId: string) => void;
 }
 
-/** Asks what to do with the logins of a Space that another device deleted. Back postpones it to the next launch. */
+function describeUniqueItems({ loginCount, unseenPageCount }: UnconfirmedSpaceDeletion): string {
+    return [
+        unseenPageCount > 0 && formatCount(unseenPageCount, 'saved page'),
+        loginCount > 0 && formatCount(loginCount, 'saved password'),
+    ]
+        .filter(Boolean)
+        .join(' and ');
+}
+
+/** Asks what to do with a Space that another device deleted. Back postpones it to the next launch. */
 export function DeletedSpacePrompt({ deletion, onPostpone }: DeletedSpacePromptProps): ReactNode {
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
     const { spaceId, name, loginCount } = deletion;
+    const exportAction = {
+        label: 'Export Passwords',
+        onPress: () => navigation.navigate('Passwords', { spaceId, startsExport: true }),
+    };
     return (
         <AlertDialog
             key={spaceId}
             title={`The Space “${name}” was deleted on another device`}
-            message={`It has ${formatCount(loginCount, 'saved password')} on this device only. Keep it as a new Space, or erase it with its passwords, history and website data.`}
+            message={`It has ${describeUniqueItems(deletion)} that the other device didn't have. Keep it as a new Space, or erase it with its pages, passwords, history and website data.`}
             actions={[
-                {
-                    label: 'Export Passwords',
-                    onPress: () => navigation.navigate('Passwords', { spaceId, startsExport: true }),
-                },
+                ...(loginCount > 0 ? [exportAction] : []),
                 {
                     label: 'Erase from This Device',
                     variant: 'destructive',

@@ -8,5 +8,5 @@ export interface SyncTables {
         skippedRecordIds: string;
     };
     /** The records, as JSON, of each Space whose deletion is unconfirmed. `id` is the Space's id. */
-    spaceSnapshots: { id: string; records: string };
+    spaceSnapshots: { id: string; records: string; unseenPages: string };
 }

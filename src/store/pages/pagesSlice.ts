@@ -1,5 +1,7 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Page } from '../../types/pages';
+import type { PageTransfer } from '../../types/records';
+import { changesCommitted } from '../records/recordsReducer';
 import { pageTransferred } from '../selection/selectionSlice';
 
 interface PagesState {
@@ -21,6 +23,13 @@ function updatePage(state: PagesState, update: PageUpdate): void {
     const page = state.pagesById[update.id];
     if (page) {
         Object.assign(page, update);
+    }
+}
+
+function transferPage(state: PagesState, { sourceTabId, tabId }: PageTransfer): void {
+    const page = Object.values(state.pagesById).find(candidate => candidate?.tabId === sourceTabId);
+    if (page) {
+        page.tabId = tabId;
     }
 }
 
@@ -56,12 +65,11 @@ const pagesSlice = createSlice({
         },
     },
     extraReducers: builder =>
-        builder.addCase(pageTransferred, (state, { payload: { sourceTabId, tabId } }) => {
-            const page = Object.values(state.pagesById).find(candidate => candidate?.tabId === sourceTabId);
-            if (page) {
-                page.tabId = tabId;
-            }
-        }),
+        builder
+            .addCase(pageTransferred, (state, action) => transferPage(state, action.payload))
+            .addCase(changesCommitted, (state, { payload: { changes } }) =>
+                changes.pageTransfers?.forEach(transfer => transferPage(state, transfer)),
+            ),
 });
 
 export const { pageAdded, pageCreated, pageUpdated, pagesRemoved, pageReclaimed, loadProgressed, livePagesChanged } =

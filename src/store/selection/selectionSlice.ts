@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { EMPTY_SELECTION } from '../../constants/settings';
-import type { ChangeSet } from '../../types/records';
+import type { ChangeSet, PageTransfer } from '../../types/records';
 import type { Selection } from '../../types/settings';
 import { changesCommitted } from '../records/recordsReducer';
 
@@ -15,6 +15,12 @@ function setSpaceTab(state: Selection, { spaceId, tabId }: SpaceTab): void {
         delete state.tabIdBySpaceId[spaceId];
     } else {
         state.tabIdBySpaceId[spaceId] = tabId;
+    }
+}
+
+function transferSelection(state: Selection, transfer: PageTransfer): void {
+    if (state.tabIdBySpaceId[transfer.spaceId] === transfer.sourceTabId) {
+        setSpaceTab(state, transfer);
     }
 }
 
@@ -41,14 +47,13 @@ const selectionSlice = createSlice({
         /** Changes the tab that a Space remembers, without changing the Space on screen. */
         spaceTabSelected: (state, action: PayloadAction<SpaceTab>) => setSpaceTab(state, action.payload),
         /** Gives a tab's live page and selection to another in one step, so that neither tab gets a new page. */
-        pageTransferred(state, { payload }: PayloadAction<{ spaceId: string; sourceTabId: string; tabId: string }>) {
-            if (state.tabIdBySpaceId[payload.spaceId] === payload.sourceTabId) {
-                setSpaceTab(state, payload);
-            }
-        },
+        pageTransferred: (state, action: PayloadAction<PageTransfer>) => transferSelection(state, action.payload),
     },
     extraReducers: builder =>
-        builder.addCase(changesCommitted, (state, action) => removeDeletedSpaces(state, action.payload.changes)),
+        builder.addCase(changesCommitted, (state, { payload: { changes } }) => {
+            removeDeletedSpaces(state, changes);
+            changes.pageTransfers?.forEach(transfer => transferSelection(state, transfer));
+        }),
 });
 
 export const { selectionLoaded, spaceShown, tabShown, spaceTabSelected, pageTransferred } = selectionSlice.actions;

@@ -1,6 +1,7 @@
 import { createRateLimiter } from '../../utils/rateLimiter';
 import { isPrivateTab, isSavedTab } from '../../utils/records/tabs';
 import { getGroupTabs, resolveItems } from '../../utils/sidebar/spaceContents';
+import { loadNewerPageUnlessBusy } from '../browsing/newerPageThunks';
 import { showTab } from '../browsing/tabThunks';
 import { definePerStoreValue } from '../core/perStoreValue';
 import type { AppThunk } from '../core/types';
@@ -24,6 +25,7 @@ export function openRow(tabId: string): AppThunk {
         const tab = state.records.tabs.get(tabId);
         const groupTabs = tab?.state === 'today' && getGroupTabs(selectCurrentTabTree(state), tab);
         dispatch(showTab(groupTabs ? selectActiveMember(state, groupTabs).id : tabId));
+        dispatch(loadNewerPageUnlessBusy());
         dispatch(sidebarClosed());
     };
 }

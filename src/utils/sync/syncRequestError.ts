@@ -26,3 +26,8 @@ export class SyncRequestError extends Error {
         this.kind = kind;
     }
 }
+
+/** True if the server will never accept the request's ID token again. */
+export function isTokenRefusal(error: unknown): error is SyncRequestError {
+    return error instanceof SyncRequestError && (error.kind === 'unauthorized' || error.kind === 'accountDeleted');
+}

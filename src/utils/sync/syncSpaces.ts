@@ -1,6 +1,7 @@
 import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
 import { FIRST_SPACE_ID } from '../../constants/recordIds';
-import type { ChangeSet, RecordLists, Space } from '../../types/records';
+import type { ChangeSet, RecordLists, Space, Tab } from '../../types/records';
+import { indexById } from '../collections';
 import { stampChanges } from '../records/records';
 import { createPersonalSpace } from '../records/spaces';
 
@@ -44,6 +45,25 @@ export function reassignContentIds(snapshot: SpaceSnapshot, namespace: string): 
         })),
         splitGroups: snapshot.splitGroups.map(group => ({ ...group, id: deriveId(group.id) })),
     };
+}
+
+/**
+ * Finds the saved pages that the device which deleted their Space had not seen. It deleted those that it had seen
+ * in the same commit or before, and deletes any other when it pulls it.
+ */
+export function findUnseenPages(
+    spaceTombstone: Space,
+    localTabs: readonly Tab[],
+    queuedTabs: readonly Tab[],
+    mergedTabs: readonly Tab[],
+): Tab[] {
+    const [queuedById, mergedById] = [queuedTabs, mergedTabs].map(indexById);
+    return localTabs.filter(tab => {
+        const { deleted, spaceId, changeId, updatedAt } = mergedById.get(tab.id) ?? tab;
+        const isDeletedLater = changeId !== spaceTombstone.changeId && updatedAt >= spaceTombstone.updatedAt;
+        const isUnseen = deleted ? isDeletedLater || queuedById.has(tab.id) : spaceId === tab.spaceId;
+        return tab.state === 'pinned' && isUnseen;
+    });
 }
 
 /** Builds the Space that replaces the last one. Its id is the first undeleted one of a sequence common to all devices. */
