@@ -1,6 +1,7 @@
 import type { TransferByteCounts, TransferFailureReason } from '../types/downloads';
 import { sanitizeFileName } from './fileName';
 import { formatByteCount } from './formatByteCount';
+import { toReadableUrl } from './textSearch';
 import { stripCredentials } from './url/url';
 
 /** The engine does not tell the causes of `failed` apart. */
@@ -17,12 +18,8 @@ export function isDownloadableUrl(url: string): boolean {
 /** Names a download until its server does: the URL's last path segment, or else its host. */
 export function guessFileName(url: string): string {
     const [urlWithoutQuery] = /^https?:/i.test(url) ? stripCredentials(url).split(/[?#]/) : [''];
-    const name = urlWithoutQuery.split('/').filter(Boolean).at(-1) ?? '';
-    try {
-        return sanitizeFileName(decodeURIComponent(name));
-    } catch {
-        return sanitizeFileName(name);
-    }
+    const lastSegment = urlWithoutQuery.split('/').filter(Boolean).at(-1) ?? '';
+    return sanitizeFileName(toReadableUrl(lastSegment));
 }
 
 export function isHtmlMimeType(mimeType: string): boolean {
