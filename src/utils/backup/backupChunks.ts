@@ -9,8 +9,8 @@ import { createHeader, getChunkParameters, HEADER_BYTE_COUNT, type BackupKey } f
 const LENGTH_BYTE_COUNT = 4;
 const MAX_CHUNK_BYTE_COUNT = 8 * 2 ** 20;
 
-/** Each native read opens the file again, so one read covers several chunks. */
-const READ_AHEAD_BYTE_COUNT = 2 ** 20;
+/** Each native read opens the file again. A larger one would block JavaScript while all its chunks are parsed. */
+const READ_AHEAD_BYTE_COUNT = 256 * 1024;
 
 export interface ChunkPosition {
     index: number;

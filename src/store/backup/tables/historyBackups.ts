@@ -55,7 +55,7 @@ export const historySnapshotBackup: LocalTableBackup<v.InferOutput<typeof snapsh
             const entryId = entryIdByUrl.get(url);
             return entryId === undefined
                 ? []
-                : { ...visit, entryId, searchText: buildPageSearchText(visit.title, url) };
+                : { entryId, searchText: buildPageSearchText(visit.title, url), ...visit };
         });
         return snapshots.length - rows.length + (await insertNewRows(database, 'historySnapshots', rows));
     },

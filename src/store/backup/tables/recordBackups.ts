@@ -46,11 +46,12 @@ function defineRecordBackup<Stored extends SyncedRecord>(
         },
         buildRecords: (items, target) => ({
             [tableName]: items.map(item => ({
+                // V8 allocates a hidden class for each object whose literal starts with a spread and then adds a key.
+                spaceId: target.spaceId,
+                ...UNSTAMPED_FIELDS,
                 ...item,
                 ...restoreFields?.(item, target),
-                ...UNSTAMPED_FIELDS,
                 id: target.getNewId(item.id),
-                spaceId: target.spaceId,
             })),
         }),
     };
