@@ -16,6 +16,8 @@ export function insertHistoryEntries(
         ...entry,
         host: extractHost(entry.url),
         searchText: buildPageSearchText(entry.title, entry.url),
+        // With the spread first, V8 would allocate a hidden class for each row.
+        ...entry,
     }));
     return insertNewRows(database, 'historyEntries', rows);
 }

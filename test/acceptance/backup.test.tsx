@@ -2,6 +2,7 @@ import { cleanupAsync, screen } from '@testing-library/react-native';
 import { createBackupBytes, PASSPHRASE, readSavedBackup } from '../fixtures/backup/backupFiles';
 import { startFilledApp } from '../fixtures/backup/filledApp';
 import { readUserData } from '../fixtures/backup/userData';
+import { shareAccount, startSyncedDevices, syncInOrder, turnOnSync } from '../fixtures/syncDevices';
 import { captureWarnings } from '../support/expectedWarnings';
 import { lowerKeyDerivationCost } from '../support/fastKeyDerivation';
 import { enterText, pressControl, renderApp, runAndSettle } from '../support/renderApp';
@@ -52,6 +53,13 @@ async function chooseFileOnNewPhone(bytes: Uint8Array) {
     await tapControl('Restore from Backup');
     await tapControl('Choose Backup File');
     return newPhone;
+}
+
+async function chooseFileInSettings(app: TestApp, bytes: Uint8Array) {
+    app.services.files.setPickedFile('Atoll Backup.atollbackup', bytes);
+    await openSettings(app);
+    await tapControl('Restore');
+    await tapControl('Choose Backup File');
 }
 
 async function submitPassphrase(passphrase = PASSPHRASE) {
@@ -148,14 +156,22 @@ describe('Restore', () => {
     });
 
     it('says which Spaces are here already, and chooses none of them', async () => {
-        oldPhone.services.files.setPickedFile('Atoll Backup.atollbackup', await createBackupBytes(oldPhone));
-        await openSettings(oldPhone);
-        await tapControl('Restore');
-        await tapControl('Choose Backup File');
+        await chooseFileInSettings(oldPhone, await createBackupBytes(oldPhone));
 
         await submitPassphrase();
 
         expect(await screen.findAllByText(/Already here.*\s2 tabs, 2 saved pages/)).toHaveLength(2);
         expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
+    });
+
+    it('says that a Space which sync brought lacks the logins', async () => {
+        const { phone: newPhone } = await startSyncedDevices();
+        shareAccount(oldPhone, newPhone);
+        await syncInOrder(await turnOnSync(oldPhone), newPhone);
+        await chooseFileInSettings(newPhone, await createBackupBytes(oldPhone));
+
+        await submitPassphrase();
+
+        expect(await screen.findAllByText(/Already here, but with 2 fewer saved logins/)).toHaveLength(2);
     });
 });

@@ -17,21 +17,21 @@ interface PreviewStepProps {
     onRestore: (spaces: BackupSpace[]) => unknown;
 }
 
-function describeSpace({ name, counts, existingName }: BackupSpace): string {
+function describeSpace({ name, counts, localSpace }: BackupSpace): string {
     const contents = listContentPhrases(counts).join(', ') || 'Empty';
-    if (existingName === null) {
+    if (!localSpace) {
         return contents;
     }
-    const presence = existingName === name ? 'Already here' : `Already here as ${existingName}`;
-    return `${presence}. Restoring adds a copy.\n${contents}`;
+    const presence = localSpace.name === name ? 'Already here' : `Already here as ${localSpace.name}`;
+    const missingCount = (counts.loginCount ?? 0) - localSpace.loginCount;
+    const difference = missingCount > 0 ? `, but with ${formatCount(missingCount, 'fewer saved login')}` : '';
+    return `${presence}${difference}. Restoring adds a copy.\n${contents}`;
 }
 
 /** Lists a backup's Spaces with their counts. Those that are not here yet start out chosen. */
 export function PreviewStep({ backup, onRestore }: PreviewStepProps): ReactNode {
     const { formatDateTime } = useDateFormats();
-    const [selection, setSelection] = useState(
-        () => new Set(backup.spaces.filter(space => space.existingName === null)),
-    );
+    const [selection, setSelection] = useState(() => new Set(backup.spaces.filter(space => !space.localSpace)));
     const action = {
         label: selection.size > 0 ? `Restore ${formatCount(selection.size, 'Space')}` : 'Choose a Space to Restore',
         isDisabled: selection.size === 0,

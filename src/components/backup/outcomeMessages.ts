@@ -6,7 +6,7 @@ import { formatCount } from '../../utils/formatCount';
 import type { StatusMessageProps } from '../StatusMessage';
 
 export function describeBackup({ spaceCount, unreadableCount }: BackupSummary): StatusMessageProps {
-    const advice = `Keep the file somewhere other than this device. You need its passphrase to restore it.`;
+    const advice = 'Keep the file somewhere other than this device. You need its passphrase to restore it.';
     if (unreadableCount > 0) {
         const loss = `Atoll couldn't read ${formatCount(unreadableCount, 'item')} on this device, such as a password or a note. Everything else is in the backup.`;
         return { icon: TriangleAlert, title: 'Backed up, but not everything', message: `${loss} ${advice}` };

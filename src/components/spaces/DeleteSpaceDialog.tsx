@@ -41,7 +41,7 @@ export function DeleteSpaceDialog({
             ]}>
             {counts.loginCount > 0 && (
                 <>
-                    <AppText tone="danger">Passwords never sync, so this is the only copy of these logins.</AppText>
+                    <AppText tone="danger">Passwords never sync. Without a backup, this is their only copy.</AppText>
                     <ActionButton label="Export Passwords" icon={FileUp} variant="secondary" onPress={onExportLogins} />
                 </>
             )}

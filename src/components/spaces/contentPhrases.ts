@@ -12,7 +12,9 @@ const CONTENT_NOUNS: [keyof SpaceContentCounts, string][] = [
     ['linkRuleCount', 'link rule'],
 ];
 
-/** Returns a phrase such as "3 tabs" for each count above zero. */
+/** Returns a phrase such as "3 tabs" for each count above zero. No line can break between a number and its noun. */
 export function listContentPhrases(counts: Partial<SpaceContentCounts>): string[] {
-    return CONTENT_NOUNS.flatMap(([key, noun]) => (counts[key] ? formatCount(counts[key], noun) : []));
+    return CONTENT_NOUNS.flatMap(([key, noun]) =>
+        counts[key] ? formatCount(counts[key], noun).replace(' ', '\u00a0') : [],
+    );
 }

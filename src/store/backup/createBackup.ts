@@ -11,6 +11,7 @@ import { RefusalError } from '../../utils/refusalError';
 import { saveBinaryFile } from '../browsing/saveTextFile';
 import type { AppThunk } from '../core/types';
 import { enqueueLoginTask } from '../logins/loginQueue';
+import { authenticateUser } from '../logins/passwordLock';
 import type { SpaceContentCounts } from '../spaces/spaceDataOwner';
 import { selectSpaces } from '../spaces/spaceSelectors';
 import { requireSpace } from '../spaces/spaceThunks';
@@ -35,8 +36,8 @@ interface SpaceWriter {
 
 /** Resolves false if the user cancels. A device without a passcode can back up everything but passwords. */
 function authenticateBackup(hasLogins: boolean): AppThunk<Promise<boolean>> {
-    return async (_dispatch, _getState, { services }) => {
-        const result = await services.deviceAuthenticator.authenticateUser('Back up your Spaces and their passwords');
+    return async dispatch => {
+        const result = await dispatch(authenticateUser('Back up your Spaces and their passwords'));
         if (result === 'failed') {
             throw new RefusalError("Atoll couldn't confirm that it's you. Try again.");
         }

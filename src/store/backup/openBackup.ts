@@ -1,3 +1,4 @@
+import { countLogins } from '../../storage/logins';
 import type { TransferOptions } from '../../types/progress';
 import type { PickedFile } from '../../types/sharing';
 import {
@@ -14,16 +15,22 @@ import { parseJsonAs } from '../../utils/json';
 import type { AppThunk } from '../core/types';
 import type { SpaceContentCounts } from '../spaces/spaceDataOwner';
 import { selectDisplayedSpaces } from '../spaces/spaceSelectors';
-import { runWithSheetsHeld } from '../ui/runWithSheetsHeld';
+import { pickFile } from '../ui/pickFile';
 import { parseItemChunk, type ItemChunk } from './itemChunks';
 import { manifestSchema, type Manifest, type ManifestSpace } from './manifest';
 import { readSpaceIdentities } from './spaceIdentities';
 import { SPACE_TABLE_BACKUPS } from './tableBackups';
 
+interface LocalSpace {
+    name: string;
+    loginCount: number;
+    identities: string[];
+}
+
 export interface BackupSpace extends ManifestSpace {
     counts: Partial<SpaceContentCounts>;
-    /** The name that the Space has on this device, or null if it is not here. */
-    existingName: string | null;
+    /** The same Space on this device, or null if it is not here. One that sync brought has no logins. */
+    localSpace: LocalSpace | null;
     chunks: { tableName: string; position: ChunkPosition }[];
 }
 
@@ -38,7 +45,7 @@ export interface OpenedBackup extends Manifest {
 /** Lets the user pick a file, and checks its header. Resolves null if the user cancels. The caller closes the file. */
 export function pickBackupFile(): AppThunk<Promise<PickedFile | null>> {
     return async (dispatch, _getState, { services }) => {
-        const file = await dispatch(runWithSheetsHeld(() => services.files.pickFile()));
+        const file = await dispatch(pickFile());
         if (!file) {
             return null;
         }
@@ -53,18 +60,21 @@ export function pickBackupFile(): AppThunk<Promise<PickedFile | null>> {
 }
 
 function listBackupSpaces(manifest: Manifest): AppThunk<Promise<BackupSpace[]>> {
-    return async (dispatch, getState) => {
+    return async (dispatch, getState, { database }) => {
         const localSpaces = await Promise.all(
             selectDisplayedSpaces(getState()).map(async space => ({
                 name: space.name,
+                loginCount: await countLogins(database, space.id),
                 identities: await dispatch(readSpaceIdentities(space)),
             })),
         );
+        // Of a Space and its restored copy, the one with more logins is the closer match.
+        localSpaces.sort((first, second) => second.loginCount - first.loginCount);
         return manifest.spaces.map(space => {
             const localSpace = localSpaces.find(({ identities }) =>
                 identities.some(id => space.identities.includes(id)),
             );
-            return { ...space, counts: {}, chunks: [], existingName: localSpace?.name ?? null };
+            return { ...space, counts: {}, chunks: [], localSpace: localSpace ?? null };
         });
     };
 }

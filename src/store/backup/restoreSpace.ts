@@ -3,16 +3,18 @@
 // and no sync can reach the Space, and the cleanup of deleted Spaces removes whatever was written.
 import { v4 as createUuid } from 'uuid';
 import { updateBackupLog } from '../../storage/backupLog';
+import type { Database } from '../../storage/database';
 import { readSpaceChoices } from '../../storage/permissions';
 import { writeChanges } from '../../storage/records';
 import { removeSpaceDeletion } from '../../storage/spaceDeletions';
-import type { Space, Tab } from '../../types/records';
+import type { Space, SyncedRecord, Tab } from '../../types/records';
 import { throwIfAborted } from '../../utils/cancellation';
+import { splitIntoChunks } from '../../utils/collections';
 import { stampChanges } from '../../utils/records/records';
 import type { AppThunk } from '../core/types';
 import { enqueueLoginWrite } from '../logins/loginQueue';
 import { choicesChanged } from '../permissions/permissionsReducer';
-import { attemptCommit, type ChangeRule } from '../records/commitChanges';
+import { commitBatches, type BatchRule } from '../records/commitBatches';
 import { settingsChanged } from '../settings/settingsSlice';
 import { parseItemChunk } from './itemChunks';
 import type { BackupSpace, OpenedBackup } from './openBackup';
@@ -22,6 +24,9 @@ import { getStagedSpaceIds } from './stagedSpaces';
 import { SPACE_TABLE_BACKUPS } from './tableBackups';
 import type { RestoreTarget, SpaceRecords } from './tables/tableBackup';
 import { findUnusedFirstSpace } from './unusedFirstSpace';
+
+/** Redux copies a table's map for each batch, so a smaller batch costs time and a larger one blocks for longer. */
+const RECORDS_PER_BATCH = 2000;
 
 export interface SpaceRestoreOptions {
     signal: AbortSignal | undefined;
@@ -80,7 +85,13 @@ function stageLocalRows(job: RestoreJob): AppThunk<Promise<number>> {
     });
 }
 
-/** Resolves the records that the app holds in memory. Archived tabs go to `onArchivedTabs` a batch at a time. */
+/** Sync sends an auto-archived tab as a Today tab. With a current stamp, other devices would list it as just used. */
+function writeArchivedTabs(transaction: Database, tabs: readonly Tab[]): Promise<void> {
+    const backdatedTabs = tabs.map(tab => ({ ...tab, updatedAt: Math.min(tab.lastVisitedAt, Date.now()) }));
+    return writeChanges(transaction, stampChanges({ tabs: backdatedTabs }, 0));
+}
+
+/** Resolves the records that the app holds in memory. Archived tabs go to `onArchivedTabs` a chunk at a time. */
 async function readRecords(job: RestoreJob, onArchivedTabs: (tabs: Tab[]) => Promise<void>): Promise<SpaceRecords> {
     const records: SpaceRecords = { tabs: [], folders: [], splitGroups: [] };
     for (const [tableName, tableBackup] of SPACE_TABLE_BACKUPS) {
@@ -105,25 +116,23 @@ function restoreSettings(job: RestoreJob): AppThunk {
 }
 
 function commitSpace(job: RestoreJob): AppThunk<Promise<void>> {
-    return async dispatch => {
-        const buildChanges: ChangeRule = async (state, now, transaction) => {
-            const serverTime = Math.round(now + state.settings.serverClockOffsetMs);
-            const records = await readRecords(job, tabs =>
-                writeChanges(transaction, stampChanges({ tabs }, serverTime)),
-            );
-            await removeSpaceDeletion(transaction, job.spaceId);
+    return dispatch => {
+        const writeSpace: BatchRule<void> = async (state, writeBatch, transaction) => {
             const identity = { id: job.spaceId, dataStoreId: job.dataStoreId };
             const replacedSpace = await dispatch(findUnusedFirstSpace(transaction));
+            await writeBatch(buildRestoredSpace(state.records, job.backup, job.source, identity, replacedSpace));
+            const records = await readRecords(job, tabs => writeArchivedTabs(transaction, tabs));
+            for (const tableName of ['folders', 'splitGroups', 'tabs'] as const) {
+                for (const batch of splitIntoChunks<SyncedRecord>(records[tableName], RECORDS_PER_BATCH)) {
+                    throwIfAborted(job.signal);
+                    await writeBatch({ [tableName]: batch });
+                }
+            }
+            await removeSpaceDeletion(transaction, job.spaceId);
             // Before the Space appears, so that its tabs are not archived under the default limit.
             dispatch(restoreSettings(job));
-            return {
-                ...records,
-                ...buildRestoredSpace(state.records, job.backup, job.source, identity, replacedSpace),
-            };
         };
-        if (!(await dispatch(attemptCommit(buildChanges)))) {
-            throw new Error(`Failed to commit the restored spaceId=${job.spaceId}`);
-        }
+        return dispatch(commitBatches(writeSpace));
     };
 }
 
@@ -139,7 +148,11 @@ export function restoreSpace(
         const stagedSpaceIds = dispatch(getStagedSpaceIds());
         stagedSpaceIds.add(spaceId);
         try {
-            const logEntry = { backedUpAt: backup.createdAt, sourceIdentities: source.identities };
+            // A time in the future would hide every later password change from Settings.
+            const logEntry = {
+                backedUpAt: Math.min(backup.createdAt, Date.now()),
+                sourceIdentities: source.identities,
+            };
             await updateBackupLog(services.keyValueStore, [spaceId], logEntry);
             const conflictCount = await dispatch(stageLocalRows(job));
             await dispatch(commitSpace(job));

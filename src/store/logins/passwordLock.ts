@@ -1,3 +1,4 @@
+import type { AuthenticationResult } from '../../types/device';
 import { logError } from '../../utils/log';
 import { RefusalError } from '../../utils/refusalError';
 import type { EffectContext } from '../core/effectContext';
@@ -19,14 +20,20 @@ export function requireUnlocked(state: RootState, spaceId: string): void {
     }
 }
 
+/** Shows the system's prompt. It never rejects. */
+export function authenticateUser(reason: string): AppThunk<Promise<AuthenticationResult>> {
+    return (_dispatch, _getState, { services }) =>
+        services.deviceAuthenticator.authenticateUser(reason).catch(error => {
+            logError('Device authentication failed', error);
+            return 'failed';
+        });
+}
+
 export function unlockPasswords(spaceId: string): AppThunk<Promise<void>> {
-    return async (dispatch, getState, { services }) => {
+    return async (dispatch, getState) => {
         dispatch(lockChanged({ spaceId, status: 'authenticating' }));
         const reason = `Unlock the passwords in ${selectLoginSpaceName(getState(), spaceId)}`;
-        const status = await services.deviceAuthenticator.authenticateUser(reason).catch(error => {
-            logError('Device authentication failed', error);
-            return 'failed' as const;
-        });
+        const status = await dispatch(authenticateUser(reason));
         // The screen may have closed while the prompt was showing.
         if (selectLockStatus(getState(), spaceId) === 'authenticating') {
             dispatch(lockChanged({ spaceId, status }));

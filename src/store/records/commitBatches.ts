@@ -1,3 +1,4 @@
+import type { Database } from '../../storage/database';
 import { writeChanges } from '../../storage/records';
 import type { ChangeSet } from '../../types/records';
 import { stampChanges } from '../../utils/records/records';
@@ -7,7 +8,11 @@ import { getCommitQueue, getServerTime } from './commitChanges';
 import { changesCommitted } from './recordsReducer';
 
 /** Passes new records to `writeBatch`. A record may refer only to stored ones and to those passed before it. */
-export type BatchRule<Result> = (state: RootState, writeBatch: (batch: ChangeSet) => Promise<void>) => Promise<Result>;
+export type BatchRule<Result> = (
+    state: RootState,
+    writeBatch: (batch: ChangeSet) => Promise<void>,
+    transaction: Database,
+) => Promise<Result>;
 
 /**
  * A user commit that adds more records than one time slice can stamp or reduce. It is one transaction, after which
@@ -19,13 +24,14 @@ export function commitBatches<Result>(rule: BatchRule<Result>): AppThunk<Promise
         return enqueueTask(async () => {
             const stampedBatches: ChangeSet[] = [];
             const serverTime = getServerTime(getState(), Date.now());
-            const result = await database.transaction().execute(transaction =>
-                rule(getState(), batch => {
+            const result = await database.transaction().execute(transaction => {
+                function writeBatch(batch: ChangeSet): Promise<void> {
                     const changes = stampChanges(batch, serverTime);
                     stampedBatches.push(changes);
                     return writeChanges(transaction, changes);
-                }),
-            );
+                }
+                return rule(getState(), writeBatch, transaction);
+            });
             const yieldIfDue = createYielder();
             for (const changes of stampedBatches) {
                 await yieldIfDue();

@@ -1,14 +1,25 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { millisecondsInWeek } from 'date-fns/constants';
 import { FIRST_SPACE_ID } from '../../../src/constants/recordIds';
 import { readLinkRules, writeLinkRule } from '../../../src/storage/linkRules';
 import { writeSiteChoices } from '../../../src/storage/permissions';
 import { MAX_BATCH_ROW_COUNT } from '../../../src/storage/tableBatches';
 import { restoreBackup } from '../../../src/store/app/restoreBackup';
-import { finishSpaceDeletions } from '../../../src/store/app/spaceDeletion';
+import { deleteSpace, finishSpaceDeletions } from '../../../src/store/app/spaceDeletion';
+import { readBackupStatus } from '../../../src/store/backup/backupStatus';
+import { countSpaceContents } from '../../../src/store/backup/spaceDataOwners';
 import { settingsChanged } from '../../../src/store/settings/settingsSlice';
 import { selectCurrentSpace } from '../../../src/store/spaces/spaceSelectors';
-import { createBackupBytes, openBackupBytes, restoreBackupBytes } from '../../fixtures/backup/backupFiles';
+import type { ChunkReader } from '../../../src/utils/backup/backupChunks';
+import { BackupFileError } from '../../../src/utils/backup/backupErrors';
+import { FakeSyncClient } from '../../fakes/fakeSyncClient';
+import {
+    createBackupBytes,
+    openBackupBytes,
+    restoreBackupBytes,
+    rewriteBackup,
+} from '../../fixtures/backup/backupFiles';
 import { startFilledApp } from '../../fixtures/backup/filledApp';
 import { readUserData } from '../../fixtures/backup/userData';
 import version1Data from '../../fixtures/backup/version1.json';
@@ -17,6 +28,7 @@ import {
     findSpace,
     insertTab,
     listSpaceNames,
+    shareAccount,
     startDevice,
     startSyncedDevices,
     syncInOrder,
@@ -75,7 +87,31 @@ describe('a new backup', () => {
         expect(choices.get('https://work.example')).toEqual({ camera: 'allow', popups: 'deny' });
     });
 
+    it('records no last backup in the future', async () => {
+        await restoreBackupBytes(target, await rewriteBackup(source, bytes, '"createdAt":1', '"createdAt":2'));
+
+        const { lastBackupAt } = await target.dispatch(readBackupStatus());
+
+        expect(lastBackupAt).toBeLessThanOrEqual(Date.now());
+    });
+
     describe('on a device in use', () => {
+        it('writes no item into the Space that the item names', async () => {
+            await insertTab(target);
+            const counts = await target.dispatch(countSpaceContents(FIRST_SPACE_ID));
+            const content = await rewriteBackup(
+                source,
+                bytes,
+                '"items":[{',
+                `"items":[{"spaceId":"${FIRST_SPACE_ID}",`,
+            );
+
+            const { spaceIds } = await restoreBackupBytes(target, content);
+
+            expect(spaceIds).toHaveLength(2);
+            expect(await target.dispatch(countSpaceContents(FIRST_SPACE_ID))).toEqual(counts);
+        });
+
         it('keeps a first Space that has been used', async () => {
             await openLoadedTab(target, 'https://mine.example/');
 
@@ -138,6 +174,57 @@ describe('a new backup', () => {
             expect(tabs.map(({ spaceId }) => spaceId).sort()).toEqual(['Personal', 'Personal (2)']);
         });
 
+        it("adds no auto-archived tab to another device's Today list", async () => {
+            const { phone, tablet } = await startSyncedDevices();
+            const lastVisitedAt = Date.now() - millisecondsInWeek;
+            await insertTab(target, { state: 'archived', archivedAt: Date.now(), isAutoArchived: true, lastVisitedAt });
+
+            await restoreBackupBytes(phone, await createBackupBytes(target));
+            await syncInOrder(phone, tablet);
+
+            expect((await readUserData(tablet)).tables.tabs).toMatchObject([{ state: 'archived' }]);
+        });
+
+        it('keeps a restored Space whose original the account has deleted', async () => {
+            const { server, tablet } = await startSyncedDevices();
+            shareAccount(source, tablet);
+            await turnOnSync(source);
+            const workBytes = await createBackupBytes(source, [workId]);
+            await source.dispatch(deleteSpace(workId));
+            await syncInOrder(source);
+            const newPhone = await startDevice(server);
+
+            await restoreBackupBytes(newPhone, workBytes);
+            await turnOnSync(newPhone);
+
+            expect(listSpaceNames(newPhone)).toEqual(['Personal', 'Work']);
+        });
+
+        it('leaves the original on the server unchanged when sync is turned on afterwards', async () => {
+            const { server, tablet } = await startSyncedDevices();
+            shareAccount(source, tablet);
+            await turnOnSync(source);
+            const counts = await source.dispatch(countSpaceContents(workId));
+            const newPhone = await startDevice(server);
+            await restoreBackupBytes(newPhone, await createBackupBytes(source, [workId]));
+
+            await syncInOrder(await turnOnSync(newPhone), source);
+
+            expect(listSpaceNames(source)).toEqual(['Personal', 'Work', 'Work']);
+            expect(await source.dispatch(countSpaceContents(workId))).toEqual(counts);
+        });
+
+        it("keeps the old phone's first Space when the new phone starts the account", async () => {
+            const newPhone = await startDevice(new FakeSyncClient());
+            await restoreBackupBytes(newPhone, bytes);
+            await turnOnSync(newPhone);
+            shareAccount(source, newPhone);
+
+            await turnOnSync(source);
+
+            expect(source.getState().records.spaces.has(FIRST_SPACE_ID)).toBe(true);
+        });
+
         it('keeps an empty first Space that other devices share', async () => {
             const { phone } = await startSyncedDevices();
 
@@ -192,6 +279,17 @@ describe('a new backup', () => {
 
             expect(await readUserData(target)).toEqual(initialData);
             expect(target.disk.secrets.size).toBe(0);
+        });
+
+        it('names the cause when the file changes after its preview', async () => {
+            const backup = await openBackupBytes(target, bytes);
+            const { position: tabsPosition } = backup.spaces[0].chunks.find(({ tableName }) => tableName === 'tabs');
+            const readChunk: ChunkReader = position =>
+                position === tabsPosition ? Promise.reject(new BackupFileError('altered')) : backup.readChunk(position);
+
+            const summary = await target.dispatch(restoreBackup({ ...backup, readChunk }, backup.spaces));
+
+            expect(summary).toMatchObject({ spaceIds: [], stopMessage: expect.stringContaining('altered') });
         });
 
         it('keeps the finished Space when cancelled in the second', async () => {

@@ -7,8 +7,9 @@ import { startFilledApp } from '../../fixtures/backup/filledApp';
 import { openLoadedTab } from '../../fixtures/browsing';
 import { BOB } from '../../fixtures/logins';
 import { insertTab } from '../../fixtures/syncDevices';
+import { captureWarnings } from '../../support/expectedWarnings';
 import { lowerKeyDerivationCost } from '../../support/fastKeyDerivation';
-import { startTestApp, type TestApp } from '../../support/testApp';
+import { moveToBackground, startTestApp, type TestApp } from '../../support/testApp';
 
 let app: TestApp;
 let workId: string;
@@ -76,11 +77,39 @@ describe('device authentication', () => {
         expect(app.services.files.savedDiskPaths).toEqual([]);
     });
 
+    it('names the cause when the prompt rejects', async () => {
+        captureWarnings();
+        app.services.deviceAuthenticator.authenticateUser = () => Promise.reject(new Error('No current activity'));
+
+        await expect(backUpAllSpaces()).rejects.toThrow("couldn't confirm that it's you");
+    });
+
     it('needs no passcode for Spaces without logins', async () => {
         app = await startTestApp();
         app.services.deviceAuthenticator.authenticateUser = async () => 'passcodeNotSet';
 
         await expect(backUpAllSpaces()).resolves.toMatchObject({ spaceCount: 1 });
+    });
+});
+
+describe('the save sheet', () => {
+    it('saves the file although the sheet sends the app to the background', async () => {
+        const { saveFile } = app.services.files;
+        app.services.files.saveFile = filePath => moveToBackground(app).then(() => saveFile(filePath));
+
+        expect(await readPlaintext()).toContain('generated for work.example');
+    });
+
+    it.each([
+        ['saves', async () => true],
+        ['is dismissed', async () => false],
+        ['fails', () => Promise.reject(new Error('No space left on device'))],
+    ])('leaves no temporary file when it %s', async (_outcome, saveFile) => {
+        app.services.files.saveFile = saveFile;
+
+        await Promise.allSettled([backUpAllSpaces()]);
+
+        expect(app.services.files.temporaryFiles.size).toBe(0);
     });
 });
 

@@ -1,3 +1,4 @@
+import { MAX_URL_LENGTH } from '../../../src/constants/pageLimits';
 import { FIRST_SPACE_ID } from '../../../src/constants/recordIds';
 import { updateSpace } from '../../../src/store/spaces/spaceThunks';
 import { HEADER_BYTE_COUNT } from '../../../src/utils/backup/backupHeader';
@@ -48,7 +49,7 @@ function splitFile() {
 }
 
 async function listExistingNames(device: TestApp, content = bytes) {
-    return (await openBackupBytes(device, content)).spaces.map(({ existingName }) => existingName);
+    return (await openBackupBytes(device, content)).spaces.map(({ localSpace }) => localSpace?.name ?? null);
 }
 
 it('counts what each Space holds', async () => {
@@ -130,6 +131,7 @@ describe('refusals', () => {
 describe('invalid content', () => {
     it.each([
         ['a tab that is not a web page', '"url":"https://home.example/0"', '"url":"file:///notes.txt"'],
+        ['a tab with an overlong address', 'https://home.example/0', `https://a.example/${'a'.repeat(MAX_URL_LENGTH)}`],
         ['a saved address that is not a web page', 'https://home.example/filed', 'data:text/html,a'],
         ['an origin with a path', 'https://bank.home.example', 'https://bank.home.example/path'],
         ['a remote favicon', '"home.example","dataUri":"', '"home.example","dataUri":"https://icons.example/'],

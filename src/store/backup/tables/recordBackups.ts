@@ -61,6 +61,7 @@ function defineRecordBackup<Stored extends SyncedRecord>(
 const tabSchema = v.object({
     id: recordIdSchema,
     ...v.omit(PAYLOAD_SCHEMAS.tabs, ['spaceId']).entries,
+    url: urlSchema,
     savedUrl: v.nullable(urlSchema),
     zoom: v.nullable(createIntegerSchema(MIN_ZOOM_PERCENT, MAX_ZOOM_PERCENT)),
     lastVisitedAt: timeSchema,

@@ -5,7 +5,7 @@ import { insertNewRows, readRowBatches, type TableName, type TableQuery } from '
 import type { SecretStore } from '../../../types/persistence';
 import type { RecordLists } from '../../../types/records';
 import { createIntegerSchema } from '../../../utils/integerSchema';
-import { isHttpUrl } from '../../../utils/url/url';
+import { isStorableUrl } from '../../../utils/url/url';
 import type { SpaceContentCounts } from '../../spaces/spaceDataOwner';
 
 export interface BackupSource {
@@ -57,7 +57,7 @@ export type FieldSchemas<Row, Omitted extends keyof Row = never> = {
 
 export const recordIdSchema = v.pipe(v.string(), v.uuid());
 export const timeSchema = createIntegerSchema(0, Date.UTC(9999, 0));
-export const urlSchema = v.pipe(v.string(), v.check(isHttpUrl));
+export const urlSchema = v.pipe(v.string(), v.check(isStorableUrl));
 export const originSchema = v.pipe(v.string(), v.regex(/^https?:\/\/[^\s/?#@\\A-Z]{1,1000}$/));
 
 export function buildSpaceQuery(tableName: TableName, columnNames: string[], spaceId: string): TableQuery {
