@@ -56,9 +56,9 @@ function prepareLogin(
         return secretRef;
     }
     const login: SavedLogin = {
-        ...fields,
         id: createUuid(),
         spaceId,
+        ...fields,
         // A login whose password was unreadable keeps its site and username, and stays unreadable.
         secretRef: addSecret(password) ?? createUuid(),
         previousSecretRef: addSecret(previousPassword),
