@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
 import type { TextTone } from '../theme/palette';
@@ -24,10 +24,12 @@ export function IconAction({
     size = 22,
     isDisabled,
 }: IconActionProps): ReactNode {
-    const palette = usePalette();
+    const color = usePalette()[tone];
+    // An icon is eight or more components, which is most of a button.
+    const icon = useMemo(() => <Icon size={size} color={color} />, [Icon, size, color]);
     return (
         <TapTarget label={label} disabled={isDisabled} onPress={() => onPress()} style={styles.button}>
-            <Icon size={size} color={palette[tone]} />
+            {icon}
         </TapTarget>
     );
 }

@@ -1,5 +1,5 @@
-import { useMemo, type ReactNode } from 'react';
-import { createPalette } from '../theme/palette';
+import type { ReactNode } from 'react';
+import { getPalette } from '../theme/palette';
 import { PaletteContext, usePalette } from './PaletteContext';
 
 interface AccentProviderProps {
@@ -10,6 +10,5 @@ interface AccentProviderProps {
 /** Gives a subtree the accent of another Space, or of a theme that is being edited. */
 export function AccentProvider({ color, children }: AccentProviderProps): ReactNode {
     const { isDark } = usePalette();
-    const palette = useMemo(() => createPalette(isDark, color), [isDark, color]);
-    return <PaletteContext value={palette}>{children}</PaletteContext>;
+    return <PaletteContext value={getPalette(isDark, color)}>{children}</PaletteContext>;
 }

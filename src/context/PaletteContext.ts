@@ -1,9 +1,9 @@
 import { createContext, useContext } from 'react';
 import { THEME_TEMPLATES } from '../constants/themeTemplates';
-import { createPalette, type Palette } from '../theme/palette';
+import { getPalette, type Palette } from '../theme/palette';
 
 /** A subtree with colors of its own, such as the sidebar, provides another palette. */
-export const PaletteContext = createContext<Palette>(createPalette(false, THEME_TEMPLATES[0].sidebarColor));
+export const PaletteContext = createContext<Palette>(getPalette(false, THEME_TEMPLATES[0].sidebarColor));
 
 export function usePalette(): Palette {
     return useContext(PaletteContext);

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
 import { useAppSelector } from '../hooks/storeHooks';
@@ -62,64 +62,67 @@ function renderScreenLayout({ route, children }: PropsWithChildren<{ route: { pa
     return <RouteLayout routeParams={route.params}>{children}</RouteLayout>;
 }
 
-function ScreenStack(): ReactNode {
+/** Metro loads a module when an import is first used, so `getComponent` keeps the screens out of the launch. */
+function ScreenStackView(): ReactNode {
     return (
         <Stack.Navigator
             initialRouteName="Browser"
             screenLayout={renderScreenLayout}
             screenOptions={{ headerShown: false, title: 'Atoll' }}>
-            <Stack.Screen name="About" component={AboutScreen} />
-            <Stack.Screen name="Appearance" component={AppearanceScreen} options={SLIDER_SCREEN_OPTIONS} />
-            <Stack.Screen name="Archive" component={ArchiveScreen} />
-            <Stack.Screen name="Backup" component={BackupScreen} />
-            <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
-            <Stack.Screen name="Browser" component={BrowserScreen} />
-            <Stack.Screen name="Downloads" component={DownloadsScreen} />
-            <Stack.Screen name="History" component={HistoryScreen} />
-            <Stack.Screen name="Import" component={ImportScreen} />
-            <Stack.Screen name="LicenseNotice" component={LicenseNoticeScreen} />
-            <Stack.Screen name="LinkRules" component={LinkRulesScreen} />
-            <Stack.Screen name="LoginDetails" component={LoginDetailsScreen} />
-            <Stack.Screen name="LoginEditor" component={LoginEditorScreen} />
-            <Stack.Screen name="LoginExclusions" component={LoginExclusionsScreen} />
-            <Stack.Screen name="LoginImport" component={LoginImportScreen} />
-            <Stack.Screen name="NewTabSearch" component={NewTabSearchScreen} options={SEARCH_SCREEN_OPTIONS} />
-            <Stack.Screen name="Passwords" component={PasswordsScreen} />
-            <Stack.Screen name="Restore" component={RestoreScreen} />
-            <Stack.Screen name="SearchEngineEditor" component={SearchEngineEditorScreen} />
-            <Stack.Screen name="SearchEngines" component={SearchEnginesScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
-            <Stack.Screen name="SitePermissions" component={SitePermissionsScreen} />
-            <Stack.Screen name="SiteSettings" component={SiteSettingsScreen} />
-            <Stack.Screen name="SpaceEditor" component={SpaceEditorScreen} />
-            <Stack.Screen name="SpaceSettings" component={SpaceSettingsScreen} />
-            <Stack.Screen name="SyncSettings" component={SyncSettingsScreen} />
-            <Stack.Screen name="ThemeStudio" component={ThemeStudioScreen} options={SLIDER_SCREEN_OPTIONS} />
+            <Stack.Screen name="About" getComponent={() => AboutScreen} />
+            <Stack.Screen name="Appearance" getComponent={() => AppearanceScreen} options={SLIDER_SCREEN_OPTIONS} />
+            <Stack.Screen name="Archive" getComponent={() => ArchiveScreen} />
+            <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+            <Stack.Screen name="Bookmarks" getComponent={() => BookmarksScreen} />
+            <Stack.Screen name="Browser" getComponent={() => BrowserScreen} />
+            <Stack.Screen name="Downloads" getComponent={() => DownloadsScreen} />
+            <Stack.Screen name="History" getComponent={() => HistoryScreen} />
+            <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+            <Stack.Screen name="LicenseNotice" getComponent={() => LicenseNoticeScreen} />
+            <Stack.Screen name="LinkRules" getComponent={() => LinkRulesScreen} />
+            <Stack.Screen name="LoginDetails" getComponent={() => LoginDetailsScreen} />
+            <Stack.Screen name="LoginEditor" getComponent={() => LoginEditorScreen} />
+            <Stack.Screen name="LoginExclusions" getComponent={() => LoginExclusionsScreen} />
+            <Stack.Screen name="LoginImport" getComponent={() => LoginImportScreen} />
+            <Stack.Screen name="NewTabSearch" getComponent={() => NewTabSearchScreen} options={SEARCH_SCREEN_OPTIONS} />
+            <Stack.Screen name="Passwords" getComponent={() => PasswordsScreen} />
+            <Stack.Screen name="Restore" getComponent={() => RestoreScreen} />
+            <Stack.Screen name="SearchEngineEditor" getComponent={() => SearchEngineEditorScreen} />
+            <Stack.Screen name="SearchEngines" getComponent={() => SearchEnginesScreen} />
+            <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="SitePermissions" getComponent={() => SitePermissionsScreen} />
+            <Stack.Screen name="SiteSettings" getComponent={() => SiteSettingsScreen} />
+            <Stack.Screen name="SpaceEditor" getComponent={() => SpaceEditorScreen} />
+            <Stack.Screen name="SpaceSettings" getComponent={() => SpaceSettingsScreen} />
+            <Stack.Screen name="SyncSettings" getComponent={() => SyncSettingsScreen} />
+            <Stack.Screen name="ThemeStudio" getComponent={() => ThemeStudioScreen} options={SLIDER_SCREEN_OPTIONS} />
             <Stack.Group screenOptions={SHEET_OPTIONS}>
-                <Stack.Screen name="ClearHistory" component={ClearHistorySheet} />
-                <Stack.Screen name="MoveItems" component={MoveItemsSheet} />
-                <Stack.Screen name="PageMenu" component={PageMenuSheet} />
-                <Stack.Screen name="SaveToFolder" component={SaveToFolderSheet} />
-                <Stack.Screen name="ShareIn" component={ShareInSheet} />
-                <Stack.Screen name="SpaceSwitcher" component={SpaceSwitcherSheet} />
-                <Stack.Screen name="SplitViewChooser" component={SplitViewChooserSheet} />
-                <Stack.Screen name="Translate" component={TranslateSheet} />
+                <Stack.Screen name="ClearHistory" getComponent={() => ClearHistorySheet} />
+                <Stack.Screen name="MoveItems" getComponent={() => MoveItemsSheet} />
+                <Stack.Screen name="PageMenu" getComponent={() => PageMenuSheet} />
+                <Stack.Screen name="SaveToFolder" getComponent={() => SaveToFolderSheet} />
+                <Stack.Screen name="ShareIn" getComponent={() => ShareInSheet} />
+                <Stack.Screen name="SpaceSwitcher" getComponent={() => SpaceSwitcherSheet} />
+                <Stack.Screen name="SplitViewChooser" getComponent={() => SplitViewChooserSheet} />
+                <Stack.Screen name="Translate" getComponent={() => TranslateSheet} />
             </Stack.Group>
         </Stack.Navigator>
     );
 }
 
-/** The app's one stack. It takes the palette's colors, so that no transition flashes white. */
+const ScreenStack = memo(ScreenStackView);
+
+/** The app's one stack. It takes the palette's neutral colors, so that no transition flashes white. */
 export function AppNavigator({ onRetryLaunch }: AppNavigatorProps): ReactNode {
-    const { isDark, background, surface, text, border, accent } = usePalette();
+    const { isDark, background, surface, text, border } = usePalette();
     const launchStatus = useAppSelector(state => state.launch.status);
     const theme = useMemo<Theme>(
         () => ({
             ...DefaultTheme,
             dark: isDark,
-            colors: { background, card: surface, text, border, primary: accent, notification: accent },
+            colors: { ...DefaultTheme.colors, background, card: surface, text, border },
         }),
-        [isDark, background, surface, text, border, accent],
+        [isDark, background, surface, text, border],
     );
 
     return (

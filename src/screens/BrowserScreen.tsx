@@ -14,7 +14,7 @@ import { Sidebar } from '../components/sidebar/Sidebar';
 import { DeletedSpacePrompt } from '../components/sync/DeletedSpacePrompt';
 import { usePalette } from '../context/PaletteContext';
 import { useAddressEditor, type AddressEditor } from '../hooks/browser/useAddressEditor';
-import { useBrowserMotion } from '../hooks/browser/useBrowserMotion';
+import { useBrowserMotion, useCarouselReset, type BrowserMotion } from '../hooks/browser/useBrowserMotion';
 import { useBrowserReveal } from '../hooks/browser/useBrowserReveal';
 import { usePageBackHandler } from '../hooks/browser/usePageBackHandler';
 import { usePageKeyboardDismissal } from '../hooks/browser/usePageKeyboardDismissal';
@@ -45,13 +45,21 @@ function useLayoutReporting({ showsColumns, sidebarMode }: WindowLayout): void {
 }
 
 /** A sidebar beside the page stays usable during editing. Text typed for one tab or Space must not go to another. */
-function useEditingReset(editor: AddressEditor, isPeekOpen: boolean): void {
+function useEditingReset(editor: AddressEditor): void {
+    const isPeekOpen = useAppSelector(selectIsPeekOpen);
     const scope = useAppSelector(selectCurrentScope);
     const tabId = useAppSelector(selectCurrentTabId);
     const stopEditing = useEffectEvent(() => editor.isEditing && editor.stopEditing());
     useEffect(() => {
         stopEditing();
     }, [scope, tabId, isPeekOpen]);
+}
+
+/** A component of its own, so that a tab switch does not render the whole screen. */
+function TabSwitchEffects({ editor, motion }: { editor: AddressEditor; motion: BrowserMotion }): ReactNode {
+    useEditingReset(editor);
+    useCarouselReset(motion);
+    return null;
 }
 
 /** The pages, the sidebar, and the menus and prompts that pages raise. */
@@ -73,7 +81,6 @@ export function BrowserScreen(): ReactNode {
     usePageKeyboardDismissal(!isFocused || isDrawerOpen || isLinkMenuOpen);
     useLayoutReporting(layout);
     useTabletWindowReporting(layout);
-    useEditingReset(editor, isPeekOpen);
     useBrowserReveal(editor.stopEditing);
 
     const sidebarControls = layout.controlsPosition === 'sidebar' && !isPeekOpen && (
@@ -102,6 +109,7 @@ export function BrowserScreen(): ReactNode {
             <ExternalAppPrompt />
             {deletion && <DeletedSpacePrompt deletion={deletion} onPostpone={postponeDeletion} />}
             <SharedLinkPrompt />
+            <TabSwitchEffects editor={editor} motion={motion} />
         </View>
     );
 }

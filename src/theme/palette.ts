@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import type { Appearance } from '../types/settings';
 import { ensureContrast, getTextColor, isDarkColor, mixColors, setAlpha } from './color';
 
@@ -46,8 +47,9 @@ const DARK_NEUTRALS = {
     danger: '#FF7B7F',
 };
 
-/** The neutral palette, with `spaceColor` as its one accent. */
-export function createPalette(isDark: boolean, spaceColor: string): Palette {
+const CACHED_PALETTE_COUNT = 16;
+
+function createPalette(isDark: boolean, spaceColor: string): Palette {
     const neutrals = isDark ? DARK_NEUTRALS : LIGHT_NEUTRALS;
     const chrome = mixColors(neutrals.surface, spaceColor, isDark ? 0.22 : 0.16);
     const backgrounds = [neutrals.fill, chrome];
@@ -62,9 +64,13 @@ export function createPalette(isDark: boolean, spaceColor: string): Palette {
     };
 }
 
-const TRANSLUCENT_OPACITY = 0.93;
+/** The neutral palette, with `spaceColor` as its one accent. */
+export const getPalette = lruMemoize(createPalette, { maxSize: CACHED_PALETTE_COUNT });
 
-/** Dark mode deepens the color to avoid glare; the translucent material thins it to a tint of the neutral. */
+/**
+ * Dark mode deepens the color to avoid glare. The translucent material thins it to a tint of the neutral, and has no
+ * alpha: without a blur, a page's text would show through the labels.
+ */
 function getSidebarBackground(isDarkMode: boolean, spaceColor: string, isTranslucent: boolean): string {
     const { background } = isDarkMode ? DARK_NEUTRALS : LIGHT_NEUTRALS;
     if (isTranslucent) {
@@ -73,14 +79,12 @@ function getSidebarBackground(isDarkMode: boolean, spaceColor: string, isTranslu
     return isDarkMode ? mixColors(spaceColor, background, isDarkColor(spaceColor) ? 0.45 : 0.7) : spaceColor;
 }
 
-/** The palette of the sidebar, which `spaceColor` fills. `chrome` is the color to paint, with any transparency. */
-export function createSidebarPalette(
+function createSidebarPalette(
     isDarkMode: boolean,
     spaceColor: string,
     material: Appearance['sidebarMaterial'],
 ): Palette {
-    const isTranslucent = material === 'translucent';
-    const background = getSidebarBackground(isDarkMode, spaceColor, isTranslucent);
+    const background = getSidebarBackground(isDarkMode, spaceColor, material === 'translucent');
     const isDark = isDarkColor(background);
     const text = getTextColor(background);
     // Under white text on a saturated color, a lighter surface would cost contrast, so it is darker instead.
@@ -100,6 +104,9 @@ export function createSidebarPalette(
         danger: text,
         accent: text,
         textOnAccent: background,
-        chrome: isTranslucent ? setAlpha(background, TRANSLUCENT_OPACITY) : background,
+        chrome: background,
     };
 }
+
+/** The palette of the sidebar, which `spaceColor` fills. */
+export const getSidebarPalette = lruMemoize(createSidebarPalette, { maxSize: CACHED_PALETTE_COUNT });

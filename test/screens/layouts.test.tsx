@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
-import { Sidebar } from '../../src/components/sidebar/Sidebar';
+import { SidebarSurface } from '../../src/components/sidebar/SidebarSurface';
 import { settingsChanged } from '../../src/store/settings/settingsSlice';
 import { selectCurrentColor } from '../../src/store/spaces/spaceSelectors';
 import { groupIntoSplitView } from '../../src/store/splitGroups/splitGroupThunks';
@@ -161,7 +161,7 @@ describe('a dual display', () => {
     it('has the controls in the sidebar', async () => {
         await renderPages(1, TABLET_WINDOW, DUAL_DISPLAY);
 
-        expect(within(screen.UNSAFE_getByType(Sidebar)).getByLabelText('Address bar')).toBeOnTheScreen();
+        expect(within(screen.UNSAFE_getByType(SidebarSurface)).getByLabelText('Address bar')).toBeOnTheScreen();
     });
 
     it('gives each page of a group one display', async () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { getContrast } from '../../src/theme/color';
-import { createPalette, createSidebarPalette, type Palette } from '../../src/theme/palette';
+import { getPalette, getSidebarPalette, type Palette } from '../../src/theme/palette';
 
 const anyColor = fc.integer({ min: 0, max: 0xffffff }).map(value => `#${value.toString(16).padStart(6, '0')}`);
 
@@ -13,9 +13,9 @@ function getLowestContrast(palette: Palette) {
 }
 
 it.each([
-    ['screen', createPalette],
-    ['solid sidebar', (isDark: boolean, color: string) => createSidebarPalette(isDark, color, 'solid')],
-    ['translucent sidebar', (isDark: boolean, color: string) => createSidebarPalette(isDark, color, 'translucent')],
+    ['screen', getPalette],
+    ['solid sidebar', (isDark: boolean, color: string) => getSidebarPalette(isDark, color, 'solid')],
+    ['translucent sidebar', (isDark: boolean, color: string) => getSidebarPalette(isDark, color, 'translucent')],
 ])('keeps all text of the %s palette at 4.5:1 for any Space color', (_name, createAnyPalette) => {
     fc.assert(
         fc.property(fc.boolean(), anyColor, (isDark, color) => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useAppSelector } from '../../hooks/storeHooks';
@@ -9,8 +9,7 @@ interface PageContentProps extends Pick<ViewProps, 'onStartShouldSetResponderCap
     pageId: string;
 }
 
-/** A page's web view, and the error page that covers it after a failure. */
-export function PageContent({ pageId, ...viewProps }: PageContentProps): ReactNode {
+function PageContentView({ pageId, ...viewProps }: PageContentProps): ReactNode {
     const { PageView } = useServices().webEngine;
     const isCreated = useAppSelector(state => selectPage(state, pageId)?.isCreated);
     const viewGeneration = useAppSelector(state => selectPage(state, pageId)?.viewGeneration);
@@ -24,6 +23,9 @@ export function PageContent({ pageId, ...viewProps }: PageContentProps): ReactNo
         </View>
     );
 }
+
+/** A page's web view, and the error page that covers it after a failure. */
+export const PageContent = memo(PageContentView);
 
 const styles = StyleSheet.create({
     content: { flex: 1 },

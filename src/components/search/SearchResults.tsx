@@ -1,9 +1,8 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDraftState } from '../../hooks/browser/useAddressDraft';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { openUrl, searchWeb, type OpenTarget } from '../../store/browsing/openAddress';
-import { showTab } from '../../store/browsing/tabThunks';
 import type { AppThunk } from '../../store/core/types';
 import { selectTargetSearchEngine } from '../../store/searchEngines/searchEngineSelectors';
 import { selectCurrentScope } from '../../store/spaces/spaceSelectors';
@@ -29,11 +28,13 @@ export function SearchResults({ draft, target, onResultOpened }: SearchResultsPr
     const draftState = useDraftState(draft);
     const text = draftState.isTyped ? draftState.text.trim() : '';
 
-    const openResult = (thunk: AppThunk<unknown>): void => {
-        dispatch(thunk);
-        onResultOpened();
-    };
-    const sharedProps = { text, onOpenUrl: (url: string) => openResult(openUrl(url, target)) };
+    const openResult = useCallback(
+        (thunk: AppThunk<unknown>): void => {
+            dispatch(thunk);
+            onResultOpened();
+        },
+        [dispatch, onResultOpened],
+    );
 
     return (
         <View style={styles.column}>
@@ -42,11 +43,7 @@ export function SearchResults({ draft, target, onResultOpened }: SearchResultsPr
                     keyboardShouldPersistTaps="handled"
                     keyboardDismissMode="on-drag"
                     contentContainerStyle={styles.sections}>
-                    <SuggestionSections
-                        {...sharedProps}
-                        scope={scope}
-                        onShowTab={tabId => openResult(showTab(tabId))}
-                    />
+                    <SuggestionSections scope={scope} text={text} target={target} onOpenResult={openResult} />
                     {text !== '' && hasOtherSpaces && !scope.isPrivate && (
                         <OtherSpaceSearch text={text} onOpenResult={openResult} />
                     )}
@@ -56,9 +53,10 @@ export function SearchResults({ draft, target, onResultOpened }: SearchResultsPr
             {text !== '' && (
                 <View style={styles.searchRows}>
                     <SearchRows
-                        {...sharedProps}
+                        text={text}
                         engineName={engineName}
                         completion={draftState.completion}
+                        onOpenUrl={url => openResult(openUrl(url, target))}
                         onSearch={() => openResult(searchWeb(text, target))}
                     />
                 </View>

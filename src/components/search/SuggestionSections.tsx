@@ -1,7 +1,10 @@
 import Search from 'lucide-react-native/icons/search';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useSuggestions } from '../../hooks/useSuggestions';
+import { openUrl, type OpenTarget } from '../../store/browsing/openAddress';
+import { showTab } from '../../store/browsing/tabThunks';
+import type { AppThunk } from '../../store/core/types';
 import { selectScopeName } from '../../store/spaces/spaceSelectors';
 import type { BrowserTab, BrowsingScope } from '../../types/pages';
 import { RowGroup } from '../RowGroup';
@@ -13,9 +16,24 @@ interface SuggestionSectionsProps {
     scope: BrowsingScope;
     /** Trimmed. */
     text: string;
-    onOpenUrl: (url: string) => void;
-    onShowTab: (tabId: string) => void;
+    target: OpenTarget;
+    onOpenResult: (thunk: AppThunk<unknown>) => void;
 }
+
+interface SuggestionRowProps extends Omit<SuggestionSectionsProps, 'text'> {
+    title: string;
+    url: string;
+    tabId?: string;
+    note?: string;
+}
+
+function SuggestionRowView({ scope, title, url, tabId, note, target, onOpenResult }: SuggestionRowProps): ReactNode {
+    const openPage = (): void => onOpenResult(tabId ? showTab(tabId) : openUrl(url, target));
+    return <PageRow scope={scope} page={{ title, url }} note={note} onPress={openPage} />;
+}
+
+/** A row that stays listed does not render at a keystroke. */
+const SuggestionRow = memo(SuggestionRowView);
 
 function NoSuggestions({ scope, text }: Pick<SuggestionSectionsProps, 'scope' | 'text'>): ReactNode {
     const scopeName = useAppSelector(state => selectScopeName(state, scope));
@@ -29,7 +47,8 @@ function NoSuggestions({ scope, text }: Pick<SuggestionSectionsProps, 'scope' | 
 }
 
 /** The open tabs, history and saved pages of one scope that match typed text. */
-export function SuggestionSections({ scope, text, onOpenUrl, onShowTab }: SuggestionSectionsProps): ReactNode {
+export function SuggestionSections({ text, ...rowProps }: SuggestionSectionsProps): ReactNode {
+    const { scope } = rowProps;
     const suggestions = useSuggestions(scope, text);
     if (!suggestions) {
         return null;
@@ -40,8 +59,8 @@ export function SuggestionSections({ scope, text, onOpenUrl, onShowTab }: Sugges
     }
 
     const renderTabRows = (tabs: BrowserTab[], note?: string): ReactNode =>
-        tabs.map(tab => (
-            <PageRow key={tab.id} scope={scope} page={tab} note={note} onPress={() => onShowTab(tab.id)} />
+        tabs.map(({ id, title, url }) => (
+            <SuggestionRow key={id} {...rowProps} title={title} url={url} tabId={id} note={note} />
         ));
 
     return (
@@ -49,8 +68,8 @@ export function SuggestionSections({ scope, text, onOpenUrl, onShowTab }: Sugges
             {openTabs.length > 0 && <RowGroup title="Open tabs">{renderTabRows(openTabs, 'Switch to tab')}</RowGroup>}
             {historyEntries.length > 0 && (
                 <RowGroup title={text === '' ? 'Most used' : 'History'}>
-                    {historyEntries.map(entry => (
-                        <PageRow key={entry.id} scope={scope} page={entry} onPress={() => onOpenUrl(entry.url)} />
+                    {historyEntries.map(({ id, title, url }) => (
+                        <SuggestionRow key={id} {...rowProps} title={title} url={url} />
                     ))}
                 </RowGroup>
             )}

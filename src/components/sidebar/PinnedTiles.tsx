@@ -1,6 +1,6 @@
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PINNED_COLUMN_COUNT, TILE_ROW_HEIGHT } from '../../constants/sidebar';
 import { usePalette } from '../../context/PaletteContext';
@@ -17,7 +17,7 @@ import { TabIcon } from './TabIcon';
 const TILE_ICON_SIZE = 28;
 const TILE_MARGIN = 3;
 
-function PinnedTile({ tabId }: { tabId: string }): ReactNode {
+function PinnedTileView({ tabId }: { tabId: string }): ReactNode {
     const palette = usePalette();
     const shape = useItemShape();
     const selectAction = useSelectAction(tabId);
@@ -62,6 +62,8 @@ function PinnedTile({ tabId }: { tabId: string }): ReactNode {
         </TapTarget>
     );
 }
+
+const PinnedTile = memo(PinnedTileView);
 
 interface PinnedTilesProps {
     tabIds: string[];

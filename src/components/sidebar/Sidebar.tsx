@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PaletteContext, usePalette } from '../../context/PaletteContext';
 import { useAppSelector } from '../../hooks/storeHooks';
@@ -7,9 +7,9 @@ import { selectCurrentScope } from '../../store/spaces/spaceSelectors';
 import { NoticeBar } from '../NoticeBar';
 import { MultiSelectBar, MultiSelectHeader } from './MultiSelectControls';
 import { NewTabRow } from './NewTabRow';
+import { RecentScopeLists } from './RecentScopeLists';
 import { SidebarFooter } from './SidebarFooter';
 import { PrivateHeader, SpaceHeader } from './SidebarHeaders';
-import { SidebarList } from './SidebarList';
 import { SidebarSurface } from './SidebarSurface';
 import { SpaceStrip } from './SpaceStrip';
 
@@ -20,17 +20,21 @@ interface SidebarProps {
     showsNotices?: boolean;
 }
 
-/** The Space strip, and the pinned pages, folders and Today's tabs of the Space on screen. */
-export function Sidebar({ controls, showsNotices = false }: SidebarProps): ReactNode {
+function SidebarView({ controls, showsNotices = false }: SidebarProps): ReactNode {
     const neutralPalette = usePalette();
     const { spaceId, isPrivate } = useAppSelector(selectCurrentScope);
     const isMultiSelecting = useAppSelector(selectIsMultiSelecting);
+    // The first render draws only the background, so that a drawer starts to move and a page to load without waiting.
+    const showsContent = useDeferredValue(true, false);
+    if (!showsContent) {
+        return <SidebarSurface />;
+    }
     const scopeHeader = isPrivate ? <PrivateHeader /> : <SpaceHeader />;
     return (
         <SidebarSurface>
             {isMultiSelecting ? <MultiSelectHeader /> : scopeHeader}
             <View style={styles.body}>
-                <SidebarList key={isPrivate ? 'private' : spaceId} />
+                <RecentScopeLists />
                 <PaletteContext value={neutralPalette}>{showsNotices && <NoticeBar />}</PaletteContext>
             </View>
             {!isMultiSelecting && <NewTabRow />}
@@ -40,6 +44,9 @@ export function Sidebar({ controls, showsNotices = false }: SidebarProps): React
         </SidebarSurface>
     );
 }
+
+/** The Space strip, and the pinned pages, folders and Today's tabs of the Space on screen. */
+export const Sidebar = memo(SidebarView);
 
 const styles = StyleSheet.create({
     body: { flex: 1 },

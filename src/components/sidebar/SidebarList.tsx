@@ -3,7 +3,7 @@ import { StyleSheet, type FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { ROW_HEIGHT, TILE_ROW_HEIGHT } from '../../constants/sidebar';
-import { useCurrentRowScroll } from '../../hooks/sidebar/useCurrentRowScroll';
+import { useCurrentRowReveal, useCurrentRowScroll } from '../../hooks/sidebar/useCurrentRowScroll';
 import { useSidebarDrag } from '../../hooks/sidebar/useSidebarDrag';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectIsMultiSelecting } from '../../store/sidebar/sidebarSelectors';
@@ -40,11 +40,17 @@ function getRowKey(row: SidebarRowModel): string {
     return row.id;
 }
 
+/** A component of its own, so that a tab switch does not render the list. */
+function CurrentRowScroller({ revealRow }: { revealRow: (index: number) => void }): ReactNode {
+    useCurrentRowReveal(revealRow);
+    return null;
+}
+
 /** The pinned tiles, the folder tree and Today, as one virtualized list. */
 export function SidebarList(): ReactNode {
     const listRef = useRef<FlatList<SidebarRowModel>>(null);
     const { rows, handleReorder } = useSidebarDrag();
-    const scrollProps = useCurrentRowScroll(listRef);
+    const { scrollProps, revealRow } = useCurrentRowScroll(listRef);
     const tabTree = useAppSelector(selectCurrentTabTree);
     const isMultiSelecting = useAppSelector(selectIsMultiSelecting);
     const firstCheckedId = useAppSelector(state => state.sidebar.checkedIds[0]);
@@ -74,26 +80,29 @@ export function SidebarList(): ReactNode {
 
     const tileRowCount = rows.findIndex(row => row.kind !== 'pinnedTiles');
     return (
-        <ReorderableList
-            {...scrollProps}
-            ref={listRef}
-            testID="sidebarList"
-            data={rows}
-            renderItem={({ item }) => renderRow(tabTree, item)}
-            keyExtractor={getRowKey}
-            getItemLayout={(_rows, index) => ({
-                index,
-                length: index < tileRowCount ? TILE_ROW_HEIGHT : ROW_HEIGHT,
-                offset: index * ROW_HEIGHT + Math.min(index, tileRowCount) * (TILE_ROW_HEIGHT - ROW_HEIGHT),
-            })}
-            initialNumToRender={INITIAL_ROW_COUNT}
-            windowSize={WINDOW_SIZE}
-            panGesture={panGesture}
-            animationDuration={MOTION_DURATION_MS}
-            onReorder={handleReorder}
-            ListFooterComponent={SidebarHint}
-            contentContainerStyle={styles.content}
-        />
+        <>
+            <ReorderableList
+                {...scrollProps}
+                ref={listRef}
+                testID="sidebarList"
+                data={rows}
+                renderItem={({ item }) => renderRow(tabTree, item)}
+                keyExtractor={getRowKey}
+                getItemLayout={(_rows, index) => ({
+                    index,
+                    length: index < tileRowCount ? TILE_ROW_HEIGHT : ROW_HEIGHT,
+                    offset: index * ROW_HEIGHT + Math.min(index, tileRowCount) * (TILE_ROW_HEIGHT - ROW_HEIGHT),
+                })}
+                initialNumToRender={INITIAL_ROW_COUNT}
+                windowSize={WINDOW_SIZE}
+                panGesture={panGesture}
+                animationDuration={MOTION_DURATION_MS}
+                onReorder={handleReorder}
+                ListFooterComponent={SidebarHint}
+                contentContainerStyle={styles.content}
+            />
+            <CurrentRowScroller revealRow={revealRow} />
+        </>
     );
 }
 

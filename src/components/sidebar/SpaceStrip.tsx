@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
@@ -18,21 +18,36 @@ import { SpaceIcon } from '../spaces/SpaceIcon';
 import { TapTarget } from '../TapTarget';
 
 interface ScopeButtonProps extends BrowsingScope {
-    isSelected: boolean;
+    /** Set on the selected button only. */
+    ringColor?: string;
+    scrollToOffset: (y: number) => void;
 }
 
-function ScopeButton({ isSelected, ...scope }: ScopeButtonProps): ReactNode {
+function ScopeButtonView({ ringColor, scrollToOffset, ...scope }: ScopeButtonProps): ReactNode {
     const dispatch = useAppDispatch();
-    const palette = usePalette();
     const name = useAppSelector(state => selectScopeName(state, scope));
     const captureStatus = useAppSelector(state => selectScopeCaptureStatus(state, scope));
+    const isSelected = ringColor !== undefined;
+    const offset = useRef(0);
+    useEffect(() => {
+        if (isSelected) {
+            scrollToOffset(offset.current);
+        }
+    }, [isSelected, scrollToOffset]);
+    const handleLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
+        offset.current = nativeEvent.layout.y;
+        if (isSelected) {
+            scrollToOffset(offset.current);
+        }
+    };
     return (
         <TapTarget
             label={`Switch to ${name}`}
             aria-selected={isSelected}
             aria-valuetext={describeCapture(captureStatus)}
+            onLayout={handleLayout}
             onPress={() => dispatch(scope.isPrivate ? privateBrowsingShown() : spaceShown(scope.spaceId))}
-            style={[styles.scopeButton, isSelected && { borderColor: palette.text }]}>
+            style={[styles.scopeButton, isSelected && { borderColor: ringColor }]}>
             <CaptureBadge status={captureStatus}>
                 <SpaceIcon {...scope} size={36} />
             </CaptureBadge>
@@ -40,22 +55,16 @@ function ScopeButton({ isSelected, ...scope }: ScopeButtonProps): ReactNode {
     );
 }
 
+const ScopeButton = memo(ScopeButtonView);
+
 /** The Spaces at the foot of the sidebar, with Private Browsing and New Space. They wrap, and scroll when they must. */
 export function SpaceStrip(): ReactNode {
     const navigation = useAppNavigation();
+    const palette = usePalette();
     const spaces = useAppSelector(selectSpaces);
     const { spaceId, isPrivate } = useAppSelector(selectCurrentScope);
     const scrollViewRef = useRef<ScrollView>(null);
-    const offsetBySpaceId = useRef(new Map<string, number>());
-    useEffect(() => {
-        scrollViewRef.current?.scrollTo({ y: offsetBySpaceId.current.get(spaceId) ?? 0, animated: false });
-    }, [spaceId]);
-    const recordOffset = (id: string, y: number): void => {
-        offsetBySpaceId.current.set(id, y);
-        if (id === spaceId) {
-            scrollViewRef.current?.scrollTo({ y, animated: false });
-        }
-    };
+    const scrollToOffset = useCallback((y: number) => scrollViewRef.current?.scrollTo({ y, animated: false }), []);
     return (
         <ScrollView
             ref={scrollViewRef}
@@ -63,11 +72,20 @@ export function SpaceStrip(): ReactNode {
             style={styles.scroller}
             contentContainerStyle={styles.grid}>
             {spaces.map(({ id }) => (
-                <View key={id} onLayout={({ nativeEvent }) => recordOffset(id, nativeEvent.layout.y)}>
-                    <ScopeButton spaceId={id} isPrivate={false} isSelected={!isPrivate && id === spaceId} />
-                </View>
+                <ScopeButton
+                    key={id}
+                    spaceId={id}
+                    isPrivate={false}
+                    ringColor={!isPrivate && id === spaceId ? palette.text : undefined}
+                    scrollToOffset={scrollToOffset}
+                />
             ))}
-            <ScopeButton spaceId={spaceId} isPrivate isSelected={isPrivate} />
+            <ScopeButton
+                spaceId={spaceId}
+                isPrivate
+                ringColor={isPrivate ? palette.text : undefined}
+                scrollToOffset={scrollToOffset}
+            />
             <IconAction icon={Plus} label="New Space" onPress={() => navigation.navigate('SpaceEditor', {})} />
         </ScrollView>
     );

@@ -1,9 +1,9 @@
-import { useMemo, type ReactNode, type Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import type { ThemeColors } from '../../constants/themeTemplates';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { createSidebarPalette } from '../../theme/palette';
+import { getSidebarPalette } from '../../theme/palette';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import type { Space } from '../../types/records';
 import { SpaceArtwork } from './SpaceArtwork';
@@ -23,10 +23,7 @@ export function BrowserPreview({ space, theme, ref }: BrowserPreviewProps): Reac
     const { windowBorder, sidebarMaterial, tabCornerRadius, borders, defaultZoom } = useAppSelector(
         state => state.settings,
     );
-    const sidebar = useMemo(
-        () => createSidebarPalette(palette.isDark, theme.sidebarColor, sidebarMaterial),
-        [palette.isDark, theme.sidebarColor, sidebarMaterial],
-    );
+    const sidebar = getSidebarPalette(palette.isDark, theme.sidebarColor, sidebarMaterial);
     const tabStyle = [
         styles.tab,
         { borderRadius: tabCornerRadius * PREVIEW_SCALE },

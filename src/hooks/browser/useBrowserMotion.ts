@@ -2,7 +2,7 @@ import { useLayoutEffect, useMemo } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { selectActiveIndex } from '../../store/splitGroups/splitGroupSelectors';
 import { selectVisibleTabIds } from '../../store/tabs/tabSelectors';
-import { useAppSelector } from '../storeHooks';
+import { useAppSelector, useAppStore } from '../storeHooks';
 
 /** What the Browser screen's gestures write, and its views follow, on the UI thread. */
 export interface BrowserMotion {
@@ -15,15 +15,19 @@ export interface BrowserMotion {
 }
 
 export function useBrowserMotion(): BrowserMotion {
-    const tabIds = useAppSelector(selectVisibleTabIds);
-    const activeIndex = useAppSelector(selectActiveIndex);
+    const store = useAppStore();
     const swipeOffset = useSharedValue(0);
-    const carouselProgress = useSharedValue(activeIndex);
+    const carouselProgress = useSharedValue(selectActiveIndex(store.getState()));
     const drawerDragDistance = useSharedValue<number | null>(null);
-    // The page also changes while the carousel is not mounted.
-    useLayoutEffect(() => carouselProgress.set(activeIndex), [carouselProgress, activeIndex, tabIds]);
     return useMemo(
         () => ({ swipeOffset, carouselProgress, drawerDragDistance }),
         [swipeOffset, carouselProgress, drawerDragDistance],
     );
+}
+
+/** Moves `carouselProgress` to the page on screen, which also changes while the carousel is not mounted. */
+export function useCarouselReset({ carouselProgress }: BrowserMotion): void {
+    const tabIds = useAppSelector(selectVisibleTabIds);
+    const activeIndex = useAppSelector(selectActiveIndex);
+    useLayoutEffect(() => carouselProgress.set(activeIndex), [carouselProgress, activeIndex, tabIds]);
 }

@@ -1,7 +1,7 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { usePalette } from '../../context/PaletteContext';
 import { setReaderColors } from '../../store/pageTools/readerThunks';
-import { createPalette } from '../../theme/palette';
+import { getPalette } from '../../theme/palette';
 import type { ReaderColors } from '../../types/pageTools';
 import { useAppDispatch } from '../storeHooks';
 
@@ -10,7 +10,7 @@ const READER_LINK_COLOR = '#2F6FDE';
 
 export function useReaderColors(): ReaderColors {
     const { isDark } = usePalette();
-    return useMemo(() => createPalette(isDark, READER_LINK_COLOR), [isDark]);
+    return getPalette(isDark, READER_LINK_COLOR);
 }
 
 /** Keeps the Reader of `pageId`, if given, in the app's light or dark appearance. */

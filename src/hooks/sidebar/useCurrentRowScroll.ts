@@ -28,8 +28,14 @@ function selectInitialScrollIndex(state: RootState, windowHeight: number): numbe
     return rowEndOffset <= listHeight ? undefined : index - Math.floor(listHeight / ROW_HEIGHT / 2);
 }
 
-/** Returns the props that open the sidebar's list at the current tab, and scrolls it to a tab that is shown later. */
-export function useCurrentRowScroll(listRef: RefObject<FlatList<SidebarRowModel> | null>): ScrollProps {
+interface RowScroll {
+    /** These open the list at the current tab. */
+    scrollProps: ScrollProps;
+    /** Scrolls to a row unless it is in view. */
+    revealRow: (index: number) => void;
+}
+
+export function useCurrentRowScroll(listRef: RefObject<FlatList<SidebarRowModel> | null>): RowScroll {
     const store = useAppStore();
     const { height } = useWindowDimensions();
     const [initialScrollIndex] = useState(() => selectInitialScrollIndex(store.getState(), height));
@@ -37,7 +43,21 @@ export function useCurrentRowScroll(listRef: RefObject<FlatList<SidebarRowModel>
     const onViewableItemsChanged = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
         viewableRows.current = viewableItems;
     }, []);
+    const revealRow = (index: number): void => {
+        if (!viewableRows.current.some(row => row.index === index)) {
+            listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+        }
+    };
 
+    return {
+        scrollProps: { initialScrollIndex, viewabilityConfig: VIEWABILITY_CONFIG, onViewableItemsChanged },
+        revealRow,
+    };
+}
+
+/** Calls `revealRow` with the row of each tab that becomes current. The caller renders at every tab switch. */
+export function useCurrentRowReveal(revealRow: RowScroll['revealRow']): void {
+    const store = useAppStore();
     const tabId = useAppSelector(selectCurrentTabId);
     const previousTabId = useRef(tabId);
     useEffect(() => {
@@ -48,11 +68,8 @@ export function useCurrentRowScroll(listRef: RefObject<FlatList<SidebarRowModel>
         const wasClosed =
             previousTabId.current !== undefined && !selectTabPage(store.getState(), previousTabId.current);
         previousTabId.current = tabId;
-        const index = selectCurrentRowIndex(store.getState());
-        if (tabId && !wasClosed && !viewableRows.current.some(row => row.index === index)) {
-            listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+        if (tabId && !wasClosed) {
+            revealRow(selectCurrentRowIndex(store.getState()));
         }
-    }, [store, listRef, tabId]);
-
-    return { initialScrollIndex, viewabilityConfig: VIEWABILITY_CONFIG, onViewableItemsChanged };
+    }, [store, revealRow, tabId]);
 }

@@ -31,19 +31,19 @@ function loadStoredData(): AppThunk<Promise<void>> {
     };
 }
 
-/** Resolves whether the engine can isolate Spaces on this device. */
-function initializeEngine(): AppThunk<Promise<boolean>> {
-    return async (dispatch, _getState, { services }) => {
+/** Sets `isEngineInitialized` if the engine can isolate Spaces on this device. */
+function initializeEngine(): AppThunk<Promise<void>> {
+    return async (dispatch, getState, { services }) => {
+        if (getState().launch.isEngineInitialized) {
+            return;
+        }
         try {
             const { missingFeatures, ...capabilities } = await services.webEngine.initialize(documentStartScript);
-            if (missingFeatures.length > 0) {
-                return false;
+            if (missingFeatures.length === 0) {
+                dispatch(engineInitialized(capabilities));
             }
-            dispatch(engineInitialized(capabilities));
-            return true;
         } catch (error) {
             logError('Failed to initialize the web engine', error);
-            return false;
         }
     };
 }
@@ -97,8 +97,10 @@ function deleteOrphanedData(): AppThunk<Promise<void>> {
 
 function runLaunchSteps(): AppThunk<Promise<LaunchStatus>> {
     return async (dispatch, getState) => {
-        await dispatch(loadStoredData());
-        if (!getState().launch.isEngineInitialized && !(await dispatch(initializeEngine()))) {
+        // The engine starts on a native thread while the data loads. A retry must not find it still starting.
+        const engineInitialization = dispatch(initializeEngine());
+        await dispatch(loadStoredData()).finally(() => engineInitialization);
+        if (!getState().launch.isEngineInitialized) {
             return 'unsupportedEngine';
         }
         await dispatch(prepareSpaces());

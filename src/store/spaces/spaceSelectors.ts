@@ -33,6 +33,11 @@ export const selectCurrentScope = createSelector(
     (spaceId, isPrivate): BrowsingScope => ({ spaceId, isPrivate }),
 );
 
+/** The current Space's id, or `private`. */
+export function selectCurrentScopeKey(state: RootState): string {
+    return selectIsPrivateShown(state) ? 'private' : selectCurrentSpaceId(state);
+}
+
 /** Falls back to the first template, because sync can deliver a Space before its theme. */
 export function selectSpaceTheme(state: RootState, spaceId: string): ThemeColors {
     const space = selectSpace(state, spaceId);

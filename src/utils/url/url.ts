@@ -71,6 +71,7 @@ export function formatHost(url: string): string {
         return url.slice(0, MAX_ORIGIN_LENGTH);
     }
     const { hostname, port } = parsedUrl;
-    const shortHostname = getSite(hostname) === hostname ? hostname : hostname.replace(/^www\./, '');
+    const hasWwwSubdomain = hostname.startsWith('www.') && getSite(hostname) !== hostname;
+    const shortHostname = hasWwwSubdomain ? hostname.slice('www.'.length) : hostname;
     return port === null ? shortHostname : `${shortHostname}:${port}`;
 }
