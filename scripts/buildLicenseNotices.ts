@@ -11,7 +11,7 @@ interface PackageManifest {
 interface LicenseNotice {
     name: string;
     license: string;
-    text: string;
+    paragraphs: string[];
 }
 
 const SERVER_PACKAGES = ['@fastify/rate-limit', 'fastify', 'jose', 'pg', 'tsx'];
@@ -42,20 +42,28 @@ function collectPackages(directory: string, directoryByName: Map<string, string>
     return directoryByName;
 }
 
+/** Most paragraphs recur in other notices once they are unwrapped, and Hermes stores equal strings once. */
+function splitParagraphs(text: string): string[] {
+    return text
+        .trim()
+        .split(/\n\s*\n/)
+        .map(paragraph => paragraph.replace(/\s+/g, ' ').trim());
+}
+
 function readNotice([name, directory]: [string, string]): LicenseNotice {
     const license = readManifest(directory).license ?? 'See the notice';
     const fileName = readdirSync(directory).find(entry => /^licen[cs]e/i.test(entry));
     const text = fileName
         ? readFileSync(path.join(directory, fileName), 'utf8')
         : `${name} is licensed under ${license}.`;
-    return { name, license, text: text.trim() };
+    return { name, license, paragraphs: splitParagraphs(text) };
 }
 
 const notices: LicenseNotice[] = [
     {
         name: 'EasyList and EasyPrivacy',
         license: 'CC BY-SA 3.0',
-        text: readFileSync(path.join(rootDirectory, 'assets/blocklists/NOTICE.txt'), 'utf8'),
+        paragraphs: splitParagraphs(readFileSync(path.join(rootDirectory, 'assets/blocklists/NOTICE.txt'), 'utf8')),
     },
     ...[...collectPackages(rootDirectory, new Map())].sort().map(readNotice),
 ];

@@ -11,9 +11,9 @@ export function LicenseNoticeScreen({ route }: ScreenProps<'LicenseNotice'>): Re
     return (
         <ScreenFrame title={route.params.name} subtitle={notice?.license}>
             <ScrollBody>
-                {notice?.text.split(/\n\s*\n/).map((paragraph, index) => (
+                {notice?.paragraphs.map((paragraph, index) => (
                     <AppText key={index} selectable>
-                        {paragraph.replace(/\s+/g, ' ').trim()}
+                        {paragraph}
                     </AppText>
                 ))}
             </ScrollBody>
