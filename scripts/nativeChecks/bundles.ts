@@ -19,22 +19,26 @@ export function listDevelopmentModules(sourcePaths: string[]): string[] {
         .filter(relativePath => DEVELOPMENT_DIRECTORIES.includes(relativePath.split(path.sep)[0]));
 }
 
-function checkBundle(platform: string, outputDirectory: string): string[] {
-    const bundlePath = path.join(outputDirectory, `${platform}.js`);
-    const sourceMapPath = `${bundlePath}.map`;
-    const bytecodePath = path.join(outputDirectory, `${platform}.hbc`);
-
+/** Writes the bundle of the checkout at `projectDirectory`, and its source map at `<bundlePath>.map`. */
+export function buildReleaseBundle(platform: string, bundlePath: string, projectDirectory = '.'): void {
     // These are the options of React Native's own release builds, which leave minification to Hermes.
-    runCommand('npx', [
-        'react-native',
-        'bundle',
+    const options = [
         `--platform=${platform}`,
         '--dev=false',
         '--minify=false',
         '--entry-file=index.js',
         `--bundle-output=${bundlePath}`,
-        `--sourcemap-output=${sourceMapPath}`,
-    ]);
+        `--sourcemap-output=${bundlePath}.map`,
+    ];
+    runCommand('npx', ['react-native', 'bundle', ...options], projectDirectory);
+}
+
+function checkBundle(platform: string, outputDirectory: string): string[] {
+    const bundlePath = path.join(outputDirectory, `${platform}.js`);
+    const sourceMapPath = `${bundlePath}.map`;
+    const bytecodePath = path.join(outputDirectory, `${platform}.hbc`);
+
+    buildReleaseBundle(platform, bundlePath);
     // Both builds move the debug information to a source map: Gradle by default, Xcode through ios/.xcode.env.
     runCommand(HERMESC_PATH, ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecodePath, bundlePath]);
 

@@ -1,8 +1,11 @@
 import { spawnSync } from 'node:child_process';
 
 /** Runs `command` silently. Throws if it cannot be started, or with its output if it fails. */
-export function runCommand(command: string, commandArguments: string[]): void {
-    const { error, status, stdout, stderr } = spawnSync(command, commandArguments, { encoding: 'utf8' });
+export function runCommand(command: string, commandArguments: string[], workingDirectory = '.'): void {
+    const { error, status, stdout, stderr } = spawnSync(command, commandArguments, {
+        cwd: workingDirectory,
+        encoding: 'utf8',
+    });
     if (error) {
         throw 'code' in error && error.code === 'ENOENT'
             ? new Error(`${command} is not on PATH; install it first`)

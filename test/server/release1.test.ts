@@ -1,4 +1,5 @@
-import { createRelease1Disk, installRelease1Clock, SERVER_DUMP } from '../fixtures/release1/release1';
+import { createRelease1Disk, SERVER_DUMP } from '../fixtures/release1/release1';
+import { installRelease1Clock } from '../fixtures/release1/release1Clock';
 import { listSpaceNames, startDevice, syncInOrder, turnOnSync } from '../fixtures/syncDevices';
 import { startTestApp, type TestApp } from '../support/testApp';
 import { addTestCleanup, runTestCleanups } from '../support/testCleanups';

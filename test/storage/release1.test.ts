@@ -3,13 +3,8 @@ import { keepDeletedSpace } from '../../src/sync/remoteSpaceDeletions';
 import { listHistory } from '../fixtures/history';
 import { readCredentials } from '../fixtures/logins';
 import { EXPECTED_DATA } from '../fixtures/release1/expectedData';
-import {
-    CLUB_ID,
-    createRelease1Disk,
-    getTimeAtMinute,
-    installRelease1Clock,
-    PERSONAL_ID,
-} from '../fixtures/release1/release1';
+import { CLUB_ID, createRelease1Disk, getTimeAtMinute, PERSONAL_ID } from '../fixtures/release1/release1';
+import { installRelease1Clock } from '../fixtures/release1/release1Clock';
 import { findSpace } from '../fixtures/syncDevices';
 import { captureWarnings } from '../support/expectedWarnings';
 import { startTestApp } from '../support/testApp';

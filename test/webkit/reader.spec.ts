@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 import { closeReader, detectArticle, openReader } from '../../src/store/pageTools/readerThunks';
-import { createPalette } from '../../src/theme/palette';
+import { getPalette } from '../../src/theme/palette';
 import { ARTICLE_TITLE, createArticleHtml } from '../fixtures/articleHtml';
 import { test } from './support/webkitTest';
 
-const PALETTE = createPalette(false, '#2F6FDE');
+const PALETTE = getPalette(false, '#2F6FDE');
 const STRICT_POLICY = "default-src 'none'; require-trusted-types-for 'script'; trusted-types 'none'";
 
 function readDisplayState(view) {

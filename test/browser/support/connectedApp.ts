@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { closeReader, detectArticle, openReader } from '../../../src/store/pageTools/readerThunks';
 import { detectPageLanguage, showOriginal, translatePage } from '../../../src/store/pageTools/translationThunks';
-import { createPalette } from '../../../src/theme/palette';
+import { getPalette } from '../../../src/theme/palette';
 import { openLoadedTab } from '../../fixtures/browsing';
 import { startTestApp } from '../../support/testApp';
 
@@ -38,7 +38,7 @@ export async function startConnectedApp(page: Page) {
             await page.goto(DOCUMENT_URL);
         },
         detectArticle: () => dispatch(detectArticle(pageId)),
-        openReader: (isDark = false) => dispatch(openReader(pageId, createPalette(isDark, '#2F6FDE'))),
+        openReader: (isDark = false) => dispatch(openReader(pageId, getPalette(isDark, '#2F6FDE'))),
         closeReader: () => dispatch(closeReader(pageId)),
         detectLanguage: () => dispatch(detectPageLanguage(pageId)),
         translatePage: () => dispatch(translatePage(pageId, { sourceLanguage: 'es', targetLanguage: 'en' })),

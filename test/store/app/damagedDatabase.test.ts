@@ -7,7 +7,8 @@ import { finishRecovery, recoverData, restartWithDamage } from '../../fixtures/d
 import { addSavedPages } from '../../fixtures/history';
 import { readLoginRows } from '../../fixtures/logins';
 import { EXPECTED_DATA } from '../../fixtures/release1/expectedData';
-import { createRelease1Disk, installRelease1Clock } from '../../fixtures/release1/release1';
+import { createRelease1Disk } from '../../fixtures/release1/release1';
+import { installRelease1Clock } from '../../fixtures/release1/release1Clock';
 import { listSpaceNames, startSyncedDevices, syncInOrder } from '../../fixtures/syncDevices';
 import { FILLED_SPACE_DATA, fillTwoSpaces, readSpaceData } from '../../fixtures/usedSpace';
 import { zeroLeafPage } from '../../fixtures/zeroLeafPage';

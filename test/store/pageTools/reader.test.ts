@@ -1,11 +1,11 @@
 import { detectArticle, openReader, selectIsReaderOpen } from '../../../src/store/pageTools/readerThunks';
-import { createPalette } from '../../../src/theme/palette';
+import { getPalette } from '../../../src/theme/palette';
 import { openLoadedTab } from '../../fixtures/browsing';
 import { attachScriptedDocument } from '../../fixtures/scriptedDocument';
 import { startTestApp, waitUntilIdle } from '../../support/testApp';
 
 const ARTICLE_URL = 'https://news.example/story';
-const COLORS = createPalette(false, '#2F6FDE');
+const COLORS = getPalette(false, '#2F6FDE');
 
 async function startWithArticle(documentOptions = {}) {
     const app = await startTestApp();
