@@ -24,7 +24,7 @@ describe('a docked sidebar', () => {
 
     it('lists a tab that a Space gained while it was hidden', async () => {
         const { app, personalId } = await renderAfterSpaceSwitch();
-        await runAndSettle(() => app.dispatch(commitChanges(() => buildRecords({ pinned: ['Mail'] }, personalId))));
+        await runAndSettle(() => app.dispatch(commitChanges(() => buildRecords({ today: ['Mail'] }, personalId))));
 
         await pressControl('Switch to Personal');
 
