@@ -170,6 +170,14 @@ describe('multi-select', () => {
         expect(screen.queryByText('Done')).toBeNull();
     });
 
+    it('hides the Space strip', async () => {
+        await renderSidebar();
+
+        await checkRows('News');
+
+        expect(screen.queryByLabelText('Switch to Personal')).toBeNull();
+    });
+
     it('names the Space whose folders Move lists', async () => {
         await renderSidebar();
 
