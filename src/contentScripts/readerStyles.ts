@@ -38,6 +38,7 @@ export function formatArticleStyles({ text, secondaryText, accent, fill, border 
         .title:empty, .byline:empty { display: none; }
         a { color: ${accent}; }
         img, video, svg { max-width: 100%; height: auto; }
+        img, svg { background: var(--figure-background); color: black; }
         figure { margin: 1.5em 0; }
         blockquote { margin-inline: 0; padding-inline-start: 1em; border-inline-start: 3px solid ${border}; }
         pre, table { display: block; overflow-x: auto; font-size: 0.85em; }

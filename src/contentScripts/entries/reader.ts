@@ -1,6 +1,7 @@
 // Reader hides the page's body and shows the article beside it, so that images load in the tab's own data store.
 // Its style sheets are constructed ones, which no Content-Security-Policy blocks.
 import type { ReaderColors } from '../../types/pageTools';
+import { chooseFigureBackground } from '../figureBackground';
 import { extractArticle } from '../readerArticle';
 import { formatArticleStyles, formatDocumentStyles } from '../readerStyles';
 
@@ -76,6 +77,7 @@ export function openReader(colors: ReaderColors): boolean {
     closeReader();
     const article = extractArticle();
     if (article) {
+        article.style.setProperty('--figure-background', chooseFigureBackground());
         sessionScope.atollReaderSession = startSession(article);
         setReaderColors(colors);
         scrollTo({ top: 0, behavior: 'instant' });
