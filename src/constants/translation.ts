@@ -5,6 +5,9 @@ export const MAX_SEGMENT_LENGTH = 2000;
 export const MAX_BATCH_SIZE = 50;
 export const MAX_BATCH_LENGTH = 2 * MAX_SEGMENT_LENGTH;
 
+/** Each write makes the engine lay out the whole page, so a page of any size is written in about this many parts. */
+export const TARGET_WRITE_COUNT = 16;
+
 /** The source language is detected from this much of a page's text. */
 export const MAX_SAMPLE_LENGTH = 1000;
 

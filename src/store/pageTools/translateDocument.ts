@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { MAX_BATCH_LENGTH, MAX_BATCH_SIZE } from '../../constants/translation';
+import { MAX_BATCH_LENGTH, MAX_BATCH_SIZE, TARGET_WRITE_COUNT } from '../../constants/translation';
 import type { TranslationRun } from '../../types/pageTools';
 import { createIntegerSchema } from '../../utils/integerSchema';
 import type { AppThunk, RootState } from '../core/types';
@@ -13,6 +13,11 @@ const batchSchema = v.pipe(v.array(segmentSchema), v.nonEmpty(), v.maxLength(MAX
 /** False once the run has been cancelled or replaced. */
 export function selectIsRunCurrent(state: RootState, { id, pageId }: Pick<TranslationRun, 'id' | 'pageId'>): boolean {
     return state.translations[pageId]?.id === id;
+}
+
+/** The first writes are small, so that the top of the page changes at once. They double up to their share of it. */
+function isWriteDue(pendingCount: number, writtenCount: number, segmentCount: number): boolean {
+    return pendingCount >= Math.min(writtenCount, segmentCount / TARGET_WRITE_COUNT, segmentCount - writtenCount);
 }
 
 /** Translates a document batch by batch, and stops as soon as `run` is no longer current. */
@@ -33,19 +38,28 @@ export function translateDocument(run: TranslationRun): AppThunk<Promise<'transl
         if (segmentCount === null) {
             return 'failed';
         }
-        let startIndex = 0;
-        while (startIndex < segmentCount) {
+        let writtenCount = 0;
+        let pendingTranslations: string[] = [];
+        while (writtenCount < segmentCount) {
+            const startIndex = writtenCount + pendingTranslations.length;
             const texts = await callScript('readBatch', [id, startIndex], batchSchema);
             if (!texts) {
                 return 'failed';
             }
             const translations = await translator.translateTexts(pair, texts);
-            const isComplete = translations.length === texts.length;
-            if (!isComplete || !(await callScript('writeBatch', [id, startIndex, translations], v.boolean()))) {
+            if (translations.length !== texts.length) {
                 return 'failed';
             }
-            startIndex += texts.length;
-            dispatch(translationUpdated({ id, pageId, progress: Math.min(1, startIndex / segmentCount) }));
+            pendingTranslations.push(...translations);
+            if (isWriteDue(pendingTranslations.length, writtenCount, segmentCount)) {
+                if (!(await callScript('writeBatch', [id, writtenCount, pendingTranslations], v.boolean()))) {
+                    return 'failed';
+                }
+                writtenCount += pendingTranslations.length;
+                pendingTranslations = [];
+            }
+            const progress = Math.min(1, (startIndex + texts.length) / segmentCount);
+            dispatch(translationUpdated({ id, pageId, progress }));
         }
         return segmentCount === 0 ? 'noText' : 'translated';
     };

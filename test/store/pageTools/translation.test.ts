@@ -1,4 +1,9 @@
-import { DOWNLOAD_POLL_INTERVAL_MS, DOWNLOAD_TIMEOUT_MS } from '../../../src/constants/translation';
+import {
+    DOWNLOAD_POLL_INTERVAL_MS,
+    DOWNLOAD_TIMEOUT_MS,
+    MAX_BATCH_SIZE,
+    TARGET_WRITE_COUNT,
+} from '../../../src/constants/translation';
 import { discardTab } from '../../../src/store/browsing/tabThunks';
 import { detectPageLanguage, showOriginal, translatePage } from '../../../src/store/pageTools/translationThunks';
 import { openLoadedTab } from '../../fixtures/browsing';
@@ -48,6 +53,29 @@ describe('translatePage', () => {
 
         expect(document.texts).toEqual(texts.map(text => `[en] ${text}`));
         expect(translateTexts.mock.calls.map(([, batch]) => batch.length)).toEqual([50, 50, 20]);
+    });
+
+    describe('on a long page', () => {
+        const texts = Array.from({ length: 10_001 }, (_, index) => `Texto ${index}`);
+
+        async function translateLongPage() {
+            const { document, translateFrom } = await startWithDocument({ texts });
+            const writeBatch = jest.spyOn(document.functions, 'writeBatch');
+            await translateFrom('es');
+            return { document, writeSizes: writeBatch.mock.calls.map(([, , translations]) => translations.length) };
+        }
+
+        it('writes each translation to its own text', async () => {
+            expect((await translateLongPage()).document.texts).toEqual(texts.map(text => `[en] ${text}`));
+        });
+
+        it('writes the first batch by itself', async () => {
+            expect((await translateLongPage()).writeSizes[0]).toBe(MAX_BATCH_SIZE);
+        });
+
+        it('bounds the number of writes', async () => {
+            expect((await translateLongPage()).writeSizes.length).toBeLessThan(2 * TARGET_WRITE_COUNT);
+        });
     });
 
     it.each([
