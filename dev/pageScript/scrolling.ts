@@ -14,8 +14,13 @@ export function observeScrolling(): void {
     for (const eventType of ['wheel', 'touchmove']) {
         addEventListener(eventType, () => (isUserScrolling = true), { capture: true, passive: true });
     }
+    // A taller view scrolls a page that is at its end. `resize` fires before that `scroll`.
+    addEventListener('resize', () => (startY = scrollY));
     addEventListener('scroll', () => {
-        if (isUserScrolling && (Math.abs(scrollY - startY) >= MIN_DIRECTION_DISTANCE || scrollY === 0)) {
+        if (
+            isUserScrolling &&
+            (Math.abs(scrollY - startY) >= MIN_DIRECTION_DISTANCE || (scrollY === 0 && startY > 0))
+        ) {
             const direction = scrollY > startY ? 'down' : 'up';
             if (direction !== reportedDirection) {
                 postToHost({ kind: 'engineEvent', event: { type: 'scrollDirectionChanged', direction } });

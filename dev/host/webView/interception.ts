@@ -27,7 +27,9 @@ export function interceptRequests({ page, cdp, mainFrameId, getSettings }: PageS
     /** Returns the user agent that the document at `url` and its subresources get. */
     function applyContentMode({ hostname }: URL): string {
         const { defaultMode, modeBySite } = getSettings().contentModes;
-        const site = Object.keys(modeBySite).find(candidate => isWithinDomain(hostname, candidate));
+        const [site] = Object.keys(modeBySite)
+            .filter(candidate => isWithinDomain(hostname, candidate))
+            .sort((first, second) => second.length - first.length);
         const userAgent = USER_AGENTS[site ? modeBySite[site] : defaultMode];
         // Not awaited: Chromium answers only after the paused navigation has ended.
         cdp.send('Emulation.setUserAgentOverride', { userAgent }).catch(ignoreTeardownError);
