@@ -8,7 +8,6 @@ import { FileActions } from '../components/downloads/FileActions';
 import { IconAction } from '../components/IconAction';
 import { ItemRow } from '../components/ItemRow';
 import { ActionGrid, type GridAction } from '../components/pageTools/ActionGrid';
-import { ContentModeAction } from '../components/pageTools/ContentModeAction';
 import { PageToolGrid } from '../components/pageTools/PageToolGrid';
 import { TabActions } from '../components/pageTools/TabActions';
 import { RowGroup } from '../components/RowGroup';
@@ -56,7 +55,6 @@ export function PageMenuSheet({ navigation }: ScreenProps<'PageMenu'>): ReactNod
             onClose={navigation.goBack}>
             <ScrollBody>
                 {page && <PageToolGrid key={page.id} page={page} />}
-                {page && <ContentModeAction page={page} />}
                 <TabActions />
                 {isCompact ? (
                     <ActionGrid actions={shortcuts} />

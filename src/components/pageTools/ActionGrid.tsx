@@ -9,6 +9,8 @@ import { TapTarget } from '../TapTarget';
 
 export interface GridAction {
     title: string;
+    /** The accessibility label; defaults to `title`. */
+    label?: string;
     icon: LucideIcon;
     isDisabled?: boolean;
     /** Shows a spinner in place of the icon. */
@@ -30,10 +32,10 @@ export function ActionGrid({ actions }: ActionGridProps): ReactNode {
     return (
         <RowGroup>
             <View style={styles.grid}>
-                {actions.map(({ title, icon: Icon, isDisabled, isPending, onPress }) => (
+                {actions.map(({ title, label = title, icon: Icon, isDisabled, isPending, onPress }) => (
                     <TapTarget
                         key={title}
-                        label={title}
+                        label={label}
                         aria-busy={isPending}
                         disabled={isDisabled || isPending}
                         onPress={() => onPress()}

@@ -22,6 +22,7 @@ import { openToolPanel } from '../../store/pageTools/toolPanelThunks';
 import type { Page } from '../../types/pages';
 import { getHttpOrigin } from '../../utils/url/url';
 import { ActionGrid, type GridAction } from './ActionGrid';
+import { useContentModeAction } from './useContentModeAction';
 
 interface PageToolGridProps {
     page: Page;
@@ -41,6 +42,7 @@ export function PageToolGrid({ page }: PageToolGridProps): ReactNode {
     const url = failure?.url ?? page.url;
     const origin = getHttpOrigin(url);
     const isDisabled = failure !== null;
+    const contentModeAction = useContentModeAction(page, origin);
 
     const actions: GridAction[] = [
         { title: 'Find', icon: Search, isDisabled, onPress: () => closeAndDispatch(openToolPanel('find', pageId)) },
@@ -72,6 +74,7 @@ export function PageToolGrid({ page }: PageToolGridProps): ReactNode {
             onPress: () => presentSystemSheet('export', exportPdf(page)),
         },
         { title: 'Open in App', icon: ExternalLink, onPress: () => closeAndDispatch(openAppLink(url)) },
+        contentModeAction,
     ];
     const readerAction: GridAction = {
         title: isReaderOpen ? 'Hide Reader' : 'Reader',
