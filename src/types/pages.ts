@@ -25,8 +25,9 @@ export interface PageFailure {
     /**
      * `stopped`: the load of `url` has not committed, and the page has no document to show. It may still be running.
      * `download`: the page's first load became a download.
+     * `exceptionRevoked`: the user stopped trusting a certificate of the page's host. The page has no view.
      */
-    reason: LoadFailureReason | 'crashed' | 'stopped' | 'download';
+    reason: LoadFailureReason | 'crashed' | 'stopped' | 'download' | 'exceptionRevoked';
     /** True if the request was a POST, which loading `url` would not repeat. */
     isFormSubmission?: boolean;
     httpStatus?: number | null;

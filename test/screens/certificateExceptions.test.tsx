@@ -92,11 +92,21 @@ it('stops trusting the old certificate when the new one is trusted', async () =>
     expect(page.enginePage.certificateExceptions).toEqual([{ host: '192.168.1.1', fingerprint: NEW_FINGERPRINT }]);
 });
 
-it('revokes the exception in Site Settings', async () => {
-    await trustAndLoad(FINGERPRINT);
+describe('Stop Trusting in Site Settings', () => {
+    beforeEach(async () => {
+        await trustAndLoad(FINGERPRINT);
+        await chooseFromMenu('Site Settings');
+        await pressControl('Stop Trusting');
+        await pressControl('Back');
+    });
 
-    await chooseFromMenu('Site Settings');
-    await pressControl('Stop Trusting');
+    it('removes the exception and the web view', () => {
+        expect(page.enginePage).toMatchObject({ certificateExceptions: [], isMounted: false });
+    });
 
-    expect(page.enginePage).toMatchObject({ certificateExceptions: [], mountCount: 2 });
+    it('leaves a page that Retry loads in a new view', async () => {
+        await pressControl('Retry');
+
+        expect(page.enginePage).toMatchObject({ isMounted: true, mountCount: 2 });
+    });
 });

@@ -58,6 +58,16 @@ it.each<[string, () => Promise<unknown>]>([
     expect(queryButton('Menu')).toBeOnTheScreen();
 });
 
+it('renders neither the page nor the whole bar again when it collapses', async () => {
+    await renderPage();
+    const views = [screen.getByTestId('pageLayer'), screen.getByLabelText('Address bar'), queryButton('Menu')!];
+    const previousProps = views.map(view => view.props);
+
+    await scrollPage('down');
+
+    expect(views.map((view, index) => view.props === previousProps[index])).toEqual([true, true, true]);
+});
+
 it('stays collapsed when the page updates its own URL', async () => {
     await renderPage();
     await scrollPage('down');

@@ -13,11 +13,13 @@ function PageContentView({ pageId, ...viewProps }: PageContentProps): ReactNode 
     const { PageView } = useServices().webEngine;
     const isCreated = useAppSelector(state => selectPage(state, pageId)?.isCreated);
     const viewGeneration = useAppSelector(state => selectPage(state, pageId)?.viewGeneration);
-    const hasFailed = useAppSelector(state => Boolean(selectPage(state, pageId)?.failure));
+    const failureReason = useAppSelector(state => selectPage(state, pageId)?.failure?.reason);
+    const hasFailed = failureReason !== undefined;
+    const hasView = isCreated && failureReason !== 'exceptionRevoked';
     return (
         <View {...viewProps} collapsable={false} style={styles.content}>
             <View collapsable={false} aria-hidden={hasFailed} style={StyleSheet.absoluteFill}>
-                {isCreated && <PageView key={viewGeneration} pageId={pageId} />}
+                {hasView && <PageView key={viewGeneration} pageId={pageId} />}
             </View>
             {hasFailed && <PageFailureView pageId={pageId} />}
         </View>

@@ -49,6 +49,11 @@ export function describePageFailure({ reason, url, httpStatus }: PageFailure): S
             title: "This connection isn't private",
             message: `The certificate of ${host} isn't valid, so someone could be impersonating the site. Atoll won't open it.`,
         },
+        exceptionRevoked: {
+            icon: ShieldAlert,
+            title: 'Certificate no longer trusted',
+            message: `Atoll closed this page because you stopped trusting a certificate of ${host}. Retry to connect again.`,
+        },
         clientCertificate: {
             icon: ShieldAlert,
             title: 'This site needs a certificate',

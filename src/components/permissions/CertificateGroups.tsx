@@ -21,7 +21,10 @@ export function CertificateGroups({ scope, origin }: CertificateGroupsProps): Re
     const dispatch = useAppDispatch();
     const certificates = useAppSelector(state => selectHostCertificates(state, scope, origin), shallowEqual);
     return certificates.map(certificate => (
-        <RowGroup key={certificate.origin} title="Unverified certificate" footnote="Stopping reloads this site's tabs.">
+        <RowGroup
+            key={certificate.origin}
+            title="Unverified certificate"
+            footnote="Stopping also closes this site's open pages.">
             <ItemRow
                 title={`Trusted for ${formatOrigin(certificate.origin)}`}
                 description={`SHA-256 fingerprint:\n${formatFingerprint(certificate.fingerprint)}`}

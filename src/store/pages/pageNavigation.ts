@@ -1,3 +1,4 @@
+import type { PageFailure } from '../../types/pages';
 import { isHttpUrl } from '../../utils/url/url';
 import type { AppThunk } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
@@ -7,6 +8,8 @@ import { selectPage } from './pageSelectors';
 import { pageUpdated, reloadRequested } from './pagesSlice';
 
 export const RESUBMISSION_WARNING = 'If the site did receive the form, sending it again may repeat an order or a post.';
+
+const UNUSABLE_VIEW_REASONS: PageFailure['reason'][] = ['crashed', 'storeUnavailable', 'exceptionRevoked'];
 
 /** Loads an http(s) URL in a page, first replacing a crashed view or binding a store that was unavailable. */
 export function loadUrlInPage(pageId: string, url: string): AppThunk {
@@ -26,12 +29,11 @@ export function loadUrlInPage(pageId: string, url: string): AppThunk {
     };
 }
 
-/** Remounts the view of a page that crashed or could not bind its store at mount. Returns whether it did. */
+/** Remounts the view of a page whose failure left it without a usable one. Returns whether it did. */
 function replaceUnusableView(pageId: string): AppThunk<boolean> {
     return (dispatch, getState) => {
         const page = selectPage(getState(), pageId);
-        const reason = page?.failure?.reason;
-        if (!page?.isCreated || (reason !== 'crashed' && reason !== 'storeUnavailable')) {
+        if (!page?.isCreated || !page.failure || !UNUSABLE_VIEW_REASONS.includes(page.failure.reason)) {
             return false;
         }
         dispatch(pageUpdated({ id: pageId, failure: null, isLoading: true, viewGeneration: page.viewGeneration + 1 }));

@@ -9,7 +9,7 @@ const fieldEditMessageSchema = v.object({ type: v.literal('fieldEdited') });
 
 const NEW_DOCUMENT_FIELDS = { failure: null, isRestoring: false, isPlayingAudio: false, hasEditedFields: false };
 
-const CRASHED_VIEW_FIELDS = {
+export const UNLOADED_VIEW_FIELDS = {
     ...NEW_DOCUMENT_FIELDS,
     canGoBack: false,
     canGoForward: false,
@@ -34,7 +34,7 @@ export function trackPageState({ dispatch, getState, onPageEvent, onScriptMessag
     });
     onPageEvent('rendererCrashed', (_event, { id, url }) => {
         const isOnScreen = selectIsPageVisible(getState(), id) && services.appLifecycle.getState() === 'active';
-        dispatch(pageUpdated({ ...CRASHED_VIEW_FIELDS, id }));
+        dispatch(pageUpdated({ ...UNLOADED_VIEW_FIELDS, id }));
         dispatch(isOnScreen ? pageUpdated({ id, failure: { url, reason: 'crashed' } }) : pageReclaimed(id));
     });
     onScriptMessage(audioMessageSchema, ({ isPlaying }, { page }) =>

@@ -10,6 +10,7 @@ import type { RootState } from '../core/types';
 import { applyPageSetting } from '../pages/applyPageSetting';
 import { selectPage, selectPages } from '../pages/pageSelectors';
 import { pageUpdated } from '../pages/pagesSlice';
+import { UNLOADED_VIEW_FIELDS } from '../pages/trackPageState';
 import { selectScopeChoices, selectStoreChoices } from './permissionSelectors';
 import { choicesChanged, choicesRemoved } from './permissionsReducer';
 
@@ -68,7 +69,10 @@ export function selectIsUrlUnverified(state: RootState, pageId: string | undefin
     return hosts.some(host => host === getHttpsHost(url));
 }
 
-/** Sends each page its store's exceptions, and restarts the pages of a host that has lost one. */
+/**
+ * Sends each page its store's exceptions, and unloads the pages of a host that has lost one. A reload would succeed
+ * over the connection that is still open, and keep it open.
+ */
 export function applyCertificateExceptions(context: EffectContext): void {
     const { dispatch, getState, onStateChange, services } = context;
     applyPageSetting(
@@ -83,13 +87,15 @@ export function applyCertificateExceptions(context: EffectContext): void {
     onStateChange(
         state => state.permissions,
         (permissions, previousPermissions) => {
-            for (const { id, dataStoreId, url, failure, viewGeneration } of selectPages(getState())) {
+            for (const { id, dataStoreId, url, failure } of selectPages(getState())) {
                 const choicesByOrigin = permissions.get(dataStoreId);
                 const hasLostCertificate = listCertificates(previousPermissions.get(dataStoreId))
                     .filter(({ origin, fingerprint }) => choicesByOrigin?.get(origin)?.certificate !== fingerprint)
                     .some(({ host }) => host === getHttpsHost(url));
                 if (hasLostCertificate && !failure) {
-                    dispatch(pageUpdated({ id, viewGeneration: viewGeneration + 1 }));
+                    dispatch(
+                        pageUpdated({ ...UNLOADED_VIEW_FIELDS, id, failure: { url, reason: 'exceptionRevoked' } }),
+                    );
                 }
             }
         },

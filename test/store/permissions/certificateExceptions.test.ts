@@ -66,13 +66,13 @@ describe('an exception in a Space', () => {
         expect(site.enginePage.certificateExceptions).toEqual([]);
     });
 
-    it('replaces the views of its own host only when it is revoked', async () => {
+    it('unloads the pages of its own host only when it is revoked', async () => {
         const otherSite = await openSite(app);
 
         await site.storeChoices({ certificate: undefined });
 
-        expect(selectPage(app.getState(), site.pageId)?.viewGeneration).toBe(1);
-        expect(selectPage(app.getState(), otherSite.pageId)?.viewGeneration).toBe(0);
+        expect(selectPage(app.getState(), site.pageId)?.failure?.reason).toBe('exceptionRevoked');
+        expect(selectPage(app.getState(), otherSite.pageId)?.failure).toBeNull();
     });
 
     it('leaves its host unverified after it is revoked, since a connection may still be open', async () => {
