@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FIRST_SPACE_ID } from '../../src/constants/recordIds';
 import { deleteSpace } from '../../src/store/app/spaceDeletion';
+import { saveSearchEngine } from '../../src/store/searchEngines/searchEngineThunks';
 import { saveLink } from '../../src/store/sidebar/savedPageThunks';
 import { updateSpace } from '../../src/store/spaces/spaceThunks';
 import { addSpace, openLoadedTab } from '../fixtures/browsing';
@@ -61,6 +62,25 @@ it('keeps an icon that syncs while Edit Space is open', async () => {
     await pressControl('Save');
 
     expect(findSpace(phone, 'Home')).toMatchObject({ iconKind: 'emoji', iconValue: '🏠' });
+});
+
+it("keeps a search engine's address that syncs while its editor is open", async () => {
+    const { phone, tablet } = await startSyncedDevices();
+    const template = 'https://new.example/?q=%s';
+    await phone.dispatch(saveSearchEngine({ name: 'Wiki', template: 'https://old.example/?q=%s' }));
+    await syncInOrder(phone, tablet);
+    const [engineId] = phone.getState().records.searchEngines.keys();
+    await renderApp(phone);
+    for (const label of ['Open sidebar', 'Settings', 'Search Engines', 'Wiki']) {
+        await pressControl(label);
+    }
+    await tablet.dispatch(saveSearchEngine({ name: 'Wiki', template }, engineId));
+    await runAndSettle(() => syncInOrder(tablet, phone));
+
+    await enterText('Name', 'Encyclopedia');
+    await pressControl('Save');
+
+    expect(phone.getState().records.searchEngines.get(engineId)).toMatchObject({ name: 'Encyclopedia', template });
 });
 
 it('asks about a page saved in a deleted Space, without offering to export passwords', async () => {
