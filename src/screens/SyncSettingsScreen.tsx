@@ -41,7 +41,7 @@ export function SyncSettingsScreen(): ReactNode {
         const isConfirmed = await dialogs.askConfirmation({
             title: 'Delete your sync data?',
             message:
-                'This erases your account and everything in it from the sync server, and turns sync off on all your devices. Each device keeps its Spaces and tabs.',
+                'This erases your sync account and everything in it from the server, and turns sync off on all your devices. Each device keeps its Spaces and tabs.',
             confirmLabel: 'Delete',
             isDestructive: true,
         });
@@ -108,7 +108,7 @@ export function SyncSettingsScreen(): ReactNode {
                         description="Private tabs, history, passwords, site permissions, cookies and other website data."
                     />
                 </RowGroup>
-                <RowGroup footnote="Erases your account from the sync server. Nothing on your devices is deleted.">
+                <RowGroup footnote="Erases your sync account from the server. Nothing on your devices is deleted.">
                     <ItemRow
                         title={isDeleting ? 'Deleting…' : 'Delete Sync Data'}
                         icon={Trash}

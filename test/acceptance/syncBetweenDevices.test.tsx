@@ -10,7 +10,7 @@ import { enterText, pressControl, renderApp, runAndSettle } from '../support/ren
 
 describe('the offer of a newer page', () => {
     const NEWER_URL = 'https://newer.example/';
-    const OFFER_TITLE = 'Newer page from sync';
+    const OFFER_TITLE = 'Newer page';
 
     async function renderOffer() {
         const { phone, tablet } = await startSyncedDevices();

@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { loadNewerPage, selectSupersededTab } from '../../store/browsing/newerPageThunks';
-import { formatHost } from '../../utils/url/url';
 import { IconAction } from '../IconAction';
 import { BarButton } from '../pageTools/BarButton';
 import { PromptBar } from '../prompts/PromptBar';
@@ -20,8 +19,8 @@ export function NewerPageBar(): ReactNode {
     }
     return (
         <PromptBar
-            title="Newer page from sync"
-            detail={formatHost(url)}
+            title="Newer page"
+            detail="From another device"
             leading={<TabletSmartphone size={20} color={palette.secondaryText} />}>
             <BarButton title="Open" onPress={() => dispatch(loadNewerPage())} />
             <IconAction icon={X} label="Stay on this page" size={20} onPress={() => setDismissedUrl(url)} />
