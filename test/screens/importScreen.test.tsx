@@ -141,6 +141,14 @@ describe('the result', () => {
         expect(screen.queryByText(/Delete the file now/)).toBeNull();
     });
 
+    it('does not say to delete an archive at once if it has an attachment', async () => {
+        await openPreview(createZip({ 'Passwords.csv': SAFARI_FILES['Passwords.csv'], 'codes.txt': '4821' }));
+
+        await pressControl('Import');
+
+        expect(screen.getByText(/unless you need what wasn't imported/)).toBeOnTheScreen();
+    });
+
     it('says what was imported before Cancel', async () => {
         const app = await openPreview();
         const resumeWrites = pauseKeystoreWrites(app);

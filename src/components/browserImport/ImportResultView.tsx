@@ -54,9 +54,10 @@ function describeOutcome(
             message: 'Keep the file if you need the rest.',
         };
     }
-    if (unsavedRows?.length === 0 && skippedFiles.hasPaymentCards) {
+    // Another file of the archive can be an attachment, or a list of secure notes.
+    if (unsavedRows?.length === 0 && (skippedFiles.hasPaymentCards || skippedFiles.otherFileNames.length > 0)) {
         const message =
-            'Anyone who has the file can read your passwords and cards. Delete it unless you need it for the cards.';
+            "Anyone who has the file can read your passwords. Delete it, unless you need what wasn't imported.";
         return { icon: CircleCheck, title: 'Import finished', message };
     }
     return unsavedRows
@@ -68,16 +69,18 @@ function describeOutcome(
           };
 }
 
-function describePartResult({ part, storedCount }: PartResult, spaces: readonly Space[]): string {
+function describePartResult({ part, storedCount }: PartResult, spaces: readonly Space[], isFinished: boolean): string {
     const { noun } = PART_LABELS[part.kind];
     const spaceName = spaces.find(({ id }) => id === part.destination.spaceId)?.name ?? 'a deleted Space';
     const folderPath = part.kind === 'bookmarks' && !part.summary.isAtollExport ? ` › ${IMPORT_FOLDER_NAME}` : '';
     const remainingCount = countSelectedItems(part) - storedCount;
+    // Another part of the export can have stored the same items since the preview.
+    const remainderLabel = isFinished ? 'found already saved' : 'still to import';
     const lines = [
         storedCount > 0
             ? `${formatCount(storedCount, noun)} imported into ${spaceName}${folderPath}`
             : 'Nothing imported',
-        remainingCount > 0 && `${formatCount(remainingCount, noun)} still to import`,
+        remainingCount > 0 && `${formatCount(remainingCount, noun)} ${remainderLabel}`,
         describeOmissions(part),
     ];
     return lines.filter(Boolean).join('\n');
@@ -86,7 +89,7 @@ function describePartResult({ part, storedCount }: PartResult, spaces: readonly 
 /** Accounts for every part and file of an export after an import, however it ended. */
 export function ImportResultView(props: ImportResultViewProps): ReactNode {
     const spaces = useAppSelector(selectDisplayedSpaces);
-    const { partResults } = props.result;
+    const { partResults, status } = props.result;
     const parts = partResults.map(({ part }) => part);
     const loginPart = parts.find(part => part.kind === 'logins');
     const unsavedRows = loginPart ? listUnsavedRows(loginPart) : null;
@@ -94,12 +97,12 @@ export function ImportResultView(props: ImportResultViewProps): ReactNode {
         <ScrollBody>
             <StatusMessage {...describeOutcome(props, unsavedRows)} />
             <UnsavedRowGroup rows={unsavedRows ?? []} />
-            <RowGroup>
+            <RowGroup title="Summary">
                 {partResults.map((partResult, index) => (
                     <ItemRow
                         key={index}
                         title={getPartTitle(partResult.part, parts)}
-                        description={describePartResult(partResult, spaces)}
+                        description={describePartResult(partResult, spaces, status === 'finished')}
                         icon={PART_LABELS[partResult.part.kind].icon}
                     />
                 ))}

@@ -50,7 +50,7 @@ function listOmissions(part: PartPlan): CountPhrase[] {
             return [
                 [part.counts.existingCount, 'already in the Space'],
                 [part.counts.expiredCount, 'older than the Space keeps'],
-                [part.history.skippedCount, 'left out: redirects, errors or not web pages'],
+                [part.history.skippedCount, 'left out, such as redirects'],
             ];
     }
 }
@@ -61,8 +61,8 @@ export function describeOmissions(part: PartPlan): string {
     const counts = listOmissions(part)
         .filter(([count]) => count > 0)
         .map(([count, phrase]) => formatCount(count, phrase, phrase))
-        .join(', ');
-    return isTruncated ? `${counts}. The file is cut off.` : counts;
+        .join('\n');
+    return isTruncated ? `${counts}\nThe file is cut off` : counts;
 }
 
 export function describeNewItems(part: PartPlan): string {

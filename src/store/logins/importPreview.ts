@@ -2,16 +2,18 @@ import { readLoginsByAccount } from '../../storage/logins';
 import { readStoredSecrets } from '../../storage/loginSecrets';
 import type { ImportEntry, ImportPreview, LoginRecord } from '../../types/loginImport';
 import { detectFileFormat, type FileFormat } from '../../utils/browserImport/fileFormat';
-import { groupByKey } from '../../utils/collections';
+import { throwIfAborted } from '../../utils/cancellation';
+import { groupByKey, splitIntoChunks } from '../../utils/collections';
 import { createFileSource } from '../../utils/files/byteSource';
 import { planAccountImport } from '../../utils/logins/importEntries';
 import { assertLoginCsvSize, type CsvTable, readCsvTable } from '../../utils/logins/loginCsvTable';
 import { getAccountKey } from '../../utils/logins/loginMatching';
 import { validateLoginRecords } from '../../utils/logins/loginRecords';
 import { RefusalError } from '../../utils/refusalError';
-import { createYielder } from '../../utils/timeSlicing';
 import type { AppThunk } from '../core/types';
 import { runFilePicker } from './passwordLock';
+
+const ACCOUNTS_PER_QUERY = 500;
 
 const OTHER_EXPORT_FORMATS: FileFormat[] = ['zip', 'bitwardenJson', 'protonPassJson', 'encryptedJson', 'historyJson'];
 
@@ -42,14 +44,16 @@ export function previewLoginImport(
 ): AppThunk<Promise<ImportPreview>> {
     return async (_dispatch, _getState, { database, services }) => {
         const { logins, ...omissions } = await validateLoginRecords(records);
-        const savedLogins = await readLoginsByAccount(database, spaceId, logins);
         const entries: ImportEntry[] = [];
-        const yieldIfDue = createYielder(signal);
-        for (const [accountKey, accountLogins] of groupByKey(logins, getAccountKey)) {
-            await yieldIfDue();
-            const savedLogin = savedLogins.get(accountKey);
-            const storedSecrets = savedLogin ? await readStoredSecrets(services.secretStore, savedLogin) : null;
-            entries.push(...planAccountImport(accountLogins, storedSecrets));
+        for (const accounts of splitIntoChunks([...groupByKey(logins, getAccountKey)], ACCOUNTS_PER_QUERY)) {
+            throwIfAborted(signal);
+            const firstLogins = accounts.map(([, accountLogins]) => accountLogins[0]);
+            const savedLogins = await readLoginsByAccount(database, spaceId, firstLogins);
+            for (const [accountKey, accountLogins] of accounts) {
+                const savedLogin = savedLogins.get(accountKey);
+                const storedSecrets = savedLogin ? await readStoredSecrets(services.secretStore, savedLogin) : null;
+                entries.push(...planAccountImport(accountLogins, storedSecrets));
+            }
         }
         return { entries, ...omissions };
     };

@@ -1,41 +1,57 @@
+import { RECORD_TABLE_NAMES } from '../../constants/records';
 import type { Database } from '../../storage/database';
 import { writeChanges } from '../../storage/records';
-import type { ChangeSet } from '../../types/records';
-import { stampChanges } from '../../utils/records/records';
-import { createYielder } from '../../utils/timeSlicing';
+import type { ChangeSet, RecordLists, SyncedRecord } from '../../types/records';
+import { applyChanges, stampChanges } from '../../utils/records/records';
+import { updateTabLists } from '../../utils/sidebar/tabLists';
 import type { AppThunk, RootState } from '../core/types';
 import { getCommitQueue, getServerTime } from './commitChanges';
 import { changesCommitted } from './recordsReducer';
 
-/** Passes new records to `writeBatch`. A record may refer only to stored ones and to those passed before it. */
+/** Passes each record to `writeBatch` at most once. */
 export type BatchRule<Result> = (
     state: RootState,
-    writeBatch: (batch: ChangeSet) => Promise<void>,
+    writeBatch: (batch: Partial<RecordLists>) => Promise<void>,
     transaction: Database,
 ) => Promise<Result>;
 
+function concatBatches(batches: readonly ChangeSet[]): ChangeSet {
+    const noRecords: SyncedRecord[] = [];
+    return Object.fromEntries(
+        RECORD_TABLE_NAMES.map(name => [name, noRecords.concat(...batches.map(batch => batch[name] ?? []))]),
+    );
+}
+
 /**
- * A user commit that adds more records than one time slice can stamp or reduce. It is one transaction, after which
- * Redux receives a batch at a time. Resolves the result of `rule`. Unlike `commitChanges`, it rejects on failure.
+ * A user commit of more records than one time slice can stamp or reduce. It builds the next state a batch at a time,
+ * within one transaction, and Redux receives it once. Resolves the result of `rule`, and rejects on failure.
  */
 export function commitBatches<Result>(rule: BatchRule<Result>): AppThunk<Promise<Result>> {
     return (dispatch, getState, { database }) => {
         const enqueueTask = dispatch(getCommitQueue());
         return enqueueTask(async () => {
+            const state = getState();
+            const serverTime = getServerTime(state, Date.now());
             const stampedBatches: ChangeSet[] = [];
-            const serverTime = getServerTime(getState(), Date.now());
+            let nextRecords = state.records;
+
+            function reduceBatch(changes: ChangeSet): void {
+                const records = applyChanges(nextRecords, changes, state.records);
+                const tabLists = updateTabLists(nextRecords.tabListsBySpaceId, state.records.tabs, records.tabs, changes.tabs ?? []);
+                nextRecords = { ...records, tabListsBySpaceId: tabLists };
+                stampedBatches.push(changes);
+            }
+
             const result = await database.transaction().execute(transaction => {
-                function writeBatch(batch: ChangeSet): Promise<void> {
+                async function writeBatch(batch: Partial<RecordLists>): Promise<void> {
                     const changes = stampChanges(batch, serverTime);
-                    stampedBatches.push(changes);
-                    return writeChanges(transaction, changes);
+                    await writeChanges(transaction, changes);
+                    reduceBatch(changes);
                 }
-                return rule(getState(), writeBatch, transaction);
+                return rule(state, writeBatch, transaction);
             });
-            const yieldIfDue = createYielder();
-            for (const changes of stampedBatches) {
-                await yieldIfDue();
-                dispatch(changesCommitted({ changes, origin: 'user' }));
+            if (stampedBatches.length > 0) {
+                dispatch(changesCommitted({ changes: concatBatches(stampedBatches), origin: 'user', nextRecords }));
             }
             return result;
         });

@@ -21,7 +21,14 @@ const EMPTY_RECORDS: RecordsState = {
 
 export const recordsLoaded = createAction<RecordLists>('records/loaded');
 
-export const changesCommitted = createAction<{ changes: ChangeSet; origin: ChangeOrigin }>('records/committed');
+interface Commit {
+    changes: ChangeSet;
+    origin: ChangeOrigin;
+    /** The state after `changes`, if the commit has built it already. */
+    nextRecords?: RecordsState;
+}
+
+export const changesCommitted = createAction<Commit>('records/committed');
 
 /** A plain reducer over Maps: Immer would proxy and freeze each of many thousand tabs. */
 export function reduceRecords(state: RecordsState = EMPTY_RECORDS, action: UnknownAction): RecordsState {
@@ -32,7 +39,10 @@ export function reduceRecords(state: RecordsState = EMPTY_RECORDS, action: Unkno
     if (!changesCommitted.match(action)) {
         return state;
     }
-    const { changes } = action.payload;
+    const { changes, nextRecords } = action.payload;
+    if (nextRecords) {
+        return nextRecords;
+    }
     const records = applyChanges(state, changes);
     const tabListsBySpaceId = updateTabLists(state.tabListsBySpaceId, state.tabs, records.tabs, changes.tabs ?? []);
     return records === state ? state : { ...records, tabListsBySpaceId };

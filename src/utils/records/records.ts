@@ -6,28 +6,29 @@ function isHeldInMemory(record: SyncedRecord | Tab): boolean {
     return !record.deleted && !('state' in record && record.state === 'archived');
 }
 
-function mergeIntoMap(
-    recordsById: ReadonlyMap<string, SyncedRecord>,
-    changedRecords: readonly SyncedRecord[],
-): ReadonlyMap<string, SyncedRecord> {
-    const mergedRecords = new Map(recordsById);
+function mergeIntoMap(recordsById: Map<string, SyncedRecord>, changedRecords: readonly SyncedRecord[]): void {
     for (const record of changedRecords) {
         if (isHeldInMemory(record)) {
-            mergedRecords.set(record.id, record);
+            recordsById.set(record.id, record);
         } else {
-            mergedRecords.delete(record.id);
+            recordsById.delete(record.id);
         }
     }
-    return mergedRecords;
 }
 
-/** Returns the records after `changes`. The map of an unchanged table keeps its identity. */
-export function applyChanges(records: RecordMaps, changes: ChangeSet): RecordMaps {
+/**
+ * Returns the records after `changes`. The map of an unchanged table keeps its identity. A series of calls that pass
+ * the first one's `records` as `baseRecords` copies each map once, and then changes that copy in place.
+ */
+export function applyChanges(records: RecordMaps, changes: ChangeSet, baseRecords = records): RecordMaps {
     let nextRecords = records;
     for (const tableName of RECORD_TABLE_NAMES) {
         const changedRecords = changes[tableName];
         if (changedRecords?.length) {
-            nextRecords = { ...nextRecords, [tableName]: mergeIntoMap(records[tableName], changedRecords) };
+            const currentMap = records[tableName] as Map<string, SyncedRecord>;
+            const recordsById = currentMap === baseRecords[tableName] ? new Map(currentMap) : currentMap;
+            mergeIntoMap(recordsById, changedRecords);
+            nextRecords = { ...nextRecords, [tableName]: recordsById };
         }
     }
     return nextRecords;

@@ -40,21 +40,35 @@ export function assembleFolderTree<Item extends TabPlacement>(
     folders: readonly Folder[],
     { tabsByListKey }: TabLists<Item>,
 ): FolderTree<Item> {
-    const foldersById = new Map<string | null, Folder>(folders.map(folder => [folder.id, folder]));
+    const foldersById = new Map<string | null, Folder>();
+    const childrenByFolderId = new Map<string | null, TreeItem<Item>[]>();
+    const parentIds = new Set<string | null>();
+    for (const folder of folders) {
+        foldersById.set(folder.id, folder);
+        childrenByFolderId.set(folder.id, tabsByListKey.get(folder.id) ?? []);
+        parentIds.add(folder.parentId);
+    }
+
+    // Only a folder that has subfolders can be in a cycle.
     const findParent = (folder: Folder): Folder | null =>
-        isInCycle(folder, foldersById) ? null : (foldersById.get(folder.parentId) ?? null);
-    const parentByFolderId = new Map(folders.map(folder => [folder.id, findParent(folder)]));
-    const foldersByParentId = groupByKey(folders, ({ id }) => parentByFolderId.get(id)?.id);
-    const listChildren = (folderId: string): TreeItem<Item>[] =>
-        mergeByOrder<TreeItem<Item>>(tabsByListKey.get(folderId) ?? [], foldersByParentId.get(folderId) ?? []);
-    const orphanedTabs = [...tabsByListKey].flatMap(([listKey, tabs]) =>
-        listKey === 'today' || listKey === 'pinned' || foldersById.has(listKey) ? [] : tabs,
-    );
+        parentIds.has(folder.id) && isInCycle(folder, foldersById) ? null : (foldersById.get(folder.parentId) ?? null);
+    const foldersByParent = groupByKey(folders, findParent);
+    const parentByFolderId = new Map<string, Folder | null>();
+    for (const [parent, subfolders] of foldersByParent) {
+        subfolders.forEach(({ id }) => parentByFolderId.set(id, parent));
+        if (parent) {
+            childrenByFolderId.set(parent.id, mergeByOrder(childrenByFolderId.get(parent.id) ?? [], subfolders));
+        }
+    }
+
+    const orphanedTabs = [...tabsByListKey.keys()]
+        .filter(listKey => listKey !== 'today' && listKey !== 'pinned' && !foldersById.has(listKey))
+        .flatMap(listKey => tabsByListKey.get(listKey) ?? []);
     return {
         pinnedTabs: mergeByOrder(tabsByListKey.get('pinned') ?? [], orphanedTabs),
-        rootFolders: mergeByOrder([], foldersByParentId.get(undefined) ?? []),
+        rootFolders: mergeByOrder([], foldersByParent.get(null) ?? []),
         todayTabs: tabsByListKey.get('today') ?? [],
-        childrenByFolderId: new Map(folders.map(({ id }) => [id, listChildren(id)])),
+        childrenByFolderId,
         parentByFolderId,
     };
 }

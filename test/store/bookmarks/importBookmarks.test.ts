@@ -136,6 +136,7 @@ describe('importBookmarks', () => {
         const result = app.dispatch(importBookmarks(FIRST_SPACE_ID, bookmarks, cancelAtProgress(0)));
 
         await expect(result).rejects.toThrow(CancellationError);
+        expect(app.getState().records.tabs.size).toBe(0);
         expect(readSavedNodes(await restartTestApp(app), FIRST_SPACE_ID)).toEqual([]);
     });
 
