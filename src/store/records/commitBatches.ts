@@ -2,7 +2,7 @@ import { RECORD_TABLE_NAMES } from '../../constants/records';
 import type { Database } from '../../storage/database';
 import { writeChanges } from '../../storage/records';
 import type { ChangeSet, RecordLists, SyncedRecord } from '../../types/records';
-import { applyChanges, stampChanges } from '../../utils/records/records';
+import { applyChanges, stampChanges, type RecordMapCopies } from '../../utils/records/records';
 import { updateTabLists } from '../../utils/sidebar/tabLists';
 import type { AppThunk, RootState } from '../core/types';
 import { getCommitQueue, getServerTime } from './commitChanges';
@@ -33,11 +33,17 @@ export function commitBatches<Result>(rule: BatchRule<Result>): AppThunk<Promise
             const state = getState();
             const serverTime = getServerTime(state, Date.now());
             const stampedBatches: ChangeSet[] = [];
+            const mapCopies: RecordMapCopies = new Map();
             let nextRecords = state.records;
 
             function reduceBatch(changes: ChangeSet): void {
-                const records = applyChanges(nextRecords, changes, state.records);
-                const tabLists = updateTabLists(nextRecords.tabListsBySpaceId, state.records.tabs, records.tabs, changes.tabs ?? []);
+                const records = applyChanges(nextRecords, changes, mapCopies);
+                const tabLists = updateTabLists(
+                    nextRecords.tabListsBySpaceId,
+                    state.records.tabs,
+                    records.tabs,
+                    changes.tabs ?? [],
+                );
                 nextRecords = { ...records, tabListsBySpaceId: tabLists };
                 stampedBatches.push(changes);
             }

@@ -1,6 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 import { RECORD_TABLE_NAMES } from '../../constants/records';
-import type { ChangeSet, RecordMaps, SyncedRecord, Tab } from '../../types/records';
+import type { ChangeSet, RecordMaps, RecordTableName, SyncedRecord, Tab } from '../../types/records';
+
+export type RecordMapCopies = Map<RecordTableName, Map<string, SyncedRecord>>;
 
 function isHeldInMemory(record: SyncedRecord | Tab): boolean {
     return !record.deleted && !('state' in record && record.state === 'archived');
@@ -17,16 +19,20 @@ function mergeIntoMap(recordsById: Map<string, SyncedRecord>, changedRecords: re
 }
 
 /**
- * Returns the records after `changes`. The map of an unchanged table keeps its identity. A series of calls that pass
- * the first one's `records` as `baseRecords` copies each map once, and then changes that copy in place.
+ * Returns the records after `changes`. The map of an unchanged table keeps its identity. Consecutive calls that share
+ * `mapCopies` copy each map once, and then change that copy in place.
  */
-export function applyChanges(records: RecordMaps, changes: ChangeSet, baseRecords = records): RecordMaps {
+export function applyChanges(
+    records: RecordMaps,
+    changes: ChangeSet,
+    mapCopies: RecordMapCopies = new Map(),
+): RecordMaps {
     let nextRecords = records;
     for (const tableName of RECORD_TABLE_NAMES) {
         const changedRecords = changes[tableName];
         if (changedRecords?.length) {
-            const currentMap = records[tableName] as Map<string, SyncedRecord>;
-            const recordsById = currentMap === baseRecords[tableName] ? new Map(currentMap) : currentMap;
+            const recordsById = mapCopies.get(tableName) ?? new Map<string, SyncedRecord>(records[tableName]);
+            mapCopies.set(tableName, recordsById);
             mergeIntoMap(recordsById, changedRecords);
             nextRecords = { ...nextRecords, [tableName]: recordsById };
         }
