@@ -1,5 +1,14 @@
+const presetOptions = {
+    // Without the version, Babel copies its newer helpers into every module.
+    enableBabelRuntime: require('@babel/runtime/package.json').version,
+    // Keeps classes, which Hermes V1 runs natively. The CLI fails to select this profile (react-native issue 57174).
+    unstable_transformProfile: 'hermes-stable',
+};
+
 module.exports = {
-    presets: ['module:@react-native/babel-preset'],
+    presets: [['module:@react-native/babel-preset', presetOptions]],
+    // Marks each module with an assignment instead of a call of `Object.defineProperty`.
+    assumptions: { enumerableModuleMeta: true },
     // htmlparser2 needs the first plugin. The worklets plugin must be last.
     plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
     env: {

@@ -20,9 +20,14 @@ function bundleEntry(fileName: string): string {
     return `(() => {${outputFiles[0].text}\nreturn entryExports;})()`;
 }
 
+/** Hermes stores a string in two bytes a character if any of them is not ASCII, so those get strings of their own. */
+function toStringExpression(text: string): string {
+    return `${JSON.stringify(text.split(/(\P{ASCII}+)/u))}.join('')`;
+}
+
 mkdirSync(outputDirectory, { recursive: true });
 for (const fileName of readdirSync(entryDirectory)) {
     const exportName = `${path.parse(fileName).name}Script`;
-    const moduleSource = `export const ${exportName}: string = ${JSON.stringify(bundleEntry(fileName))};\n`;
+    const moduleSource = `export const ${exportName}: string = ${toStringExpression(bundleEntry(fileName))};\n`;
     writeFileSync(path.join(outputDirectory, `${exportName}.ts`), moduleSource);
 }

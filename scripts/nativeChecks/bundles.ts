@@ -21,11 +21,12 @@ export function listDevelopmentModules(sourcePaths: string[]): string[] {
 
 /** Writes the bundle of the checkout at `projectDirectory`, and its source map at `<bundlePath>.map`. */
 export function buildReleaseBundle(platform: string, bundlePath: string, projectDirectory = '.'): void {
-    // These are the options of React Native's own release builds, which leave minification to Hermes.
+    // These are the options of the Gradle and Xcode release builds.
     const options = [
         `--platform=${platform}`,
         '--dev=false',
-        '--minify=false',
+        '--reset-cache',
+        '--minify=true',
         '--entry-file=index.js',
         `--bundle-output=${bundlePath}`,
         `--sourcemap-output=${bundlePath}.map`,
