@@ -19,7 +19,7 @@ export function findSiteProgram(programName: string): string {
     const cacheDirectory = process.env.XDG_CACHE_HOME || path.join(homedir(), '.cache');
     const programPath = path.join(cacheDirectory, 'atoll/real-sites/bin', programName);
     if (!existsSync(programPath)) {
-        throw new Error(`${programPath} does not exist. See "Real sites" in docs/native-checks.md.`);
+        throw new Error(`${programPath} does not exist. See "Real sites" in docs/development/testing.md.`);
     }
     return programPath;
 }
