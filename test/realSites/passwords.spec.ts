@@ -6,6 +6,14 @@ import { DJANGO, GITEA, SiteDriver } from './support/siteDriver';
 const [aliceLogin, bobLogin] = SITE_LOGINS;
 const mistypedLogin = { ...aliceLogin, password: 'alice-pasword' };
 
+/** Offers queue, so an earlier one would still be waiting once a later sign-in's offer is answered. */
+async function expectNoUpdateOffer(app, site) {
+    await site.signIn(bobLogin);
+    await app.pressControl('Save');
+    await app.getControl('Save').waitFor({ state: 'hidden' });
+    expect(await app.getControl('Update').count()).toBe(0);
+}
+
 for (const definition of [GITEA, DJANGO]) {
     test(`${definition.name}: saves the accepted password, not an earlier mistyped one`, async ({ app, sites }) => {
         const site = new SiteDriver(app, sites, definition);
@@ -27,11 +35,19 @@ for (const definition of [GITEA, DJANGO]) {
 
         await site.submitRejectedLogin(mistypedLogin);
 
-        // Offers queue, so one for the mistyped password would appear once this later one is answered.
-        await site.signIn(bobLogin);
+        await expectNoUpdateOffer(app, site);
+    });
+
+    test(`${definition.name}: offers no Update for a rejected password change`, async ({ app, sites }) => {
+        const site = new SiteDriver(app, sites, definition);
+        await site.signIn(aliceLogin);
         await app.pressControl('Save');
-        await app.getControl('Save').waitFor({ state: 'hidden' });
-        expect(await app.getControl('Update').count()).toBe(0);
+
+        await site.submitPasswordChange(aliceLogin.password, 'alice-password-2', 'alice-pasword-2');
+        await app.webPage.expectText(definition.passwordChange.mismatchText);
+
+        await site.signOut();
+        await expectNoUpdateOffer(app, site);
     });
 }
 
@@ -39,16 +55,27 @@ test('Gitea: updates a changed password, although the change form is shown again
     const site = new SiteDriver(app, sites, GITEA);
     await site.signIn(PASSWORD_CHANGE_LOGIN);
     await app.pressControl('Save');
-    await app.fillField('Address bar', `${sites.giteaUrl}/user/settings/account`);
-    await app.page.keyboard.press('Enter');
 
-    await app.webPage.typeIntoField('Current Password', PASSWORD_CHANGE_LOGIN.password);
-    await app.webPage.typeIntoField('New Password', 'grace-password-2');
-    await app.webPage.typeIntoField('Confirm New Password', 'grace-password-2');
-    await app.webPage.clickElement('Update Password');
+    await site.submitPasswordChange(PASSWORD_CHANGE_LOGIN.password, 'grace-password-2');
     await app.pressControl('Update');
 
     await site.signOut();
     await site.submitSavedLogin('grace');
     await site.expectAccount('grace');
+});
+
+test('Gitea: leaves the hidden decoy of the account deletion form empty', async ({ app, sites }) => {
+    const site = new SiteDriver(app, sites, GITEA);
+    await site.signIn(aliceLogin);
+    await app.pressControl('Save');
+    await site.openPasswordChangePage();
+
+    await app.webPage.clickElement('Password');
+    await app.pressControl('Fill alice');
+
+    const readValues = () =>
+        app.webPage.runScript(
+            'JSON.stringify([...document.querySelectorAll("#delete-form [type=password]")].map(input => input.value))',
+        );
+    await expect.poll(readValues).toBe(JSON.stringify(['', aliceLogin.password]));
 });

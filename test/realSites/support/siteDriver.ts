@@ -13,6 +13,11 @@ export const GITEA = {
     signOutLabels: ['Navigation Menu', 'Profile and Settings…', 'Sign Out'],
     rejectionText: 'Username or password is incorrect',
     accountSelector: '.user-menu .header strong',
+    passwordChange: {
+        getUrl: (sites: RealSites) => `${sites.giteaUrl}/user/settings/account`,
+        fieldLabels: ['Current Password', 'New Password', 'Confirm New Password'],
+        mismatchText: 'The passwords do not match',
+    },
 };
 
 export const DJANGO = {
@@ -24,6 +29,11 @@ export const DJANGO = {
     signOutLabels: ['LOG OUT'],
     rejectionText: 'Please enter the correct username and password',
     accountSelector: '#user-tools strong',
+    passwordChange: {
+        getUrl: (sites: RealSites) => `${sites.djangoUrl}/password_change/`,
+        fieldLabels: ['Old password:', 'New password:', 'New password confirmation:'],
+        mismatchText: 'The two password fields didn’t match',
+    },
 };
 
 /** Drives one real site in the app's visible page. */
@@ -35,7 +45,19 @@ export class SiteDriver {
     ) {}
 
     async openSignInPage() {
-        await this.app.fillField('Address bar', this.definition.getSignInUrl(this.sites));
+        await this.openUrl(this.definition.getSignInUrl(this.sites));
+    }
+
+    async openPasswordChangePage() {
+        await this.openUrl(this.definition.passwordChange.getUrl(this.sites));
+    }
+
+    async submitPasswordChange(oldPassword: string, newPassword: string, confirmation = newPassword) {
+        const { fieldLabels } = this.definition.passwordChange;
+        await this.openPasswordChangePage();
+        for (const [index, password] of [oldPassword, newPassword, confirmation].entries()) {
+            await this.app.webPage.typeIntoField(fieldLabels[index], password);
+        }
         await this.waitForNewDocument(() => this.app.page.keyboard.press('Enter'));
     }
 
@@ -77,6 +99,11 @@ export class SiteDriver {
         await this.expectValue('document.readyState', 'complete');
         await this.waitForNewDocument(() => this.app.pressControl('Reload'));
         await this.expectAccount(username);
+    }
+
+    private async openUrl(url: string) {
+        await this.app.fillField('Address bar', url);
+        await this.waitForNewDocument(() => this.app.page.keyboard.press('Enter'));
     }
 
     private async submitLogin({ username, password }: TestLogin) {
