@@ -1,4 +1,4 @@
-// docs/guide/backup.md describes the layout.
+// docs/development/backup-format.md describes the layout.
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { AUTH_TAG_BYTE_COUNT, KEY_BYTE_COUNT, NONCE_BYTE_COUNT } from '../../constants/cryptography';
 import type { CipherParameters, Cryptography, ScryptParameters } from '../../types/cryptography';
