@@ -3,6 +3,7 @@ import { findSuggestions, type SearchDepth, type Suggestions } from '../store/hi
 import type { BrowsingScope } from '../types/pages';
 import { useAppDispatch, useAppSelector } from './storeHooks';
 
+/** A keystroke searches only the highest ranked history. A partial result starts a full search after this delay. */
 const FULL_SEARCH_DEBOUNCE_MS = 250;
 
 /**

@@ -8,6 +8,7 @@ import { runSync } from './runSync';
 const EDIT_DEBOUNCE_MS = 2000;
 /** Continuous edits, such as a page that keeps changing its URL, postpone a sync by no more than this. */
 const MAX_EDIT_DELAY_MS = 30_000;
+/** Doubles with each consecutive failure, up to `MAX_RETRY_DELAY_MS`. */
 const INITIAL_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 15 * 60_000;
 

@@ -32,6 +32,7 @@ const SCRIPT_CHANGE_DELAY_MS = 500;
 /** A map or a feed can call `replaceState` on every frame. */
 const REPLACEMENT_THROTTLE_MS = 2000;
 
+/** Later title changes are ignored, since a clock or an unread count in a title never stops. */
 const MAX_WRITES_PER_URL = 10;
 
 function createVisit(url: string, title: string): Visit {

@@ -14,6 +14,7 @@ import { sidebarClosed } from '../ui/browserSlice';
 import { closeItems } from './removalThunks';
 import { selectGroupTabs } from './sidebarSelectors';
 
+/** A second close within this time is ignored, because the next row has moved under the finger. */
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
 const getCloseRateLimiter = definePerStoreValue(() => createRateLimiter(1, DOUBLE_TAP_INTERVAL_MS));

@@ -1,3 +1,4 @@
+/** Leaves room for about 30 insertions into the same gap before a list has to be renumbered. */
 export const ORDER_GAP = 2 ** 32;
 
 export interface OrderedItem {
