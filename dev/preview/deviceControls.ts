@@ -64,12 +64,14 @@ export const foldMonitor: FoldMonitor = {
     },
 };
 
-/** A web page cannot detect a screen reader. */
+/** A web page cannot detect or control a screen reader. */
 export const screenReader: ScreenReader = {
     subscribe(listener) {
         listener(false);
         return () => {};
     },
+    announceMessage() {},
+    moveFocus() {},
 };
 
 export const incomingLinks: IncomingLinks = {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type Text } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
+import { useScreenReaderFocus } from '../hooks/useScreenReaderFocus';
 import { RADIUS, SPACING } from '../theme/tokens';
 import type { ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
@@ -19,13 +20,14 @@ interface AlertDialogProps {
 /** A centered dialog. It covers its parent, so render it at the root of a screen, or use `useDialogs`. */
 export function AlertDialog({ title, message, actions, onCancel, children }: AlertDialogProps): ReactNode {
     const palette = usePalette();
+    const titleRef = useScreenReaderFocus<Text>(title);
     return (
-        <Scrim title={title} onClose={onCancel} closesOnTap={false} contentStyle={styles.scrimContent}>
+        <Scrim onClose={onCancel} closesOnTap={false} contentStyle={styles.scrimContent}>
             <View
                 role="alertdialog"
                 style={[styles.panel, { backgroundColor: palette.surface, borderColor: palette.border }]}>
                 <FormScrollView alwaysBounceVertical={false} contentStyle={styles.content}>
-                    <AppText role="heading" variant="heading">
+                    <AppText ref={titleRef} accessible role="heading" variant="heading">
                         {title}
                     </AppText>
                     {message ? <AppText tone="secondaryText">{message}</AppText> : null}

@@ -1,4 +1,4 @@
-import { useContext, type ReactNode } from 'react';
+import { useContext, type ReactNode, type Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { MaxFontScaleContext } from '../context/MaxFontScaleContext';
 import { usePalette } from '../context/PaletteContext';
@@ -9,6 +9,7 @@ interface AppTextProps extends TextProps {
     variant?: TextVariant;
     tone?: TextTone;
     isCentered?: boolean;
+    ref?: Ref<Text>;
 }
 
 /** All of the app's text. A right-to-left title keeps its direction but stays aligned with its neighbors. */

@@ -1,6 +1,7 @@
 import { useContext, useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
-import { AccessibilityInfo, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { FocusedFieldContext } from './FormScrollView';
@@ -31,11 +32,7 @@ export function FormField({ label, error, hint, trailing, ...inputProps }: FormF
             };
         }
     }, [isFocused, focusedFieldRef]);
-    useEffect(() => {
-        if (error) {
-            AccessibilityInfo.announceForAccessibility(error);
-        }
-    }, [error]);
+    useAnnouncement(error);
 
     return (
         <View ref={fieldRef} style={styles.field}>

@@ -1,6 +1,7 @@
 import { createContext, useRef, type ReactNode, type RefObject } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ScrollView, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { SPACING } from '../theme/tokens';
+import { AppScrollView } from './AppScrollView';
 
 /** Holds the view of the `FormField` that has the focus. */
 export const FocusedFieldContext = createContext<RefObject<View | null> | null>(null);
@@ -32,7 +33,7 @@ export function FormScrollView({ children, contentStyle, alwaysBounceVertical }:
 
     return (
         <FocusedFieldContext value={focusedFieldRef}>
-            <ScrollView
+            <AppScrollView
                 ref={scrollViewRef}
                 alwaysBounceVertical={alwaysBounceVertical}
                 contentContainerStyle={styles.container}
@@ -49,7 +50,7 @@ export function FormScrollView({ children, contentStyle, alwaysBounceVertical }:
                 <View ref={contentRef} style={contentStyle}>
                     {children}
                 </View>
-            </ScrollView>
+            </AppScrollView>
         </FocusedFieldContext>
     );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 import { SPACING } from '../theme/tokens';
+import { renderAppScrollView } from './AppScrollView';
 import { GroupCell } from './GroupCell';
 
 interface GroupedListProps<Item> extends Omit<FlatListProps<Item>, 'data' | 'renderItem'> {
@@ -13,6 +14,7 @@ export function GroupedList<Item>({ items, renderRow, ...listProps }: GroupedLis
     return (
         <FlatList
             data={items}
+            renderScrollComponent={renderAppScrollView}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

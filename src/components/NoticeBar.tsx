@@ -1,12 +1,14 @@
 import { CommonActions, useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
+import { useServices } from '../context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { noticeDismissed, type Notice } from '../store/notice/noticeSlice';
 import { RADIUS, SPACING } from '../theme/tokens';
+import type { ScreenReader } from '../types/device';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { IconAction } from './IconAction';
@@ -22,12 +24,12 @@ const ACTION_DURATION_MS = 10_000;
 const expiryByNotice = new WeakMap<Notice, number>();
 
 /** Announces `notice` and starts its duration, once, however many screens show it. Returns when it expires. */
-function startNotice(notice: Notice): number {
+function startNotice(notice: Notice, screenReader: ScreenReader): number {
     let expiresAt = expiryByNotice.get(notice);
     if (expiresAt === undefined) {
         expiresAt = Date.now() + (notice.action || notice.link ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
         expiryByNotice.set(notice, expiresAt);
-        AccessibilityInfo.announceForAccessibility(notice.message);
+        screenReader.announceMessage(notice.message);
     }
     return expiresAt;
 }
@@ -36,6 +38,7 @@ function startNotice(notice: Notice): number {
 export function NoticeBar({ showsLink = true }: NoticeBarProps): ReactNode {
     const dispatch = useAppDispatch();
     const palette = usePalette();
+    const { screenReader } = useServices();
     const navigation = useAppNavigation();
     const isFocused = useIsFocused();
     const notice = useAppSelector(state => (isFocused ? state.notice : null));
@@ -44,12 +47,12 @@ export function NoticeBar({ showsLink = true }: NoticeBarProps): ReactNode {
         if (!notice) {
             return;
         }
-        const expiresAt = startNotice(notice);
+        const expiresAt = startNotice(notice, screenReader);
         if (!notice.isInProgress) {
             const timer = setTimeout(() => dispatch(noticeDismissed()), expiresAt - Date.now());
             return () => clearTimeout(timer);
         }
-    }, [dispatch, notice]);
+    }, [dispatch, notice, screenReader]);
 
     if (!notice) {
         return null;

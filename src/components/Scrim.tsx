@@ -1,13 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { PaneView } from './PaneView';
 
 interface ScrimProps {
-    /** Announced by the screen reader. */
-    title: string;
     /** Called by Android's Back, the screen reader's escape gesture and, if `closesOnTap`, a tap outside the panel. */
     onClose: () => unknown;
     closesOnTap: boolean;
@@ -16,13 +14,10 @@ interface ScrimProps {
 }
 
 /** Dims its parent behind a panel. It is an ordinary view: iOS drops a native modal that follows another too soon. */
-export function Scrim({ title, onClose, closesOnTap, contentStyle, children }: ScrimProps): ReactNode {
+export function Scrim({ onClose, closesOnTap, contentStyle, children }: ScrimProps): ReactNode {
     const palette = usePalette();
     const { overlay } = useWindowLayout();
     useBackHandler(true, onClose);
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(title);
-    }, [title]);
     return (
         // Not `aria-modal`, which React Native reads on a Pressable only.
         <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>

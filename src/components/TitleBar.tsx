@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type Text } from 'react-native';
 import { MaxFontScaleContext } from '../context/MaxFontScaleContext';
+import { useScreenReaderFocus } from '../hooks/useScreenReaderFocus';
 import { MAX_BAR_FONT_SCALE, SPACING, TEXT_VARIANTS } from '../theme/tokens';
 import { AppText } from './AppText';
 
@@ -11,18 +12,30 @@ export interface TitleBarProps {
     title: string;
     subtitle?: string;
     variant?: 'title' | 'heading';
+    /** Moves the screen reader's focus to the title, for a panel that opens over other content. */
+    takesFocus?: boolean;
     leading?: ReactNode;
     trailing?: ReactNode;
 }
 
 /** The header of a screen or sheet. */
-export function TitleBar({ title, subtitle, variant = 'title', leading, trailing }: TitleBarProps): ReactNode {
+export function TitleBar({
+    title,
+    subtitle,
+    variant = 'title',
+    takesFocus,
+    leading,
+    trailing,
+}: TitleBarProps): ReactNode {
+    const titleRef = useScreenReaderFocus<Text>(takesFocus ? title : null);
     return (
         <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
             <View style={styles.bar}>
                 {leading}
                 <View style={[styles.titles, !leading && styles.inset]}>
                     <AppText
+                        ref={titleRef}
+                        accessible
                         role="heading"
                         variant={variant}
                         numberOfLines={1}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { SPACING } from '../theme/tokens';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
@@ -14,6 +15,7 @@ interface TransferProgressProps {
 
 /** The content of a screen while an import or export runs. */
 export function TransferProgress({ label, progress, onCancel }: TransferProgressProps): ReactNode {
+    useAnnouncement(label);
     return (
         <View style={styles.container}>
             <AppText variant="heading" isCentered>

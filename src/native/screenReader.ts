@@ -10,4 +10,6 @@ export const screenReader: ScreenReader = {
         );
         return toUnsubscribe(AccessibilityInfo.addEventListener('screenReaderChanged', listener));
     },
+    announceMessage: message => AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
+    moveFocus: view => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
 };

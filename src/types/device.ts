@@ -1,3 +1,4 @@
+import type { HostInstance } from 'react-native';
 import type { DevicePermissionKind } from './pageRequests';
 import type { Unsubscribe } from './subscription';
 
@@ -38,6 +39,9 @@ export interface ScreenPrivacy {
 export interface ScreenReader {
     /** Calls `listener` with the current value and at each change. */
     subscribe(listener: (isEnabled: boolean) => void): Unsubscribe;
+    /** Speaks `message` after the current speech. */
+    announceMessage(message: string): void;
+    moveFocus(view: HostInstance): void;
 }
 
 export interface LocaleSettings {

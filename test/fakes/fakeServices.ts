@@ -101,7 +101,7 @@ export function createFakeServices(disk: FakeDisk) {
         files: createFakeFiles(disk),
         foldMonitor: createEmitter<Fold | null>(),
         incomingLinks: createFakeIncomingLinks(),
-        screenReader: createEmitter<boolean>(),
+        screenReader: { ...createEmitter<boolean>(), announceMessage() {}, moveFocus() {} },
         translator: createScriptedTranslator(),
         webEngine: createFakeWebEngine(disk.dataStores, faults.beginStep),
     };

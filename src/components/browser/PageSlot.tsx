@@ -6,11 +6,13 @@ import { useFocusedSideStyle } from '../../hooks/browser/useFocusedSideStyle';
 import { usePageFrameStyle, type PageArrangement } from '../../hooks/browser/usePageFrameStyle';
 import { usePeekControls } from '../../hooks/browser/usePeekControls';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useSheetDrag } from '../../hooks/useSheetDrag';
 import { selectIsPageVisible, selectIsPeekOpen, selectPage } from '../../store/pages/pageSelectors';
 import { focusSplitPage } from '../../store/splitGroups/splitGroupThunks';
 import { selectVisibleTabIds } from '../../store/tabs/tabSelectors';
 import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADIUS, SPACING } from '../../theme/tokens';
 import type { WindowLayout } from '../../types/layout';
+import { SheetHandle } from '../SheetHandle';
 import { ColumnHeader } from './ColumnHeader';
 import { PageContent } from './PageContent';
 import { PeekBackdrop, PeekHeader } from './PeekParts';
@@ -33,6 +35,7 @@ function PageSlotView({ pageId, layout, arrangement }: PageSlotProps): ReactNode
     );
     const frameStyle = usePageFrameStyle(index, arrangement);
     const sheetStyle = useFocusedSideStyle(layout, MAX_CONTENT_WIDTH);
+    const { createDragGesture, dragStyle } = useSheetDrag(peek.requestClose);
     const columnCount = arrangement.showsColumns ? arrangement.columnWidths.length : 1;
     const isColumn = columnCount > 1 && index !== -1;
 
@@ -61,24 +64,33 @@ function PageSlotView({ pageId, layout, arrangement }: PageSlotProps): ReactNode
             <Animated.View
                 collapsable={false}
                 entering={isPeek ? FadeInDown.duration(MOTION_DURATION_MS) : undefined}
-                style={[
-                    styles.panel,
-                    { backgroundColor: palette.surface },
-                    isColumn && styles.column,
-                    isPeek && [styles.sheet, sheetStyle],
-                ]}>
-                {isPeek && <PeekHeader pageId={pageId} />}
-                {isColumn && (
-                    <ColumnHeader
+                style={styles.frame}>
+                <Animated.View
+                    collapsable={false}
+                    style={[
+                        styles.panel,
+                        { backgroundColor: palette.surface },
+                        isColumn && styles.column,
+                        isPeek && [styles.sheet, sheetStyle],
+                        dragStyle,
+                    ]}>
+                    {isPeek && (
+                        <SheetHandle createDragGesture={createDragGesture}>
+                            <PeekHeader pageId={pageId} />
+                        </SheetHandle>
+                    )}
+                    {isColumn && (
+                        <ColumnHeader
+                            pageId={pageId}
+                            index={index}
+                            hasSidebarButton={index === 0 && layout.controlsPosition === 'sidebar'}
+                        />
+                    )}
+                    <PageContent
                         pageId={pageId}
-                        index={index}
-                        hasSidebarButton={index === 0 && layout.controlsPosition === 'sidebar'}
+                        onStartShouldSetResponderCapture={isColumn ? handleTouchStart : undefined}
                     />
-                )}
-                <PageContent
-                    pageId={pageId}
-                    onStartShouldSetResponderCapture={isColumn ? handleTouchStart : undefined}
-                />
+                </Animated.View>
             </Animated.View>
         </Animated.View>
     );
@@ -96,6 +108,7 @@ const styles = StyleSheet.create({
     hidden: { opacity: 0 },
     afterDivider: { paddingLeft: SPACING.xs },
     beforeDivider: { paddingRight: SPACING.xs },
+    frame: { flex: 1, pointerEvents: 'box-none' },
     panel: { flex: 1, overflow: 'hidden' },
     column: { borderRadius: RADIUS.medium },
     sheet: {

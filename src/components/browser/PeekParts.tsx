@@ -4,6 +4,7 @@ import { usePalette } from '../../context/PaletteContext';
 import { usePeekControls } from '../../hooks/browser/usePeekControls';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { keepPeekAsTab } from '../../store/browsing/peekThunks';
 import { selectPage, selectPageUrl } from '../../store/pages/pageSelectors';
 import { SPACING } from '../../theme/tokens';
@@ -40,10 +41,11 @@ export function PeekHeader({ pageId }: PeekHeaderProps): ReactNode {
     const { chrome } = usePalette();
     const page = useAppSelector(state => selectPage(state, pageId));
     const url = useAppSelector(state => selectPageUrl(state, pageId) ?? '');
+    const addressRef = useScreenReaderFocus<View>(pageId);
     return (
         <View style={[styles.header, { backgroundColor: chrome }]}>
             {page && <SpaceIcon spaceId={page.spaceId} isPrivate={page.isPrivate} size={SPACE_ICON_SIZE} />}
-            <View style={styles.address}>
+            <View ref={addressRef} accessible style={styles.address}>
                 <AddressSummary url={url} pageId={pageId} />
             </View>
             <CaptureButton />

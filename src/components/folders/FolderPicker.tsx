@@ -11,6 +11,7 @@ import { useScrollToRow } from '../../hooks/useScrollToRow';
 import { selectScopeName } from '../../store/spaces/spaceSelectors';
 import { SPACING } from '../../theme/tokens';
 import { formatFolderPath, getIndentWidth, type FolderChoice } from '../../utils/sidebar/folders';
+import { renderAppScrollView } from '../AppScrollView';
 import { AppText } from '../AppText';
 import { GroupCell } from '../GroupCell';
 import { GroupHeading } from '../GroupHeading';
@@ -121,6 +122,7 @@ export function FolderPicker(props: FolderPickerProps): ReactNode {
             {...scrollProps}
             data={choices}
             keyExtractor={({ folder }) => folder.id}
+            renderScrollComponent={renderAppScrollView}
             keyboardShouldPersistTaps="handled"
             renderItem={({ item, index }) => (
                 <View style={styles.inset}>

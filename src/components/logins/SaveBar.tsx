@@ -2,10 +2,11 @@ import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useDialogs } from '../../context/DialogsContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useReportedAction } from '../../hooks/useReportedAction';
 import { selectLoginSpaceName } from '../../store/logins/loginSelectors';
 import {
@@ -47,10 +48,7 @@ export function SaveBar({ offer }: SaveBarProps): ReactNode {
     const verb = updatedLoginId ? 'Update' : 'Save';
     const needsAccount = accountChoices.length > 0;
     const question = `${verb} password in ${spaceName}?`;
-
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(question);
-    }, [question]);
+    useAnnouncement(question);
 
     const saveLogin = (edits?: Parameters<typeof acceptSaveOffer>[1]): unknown =>
         runAction(() => dispatch(acceptSaveOffer(offer, edits)), "Couldn't save that password. Try again.");

@@ -5,6 +5,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch } from '../../hooks/storeHooks';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { FindResult } from '../../store/pageTools/toolPanelSlice';
 import { closeToolPanel, findText } from '../../store/pageTools/toolPanelThunks';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
@@ -19,6 +20,10 @@ interface FindBarProps {
     findResult: FindResult | null;
 }
 
+function formatFindResult({ activeMatchIndex, matchCount }: FindResult): string {
+    return matchCount > 0 ? `${activeMatchIndex + 1} of ${matchCount}` : 'No matches';
+}
+
 /** The query field, the match count, and the buttons for the previous and next match. */
 export function FindBar({ pageId, query, findResult }: FindBarProps): ReactNode {
     const dispatch = useAppDispatch();
@@ -26,6 +31,8 @@ export function FindBar({ pageId, query, findResult }: FindBarProps): ReactNode 
     const { webEngine } = useServices();
     const result = query === '' ? null : findResult;
     const hasMatch = result !== null && result.matchCount > 0;
+    const resultText = result && formatFindResult(result);
+    useAnnouncement(resultText);
     const showPreviousMatch = (): void => webEngine.findNextMatch(pageId, false);
     const showNextMatch = (): void => webEngine.findNextMatch(pageId, true);
 
@@ -45,13 +52,13 @@ export function FindBar({ pageId, query, findResult }: FindBarProps): ReactNode 
                 onChangeText={text => dispatch(findText(pageId, text))}
                 style={[styles.input, { color: palette.text }]}
             />
-            {result && (
+            {resultText && (
                 <AppText
                     variant="caption"
                     tone={hasMatch ? 'secondaryText' : 'danger'}
-                    aria-live="polite"
+
                     maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-                    {hasMatch ? `${result.activeMatchIndex + 1} of ${result.matchCount}` : 'No matches'}
+                    {resultText}
                 </AppText>
             )}
             <IconAction icon={ChevronUp} label="Previous match" isDisabled={!hasMatch} onPress={showPreviousMatch} />

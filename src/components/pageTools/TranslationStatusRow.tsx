@@ -4,7 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Download from 'lucide-react-native/icons/download';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { TranslationStatus } from '../../types/pageTools';
 import { formatLanguageName } from '../../utils/languages';
 import { TRANSLATION_STATUS_TITLES } from '../../utils/translationStatus';
@@ -47,9 +47,6 @@ function describeStatuses(source: string, target: string): Record<TranslationFor
 export function TranslationStatusRow({ status, sourceLanguage, targetLanguage }: TranslationStatusRowProps): ReactNode {
     const descriptions = describeStatuses(formatLanguageName(sourceLanguage ?? ''), formatLanguageName(targetLanguage));
     const [icon, description] = descriptions[status];
-    return (
-        <View aria-live="polite">
-            <ItemRow icon={icon} title={TITLES[status]} description={description} />
-        </View>
-    );
+    useAnnouncement(TITLES[status]);
+    return <ItemRow icon={icon} title={TITLES[status]} description={description} />;
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_ZOOM_PERCENT, MIN_ZOOM_PERCENT } from '../../constants/settings';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { closeToolPanel } from '../../store/pageTools/toolPanelThunks';
 import { changeZoom, selectZoomPercent } from '../../store/pageTools/zoom';
 import { selectTab } from '../../store/tabs/tabSelectors';
@@ -22,6 +23,8 @@ export function ZoomBar({ tabId }: ZoomBarProps): ReactNode {
     const dispatch = useAppDispatch();
     const zoomPercent = useAppSelector(state => selectZoomPercent(state, tabId));
     const followsDefault = useAppSelector(state => selectTab(state, tabId)?.zoom === null);
+    const zoomText = `${zoomPercent}%`;
+    useAnnouncement(zoomText);
     return (
         <ToolPanelRow onDone={() => dispatch(closeToolPanel())}>
             <BarButton title="Reset" isDisabled={followsDefault} onPress={() => dispatch(changeZoom(tabId, 'reset'))} />
@@ -35,10 +38,10 @@ export function ZoomBar({ tabId }: ZoomBarProps): ReactNode {
                 <AppText
                     variant="button"
                     isCentered
-                    aria-live="polite"
+
                     maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                     style={styles.value}>
-                    {`${zoomPercent}%`}
+                    {zoomText}
                 </AppText>
                 <IconAction
                     icon={Plus}

@@ -1,5 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { PageBarRow } from '../browser/PageBarRow';
@@ -14,10 +15,7 @@ interface PromptBarProps {
 
 /** A two-line status above the address bar, followed by any controls. */
 export function PromptBar({ title, detail, leading, children }: PromptBarProps): ReactNode {
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(title);
-    }, [title]);
-
+    useAnnouncement(title);
     return (
         <PageBarRow style={styles.row}>
             {leading}

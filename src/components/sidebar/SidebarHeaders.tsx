@@ -19,14 +19,14 @@ import { IconAction } from '../IconAction';
 import { TitleBar } from '../TitleBar';
 
 function SidebarHeader({ title, children }: { title: string; children: ReactNode }): ReactNode {
-    const { canClose, closeSidebar } = useSidebar();
+    const { isDrawer, canClose, closeSidebar } = useSidebar();
     const actions = (
         <>
             {children}
             {canClose && <IconAction icon={PanelLeftClose} label="Close sidebar" onPress={closeSidebar} />}
         </>
     );
-    return <TitleBar title={title} trailing={actions} />;
+    return <TitleBar title={title} takesFocus={isDrawer} trailing={actions} />;
 }
 
 /** The Space's name and its menu. */

@@ -5,9 +5,9 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectSyncStatus } from '../../store/syncStatus/syncSelectors';
 import type { SyncErrorKind } from '../../store/syncStatus/syncSlice';
 import type { SyncStatus } from '../../types/sync';
@@ -50,13 +50,8 @@ export function SyncStatusRow(): ReactNode {
     const { providerName } = useServices().cloudAccount;
     const status = useAppSelector(selectSyncStatus);
     const errorKind = useAppSelector(state => state.sync.errorKind);
-    return (
-        <View aria-live="polite">
-            <ItemRow
-                {...STATUS_ROWS[status]}
-                description={errorKind && status !== 'syncing' ? describeErrorKind(errorKind, providerName) : undefined}
-                isDestructive={status === 'error'}
-            />
-        </View>
-    );
+    const { title, icon } = STATUS_ROWS[status];
+    const description = errorKind && status !== 'syncing' ? describeErrorKind(errorKind, providerName) : undefined;
+    useAnnouncement(description ?? title);
+    return <ItemRow title={title} icon={icon} description={description} isDestructive={status === 'error'} />;
 }
