@@ -40,8 +40,12 @@ function readMessages(selector: string): string[] {
         .filter(message => message.length <= MAX_MESSAGE_LENGTH);
 }
 
-function isInvalid(input: HTMLInputElement): boolean {
-    return input.ariaInvalid === 'true' || (input.value !== '' && !input.validity.valid);
+/** An empty required field is no error in a form that the page has cleared. */
+function hasInvalidInput(inputs: HTMLInputElement[]): boolean {
+    const filledForms = inputs.filter(input => input.value).map(input => input.form);
+    return inputs.some(
+        input => input.ariaInvalid === 'true' || (!input.validity.valid && filledForms.includes(input.form)),
+    );
 }
 
 /** An alert can also announce a success, so it counts only if it is worded as a rejection. */
@@ -55,7 +59,7 @@ function findError(passwordInputs: HTMLInputElement[]): LoginError | null {
     const hasFormError =
         passwordInputs.length > 0 &&
         (rejections.length > 0 ||
-            passwordInputs.some(isInvalid) ||
+            hasInvalidInput(passwordInputs) ||
             matchesAny(readMessages(ERROR_SELECTOR), PASSWORD_PATTERN));
     return hasFormError ? 'invalidForm' : null;
 }

@@ -193,6 +193,15 @@ test('a warning about the password on the next page does not stop the offer', as
     expect(await logins.waitForOffer()).toMatchObject({ username: 'ada' });
 });
 
+test('a password change that an empty required field blocks brings no offer', async ({ page, logins }) => {
+    await logins.addLogin(ADA);
+    await logins.loadHtml(buildForm(`${'<input type="password" required>'.repeat(3)}<button>Save</button>`));
+
+    await submitValues(page, 'pw-1', 'pw-2');
+
+    expect(await logins.listFinalOffers()).toEqual([]);
+});
+
 test.describe('a password change whose form is shown again', () => {
     for (const [message, offerCount] of [
         ['<p class="success">Your password was changed</p>', 1],

@@ -15,7 +15,7 @@ export const GITEA = {
     accountSelector: '.user-menu .header strong',
     passwordChange: {
         getUrl: (sites: RealSites) => `${sites.giteaUrl}/user/settings/account`,
-        fieldLabels: ['Current Password', 'New Password', 'Confirm New Password'],
+        oldPasswordLabel: 'Current Password',
         mismatchText: 'The passwords do not match',
     },
 };
@@ -31,7 +31,7 @@ export const DJANGO = {
     accountSelector: '#user-tools strong',
     passwordChange: {
         getUrl: (sites: RealSites) => `${sites.djangoUrl}/password_change/`,
-        fieldLabels: ['Old password:', 'New password:', 'New password confirmation:'],
+        oldPasswordLabel: 'Old password:',
         mismatchText: 'The two password fields didn’t match',
     },
 };
@@ -53,10 +53,12 @@ export class SiteDriver {
     }
 
     async submitPasswordChange(oldPassword: string, newPassword: string, confirmation = newPassword) {
-        const { fieldLabels } = this.definition.passwordChange;
         await this.openPasswordChangePage();
-        for (const [index, password] of [oldPassword, newPassword, confirmation].entries()) {
-            await this.app.webPage.typeIntoField(fieldLabels[index], password);
+        await this.app.webPage.typeIntoField(this.definition.passwordChange.oldPasswordLabel, oldPassword);
+        // The fill bar resizes the page, so a click on a field near the bottom can miss it.
+        for (const password of [newPassword, confirmation]) {
+            await this.app.page.keyboard.press('Tab');
+            await this.app.page.keyboard.type(password);
         }
         await this.waitForNewDocument(() => this.app.page.keyboard.press('Enter'));
     }
