@@ -3,10 +3,20 @@ import { chooseLivePageIds, MAX_HIDDEN_LIVE_PAGE_COUNT } from '../../utils/liveP
 import { isPrivateTab } from '../../utils/records/tabs';
 import type { EffectContext } from '../core/effectContext';
 import type { AppThunk, RootState } from '../core/types';
+import { noticeShown } from '../notice/noticeSlice';
 import { selectTab, selectOnScreenTabIds } from '../tabs/tabSelectors';
 import { destroyPages, openPage } from './pageLifecycle';
-import { selectDataStoreId, selectIsPeekOpen, selectPages, selectTabPage, selectVisiblePageIds } from './pageSelectors';
+import {
+    selectDataStoreId,
+    selectIsPeekOpen,
+    selectPage,
+    selectPages,
+    selectTabPage,
+    selectVisiblePageIds,
+} from './pageSelectors';
 import { livePagesChanged } from './pagesSlice';
+
+const EVICTED_INPUT_MESSAGE = 'This page was unloaded to free memory. Check what you had typed.';
 
 /** True if the page's tab is gone or in another Space, or if its data store is no longer the one of its scope. */
 function isPageOrphaned(state: RootState, page: Page): boolean {
@@ -39,11 +49,11 @@ function updateLivePages(maxHiddenCount: number): AppThunk {
     return (dispatch, getState) => {
         const state = getState();
         const { livePageIds } = state.pages;
-        dispatch(
-            livePagesChanged(
-                chooseLivePageIds(selectPages(state), livePageIds, selectVisiblePageIds(state), maxHiddenCount),
-            ),
-        );
+        const visiblePageIds = selectVisiblePageIds(state);
+        dispatch(livePagesChanged(chooseLivePageIds(selectPages(state), livePageIds, visiblePageIds, maxHiddenCount)));
+        if (visiblePageIds.some(id => !livePageIds.includes(id) && selectPage(state, id)?.hasEditedFields)) {
+            dispatch(noticeShown({ message: EVICTED_INPUT_MESSAGE }));
+        }
     };
 }
 

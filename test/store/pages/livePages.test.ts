@@ -1,4 +1,5 @@
 import { FIRST_SPACE_ID } from '../../../src/constants/recordIds';
+import { showTab } from '../../../src/store/browsing/tabThunks';
 import { selectPage } from '../../../src/store/pages/pageSelectors';
 import { selectCurrentTabId } from '../../../src/store/tabs/tabSelectors';
 import { addSpace, openLoadedTab } from '../../fixtures/browsing';
@@ -74,6 +75,21 @@ describe('eviction', () => {
         expect(app.getState().pages.livePageIds).toHaveLength(12);
         expect(app.getState().pages.livePageIds).toContain(pageId);
     });
+
+    it.each([
+        { tabCount: 12, expectedMessage: undefined },
+        { tabCount: 13, expectedMessage: 'This page was unloaded to free memory. Check what you had typed.' },
+    ])(
+        'says $expectedMessage on a return to the first of $tabCount edited pages',
+        async ({ tabCount, expectedMessage }) => {
+            const app = await startTestApp();
+            const [pageId] = await openEditedTabs(app, tabCount);
+
+            app.dispatch(showTab(selectPage(app.getState(), pageId).tabId));
+
+            expect(app.getState().notice?.message).toBe(expectedMessage);
+        },
+    );
 
     it('keeps only the visible page after a memory warning', async () => {
         const { app } = await startWithPage();
