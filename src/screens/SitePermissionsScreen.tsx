@@ -11,10 +11,12 @@ import { SearchField } from '../components/SearchField';
 import { SiteIcon } from '../components/SiteIcon';
 import { StatusMessage, type StatusMessageProps } from '../components/StatusMessage';
 import { useDialogs } from '../context/DialogsContext';
-import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { useAppSelector } from '../hooks/storeHooks';
+import { useRevocationGuard } from '../hooks/useRevocationGuard';
 import { useRouteSpace } from '../hooks/useRouteSpace';
 import { selectSiteEntries } from '../store/permissions/permissionSelectors';
 import { resetAllSiteSettings, resetSiteSettings } from '../store/permissions/siteSettingsThunks';
+import { selectPagesWithGrant } from '../store/prompts/revokePermissions';
 import type { ScreenProps } from '../types/routes';
 import { formatCount } from '../utils/formatCount';
 import { formatRequester, summarizeChoices } from '../utils/permissionLabels';
@@ -37,8 +39,8 @@ const NO_MATCHES_STATUS: StatusMessageProps = {
 export function SitePermissionsScreen({ navigation, route }: ScreenProps<'SitePermissions'>): ReactNode {
     const { spaceId } = route.params;
     const scope = { spaceId, isPrivate: false };
-    const dispatch = useAppDispatch();
     const dialogs = useDialogs();
+    const guardRevocation = useRevocationGuard();
     const space = useRouteSpace(spaceId);
     const entries = useAppSelector(state => selectSiteEntries(state, spaceId));
     const [query, setQuery] = useState('');
@@ -56,7 +58,7 @@ export function SitePermissionsScreen({ navigation, route }: ScreenProps<'SitePe
             isDestructive: true,
         });
         if (isConfirmed) {
-            await dispatch(resetAllSiteSettings(scope));
+            await guardRevocation(resetAllSiteSettings(scope), state => selectPagesWithGrant(state, scope));
         }
     };
     const renderEntry = ({ origin, choices }: SiteEntry): ReactNode => (
@@ -71,7 +73,11 @@ export function SitePermissionsScreen({ navigation, route }: ScreenProps<'SitePe
                     size={18}
                     tone="secondaryText"
                     label={`Reset ${formatRequester(origin)}`}
-                    onPress={() => dispatch(resetSiteSettings(scope, origin))}
+                    onPress={() =>
+                        guardRevocation(resetSiteSettings(scope, origin), state =>
+                            selectPagesWithGrant(state, scope, origin),
+                        )
+                    }
                 />
             }
         />

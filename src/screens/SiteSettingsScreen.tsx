@@ -15,11 +15,13 @@ import { PERMISSION_KINDS } from '../constants/permissions';
 import { useDialogs } from '../context/DialogsContext';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useReportedAction } from '../hooks/useReportedAction';
+import { useRevocationGuard } from '../hooks/useRevocationGuard';
 import { useRouteSpace } from '../hooks/useRouteSpace';
 import { selectSiteBlockingLevel } from '../store/permissions/applyBlockingPolicy';
 import { selectScopeChoices } from '../store/permissions/permissionSelectors';
 import { changeSiteSetting, clearSiteData, resetSiteSettings } from '../store/permissions/siteSettingsThunks';
 import { selectOneTimeAnswers } from '../store/prompts/oneTimeAnswerSelectors';
+import { selectPagesWithGrant } from '../store/prompts/revokePermissions';
 import { selectCurrentSpaceId, selectScopeName } from '../store/spaces/spaceSelectors';
 import type { ScreenProps } from '../types/routes';
 import { formatRequester } from '../utils/permissionLabels';
@@ -30,6 +32,7 @@ export function SiteSettingsScreen({ route }: ScreenProps<'SiteSettings'>): Reac
     const { origin, ...scope } = route.params;
     const dispatch = useAppDispatch();
     const dialogs = useDialogs();
+    const guardRevocation = useRevocationGuard();
     const runAction = useReportedAction();
     const scopeName = useAppSelector(state => selectScopeName(state, scope));
     const choices = useAppSelector(state => selectScopeChoices(state, scope).get(origin));
@@ -81,7 +84,11 @@ export function SiteSettingsScreen({ route }: ScreenProps<'SiteSettings'>): Reac
                             value={choices?.[kind] ?? 'ask'}
                             oneTimeAnswer={oneTimeAnswers[kind]}
                             blockingLevel={blockingLevel}
-                            onValueChange={value => dispatch(changeSiteSetting(scope, origin, kind, value))}
+                            onValueChange={value =>
+                                guardRevocation(changeSiteSetting(scope, origin, kind, value), state =>
+                                    value === 'allow' ? [] : selectPagesWithGrant(state, scope, origin, kind),
+                                )
+                            }
                         />
                     ))}
                 </RowGroup>
@@ -90,7 +97,11 @@ export function SiteSettingsScreen({ route }: ScreenProps<'SiteSettings'>): Reac
                         title="Reset Permissions"
                         icon={RotateCcw}
                         isDisabled={!choices && Object.keys(oneTimeAnswers).length === 0}
-                        onPress={() => dispatch(resetSiteSettings(scope, origin))}
+                        onPress={() =>
+                            guardRevocation(resetSiteSettings(scope, origin), state =>
+                                selectPagesWithGrant(state, scope, origin),
+                            )
+                        }
                     />
                     <ItemRow
                         title="Clear This Site's Data"

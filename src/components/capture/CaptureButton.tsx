@@ -1,9 +1,10 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useDialogs, type MenuItem } from '../../context/DialogsContext';
 import { useAppSelector, useAppStore } from '../../hooks/storeHooks';
+import { useRevocationGuard } from '../../hooks/useRevocationGuard';
 import { showTab } from '../../store/browsing/tabThunks';
 import { selectCurrentDataStoreId, selectVisiblePageIds } from '../../store/pages/pageSelectors';
 import { getCaptureStatus, selectCapturingPages } from '../../store/prompts/captureSelectors';
@@ -20,6 +21,7 @@ import { DEVICE_NAME_BY_STATUS } from './captureLabels';
 export function CaptureButton(): ReactNode {
     const { dispatch, getState } = useAppStore();
     const dialogs = useDialogs();
+    const guardRevocation = useRevocationGuard();
     const pages = useAppSelector(selectCapturingPages);
     const visiblePageIds = useAppSelector(selectVisiblePageIds);
     const status = getCaptureStatus(pages);
@@ -41,7 +43,8 @@ export function CaptureButton(): ReactNode {
             description,
             icon: CircleStop,
             isDestructive: true,
-            onPress: () => dispatch(stopCapture(id)),
+            // Android can end a capture only by restarting its page.
+            onPress: () => guardRevocation(stopCapture(id), () => (Platform.OS === 'android' ? [page] : [])),
         };
         if (!tabId || visiblePageIds.includes(id)) {
             return [stopItem];

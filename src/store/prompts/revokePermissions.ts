@@ -1,11 +1,12 @@
-import type { Page } from '../../types/pages';
+import type { BrowsingScope, Page } from '../../types/pages';
+import type { PermissionKind } from '../../types/permissions';
 import type { DocumentGrant } from '../../types/prompts';
 import { logError } from '../../utils/log';
 import { getDocumentOrigin } from '../../utils/permissions';
 import { extractSite } from '../../utils/url/urlHost';
 import type { EffectContext } from '../core/effectContext';
 import type { AppThunk, RootState } from '../core/types';
-import { selectPage, selectPages } from '../pages/pageSelectors';
+import { selectDataStoreId, selectPage, selectPages, selectStorePages } from '../pages/pageSelectors';
 import { pageUpdated } from '../pages/pagesSlice';
 import { selectPageDecision } from '../permissions/permissionSelectors';
 import { selectHasOneTimeGrant } from './promptSelectors';
@@ -14,6 +15,20 @@ import { captureStopped, grantsEnded } from './promptsSlice';
 function selectIsGrantValid(state: RootState, pageId: string, { kind, origin, topOrigin }: DocumentGrant): boolean {
     const decision = selectPageDecision(state, pageId, { kinds: [kind], origin, topOrigin });
     return decision === 'allow' || (decision === 'ask' && selectHasOneTimeGrant(state, pageId, kind, origin));
+}
+
+/** The pages of `scope` that hold a grant: any one, or only one that involves `origin` and is of `kind`. */
+export function selectPagesWithGrant(
+    state: RootState,
+    scope: BrowsingScope,
+    origin?: string,
+    kind?: PermissionKind,
+): Page[] {
+    const isMatch = (grant: DocumentGrant): boolean =>
+        (!origin || grant.origin === origin || grant.topOrigin === origin) && (!kind || grant.kind === kind);
+    return selectStorePages(state, selectDataStoreId(state, scope)).filter(({ id }) =>
+        state.prompts.grantsByPageId[id]?.some(isMatch),
+    );
 }
 
 function selectPageWithRevokedGrant(state: RootState): Page | undefined {
