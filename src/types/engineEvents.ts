@@ -11,6 +11,8 @@ export type LoadFailureReason =
     /** TLS failed for another reason. */
     | 'handshake'
     | 'redirectLoop'
+    /** On Android, Back or a restore reached the result of a POST that is no longer cached. */
+    | 'formResultExpired'
     /** A status of 400 or above with no body. With a body, the load commits. */
     | 'httpError'
     /** Safe Browsing flagged the page. iOS shows WebKit's own warning instead. */

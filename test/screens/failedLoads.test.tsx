@@ -59,6 +59,15 @@ describe('a form whose submission failed', () => {
     });
 });
 
+it('says that the form of an expired result was already sent', async () => {
+    const { app, pageId } = await renderWithPage();
+    const failure = { url: TARGET_URL, reason: 'formResultExpired', isFormSubmission: true } as const;
+
+    await runAndSettle(() => app.engine.emitEvent({ type: 'loadFailed', pageId, ...failure }));
+
+    expect(screen.getByText(/^You already sent a form to shop.example/)).toBeOnTheScreen();
+});
+
 describe('Retry', () => {
     it('loads a new tab that was stopped before its first document', async () => {
         const { app } = await renderWithPage();

@@ -36,6 +36,7 @@ const FAILURE_REASONS: [string, LoadFailureReason][] = [
     ['net::ERR_BAD_SSL_CLIENT_AUTH_CERT', 'clientCertificate'],
     ['net::ERR_SSL_', 'handshake'],
     ['net::ERR_TOO_MANY_REDIRECTS', 'redirectLoop'],
+    ['net::ERR_CACHE_MISS', 'formResultExpired'],
     ['net::ERR_HTTP_RESPONSE_CODE_FAILURE', 'httpError'],
     ['net::ERR_BLOCKED_BY_CLIENT', 'unsafe'],
 ];

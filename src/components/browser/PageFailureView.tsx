@@ -19,11 +19,12 @@ function FailureMessage({ page, failure }: { page: Page; failure: PageFailure })
     const offer = useCertificateOffer(page, failure);
     const status = describePageFailure(failure);
     const { title, message } = offer ?? status;
+    const mayBeUnsentForm = failure.isFormSubmission && failure.reason !== 'formResultExpired';
     return (
         <StatusBody
             icon={status.icon}
             title={title}
-            message={failure.isFormSubmission ? `Your form may not have been sent. ${message}` : message}
+            message={mayBeUnsentForm ? `Your form may not have been sent. ${message}` : message}
             action={{ label: 'Retry', onPress: retryLoad }}>
             {offer && <ActionButton label="Continue Anyway" variant="plain" onPress={offer.confirmAndTrust} />}
         </StatusBody>

@@ -69,6 +69,11 @@ export function describePageFailure({ reason, url, httpStatus }: PageFailure): S
             title: 'This page keeps redirecting',
             message: `${host} redirected too many times. Clearing its cookies in Site Settings may help.`,
         },
+        formResultExpired: {
+            icon: TriangleAlert,
+            title: 'This page has expired',
+            message: `You already sent a form to ${host} to get this page. Retry only if you want to send it again.`,
+        },
         httpError: describeHttpError(host, httpStatus),
         unsafe: {
             icon: OctagonAlert,

@@ -52,6 +52,21 @@ test('a failed form is sent again with its body', async ({ engine }) => {
     await page.expectText('Form received');
 });
 
+test("going back to a form's result that is not cached fails as expired", async ({ engine }) => {
+    const page = await engine.openPage('/links');
+    await page.clickElement('Form that fails once');
+    await page.takeEvent('loadFailed');
+    await page.expectText('ERR_INVALID_HTTP_RESPONSE');
+    await engine.commands.resubmitForm(page.id);
+    await page.expectText('Form received');
+    await engine.commands.loadUrl(page.id, `${engine.siteUrl}/links`);
+    await page.expectText('Same tab');
+
+    await engine.commands.goBack(page.id);
+
+    expect(await page.takeEvent('loadFailed')).toMatchObject({ reason: 'formResultExpired', isFormSubmission: true });
+});
+
 test('a tapped link that leaves the link scope goes to the app', async ({ engine }) => {
     const page = await engine.openPage('/links');
     await engine.commands.setLinkScope(page.id, 'localhost');
