@@ -68,7 +68,7 @@ describe("a login's screen", () => {
         const { app, spaceId } = await renderLogin({ totpUri: TOTP_URI, note: 'kept' });
 
         fireEvent.press(screen.getByLabelText('Remove one-time code'));
-await pressControl('Remove');
+        await pressControl('Remove');
 
         expect(await readLoginSecrets(app, spaceId)).toMatchObject([
             { password: ADA.password, note: 'kept', totpUri: '' },
@@ -95,6 +95,15 @@ describe('a tapped otpauth: link', () => {
         await pressControl('bob');
 
         expect(await readLoginSecrets(app, spaceId)).toMatchObject([{ totpUri: '' }, { totpUri: LINKED_URI }]);
+    });
+
+    it('does not list its accounts over another Space', async () => {
+        const { app, frame } = await renderLoginPage([ADA]);
+        await tapTotpLink(app, frame.pageId);
+
+        await runAndSettle(() => addSpace(app, 'Work'));
+
+        expect(screen.queryByText('Add One-Time Code')).toBeNull();
     });
 
     it('keeps its secret out of Redux', async () => {

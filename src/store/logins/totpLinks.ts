@@ -9,6 +9,7 @@ import { getHttpOrigin } from '../../utils/url/url';
 import type { EffectContext } from '../core/effectContext';
 import type { AppThunk } from '../core/types';
 import { selectIsPageVisible } from '../pages/pageSelectors';
+import { selectCurrentScopeKey } from '../spaces/spaceSelectors';
 import { setAccountHint } from './accountHints';
 import { enqueueLoginWrite } from './loginQueue';
 import { totpLinkChanged } from './totpLinkSlice';
@@ -20,7 +21,8 @@ export function getTotpLinkUrl(link: TotpLink): string {
     return urlsByLink.get(link) ?? '';
 }
 
-export function handleTotpLinks({ dispatch, getState, onPageEvent }: EffectContext): void {
+/** Opens the menu of a tapped `otpauth:` link. It lists accounts, so it does not stay over another Space. */
+export function handleTotpLinks({ dispatch, getState, onPageEvent, onStateChange }: EffectContext): void {
     onPageEvent('externalNavigation', (event, page) => {
         if (isTappedTotpLink(event, page) && selectIsPageVisible(getState(), page.id)) {
             const username = getTotpAccountName(parseTotpSecret(event.url)!);
@@ -29,6 +31,7 @@ export function handleTotpLinks({ dispatch, getState, onPageEvent }: EffectConte
             dispatch(totpLinkChanged(link));
         }
     });
+    onStateChange(selectCurrentScopeKey, () => getState().totpLink && dispatch(totpLinkChanged(null)));
 }
 
 /** Lists the site's logins in the link's Space, with the account that the link names first. */

@@ -1,4 +1,6 @@
 import { MAX_URL_LENGTH } from '../../../src/constants/pageLimits';
+import { FIRST_SPACE_ID } from '../../../src/constants/recordIds';
+import { spaceShown } from '../../../src/store/selection/selectionSlice';
 import { externalUrlAnswered } from '../../../src/store/ui/browserSlice';
 import { openLoadedTab } from '../../fixtures/browsing';
 import { startTestApp, type TestApp } from '../../support/testApp';
@@ -29,6 +31,16 @@ it('does not let a page ask again without a tap by loading a new document', () =
 
 it('ignores a URL longer than MAX_URL_LENGTH', () => {
     emitExternalNavigation(`tel:${'1'.repeat(MAX_URL_LENGTH)}`, { hasUserGesture: false });
+
+    expect(app.getState().browser.pendingExternalUrl).toBeNull();
+});
+
+it("withdraws a private page's question when a Space is shown", async () => {
+    ({ pageId } = await openLoadedTab(app, PAGE_URL, '', { isPrivate: true }));
+    emitExternalNavigation('tel:1', { hasUserGesture: true });
+    expect(app.getState().browser.pendingExternalUrl).toBe('tel:1');
+
+    app.dispatch(spaceShown(FIRST_SPACE_ID));
 
     expect(app.getState().browser.pendingExternalUrl).toBeNull();
 });
