@@ -15,7 +15,7 @@ type ChannelScope = Record<ChannelName, AndroidChannel> & {
     webkit?: { messageHandlers: Record<ChannelName, WebKitChannel> };
 };
 
-/** The app selects a zod schema by `type`. */
+/** The app selects a schema by `type`. */
 export interface ScriptMessage {
     type: string;
 }

@@ -19,13 +19,16 @@ function observeAudio(): void {
 }
 
 function observeFieldEdits(): void {
-    const reportEdit = (event: Event): void => {
+    const reportEdit = (): void => postEvent({ type: 'fieldEdited' });
+    const handleInput = (event: Event): void => {
         if (event.isTrusted) {
-            removeEventListener('input', reportEdit, true);
-            postEvent({ type: 'fieldEdited' });
+            removeEventListener('input', handleInput, true);
+            reportEdit();
+            // The back/forward cache restores the typed text, but the app sees a new document.
+            addEventListener('pageshow', ({ persisted }) => persisted && reportEdit());
         }
     };
-    addEventListener('input', reportEdit, true);
+    addEventListener('input', handleInput, true);
 }
 
 /** Reports the activity that exempts a page from eviction and auto-archive. */

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 import { MAX_TITLE_LENGTH } from '../../constants/pageLimits';
+import type { EngineEventOf } from '../../types/engineEvents';
+import type { Page } from '../../types/pages';
 import type { EffectContext } from '../core/effectContext';
 import { selectIsPageVisible } from './pageSelectors';
 import { loadProgressed, pageReclaimed, pageUpdated } from './pagesSlice';
@@ -17,12 +19,24 @@ export const UNLOADED_VIEW_FIELDS = {
     captureKinds: [],
 };
 
+function getDocumentFields(
+    { url, navigationType, initiator }: EngineEventOf<'navigationCommitted'>,
+    page: Page,
+): Partial<Page> {
+    if (navigationType === 'sameDocument') {
+        // A document keeps running behind an error page, and its own scripts must not uncover it.
+        return initiator === 'app' ? { failure: null } : {};
+    }
+    // Back from an error page reports the covered document again, with its typed text intact.
+    const isUncovered = navigationType === 'restore' && page.failure !== null && url === page.url;
+    return { ...NEW_DOCUMENT_FIELDS, title: '', hasEditedFields: isUncovered && page.hasEditedFields };
+}
+
 /** Keeps each page's state in step with the engine. */
 export function trackPageState({ dispatch, getState, onPageEvent, onScriptMessage, services }: EffectContext): void {
-    onPageEvent('navigationCommitted', ({ url, navigationType }, { id }) => {
-        const documentFields = navigationType === 'sameDocument' ? {} : { ...NEW_DOCUMENT_FIELDS, title: '' };
-        dispatch(pageUpdated({ id, url, hasCommitted: true, ...documentFields }));
-    });
+    onPageEvent('navigationCommitted', (commit, page) =>
+        dispatch(pageUpdated({ id: page.id, url: commit.url, hasCommitted: true, ...getDocumentFields(commit, page) })),
+    );
     onPageEvent('pageStateChanged', ({ title, canGoBack, canGoForward, isLoading, captureKinds }, { id }) => {
         const truncatedTitle = title.slice(0, MAX_TITLE_LENGTH);
         dispatch(pageUpdated({ id, title: truncatedTitle, canGoBack, canGoForward, isLoading, captureKinds }));
