@@ -149,3 +149,36 @@ describe('an address that is entered on an error page', () => {
         expect(screen.getByText('Retry to open slow.example.')).toBeOnTheScreen();
     });
 });
+
+describe.each(['Go back', 'Go forward'])('%s on the error page of a form', buttonName => {
+    async function leaveErrorPage() {
+        const { app, pageId, enginePage } = await renderWithPage();
+        await runAndSettle(() => {
+            app.engine.emitEvent({
+                type: 'loadFailed',
+                pageId,
+                url: TARGET_URL,
+                reason: 'offline',
+                isFormSubmission: true,
+            });
+            app.engine.emitEvent({ type: 'pageStateChanged', pageId, canGoBack: true, canGoForward: true });
+        });
+        await pressControl(buttonName);
+        return enginePage;
+    }
+
+    it('replaces the error before it commits', async () => {
+        await leaveErrorPage();
+
+        expect(queryButton('Retry')).toBeNull();
+    });
+
+    it('does not let Reload turn the form into a GET after Stop', async () => {
+        const enginePage = await leaveErrorPage();
+        await pressControl('Stop loading');
+
+        await pressControl('Reload');
+
+        expect(enginePage.requestedUrls).toEqual([PAGE_URL]);
+    });
+});

@@ -1,4 +1,4 @@
-import type { PageFailure } from '../../types/pages';
+import type { Page, PageFailure } from '../../types/pages';
 import { isHttpUrl } from '../../utils/url/url';
 import type { AppThunk } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
@@ -11,6 +11,13 @@ export const RESUBMISSION_WARNING = 'If the site did receive the form, sending i
 
 const UNUSABLE_VIEW_REASONS: PageFailure['reason'][] = ['crashed', 'storeUnavailable', 'exceptionRevoked'];
 
+/** The view stays covered until the next commit: it holds an earlier document, or the engine's own error page. */
+function hideFailureMessage(pageId: string, { url, isFormSubmission }: Omit<PageFailure, 'reason'>): AppThunk {
+    return dispatch => {
+        dispatch(pageUpdated({ id: pageId, isLoading: true, failure: { url, isFormSubmission, reason: 'stopped' } }));
+    };
+}
+
 /** Loads an http(s) URL in a page, first replacing a crashed view or binding a store that was unavailable. */
 export function loadUrlInPage(pageId: string, url: string): AppThunk {
     return (dispatch, getState, { services }) => {
@@ -22,10 +29,19 @@ export function loadUrlInPage(pageId: string, url: string): AppThunk {
             services.webEngine.loadUrl(pageId, url);
             dispatch(pageUpdated({ id: pageId, isRestoring: false }));
             if (page.failure && !dispatch(replaceUnusableView(pageId))) {
-                // The view stays covered until the commit: it holds an earlier document, or the engine's own error page.
-                dispatch(pageUpdated({ id: pageId, isLoading: true, failure: { url, reason: 'stopped' } }));
+                dispatch(hideFailureMessage(pageId, { url }));
             }
         }
+    };
+}
+
+/** Moves one entry in a page's back/forward list. The caller checks that the entry exists. */
+export function traverseHistory({ id, failure }: Page, command: 'goBack' | 'goForward'): AppThunk {
+    return (dispatch, _getState, { services }) => {
+        if (failure) {
+            dispatch(hideFailureMessage(id, failure));
+        }
+        services.webEngine[command](id);
     };
 }
 

@@ -2,6 +2,7 @@ import type { Page } from '../../types/pages';
 import { selectIsPageUsed } from '../browsing/shownPageSelectors';
 import { discardTab, showTab } from '../browsing/tabThunks';
 import type { AppThunk, RootState } from '../core/types';
+import { traverseHistory } from '../pages/pageNavigation';
 import { selectCurrentPage, selectPage } from '../pages/pageSelectors';
 import { archiveItems } from '../sidebar/removalThunks';
 
@@ -31,10 +32,10 @@ function returnToOpener(popup: Page): AppThunk<Promise<void>> {
 }
 
 export function navigateBack(): AppThunk<Promise<void>> {
-    return async (dispatch, getState, { services }) => {
+    return async (dispatch, getState) => {
         const page = selectCurrentPage(getState());
         if (page?.canGoBack) {
-            services.webEngine.goBack(page.id);
+            dispatch(traverseHistory(page, 'goBack'));
         } else if (page) {
             await dispatch(returnToOpener(page));
         }
@@ -42,10 +43,10 @@ export function navigateBack(): AppThunk<Promise<void>> {
 }
 
 export function navigateForward(): AppThunk {
-    return (_dispatch, getState, { services }) => {
+    return (dispatch, getState) => {
         const page = selectCurrentPage(getState());
-        if (page) {
-            services.webEngine.goForward(page.id);
+        if (page?.canGoForward) {
+            dispatch(traverseHistory(page, 'goForward'));
         }
     };
 }
