@@ -5,15 +5,15 @@ import { selectCurrentTab } from '../../src/store/tabs/tabSelectors';
 import { buildSpaceShortcutUrl } from '../../src/utils/url/incomingText';
 import { addSpace, openLoadedTab } from '../fixtures/browsing';
 import { LINK_URL, longPressLink } from '../fixtures/links';
-import { pressControl, renderApp, runAndSettle } from '../support/renderApp';
+import { PHONE_WINDOW, pressControl, renderApp, runAndSettle, TABLET_WINDOW } from '../support/renderApp';
 import { shareTexts } from '../support/spaceScreens';
 import { readStoredText, startTestApp } from '../support/testApp';
 
-async function peekAtLink(isPrivate = false) {
+async function peekAtLink(isPrivate = false, windowSize = PHONE_WINDOW) {
     const app = await startTestApp();
     const spaceId = await addSpace(app, 'Work');
     const source = await openLoadedTab(app, 'https://news.example/', 'News', { isPrivate });
-    await renderApp(app);
+    await renderApp(app, windowSize);
 
     await longPressLink(app, source.pageId);
     await pressControl('Peek');
@@ -72,8 +72,8 @@ it.each([false, true])('stores a kept page unless it is private, with isPrivate=
 });
 
 describe('a Peek with typed text', () => {
-    async function typeInPeek() {
-        const { app, peekPage } = await peekAtLink();
+    async function typeInPeek(isPrivate = false, windowSize = PHONE_WINDOW) {
+        const { app, peekPage } = await peekAtLink(isPrivate, windowSize);
         await runAndSettle(() =>
             app.engine.postScriptMessage(peekPage.id, 'https://linked.example', { type: 'fieldEdited' }),
         );
@@ -93,6 +93,22 @@ describe('a Peek with typed text', () => {
 
         expect(screen.getByText('Close this page?')).toBeOnTheScreen();
         expect(peekPage.isMounted).toBe(true);
+    });
+
+    it.each([
+        ['Close News', 'Cancel', true],
+        ['Close News', 'Close Page', false],
+        ['Close All', 'Cancel', true],
+        ['Close All', 'Close Page', false],
+    ])('over the last private tab, after %s and %s is kept: %s', async (buttonName, answer, isKept) => {
+        const { app, peekPage } = await typeInPeek(true, TABLET_WINDOW);
+
+        await runAndSettle(() => {
+            fireEvent.press(screen.getByRole('button', { name: buttonName }));
+        });
+        await pressControl(answer);
+
+        expect(app.engine.pages.has(peekPage.id)).toBe(isKept);
     });
 
     it("becomes a tab when the app icon's shortcut shows its Space", async () => {

@@ -6,6 +6,7 @@ import PanelLeftClose from 'lucide-react-native/icons/panel-left-close';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 import { useDialogs, type MenuItem } from '../../context/DialogsContext';
+import { usePeekControls } from '../../hooks/browser/usePeekControls';
 import { useFolderPrompt } from '../../hooks/sidebar/useFolderPrompt';
 import { useSidebar } from '../../hooks/sidebar/useSidebar';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
@@ -59,7 +60,8 @@ export function SpaceHeader(): ReactNode {
 export function PrivateHeader(): ReactNode {
     const dispatch = useAppDispatch();
     const tabIds = useAppSelector(selectPrivateTabIds);
-    const closeTabs = (): unknown => dispatch(privateTabsClosed(tabIds));
+    const peek = usePeekControls();
+    const closeTabs = (): unknown => peek.requestTabsClose(tabIds, () => dispatch(privateTabsClosed(tabIds)));
     return (
         <SidebarHeader title="Private">
             {tabIds.length > 0 && <ActionButton label="Close All" variant="plain" onPress={closeTabs} />}

@@ -11,6 +11,7 @@ import { selectGroupTabs } from '../../store/sidebar/sidebarSelectors';
 import { selectVisibleTabIds } from '../../store/tabs/tabSelectors';
 import type { BrowserTab } from '../../types/pages';
 import { formatPageTitle, isPrivateTab, isSavedTab } from '../../utils/records/tabs';
+import { usePeekControls } from '../browser/usePeekControls';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 
 interface TabRowContent {
@@ -46,6 +47,7 @@ function areTabsEquivalent(first: BrowserTab[], second: BrowserTab[]): boolean {
 /** What the row or tile of a tab or Split View group shows and does. Null once the tab is gone. */
 export function useTabRow(tabId: string): TabRowContent | null {
     const dispatch = useAppDispatch();
+    const peek = usePeekControls();
     const groupTabs = useAppSelector(state => selectGroupTabs(state, tabId), areTabsEquivalent);
     const isCurrent = useAppSelector(state => selectVisibleTabIds(state).includes(tabId));
     const tab = groupTabs.find(({ id }) => id === tabId);
@@ -59,6 +61,7 @@ export function useTabRow(tabId: string): TabRowContent | null {
     const titles = tabs.map(formatPageTitle);
     const label = tabs.length > 1 ? `Split View: ${titles.join(', ')}` : titles[0];
     const closeVerb = isSaved || isPrivateTab(tab) ? 'Close' : 'Archive';
+    const closeRow = (): unknown => peek.requestTabsClose([tabId], () => dispatch(closeTappedRow(tabId)));
     return {
         tabs,
         title: titles.join(' | '),
@@ -66,7 +69,7 @@ export function useTabRow(tabId: string): TabRowContent | null {
         isCurrent,
         opensGroup: isSaved && groupTabs.length > 1,
         openTab: () => dispatch(openRow(tabId)),
-        closeAction: isOpen ? { label: `${closeVerb} ${label}`, onPress: () => dispatch(closeTappedRow(tabId)) } : null,
+        closeAction: isOpen ? { label: `${closeVerb} ${label}`, onPress: closeRow } : null,
         savedUrlActions: hasLeftSavedUrl ? listSavedUrlActions(dispatch, tabId) : [],
     };
 }
