@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { selectDisplayedSpace } from '../store/spaces/spaceSelectors';
+import { selectCurrentSpaceId, selectDisplayedSpace } from '../store/spaces/spaceSelectors';
+import type { BrowsingScope } from '../types/pages';
 import type { Space } from '../types/records';
 import { useAppSelector } from './storeHooks';
 import { useAppNavigation } from './useAppNavigation';
@@ -16,4 +17,10 @@ export function useRouteSpace(spaceId: string): Space | undefined {
         }
     }, [navigation, shouldClose]);
     return space;
+}
+
+/** `useRouteSpace` for a scope; returns whether it exists. A private tab outlives the Space that it was opened from. */
+export function useRouteScope({ spaceId, isPrivate }: BrowsingScope): boolean {
+    const currentSpaceId = useAppSelector(selectCurrentSpaceId);
+    return useRouteSpace(isPrivate ? currentSpaceId : spaceId) !== undefined;
 }

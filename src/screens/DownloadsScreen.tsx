@@ -13,7 +13,7 @@ import { StatusBody } from '../components/StatusBody';
 import { useDialogs } from '../context/DialogsContext';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useDownloadedFiles } from '../hooks/useDownloadedFiles';
-import { useRouteSpace } from '../hooks/useRouteSpace';
+import { useRouteScope } from '../hooks/useRouteSpace';
 import { deleteDownloads } from '../store/downloads/downloadedFileThunks';
 import { selectTransfers } from '../store/downloads/downloadSelectors';
 import { selectDataStoreId } from '../store/pages/pageSelectors';
@@ -33,12 +33,12 @@ const getFileTime = (file: DownloadedFile): number => file.finishedAt;
 export function DownloadsScreen({ route: { params: scope } }: ScreenProps<'Downloads'>): ReactNode {
     const dispatch = useAppDispatch();
     const dialogs = useDialogs();
-    const space = useRouteSpace(scope.spaceId);
+    const hasScope = useRouteScope(scope);
     const scopeName = useAppSelector(state => selectScopeName(state, scope));
     const dataStoreId = useAppSelector(state => selectDataStoreId(state, scope));
     const transfers = useAppSelector(selectTransfers).filter(transfer => transfer.dataStoreId === dataStoreId);
     const files = useDownloadedFiles(scope);
-    if (!space) {
+    if (!hasScope) {
         return null;
     }
     const message = scope.isPrivate ? PRIVATE_RETENTION_TEXT : SPACE_RETENTION_TEXT;

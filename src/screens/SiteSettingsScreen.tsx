@@ -16,13 +16,13 @@ import { useDialogs } from '../context/DialogsContext';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useReportedAction } from '../hooks/useReportedAction';
 import { useRevocationGuard } from '../hooks/useRevocationGuard';
-import { useRouteSpace } from '../hooks/useRouteSpace';
+import { useRouteScope } from '../hooks/useRouteSpace';
 import { selectSiteBlockingLevel } from '../store/permissions/applyBlockingPolicy';
 import { selectScopeChoices } from '../store/permissions/permissionSelectors';
 import { changeSiteSetting, clearSiteData, resetSiteSettings } from '../store/permissions/siteSettingsThunks';
 import { selectOneTimeAnswers } from '../store/prompts/oneTimeAnswerSelectors';
 import { selectPagesWithGrant } from '../store/prompts/revokePermissions';
-import { selectCurrentSpaceId, selectScopeName } from '../store/spaces/spaceSelectors';
+import { selectScopeName } from '../store/spaces/spaceSelectors';
 import type { ScreenProps } from '../types/routes';
 import { formatRequester } from '../utils/permissionLabels';
 import { extractSite } from '../utils/url/urlHost';
@@ -38,9 +38,7 @@ export function SiteSettingsScreen({ route }: ScreenProps<'SiteSettings'>): Reac
     const choices = useAppSelector(state => selectScopeChoices(state, scope).get(origin));
     const oneTimeAnswers = useAppSelector(state => selectOneTimeAnswers(state, scope, origin), shallowEqual);
     const blockingLevel = useAppSelector(state => selectSiteBlockingLevel(state, scope, origin));
-    const currentSpaceId = useAppSelector(selectCurrentSpaceId);
-    // A private tab outlives the Space that it was opened from.
-    if (!useRouteSpace(scope.isPrivate ? currentSpaceId : scope.spaceId)) {
+    if (!useRouteScope(scope)) {
         return null;
     }
 
