@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import { CaptureBadge } from '../components/capture/CaptureBadge';
@@ -12,6 +12,7 @@ import { OpenHereButton } from '../components/spaces/OpenHereButton';
 import { SpaceIcon } from '../components/spaces/SpaceIcon';
 import { SpaceSwitcherRow } from '../components/spaces/SpaceSwitcherRow';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { useScrollToRow } from '../hooks/useScrollToRow';
 import { useSiteSummaries } from '../hooks/useSiteSummaries';
 import type { RootState } from '../store/core/types';
 import { selectCurrentPage } from '../store/pages/pageSelectors';
@@ -21,6 +22,7 @@ import { privateBrowsingShown } from '../store/selection/privateTabsSlice';
 import { selectCurrentScope, selectDisplayedSpaces } from '../store/spaces/spaceSelectors';
 import { moveSpace } from '../store/spaces/spaceThunks';
 import { SPACING } from '../theme/tokens';
+import type { Space } from '../types/records';
 import type { ScreenProps } from '../types/routes';
 import { isStorableUrl, stripCredentials } from '../utils/url/url';
 
@@ -41,6 +43,11 @@ export function SpaceSwitcherSheet({ navigation }: ScreenProps<'SpaceSwitcher'>)
     const privateCaptureStatus = useAppSelector(state =>
         selectScopeCaptureStatus(state, { ...scope, isPrivate: true }),
     );
+    // Private Browsing is the footer, below the last row.
+    const [scrollIndex, setScrollIndex] = useState(
+        scope.isPrivate ? spaces.length - 1 : spaces.findIndex(({ id }) => id === scope.spaceId),
+    );
+    const scrollProps = useScrollToRow<Space>(Math.min(scrollIndex, spaces.length - 1), () => setScrollIndex(-1));
 
     const showPrivateBrowsing = (): void => {
         dispatch(privateBrowsingShown());
@@ -76,6 +83,7 @@ export function SpaceSwitcherSheet({ navigation }: ScreenProps<'SpaceSwitcher'>)
             }
             onClose={navigation.goBack}>
             <ReorderableList
+                {...scrollProps}
                 data={spaces}
                 keyExtractor={space => space.id}
                 renderItem={({ item, index }) => (

@@ -1,8 +1,9 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { addLogin } from '../../src/store/logins/manageThunks';
 import { selectCurrentPage } from '../../src/store/pages/pageSelectors';
 import { selectSpaceTheme } from '../../src/store/spaces/spaceSelectors';
-import { openLoadedTab } from '../fixtures/browsing';
+import { addSpace, openLoadedTab } from '../fixtures/browsing';
 import { pressControl, renderApp, runAndSettle } from '../support/renderApp';
 import { countTaps, listTabUrls, startWithTwoSpaces } from '../support/spaceScreens';
 
@@ -38,6 +39,19 @@ describe('the Space Switcher', () => {
         await pressControl('Spaces, now in Personal');
 
         expect(screen.getAllByText('Work')).toHaveLength(1);
+    });
+
+    it('scrolls to the current Space when it is the last of twelve', async () => {
+        const { app } = await startWithTwoSpaces();
+        for (let index = 2; index < 12; index++) {
+            await addSpace(app, `Client ${index}`);
+        }
+        await renderApp(app);
+        const scrollToIndex = jest.spyOn(FlatList.prototype, 'scrollToIndex').mockImplementationOnce(() => {});
+
+        await pressControl('Spaces, now in Client 11');
+
+        await waitFor(() => expect(scrollToIndex).toHaveBeenCalledWith(expect.objectContaining({ index: 11 })));
     });
 
     it('opens this page as another account in 2 taps', async () => {
