@@ -1,5 +1,6 @@
 import { autoArchiveTabs } from '../archive/autoArchiveTabs';
 import { confineSavedPages } from '../browsing/confineSavedPages';
+import { dismissPrivateNotice } from '../browsing/dismissPrivateNotice';
 import { handleWebSearches } from '../browsing/handleWebSearches';
 import { mirrorPagesToTabs } from '../browsing/mirrorPagesToTabs';
 import { protectScreen } from '../browsing/protectScreen';
@@ -71,6 +72,7 @@ export const storeEffects: Effect[] = [
     showFocusedPages,
     handleExternalNavigations,
     wipePrivateStore,
+    dismissPrivateNotice,
     protectScreen,
     persistSettings,
     copySpaces,
