@@ -11,7 +11,8 @@ export interface Transfer extends BrowsingScope {
     failureReason: TransferFailureReason | null;
 }
 
-export type TransferFailureReason = Exclude<DownloadFailureReason, 'cancelled'>;
+/** `interrupted`: the process ended while the transfer was running. */
+export type TransferFailureReason = Exclude<DownloadFailureReason, 'cancelled'> | 'interrupted';
 
 export interface TransferByteCounts {
     receivedByteCount: number;

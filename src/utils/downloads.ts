@@ -8,6 +8,7 @@ import { stripCredentials } from './url/url';
 export const TRANSFER_FAILURE_MESSAGES: Record<TransferFailureReason, string> = {
     notRepeatable: "Atoll has to ask for the file a second time, and that didn't work on this site.",
     failed: "The site didn't send it, the connection dropped, or your device is out of storage.",
+    interrupted: 'Atoll closed before it finished. Download it again from the site.',
 };
 
 /** Tests the scheme only, because parsing a `data:` URL of several megabytes is slow. */

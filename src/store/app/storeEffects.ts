@@ -11,6 +11,7 @@ import { trackSupersededPages } from '../browsing/trackSupersededPages';
 import { wipePrivateStore } from '../browsing/wipePrivateStore';
 import type { Effect } from '../core/effectContext';
 import { handleDownloads } from '../downloads/handleDownloads';
+import { persistTransfers } from '../downloads/persistTransfers';
 import { pruneInBackground } from '../history/pruneInBackground';
 import { recordFavicons } from '../history/recordFavicons';
 import { recordHistory } from '../history/recordHistory';
@@ -106,6 +107,7 @@ export const storeEffects: Effect[] = [
     grantPermissions,
     revokePermissions,
     handleDownloads,
+    persistTransfers,
     closeExternalLinkPopups,
     eraseInBackground,
 ];

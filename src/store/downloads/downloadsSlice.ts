@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Transfer, TransferByteCounts } from '../../types/downloads';
 import { pagesRemoved } from '../pages/pagesSlice';
 
-/** Never stored. The complete downloads are the engine's files; see `WebEngine.listDownloads`. */
+/** The complete downloads are the engine's files; see `WebEngine.listDownloads`. */
 interface DownloadsState {
     /** Of every data store, newest first. */
     transfers: Transfer[];
