@@ -4,6 +4,7 @@ import { getAccountKey } from '../utils/logins/loginMatching';
 import { buildLoginSearchText, splitLoginSearchWords } from '../utils/logins/loginSearch';
 import { extractSite } from '../utils/url/urlHost';
 import type { Database, DatabaseSchema } from './database';
+import { formatInsertClause } from './insertClause';
 import type { LoginRow } from './schema/loginTables';
 import { buildValueList } from './valueList';
 
@@ -109,16 +110,16 @@ export function countLoginsBySecretRef(
     return countQueryRows(buildLoginQuery(database, spaceId).where('secretRef', 'in', buildValueList(secretRefs)));
 }
 
-/** Inserts or updates `logins` in one statement. It is plain SQL text because the query builder slows an import. */
+/** Inserts or updates `logins` in one statement. */
 export async function writeLoginRows(database: Database, logins: readonly SavedLogin[]): Promise<void> {
     if (logins.length === 0) {
         return;
     }
-    const valueList = logins.map(() => `(${ROW_COLUMNS.map(() => '?')})`);
+    const insertClause = formatInsertClause('logins', ROW_COLUMNS, logins.length);
     const assignments = ROW_COLUMNS.map(column => `${column} = excluded.${column}`);
     await database.executeQuery(
         CompiledQuery.raw(
-            `insert into logins (${ROW_COLUMNS}) values ${valueList} on conflict (id) do update set ${assignments}`,
+            `insert ${insertClause} on conflict (id) do update set ${assignments}`,
             logins.map(encodeLogin).flatMap(row => ROW_COLUMNS.map(column => row[column])),
         ),
     );

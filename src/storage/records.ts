@@ -3,6 +3,7 @@ import { RECORD_TABLE_NAMES } from '../constants/records';
 import type { ChangeSet, RecordByTable, RecordLists, RecordTableName, SyncedRecord } from '../types/records';
 import { splitIntoChunks } from '../utils/collections';
 import type { Database } from './database';
+import { formatInsertClause } from './insertClause';
 import { readUnarchivedTabs } from './launchTabs';
 import { decodeRows, encodeRecords, getRecordColumns } from './recordRows';
 import { buildSyncBaseAssignment, writeServerVersions } from './syncBases';
@@ -56,16 +57,12 @@ export async function readLaunchRecords(database: Database): Promise<RecordLists
     };
 }
 
-/** Builds the SQL text directly: the query builder allocates a node per value, which dominates a large import. */
 function buildUpsert(tableName: RecordTableName, records: readonly SyncedRecord[]): CompiledQuery {
     const columns = getRecordColumns(tableName);
     const rows = encodeRecords(tableName, records);
-    const columnList = columns.map(column => `"${column}"`).join(', ');
-    const rowPlaceholders = `(${columns.map(() => '?').join(', ')})`;
-    const valueList = rows.map(() => rowPlaceholders).join(', ');
     const assignments = columns.map(column => `"${column}" = excluded."${column}"`).join(', ');
     return CompiledQuery.raw(
-        `insert into "${tableName}" (${columnList}) values ${valueList}
+        `insert ${formatInsertClause(tableName, columns, rows.length)}
         on conflict (id) do update set ${assignments}, ${buildSyncBaseAssignment(tableName)}`,
         rows.flat(),
     );

@@ -2,7 +2,11 @@ import type { Space } from '../types/records';
 import type { Database } from './database';
 import type { SpaceDeletionRow } from './schema/recordTables';
 
-export async function writeSpaceDeletion(database: Database, space: Space, isConfirmed: boolean): Promise<void> {
+export async function writeSpaceDeletion(
+    database: Database,
+    space: Pick<Space, 'id' | 'name' | 'dataStoreId'>,
+    isConfirmed: boolean,
+): Promise<void> {
     const { id: spaceId, name, dataStoreId } = space;
     await database
         .replaceInto('spaceDeletions')

@@ -1,5 +1,6 @@
 import { CompiledQuery, sql, type Insertable, type RawBuilder } from 'kysely';
 import type { Database, DatabaseSchema } from './database';
+import { formatInsertClause } from './insertClause';
 
 export type TableName = keyof DatabaseSchema;
 
@@ -52,11 +53,9 @@ export async function insertNewRows<Name extends TableName>(
         return 0;
     }
     const columns = Object.keys(rows[0]) as (keyof (typeof rows)[number] & string)[];
-    const rowPlaceholders = `(${columns.map(() => '?')})`;
     const { numAffectedRows } = await database.executeQuery(
         CompiledQuery.raw(
-            `insert into "${tableName}" (${columns.map(column => `"${column}"`)})
-            values ${rows.map(() => rowPlaceholders)} on conflict do nothing`,
+            `insert ${formatInsertClause(tableName, columns, rows.length)} on conflict do nothing`,
             rows.flatMap(row => columns.map(column => row[column])),
         ),
     );

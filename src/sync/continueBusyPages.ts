@@ -1,6 +1,7 @@
 import { selectShownPage } from '../store/browsing/shownPageSelectors';
 import type { RootState } from '../store/core/types';
 import { selectBusyTabIds } from '../store/pages/pageSelectors';
+import { getServerTime } from '../store/records/commitChanges';
 import { selectSpaceTabs } from '../store/tabs/tabSelectors';
 import type { ChangeSet, PageTransfer, Tab } from '../types/records';
 import { getOrderBeforeAll } from '../utils/records/order';
@@ -29,5 +30,5 @@ export function continueBusyPages(state: RootState, remoteChanges: ChangeSet, no
             pageTransfers.push({ spaceId, sourceTabId, tabId: tab.id });
         }
     }
-    return stampChanges({ tabs, pageTransfers }, Math.round(now + state.settings.serverClockOffsetMs));
+    return stampChanges({ tabs, pageTransfers }, getServerTime(state, now));
 }

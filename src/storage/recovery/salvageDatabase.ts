@@ -1,6 +1,7 @@
 import { CompiledQuery, sql } from 'kysely';
 import { isInvalidRowError } from '../../utils/sqliteErrors';
 import { applyMigrations, type Database } from '../database';
+import { formatInsertClause } from '../insertClause';
 import { MIGRATIONS } from '../migrations';
 import { updateSyncState } from '../syncState';
 import { attemptQuery, readIntactRows, type Row, type TableDefinition } from './readIntactRows';
@@ -25,10 +26,8 @@ async function listTables(database: Database): Promise<TableDefinition[]> {
 
 /** Skips the rows that the table rejects, and resolves whether there were none. */
 async function insertValidRows(transaction: Database, table: TableDefinition, rows: readonly Row[]): Promise<boolean> {
-    const columnList = table.columnNames.map(name => `"${name}"`).join();
-    const valueList = rows.map(() => `(${table.columnNames.map(() => '?').join()})`).join();
     // Replacing overwrites the initial row of a one-row table, such as `syncState`.
-    const statement = `replace into "${table.name}" (${columnList}) values ${valueList}`;
+    const statement = `replace ${formatInsertClause(table.name, table.columnNames, rows.length)}`;
     const values = rows.flatMap(row => table.columnNames.map(name => row[name]));
     try {
         await transaction.executeQuery(CompiledQuery.raw(statement, values));

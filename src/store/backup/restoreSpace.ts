@@ -6,7 +6,7 @@ import { updateBackupLog } from '../../storage/backupLog';
 import type { Database } from '../../storage/database';
 import { readSpaceChoices } from '../../storage/permissions';
 import { writeChanges } from '../../storage/records';
-import { removeSpaceDeletion } from '../../storage/spaceDeletions';
+import { removeSpaceDeletion, writeSpaceDeletion } from '../../storage/spaceDeletions';
 import type { Space, SyncedRecord, Tab } from '../../types/records';
 import { throwIfAborted } from '../../utils/cancellation';
 import { splitIntoChunks } from '../../utils/collections';
@@ -25,7 +25,7 @@ import { SPACE_TABLE_BACKUPS } from './tableBackups';
 import type { RestoreTarget, SpaceRecords } from './tables/tableBackup';
 import { findUnusedFirstSpace } from './unusedFirstSpace';
 
-/** Redux copies a table's map for each batch, so a smaller batch costs time and a larger one blocks for longer. */
+/** Each batch rebuilds the tab lists that it adds to, so a smaller one costs time and a larger one blocks for longer. */
 const RECORDS_PER_BATCH = 2000;
 
 export interface SpaceRestoreOptions {
@@ -70,8 +70,7 @@ async function readTable(
 function stageLocalRows(job: RestoreJob): AppThunk<Promise<number>> {
     return enqueueLoginWrite(async (dispatch, _getState, { database, services: { secretStore } }) => {
         const { spaceId, dataStoreId, source } = job;
-        const deletion = { spaceId, name: source.name, dataStoreId, isConfirmed: 1 };
-        await database.insertInto('spaceDeletions').values(deletion).execute();
+        await writeSpaceDeletion(database, { id: spaceId, name: source.name, dataStoreId }, true);
         let conflictCount = 0;
         for (const [tableName, tableBackup] of SPACE_TABLE_BACKUPS) {
             if ('writeItems' in tableBackup) {

@@ -18,7 +18,7 @@ export function migrateKeystoreItems({ services }: EffectContext): void {
         .catch(error => logError('Failed to list the keystore items; the next launch retries it', error));
 }
 
-/** Deletes the secrets whose login rows were lost with a damaged database. Dispatch it only at the user's request. */
+/** Deletes the secrets whose login rows were lost with a damaged database. */
 export function deleteOrphanedSecrets(): AppThunk<Promise<void>> {
     return enqueueLoginWrite(async (_dispatch, _getState, { database, services }) =>
         releaseOrphanedSecrets(database, await services.secretStoreMaintenance.listSecretRefs()),
