@@ -6,7 +6,7 @@ import { addSpace } from '../fixtures/browsing';
 import { insertFolder, insertTab, updateTab } from '../fixtures/syncDevices';
 import { encodeWireRecords } from '../fixtures/wireRecords';
 import { installFakeClock } from '../support/fakeClock';
-import { assertProperty } from './threeDeviceScenario';
+import { generateScenarios, runScenario } from './threeDeviceScenario';
 
 installFakeClock();
 
@@ -32,8 +32,11 @@ const EDITS = {
     deleteTab: (device, choice) => updateAnyTab(device, choice, { deleted: true }),
 };
 
-it("converges on the server's records despite lost responses and skewed clocks", () =>
-    assertProperty({ edits: EDITS }, async ({ server, devices }) => {
+it.each(generateScenarios(Object.keys(EDITS)))(
+    "converges on the server's records despite lost responses and skewed clocks, in run %d",
+    async (_index, scenario) => {
+        const { server, devices } = await runScenario(scenario, { edits: EDITS });
+
         const sortById = records => records.sort((first, second) => first.id.localeCompare(second.id));
         const expectedRecords = sortById(server.listRecords().filter(({ deleted }) => !deleted));
         for (const device of devices) {
@@ -46,13 +49,15 @@ it("converges on the server's records despite lost responses and skewed clocks",
                 [],
             );
         }
-    }));
+    },
+);
 
-it('has each added tab exactly once on every device when nothing is deleted', () =>
-    assertProperty(
-        { edits: EDITS, editNames: ['addSpace', 'renameSpace', 'addTab', 'navigateTab', 'moveTab'] },
-        ({ devices }, steps) => {
-            const expectedTabCount = steps.filter(({ editName }) => editName === 'addTab').length;
-            devices.forEach(device => expect(device.getState().records.tabs.size).toBe(expectedTabCount));
-        },
-    ));
+it.each(generateScenarios(['addSpace', 'renameSpace', 'addTab', 'navigateTab', 'moveTab']))(
+    'has each added tab exactly once on every device when nothing is deleted, in run %d',
+    async (_index, scenario) => {
+        const { devices } = await runScenario(scenario, { edits: EDITS });
+
+        const expectedTabCount = scenario.steps.filter(({ editName }) => editName === 'addTab').length;
+        devices.forEach(device => expect(device.getState().records.tabs.size).toBe(expectedTabCount));
+    },
+);

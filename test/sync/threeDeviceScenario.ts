@@ -6,7 +6,6 @@ import { FakeSyncClient } from '../fakes/fakeSyncClient';
 import { startDevice, syncInOrder, turnOnSync } from '../fixtures/syncDevices';
 import { NOON_UTC } from '../fixtures/wireRecords';
 import type { TestApp } from '../support/testApp';
-import { runTestCleanups } from '../support/testCleanups';
 
 const SEED = 20270107;
 const RUN_COUNT = 30;
@@ -14,8 +13,6 @@ const DEVICE_COUNT = 3;
 
 interface ScenarioOptions {
     edits: Record<string, (device: TestApp, choice: number, deviceIndex: number) => unknown>;
-    /** Defaults to all of `edits`. */
-    editNames?: string[];
     /** Runs before the first step. */
     arrangeDevices?: (devices: TestApp[]) => Promise<void>;
 }
@@ -50,7 +47,7 @@ function buildScenarioArbitrary(editNames) {
 }
 
 /** Runs the steps, then syncs every device until no change is left to spread. */
-async function runScenario({ clockSkewsMs, steps }, { edits, arrangeDevices }: ScenarioOptions) {
+export async function runScenario({ clockSkewsMs, steps }, { edits, arrangeDevices }: ScenarioOptions) {
     const server = new FakeSyncClient();
     let serverTime = NOON_UTC;
     let currentSyncMode;
@@ -92,11 +89,7 @@ async function runScenario({ clockSkewsMs, steps }, { edits, arrangeDevices }: S
     return { server, devices };
 }
 
-/** Checks `verifyResult` after each seeded run of edits, with lost messages and skewed clocks. */
-export function assertProperty(options: ScenarioOptions, verifyResult) {
-    const editNames = options.editNames ?? Object.keys(options.edits);
-    const property = fc.asyncProperty(buildScenarioArbitrary(editNames), async scenario => {
-        await verifyResult(await runScenario(scenario, options), scenario.steps);
-    });
-    return fc.assert(property.afterEach(runTestCleanups), { seed: SEED, numRuns: RUN_COUNT });
+/** Returns the arguments of `it.each`: the index and steps of each seeded run, with lost messages and skewed clocks. */
+export function generateScenarios(editNames: string[]) {
+    return [...fc.sample(buildScenarioArbitrary(editNames), { seed: SEED, numRuns: RUN_COUNT }).entries()];
 }

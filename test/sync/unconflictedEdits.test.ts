@@ -4,7 +4,7 @@ import { commitChanges } from '../../src/store/records/commitChanges';
 import { insertFolder, insertTab, turnOnSync } from '../fixtures/syncDevices';
 import { installFakeClock } from '../support/fakeClock';
 import type { TestApp } from '../support/testApp';
-import { assertProperty } from './threeDeviceScenario';
+import { generateScenarios, runScenario } from './threeDeviceScenario';
 
 /** Few values, so that an edit often returns a field to an earlier one. */
 const VALUE_COUNT = 2;
@@ -62,11 +62,15 @@ async function arrangeDevices(devices: TestApp[]) {
 const editOrAdd = (device: TestApp, choice: number, deviceIndex: number) =>
     choice % 25 === 24 ? addTab(device) : editOwnFields(device, choice, deviceIndex);
 
-it('ends with every edit that nothing conflicts with on every device', () =>
-    assertProperty({ edits: { editOrAdd }, arrangeDevices }, ({ devices }) => {
+it.each(generateScenarios(['editOrAdd']))(
+    'ends with every edit that nothing conflicts with on every device, in run %d',
+    async (_index, scenario) => {
+        const { devices } = await runScenario(scenario, { edits: { editOrAdd }, arrangeDevices });
+
         for (const { records } of devices.map(device => device.getState())) {
             expectedRecords.forEach(({ tableName, id, fields }) =>
                 expect(records[tableName].get(id)).toMatchObject(fields),
             );
         }
-    }));
+    },
+);
