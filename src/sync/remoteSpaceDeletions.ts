@@ -36,16 +36,17 @@ function confirmSpaceDeletion(spaceId: string): AppThunk<Promise<unknown>> {
     });
 }
 
-/** Wipes each Space that another device deleted, except that one with logins or unseen pages is listed for the prompt. */
+/** Wipes each Space that another device deleted. One with logins, unseen pages or downloads is listed for the prompt. */
 export function processRemoteDeletions(): AppThunk<Promise<void>> {
-    return async (dispatch, _getState, { database }) => {
+    return async (dispatch, _getState, { database, services }) => {
         try {
             const unconfirmedDeletions: UnconfirmedSpaceDeletion[] = [];
-            for (const { spaceId, name } of await readUnconfirmedDeletions(database)) {
+            for (const { spaceId, name, dataStoreId } of await readUnconfirmedDeletions(database)) {
                 const { loginCount = 0 } = await dispatch(loginSpaceData.countItems(spaceId));
                 const unseenPageCount = (await readUnseenPages(database, spaceId)).length;
-                if (loginCount + unseenPageCount > 0) {
-                    unconfirmedDeletions.push({ spaceId, name, loginCount, unseenPageCount });
+                const downloadCount = (await services.webEngine.listDownloads(dataStoreId)).length;
+                if (loginCount + unseenPageCount + downloadCount > 0) {
+                    unconfirmedDeletions.push({ spaceId, name, loginCount, unseenPageCount, downloadCount });
                 } else {
                     await dispatch(confirmSpaceDeletion(spaceId));
                 }

@@ -21,10 +21,11 @@ export interface StoredSyncState {
     lastSyncAt: number | null;
 }
 
-/** A Space that another device deleted, and that has logins or saved pages which that device did not have. */
+/** A Space that another device deleted, and that has logins, saved pages or downloads which that device lacked. */
 export interface UnconfirmedSpaceDeletion {
     spaceId: string;
     name: string;
     loginCount: number;
     unseenPageCount: number;
+    downloadCount: number;
 }

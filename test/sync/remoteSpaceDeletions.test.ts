@@ -8,6 +8,7 @@ import { selectSpaces } from '../../src/store/spaces/spaceSelectors';
 import { updateSpace } from '../../src/store/spaces/spaceThunks';
 import { eraseDeletedSpace, keepDeletedSpace } from '../../src/sync/remoteSpaceDeletions';
 import { addSpace, openLoadedTab } from '../fixtures/browsing';
+import { downloadFile, listFileNames } from '../fixtures/downloads';
 import { ADA, pauseKeystoreWrites, readCredentials } from '../fixtures/logins';
 import { readOutline } from '../fixtures/sidebar';
 import {
@@ -134,6 +135,24 @@ describe('a deleted Space that has saved logins', () => {
 
         expect(tablet.getState().sync.unconfirmedDeletions).toEqual([]);
         expect(await readLocalData(tablet, findSpace(tablet, 'Office'))).toEqual(SIGNED_IN_DATA);
+    });
+});
+
+describe('a deleted Space that has a download', () => {
+    beforeEach(async () => {
+        const { pageId } = await openLoadedTab(tablet, 'https://example.com/');
+        await downloadFile(tablet, pageId, 'ticket.pdf');
+        await deleteWorkOnPhone();
+    });
+
+    it('makes its device ask', () => {
+        expect(tablet.getState().sync.unconfirmedDeletions).toMatchObject([{ name: 'Work', downloadCount: 1 }]);
+    });
+
+    it('has the download when kept as a new Space', async () => {
+        await tablet.dispatch(keepDeletedSpace(workSpace.id));
+
+        expect(await listFileNames(tablet, { spaceId: workSpace.id, isPrivate: false })).toEqual(['ticket.pdf']);
     });
 });
 

@@ -11,10 +11,11 @@ interface DeletedSpacePromptProps {
     onPostpone: (spaceId: string) => void;
 }
 
-function describeUniqueItems({ loginCount, unseenPageCount }: UnconfirmedSpaceDeletion): string {
+function describeUniqueItems({ loginCount, unseenPageCount, downloadCount }: UnconfirmedSpaceDeletion): string {
     return [
         unseenPageCount > 0 && formatCount(unseenPageCount, 'saved page'),
         loginCount > 0 && formatCount(loginCount, 'saved password'),
+        downloadCount > 0 && formatCount(downloadCount, 'download'),
     ]
         .filter(Boolean)
         .join(' and ');
