@@ -23,7 +23,7 @@ import { updateSpace } from '../store/spaces/spaceThunks';
 import { SPACING } from '../theme/tokens';
 import type { SpaceIconKind } from '../types/records';
 import type { ScreenProps } from '../types/routes';
-import { haveSameColors, listThemeColors, replaceThemeColor } from '../utils/records/themes';
+import { buildColorEdit, haveSameColors, listThemeColors } from '../utils/records/themes';
 
 /** In the order of `listThemeColors`. Null for a color that `SpaceArtwork` does not use for that kind of icon. */
 const COLOR_LABELS_BY_ICON_KIND: Record<SpaceIconKind, (string | null)[]> = {
@@ -41,10 +41,10 @@ export function ThemeStudioScreen({ navigation, route }: ScreenProps<'ThemeStudi
     const space = useRouteSpace(spaceId);
     const storedTheme = useAppSelector(state => selectSpaceTheme(state, spaceId));
     const previewRef = useRef<View>(null);
-    const [editedTheme, setEditedTheme] = useState<ThemeColors>();
+    const [edits, setEdits] = useState<Partial<ThemeColors>>();
     const [openColorIndex, setOpenColorIndex] = useState<number | null>(null);
     const [hasInvalidColor, setHasInvalidColor] = useState(false);
-    const theme = editedTheme ?? storedTheme;
+    const theme = { ...storedTheme, ...edits };
     const markSaved = useDiscardGuard(space !== undefined && !haveSameColors(theme, storedTheme));
     if (!space) {
         return null;
@@ -58,11 +58,11 @@ export function ThemeStudioScreen({ navigation, route }: ScreenProps<'ThemeStudi
     const changeColor = (index: number, color: string | null): void => {
         setHasInvalidColor(color === null);
         if (color) {
-            setEditedTheme(replaceThemeColor(theme, index, color));
+            setEdits({ ...edits, ...buildColorEdit(theme, index, color) });
         }
     };
     const applyTemplate = (template: ThemeColors): void => {
-        setEditedTheme(template);
+        setEdits(template);
         openColorEditor(null);
     };
     const sharePreview = (): Promise<void> =>
@@ -72,7 +72,7 @@ export function ThemeStudioScreen({ navigation, route }: ScreenProps<'ThemeStudi
     const saveTheme = async (): Promise<void> => {
         if (hasInvalidColor) {
             dispatch(noticeShown({ message: 'Correct the hex color before saving.' }));
-        } else if (await dispatch(updateSpace(spaceId, { theme: editedTheme }))) {
+        } else if (await dispatch(updateSpace(spaceId, { theme: edits }))) {
             markSaved();
             navigation.goBack();
         }

@@ -81,6 +81,20 @@ describe('Theme Studio', () => {
         expect(selectSpaceTheme(app.getState(), workId).sidebarColor).toBe('#FF0000');
     });
 
+    it('keeps the emblem colors that sync changed while the sidebar color was being edited', async () => {
+        const { app, workId } = await renderWithTwoSpaces();
+        const emblemColors = ['#111111', '#222222', '#333333'];
+        const theme = { ...selectSpaceTheme(app.getState(), workId), emblemColors };
+        await openSpaceScreen('Work', 'Theme Studio');
+        await pressControl('Sidebar');
+        await enterText('Hex color', '#F00');
+        await runAndSettle(() => app.dispatch(updateSpace(workId, { theme })));
+
+        await pressControl('Save');
+
+        expect(selectSpaceTheme(app.getState(), workId)).toMatchObject({ emblemColors, sidebarColor: '#FF0000' });
+    });
+
     it('stays open on Save while the color is invalid', async () => {
         await renderWithTwoSpaces();
 

@@ -8,7 +8,9 @@ import type { AppThunk, RootState } from '../core/types';
 import { attemptCommit, commitChanges } from '../records/commitChanges';
 import { spaceShown } from '../selection/selectionSlice';
 import { sidebarClosed } from '../ui/browserSlice';
-import { selectSpace, selectSpaces } from './spaceSelectors';
+import { selectSpace, selectSpaces, selectSpaceTheme } from './spaceSelectors';
+
+type SpaceEdits = Partial<Omit<SpaceDraft, 'theme'>> & { theme?: Partial<SpaceDraft['theme']> };
 
 /** For use in a change rule: refuses the commit if the Space was deleted while the rule was queued. */
 export function requireSpace(state: RootState, spaceId: string): Space {
@@ -40,11 +42,11 @@ export function createSpace(draft: SpaceDraft): AppThunk<Promise<string | null>>
 }
 
 /** Writes the Space only if `edits` has one of its fields, and its theme only if `edits` has `theme`. */
-export function updateSpace(spaceId: string, edits: Partial<SpaceDraft>): AppThunk<Promise<boolean>> {
+export function updateSpace(spaceId: string, edits: SpaceEdits): AppThunk<Promise<boolean>> {
     const { theme, ...spaceFields } = edits;
     return attemptCommit(state => {
         const space = requireSpace(state, spaceId);
-        const storedTheme = state.records.themes.get(space.themeId) ?? UNSTAMPED_FIELDS;
+        const storedTheme = { ...UNSTAMPED_FIELDS, ...selectSpaceTheme(state, spaceId) };
         return {
             spaces: Object.keys(spaceFields).length > 0 ? [{ ...space, ...spaceFields }] : [],
             themes: theme ? [{ ...storedTheme, ...theme, id: space.themeId }] : [],

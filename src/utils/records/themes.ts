@@ -6,14 +6,11 @@ export function listThemeColors({ emblemColors, sidebarColor }: ThemeColors): st
     return [...emblemColors, sidebarColor];
 }
 
-/** `colorIndex` is an index into `listThemeColors`. */
-export function replaceThemeColor(theme: ThemeColors, colorIndex: number, color: string): ThemeColors {
-    const colors = listThemeColors(theme).map((previousColor, index) => (index === colorIndex ? color : previousColor));
-    return {
-        templateName: theme.templateName,
-        emblemColors: colors.slice(0, -1),
-        sidebarColor: colors[colors.length - 1],
-    };
+/** Returns only the field that changes. `colorIndex` is an index into `listThemeColors`. */
+export function buildColorEdit({ emblemColors }: ThemeColors, colorIndex: number, color: string): Partial<ThemeColors> {
+    return colorIndex < emblemColors.length
+        ? { emblemColors: emblemColors.map((previousColor, index) => (index === colorIndex ? color : previousColor)) }
+        : { sidebarColor: color };
 }
 
 export function haveSameColors(first: ThemeColors, second: ThemeColors): boolean {
