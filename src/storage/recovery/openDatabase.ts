@@ -39,9 +39,11 @@ export async function isDatabaseDamaged(database: Database): Promise<boolean> {
 }
 
 /** Readies the database. An empty one beside a quarantined one is a recovery that has yet to copy its rows. */
-export async function openDatabase(database: Database, { databaseQuarantine, keyValueStore }: Services): Promise<void> {
+export async function openDatabase(database: Database, services: Services): Promise<void> {
+    const { databaseQuarantine, keyValueStore, secretStore } = services;
     if ((await readFormatVersion(database)) === 0 && (await databaseQuarantine.hasQuarantinedDatabase())) {
-        await salvageDatabase(createDatabase({ executeSql: databaseQuarantine.executeQuarantinedSql }), database);
+        const source = createDatabase({ executeSql: databaseQuarantine.executeQuarantinedSql });
+        await salvageDatabase(source, database, secretStore);
     }
     await prepareDatabase(database, MIGRATIONS);
     if ((await readStoredItem(keyValueStore, NEEDS_CHECK_KEY)) === 'true') {

@@ -1,9 +1,11 @@
 import { CompiledQuery, sql } from 'kysely';
+import type { SecretStore } from '../../types/persistence';
 import { isInvalidRowError } from '../../utils/sqliteErrors';
 import { applyMigrations, type Database } from '../database';
 import { formatInsertClause } from '../insertClause';
 import { MIGRATIONS } from '../migrations';
 import { updateSyncState } from '../syncState';
+import { restoreLoginCopies } from './loginCopies';
 import { attemptQuery, readIntactRows, type Row, type TableDefinition } from './readIntactRows';
 import { writeRecoveryReport } from './recoveryReport';
 
@@ -69,7 +71,7 @@ async function readSourceVersion(source: Database): Promise<number> {
 }
 
 /** Fills the empty `database` with the readable rows of `source`. An interruption leaves it empty. */
-export async function salvageDatabase(source: Database, database: Database): Promise<void> {
+export async function salvageDatabase(source: Database, database: Database, secretStore: SecretStore): Promise<void> {
     const sourceVersion = await readSourceVersion(source);
     // With a small cache, the copy rewrites the same index pages over and over. No web view needs the memory yet.
     await sql`pragma cache_size = -64000`.execute(database);
@@ -77,6 +79,7 @@ export async function salvageDatabase(source: Database, database: Database): Pro
         await applyMigrations(transaction, MIGRATIONS.slice(0, sourceVersion));
         const completeTableNames = await copyTables(source, transaction);
         await applyMigrations(transaction, MIGRATIONS);
+        await restoreLoginCopies(transaction, secretStore);
         // The user could not answer for a deletion whose snapshot is lost, so its data is recovered instead.
         await sql`
             delete from spaceDeletions where not isConfirmed and spaceId not in (select id from spaceSnapshots)

@@ -1,4 +1,5 @@
 import { validate as isUuid } from 'uuid';
+import { restoreLoginCopies } from '../../storage/recovery/loginCopies';
 import { readRecoveryReport, writeRecoveryReport } from '../../storage/recovery/recoveryReport';
 import { readReferencedSpaceIds } from '../../storage/recovery/referencedSpaceIds';
 import { readSpaceCopies, writeSpaceCopies } from '../../storage/recovery/spaceCopies';
@@ -29,13 +30,16 @@ function findSpaceRemnants(spaces: readonly Space[]): AppThunk<Promise<SpaceRemn
     };
 }
 
-/** Restores each Space whose row the database has lost, and stores a report if there is one. */
+/** Restores each Space whose row is lost, with the logins of a lost file, and stores a report if there is one. */
 export function recoverLostSpaces(): AppThunk<Promise<void>> {
     return async (dispatch, getState, { database, services }) => {
         const copies = await readSpaceCopies(services.keyValueStore);
         const liveSpaces = selectSpaces(getState());
         const missingSpaces = findMissingSpaces(copies.spaces, await readAllSpaces(database));
         const hasReport = (await readRecoveryReport(database)) !== null;
+        if (liveSpaces.length === 0) {
+            await restoreLoginCopies(database, services.secretStore);
+        }
         // Beside an undamaged database, a remnant is what a deleted Space left behind.
         const hasLostRows = hasReport || liveSpaces.length === 0;
         const spaces = [...liveSpaces, ...missingSpaces];

@@ -23,7 +23,7 @@ import { publishSpaceShortcuts } from '../links/spaceShortcuts';
 import { handleLoginMessages } from '../logins/handleLoginMessages';
 import { recoverInterruptedLoginWrites } from '../logins/loginQueue';
 import { lockPasswordsInBackground } from '../logins/passwordLock';
-import { migrateKeystoreItems } from '../logins/secretMaintenance';
+import { copyLoginsInBackground, migrateKeystoreItems } from '../logins/secretMaintenance';
 import { handleTotpLinks } from '../logins/totpLinks';
 import { activateVisiblePages } from '../pages/activateVisiblePages';
 import { keepPageStates } from '../pages/keepPageStates';
@@ -89,6 +89,7 @@ export const storeEffects: Effect[] = [
     handleWebSearches,
     recoverInterruptedLoginWrites,
     migrateKeystoreItems,
+    copyLoginsInBackground,
     handleTotpLinks,
     handleLoginMessages,
     lockPasswordsInBackground,

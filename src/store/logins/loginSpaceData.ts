@@ -1,5 +1,6 @@
 import { countLogins, deleteSpaceLoginRows } from '../../storage/logins';
 import { deleteUnreferencedSecrets } from '../../storage/loginSecrets';
+import { deleteLoginCopies } from '../../storage/recovery/loginCopies';
 import type { SpaceDataOwner } from '../spaces/spaceDataOwner';
 import { enqueueLoginTask, enqueueLoginWrite } from './loginQueue';
 import { discardCandidates } from './saveCandidates';
@@ -17,5 +18,6 @@ export const loginSpaceData: SpaceDataOwner = {
             await deleteSpaceLoginRows(database, spaceId);
             // Called here so that a failure rejects: the Space's deletion must not count as finished.
             await deleteUnreferencedSecrets(database, services.secretStore);
+            await deleteLoginCopies(services.secretStore);
         }),
 };

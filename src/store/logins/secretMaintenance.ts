@@ -1,9 +1,10 @@
 import { countLoginsBySecretRef } from '../../storage/logins';
 import { releaseOrphanedSecrets } from '../../storage/loginSecrets';
+import { updateLoginCopies } from '../../storage/recovery/loginCopies';
 import { logError } from '../../utils/log';
 import type { EffectContext } from '../core/effectContext';
 import type { AppThunk } from '../core/types';
-import { enqueueLoginWrite } from './loginQueue';
+import { enqueueLoginTask, enqueueLoginWrite } from './loginQueue';
 import { requireUnlocked } from './passwordLock';
 
 export interface PasswordKeyStatus {
@@ -16,6 +17,21 @@ export function migrateKeystoreItems({ services }: EffectContext): void {
     services.secretStoreMaintenance
         .migrateKeystoreItems()
         .catch(error => logError('Failed to list the keystore items; the next launch retries it', error));
+}
+
+/** Updates the copies that a recovery reads. That takes time in proportion to all logins, so no save waits for it. */
+export function copyLoginsInBackground({ dispatch, onBackground }: EffectContext): void {
+    let copiedRevision: number | null = null;
+    const copyLogins = enqueueLoginTask(async (_dispatch, getState, { database, services }) => {
+        const { revision } = getState().logins;
+        if (revision !== copiedRevision) {
+            await updateLoginCopies(database, services.secretStore);
+            copiedRevision = revision;
+        }
+    });
+    onBackground(() =>
+        dispatch(copyLogins).catch(error => logError('Failed to store the copies of the logins', error)),
+    );
 }
 
 /** Deletes the secrets whose login rows were lost with a damaged database. */
