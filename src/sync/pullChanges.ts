@@ -10,6 +10,7 @@ import { decodeWireRecords } from '../utils/sync/syncCodec';
 import { commitOrThrow } from './commitOrThrow';
 import { claimFirstLaunchSpace, reconcileFirstLaunchSpace } from './firstLaunchSpace';
 import { mergeRemoteRecords } from './mergeRemoteRecords';
+import { reconcileRestoredSpaces } from './restoredSpaces';
 import type { SyncSession } from './syncSession';
 
 interface Download {
@@ -54,6 +55,7 @@ export function pullChanges(session: SyncSession): AppThunk<Promise<void>> {
         // An unfinished wipe must not outlive its tombstone, or it would erase a Space that this pull brings back.
         await dispatch(finishSpaceDeletions());
         if (!syncState.hasPulled) {
+            await dispatch(reconcileRestoredSpaces(pages, syncState.accountKey));
             await dispatch(reconcileFirstLaunchSpace(pages));
         }
         await dispatch(

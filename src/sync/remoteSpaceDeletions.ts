@@ -1,4 +1,4 @@
-import { v4 as createUuid } from 'uuid';
+import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
 import { readRecordsById } from '../storage/records';
 import { readUnconfirmedDeletions, removeSpaceDeletion, writeSpaceDeletion } from '../storage/spaceDeletions';
 import { readOrphanedRecords, readUnseenPages, takeSpaceSnapshot } from '../storage/syncSpaces';
@@ -78,7 +78,9 @@ export function keepDeletedSpace(spaceId: string): AppThunk<Promise<void>> {
                     }
                     await removeSpaceDeletion(transaction, spaceId);
                     const [tombstone] = await readRecordsById(transaction, 'spaces', [spaceId]);
-                    return renewSyncId(reassignContentIds(snapshot, createUuid()), tombstone);
+                    const namespace = createUuid();
+                    const newSnapshot = reassignContentIds(snapshot, id => deriveUuid(id, namespace));
+                    return renewSyncId(newSnapshot, tombstone);
                 },
                 { origin: 'passive' },
             ),

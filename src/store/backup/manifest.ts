@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { SEARCH_DEFAULTS_ID } from '../../constants/recordIds';
+import { UNSTAMPED_FIELDS } from '../../constants/records';
 import { INITIAL_SEARCH_DEFAULTS } from '../../constants/searchEngines';
 import { settingsSchema } from '../../storage/settings';
 import type { SearchDefaults, SearchEngine, Space, SyncedRecord, Theme } from '../../types/records';
@@ -8,7 +9,7 @@ import type { AppThunk } from '../core/types';
 import { selectCurrentSpaceId, selectSpaceTheme } from '../spaces/spaceSelectors';
 import { extractSettings } from './settingBackups';
 import { readSpaceIdentities } from './spaceIdentities';
-import { recordIdSchema, timeSchema, type FieldSchemas } from './tables/tableBackup';
+import { recordIdSchema, stampFields, timeSchema, type FieldSchemas } from './tables/tableBackup';
 
 type SyncedField = keyof SyncedRecord;
 
@@ -17,7 +18,7 @@ const spaceFields = PAYLOAD_SCHEMAS.spaces.entries satisfies FieldSchemas<
     Space,
     SyncedField | 'syncId' | 'dataStoreId'
 >;
-const themeSchema: v.GenericSchema<unknown, Omit<Theme, SyncedField>> = PAYLOAD_SCHEMAS.themes;
+const themeFields = PAYLOAD_SCHEMAS.themes.entries satisfies FieldSchemas<Theme, SyncedField>;
 const engineSchema: v.GenericSchema<
     unknown,
     Omit<SearchEngine, SyncedField | 'builtIn'>
@@ -26,8 +27,9 @@ const defaultsSchema: v.GenericSchema<unknown, Omit<SearchDefaults, SyncedField>
 
 const manifestSpaceSchema = v.object({
     id: recordIdSchema,
+    ...stampFields,
     ...spaceFields,
-    theme: themeSchema,
+    theme: v.object({ ...stampFields, ...themeFields }),
     identities: v.array(v.string()),
 });
 
@@ -51,7 +53,7 @@ export function buildManifest(spaces: readonly Space[]): AppThunk<Promise<Manife
         const spaceIds = spaces.map(({ id }) => id);
         const describeSpace = async (space: Space): Promise<ManifestSpace> => ({
             ...space,
-            theme: selectSpaceTheme(state, space.id),
+            theme: { ...UNSTAMPED_FIELDS, ...selectSpaceTheme(state, space.id) },
             identities: await dispatch(readSpaceIdentities(space)),
         });
         const manifest: Manifest = {

@@ -4,6 +4,7 @@ import { UNSTAMPED_FIELDS } from '../../constants/records';
 import { DEFAULT_SEARCH_ENGINE, INITIAL_SEARCH_DEFAULTS } from '../../constants/searchEngines';
 import type { ChangeSet, RecordMaps, SearchDefaults, SearchEngine, Space } from '../../types/records';
 import { getOrderAfterAll } from '../../utils/records/order';
+import { stampChanges } from '../../utils/records/records';
 import { createUnusedSpaceName } from '../../utils/records/spaceNames';
 import { toSpaceTombstone } from '../../utils/records/tombstones';
 import type { Manifest, ManifestSpace } from './manifest';
@@ -43,6 +44,7 @@ export function buildRestoredSpace(
     const otherNames = otherSpaces.map(({ name }) => name);
     const space: Space = {
         ...UNSTAMPED_FIELDS,
+        updatedAt: source.updatedAt,
         id,
         syncId: id,
         dataStoreId,
@@ -54,13 +56,15 @@ export function buildRestoredSpace(
         searchEngineId: source.searchEngineId && getEngineId(source.searchEngineId),
         order: otherSpaces.every(({ order }) => order < source.order) ? source.order : getOrderAfterAll(otherSpaces),
     };
-    const theme = { ...source.theme, ...UNSTAMPED_FIELDS, id: space.themeId };
+    const theme = { ...source.theme, id: space.themeId, deleted: false };
     const replacedTheme = replacedSpace && records.themes.get(replacedSpace.themeId);
     const { globalId, privateId } = manifest.searchDefaults;
-    return {
+    const changes = {
         spaces: replacedSpace ? [space, toSpaceTombstone(replacedSpace)] : [space],
         themes: replacedTheme ? [theme, { ...replacedTheme, deleted: true }] : [theme],
         searchEngines: [...engineById.values()].filter(engine => !records.searchEngines.has(engine.id)),
         searchDefaults: buildSearchDefaults(records, getEngineId(globalId), getEngineId(privateId)),
     };
+    // Just above the previous stamps, so that a later edit in a sync account wins.
+    return stampChanges(changes, 0);
 }

@@ -3,14 +3,15 @@
 // and no sync can reach the Space, and the cleanup of deleted Spaces removes whatever was written.
 import { v4 as createUuid } from 'uuid';
 import { updateBackupLog } from '../../storage/backupLog';
-import type { Database } from '../../storage/database';
 import { readSpaceChoices } from '../../storage/permissions';
 import { writeChanges } from '../../storage/records';
 import { removeSpaceDeletion, writeSpaceDeletion } from '../../storage/spaceDeletions';
 import type { Space, SyncedRecord, Tab } from '../../types/records';
+import type { AutoArchiveLimit } from '../../types/settings';
+import { getRestoredId } from '../../utils/backup/restoredIds';
 import { throwIfAborted } from '../../utils/cancellation';
 import { splitIntoChunks } from '../../utils/collections';
-import { stampChanges } from '../../utils/records/records';
+import { isTabExpired } from '../../utils/records/archiveRules';
 import type { AppThunk } from '../core/types';
 import { enqueueLoginWrite } from '../logins/loginQueue';
 import { choicesChanged } from '../permissions/permissionsReducer';
@@ -44,15 +45,6 @@ interface RestoreJob extends RestoreTarget, SpaceRestoreOptions, Pick<Space, 'da
     source: BackupSpace;
 }
 
-function createIdMapper(): RestoreTarget['getNewId'] {
-    const newIdById = new Map<string, string>();
-    return id => {
-        const newId = newIdById.get(id) ?? createUuid();
-        newIdById.set(id, newId);
-        return newId;
-    };
-}
-
 async function readTable(
     job: RestoreJob,
     tableName: string,
@@ -84,10 +76,9 @@ function stageLocalRows(job: RestoreJob): AppThunk<Promise<number>> {
     });
 }
 
-/** Sync sends an auto-archived tab as a Today tab. With a current stamp, other devices would list it as just used. */
-function writeArchivedTabs(transaction: Database, tabs: readonly Tab[]): Promise<void> {
-    const backdatedTabs = tabs.map(tab => ({ ...tab, updatedAt: Math.min(tab.lastVisitedAt, Date.now()) }));
-    return writeChanges(transaction, stampChanges({ tabs: backdatedTabs }, 0));
+/** Gives a Today tab that has expired in the file a new auto-archive period, so that the restore lists it. */
+function renewExpiredTab(tab: Tab, limit: AutoArchiveLimit, now: number): Tab {
+    return isTabExpired(tab, limit, now) ? { ...tab, lastVisitedAt: now } : tab;
 }
 
 /** Resolves the records that the app holds in memory. Archived tabs go to `onArchivedTabs` a chunk at a time. */
@@ -120,7 +111,9 @@ function commitSpace(job: RestoreJob): AppThunk<Promise<void>> {
             const identity = { id: job.spaceId, dataStoreId: job.dataStoreId };
             const replacedSpace = await dispatch(findUnusedFirstSpace(transaction));
             await writeBatch(buildRestoredSpace(state.records, job.backup, job.source, identity, replacedSpace));
-            const records = await readRecords(job, tabs => writeArchivedTabs(transaction, tabs));
+            const records = await readRecords(job, tabs => writeChanges(transaction, { tabs }));
+            const { autoArchiveLimit } = copyGlobalSettings(job.backup.settings, state.settings);
+            records.tabs = records.tabs.map(tab => renewExpiredTab(tab, autoArchiveLimit, Date.now()));
             for (const tableName of ['folders', 'splitGroups', 'tabs'] as const) {
                 for (const batch of splitIntoChunks<SyncedRecord>(records[tableName], RECORDS_PER_BATCH)) {
                     throwIfAborted(job.signal);
@@ -143,7 +136,8 @@ export function restoreSpace(
 ): AppThunk<Promise<RestoredSpace>> {
     return async (dispatch, _getState, { services }) => {
         const spaceId = createUuid();
-        const job = { ...options, backup, source, spaceId, dataStoreId: createUuid(), getNewId: createIdMapper() };
+        const getNewId = (id: string): string => getRestoredId(spaceId, id);
+        const job = { ...options, backup, source, spaceId, dataStoreId: createUuid(), getNewId };
         const stagedSpaceIds = dispatch(getStagedSpaceIds());
         stagedSpaceIds.add(spaceId);
         try {

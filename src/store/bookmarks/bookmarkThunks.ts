@@ -6,9 +6,11 @@ import { formatBookmarkHtml, parseBookmarkHtml } from '../../utils/bookmarks/boo
 import { buildImportRecords, planBookmarkImport } from '../../utils/bookmarks/bookmarkImport';
 import { throwIfAborted } from '../../utils/cancellation';
 import { createFileSource } from '../../utils/files/byteSource';
+import { stampChanges } from '../../utils/records/records';
 import { saveTextFile } from '../browsing/saveTextFile';
 import type { AppThunk } from '../core/types';
 import { commitBatches } from '../records/commitBatches';
+import { getServerTime } from '../records/commitChanges';
 import { requireSpace } from '../spaces/spaceThunks';
 import { selectSpaceContents } from '../tabs/spaceContentsSelectors';
 
@@ -43,7 +45,7 @@ export function importBookmarks(
         const { linkCount, folderCount } = plan.summary;
         let writtenCount = 0;
         await buildImportRecords(plan, async batch => {
-            await writeBatch(batch);
+            await writeBatch(stampChanges(batch, getServerTime(state, Date.now())));
             writtenCount += batch.folders.length + batch.tabs.length;
             onProgress?.(Math.min(writtenCount / (linkCount + folderCount), 1));
             throwIfAborted(signal);

@@ -2,13 +2,13 @@ import { RECORD_TABLE_NAMES } from '../../constants/records';
 import type { Database } from '../../storage/database';
 import { writeChanges } from '../../storage/records';
 import type { ChangeSet, RecordLists, SyncedRecord } from '../../types/records';
-import { applyChanges, stampChanges, type RecordMapCopies } from '../../utils/records/records';
+import { applyChanges, type RecordMapCopies } from '../../utils/records/records';
 import { updateTabLists } from '../../utils/sidebar/tabLists';
 import type { AppThunk, RootState } from '../core/types';
-import { getCommitQueue, getServerTime } from './commitChanges';
+import { getCommitQueue } from './commitChanges';
 import { changesCommitted } from './recordsReducer';
 
-/** Passes each record to `writeBatch` at most once. */
+/** Passes each record, with its stamp, to `writeBatch` at most once. */
 export type BatchRule<Result> = (
     state: RootState,
     writeBatch: (batch: Partial<RecordLists>) => Promise<void>,
@@ -23,7 +23,7 @@ function concatBatches(batches: readonly ChangeSet[]): ChangeSet {
 }
 
 /**
- * A user commit of more records than one time slice can stamp or reduce. It builds the next state a batch at a time,
+ * A user commit of more records than one time slice can write or reduce. It builds the next state a batch at a time,
  * within one transaction, and Redux receives it once. Resolves the result of `rule`, and rejects on failure.
  */
 export function commitBatches<Result>(rule: BatchRule<Result>): AppThunk<Promise<Result>> {
@@ -31,8 +31,7 @@ export function commitBatches<Result>(rule: BatchRule<Result>): AppThunk<Promise
         const enqueueTask = dispatch(getCommitQueue());
         return enqueueTask(async () => {
             const state = getState();
-            const serverTime = getServerTime(state, Date.now());
-            const stampedBatches: ChangeSet[] = [];
+            const batches: ChangeSet[] = [];
             const mapCopies: RecordMapCopies = new Map();
             let nextRecords = state.records;
 
@@ -45,19 +44,18 @@ export function commitBatches<Result>(rule: BatchRule<Result>): AppThunk<Promise
                     changes.tabs ?? [],
                 );
                 nextRecords = { ...records, tabListsBySpaceId: tabLists };
-                stampedBatches.push(changes);
+                batches.push(changes);
             }
 
             const result = await database.transaction().execute(transaction => {
                 async function writeBatch(batch: Partial<RecordLists>): Promise<void> {
-                    const changes = stampChanges(batch, serverTime);
-                    await writeChanges(transaction, changes);
-                    reduceBatch(changes);
+                    await writeChanges(transaction, batch);
+                    reduceBatch(batch);
                 }
                 return rule(state, writeBatch, transaction);
             });
-            if (stampedBatches.length > 0) {
-                dispatch(changesCommitted({ changes: concatBatches(stampedBatches), origin: 'user', nextRecords }));
+            if (batches.length > 0) {
+                dispatch(changesCommitted({ changes: concatBatches(batches), origin: 'user', nextRecords }));
             }
             return result;
         });

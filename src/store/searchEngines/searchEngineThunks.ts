@@ -3,6 +3,7 @@ import { SEARCH_DEFAULTS_ID } from '../../constants/recordIds';
 import { UNSTAMPED_FIELDS } from '../../constants/records';
 import { INITIAL_SEARCH_DEFAULTS } from '../../constants/searchEngines';
 import type { SearchEngine } from '../../types/records';
+import { toSearchEngineTombstone } from '../../utils/records/tombstones';
 import { RefusalError } from '../../utils/refusalError';
 import { trimSearchEngineDraft, validateSearchEngine, type SearchEngineDraft } from '../../utils/searchEngines';
 import type { AppThunk, RootState } from '../core/types';
@@ -33,7 +34,7 @@ export function saveSearchEngine(draft: SearchEngineDraft, engineId?: string): A
 /** Settings that name the engine are left as they are: `resolveSearchEngine` skips an id that no longer exists. */
 export function deleteSearchEngine(engineId: string): AppThunk<Promise<boolean>> {
     return attemptCommit(state => ({
-        searchEngines: [{ ...requireCustomEngine(state, engineId), deleted: true, name: '', template: '' }],
+        searchEngines: [toSearchEngineTombstone(requireCustomEngine(state, engineId))],
     }));
 }
 

@@ -15,6 +15,10 @@ const DURATION_MS_BY_LIMIT: Record<AutoArchiveLimit, number> = {
     paused: Infinity,
 };
 
+export function isTabExpired(tab: Tab, limit: AutoArchiveLimit, now: number): boolean {
+    return tab.state === 'today' && tab.lastVisitedAt <= now - DURATION_MS_BY_LIMIT[limit];
+}
+
 /**
  * Returns the Today tabs of every Space that were last visited `limit` ago or earlier, except `exemptTabIds`.
  * A Split View group expires only when all of its members do.
@@ -25,9 +29,7 @@ export function findExpiredTabs(
     exemptTabIds: readonly string[],
     now: number,
 ): Tab[] {
-    const cutoffTime = now - DURATION_MS_BY_LIMIT[limit];
-    const isExpired = (tab: Tab): boolean =>
-        tab.state === 'today' && tab.lastVisitedAt <= cutoffTime && !exemptTabIds.includes(tab.id);
+    const isExpired = (tab: Tab): boolean => isTabExpired(tab, limit, now) && !exemptTabIds.includes(tab.id);
     const tabs = Array.from(records.tabs.values());
     const membersByGroupId = resolveSplitGroups(tabs, records.splitGroups);
     return tabs.filter(isExpired).filter(tab => membersByGroupId.get(tab.splitGroupId ?? '')?.every(isExpired) ?? true);

@@ -1,4 +1,14 @@
-import type { Folder, Space, SplitGroup, Tab } from '../../types/records';
+import { RECORD_TABLE_NAMES } from '../../constants/records';
+import type {
+    ChangeSet,
+    Folder,
+    RecordEntry,
+    SearchEngine,
+    Space,
+    SplitGroup,
+    SyncedRecord,
+    Tab,
+} from '../../types/records';
 
 export function toTabTombstone(tab: Tab): Tab {
     return { ...tab, deleted: true, url: '', title: '', savedUrl: null };
@@ -14,4 +24,15 @@ export function toSpaceTombstone(space: Space): Space {
 
 export function toSplitGroupTombstone(group: SplitGroup): SplitGroup {
     return { ...group, deleted: true };
+}
+
+export function toSearchEngineTombstone(engine: SearchEngine): SearchEngine {
+    return { ...engine, deleted: true, name: '', template: '' };
+}
+
+export function listTombstones(changes: ChangeSet): RecordEntry[] {
+    return RECORD_TABLE_NAMES.flatMap(tableName => {
+        const records: SyncedRecord[] = changes[tableName] ?? [];
+        return records.filter(({ deleted }) => deleted).map(record => ({ tableName, record }));
+    });
 }

@@ -4,7 +4,7 @@ import { groupByKey, indexById } from '../collections';
 import { compareByOrder } from '../records/order';
 import { stampChanges } from '../records/records';
 import { isSavedTab } from '../records/tabs';
-import { toFolderTombstone, toTabTombstone } from '../records/tombstones';
+import { listTombstones, toFolderTombstone, toTabTombstone } from '../records/tombstones';
 import { combineChanges } from './combineChanges';
 
 type MatchById<Item> = ReadonlyMap<string, Item>;
@@ -107,10 +107,7 @@ export function mergeEqualItems(records: RecordMaps, pulledChanges: ChangeSet): 
     const folderChanges = buildFolderChanges(localFolders, folderMatches);
     const pageChanges = buildPageChanges(localPages, remotePages.sort(compareByOrder), folderMatches);
     // The account never had the replaced items, so their tombstones count as synced.
-    const tombstones = [
-        ...(folderChanges.folders ?? []).map(record => ({ tableName: 'folders' as const, record })),
-        ...(pageChanges.tabs ?? []).map(record => ({ tableName: 'tabs' as const, record })),
-    ].filter(({ record }) => record.deleted);
+    const tombstones = [folderChanges, pageChanges].flatMap(listTombstones);
     return {
         ...[folderChanges, pageChanges].reduce(combineChanges, pulledChanges),
         serverVersions: [...serverVersions, ...tombstones],

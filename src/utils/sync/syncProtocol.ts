@@ -11,7 +11,7 @@ export const MAX_PAYLOAD_LENGTH = 65_536;
 const NUL_OR_LONE_SURROGATE = /[\0\uD800-\uDFFF]/u;
 
 const recordIdSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9-]{1,64}$/));
-const changeIdSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9-]{0,64}$/));
+export const changeIdSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9-]{0,64}$/));
 
 const wireRecordSchema = v.object({
     type: v.pipe(v.string(), v.regex(/^[A-Za-z]{1,32}$/)),

@@ -27,23 +27,22 @@ export function renewSyncId({ space, themes, ...contents }: SpaceSnapshot, succe
     return { ...otherChanges, spaces: [...spaces, { ...successor, id: createUuid() }] };
 }
 
-/** Gives each tab, folder and group an id derived from `namespace`, and keeps the references between them. */
-export function reassignContentIds(snapshot: SpaceSnapshot, namespace: string): SpaceSnapshot {
-    const deriveId = (id: string): string => deriveUuid(id, namespace);
+/** Gives each tab, folder and group the id that `getNewId` returns, and keeps the references between them. */
+export function reassignContentIds(snapshot: SpaceSnapshot, getNewId: (id: string) => string): SpaceSnapshot {
     return {
         ...snapshot,
         tabs: snapshot.tabs.map(tab => ({
             ...tab,
-            id: deriveId(tab.id),
-            folderId: tab.folderId && deriveId(tab.folderId),
-            splitGroupId: tab.splitGroupId && deriveId(tab.splitGroupId),
+            id: getNewId(tab.id),
+            folderId: tab.folderId && getNewId(tab.folderId),
+            splitGroupId: tab.splitGroupId && getNewId(tab.splitGroupId),
         })),
         folders: snapshot.folders.map(folder => ({
             ...folder,
-            id: deriveId(folder.id),
-            parentId: folder.parentId && deriveId(folder.parentId),
+            id: getNewId(folder.id),
+            parentId: folder.parentId && getNewId(folder.parentId),
         })),
-        splitGroups: snapshot.splitGroups.map(group => ({ ...group, id: deriveId(group.id) })),
+        splitGroups: snapshot.splitGroups.map(group => ({ ...group, id: getNewId(group.id) })),
     };
 }
 

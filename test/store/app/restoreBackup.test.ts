@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { millisecondsInDay } from 'date-fns/constants';
 import { FIRST_SPACE_ID } from '../../../src/constants/recordIds';
 import { readLinkRules, writeLinkRule } from '../../../src/storage/linkRules';
 import { writeSiteChoices } from '../../../src/storage/permissions';
@@ -22,7 +23,7 @@ import { startFilledApp } from '../../fixtures/backup/filledApp';
 import { readUserData } from '../../fixtures/backup/userData';
 import version1Data from '../../fixtures/backup/version1.json';
 import { openLoadedTab } from '../../fixtures/browsing';
-import { findSpace, insertTab, listSpaceNames } from '../../fixtures/syncDevices';
+import { findSpace, insertTab, listSpaceNames, updateTab } from '../../fixtures/syncDevices';
 import { captureWarnings } from '../../support/expectedWarnings';
 import { lowerKeyDerivationCost } from '../../support/fastKeyDerivation';
 import { interruptAtEveryStep, startTestApp, type TestApp } from '../../support/testApp';
@@ -63,10 +64,32 @@ describe('a new backup', () => {
         expect(await readUserData(target)).toEqual(await readUserData(source));
     });
 
+    it('keeps both a tab and its restored copy that was moved beside it', async () => {
+        const { spaceIds } = await restoreBackupBytes(source, await createBackupBytes(source, [workId]));
+        const [copy] = [...source.getState().records.tabs.values()].filter(({ spaceId }) => spaceId === spaceIds[0]);
+        await updateTab(source, copy.id, { spaceId: workId });
+
+        await restoreBackupBytes(target, await createBackupBytes(source, [workId]));
+
+        expect(await target.dispatch(countSpaceContents(findSpace(target, 'Work').id))).toEqual(
+            await source.dispatch(countSpaceContents(workId)),
+        );
+    });
+
     it('shows the Space that was on screen, in place of the unused first one', async () => {
         await restoreBackupBytes(target, bytes);
 
         expect(selectCurrentSpace(target.getState()).name).toBe('Work');
+    });
+
+    it('lists the Today tabs of a file that is older than the auto-archive limit', async () => {
+        source.dispatch(settingsChanged({ autoArchiveLimit: '12h' }));
+        const oldBytes = await createBackupBytes(source);
+        jest.spyOn(Date, 'now').mockReturnValue(Date.now() + millisecondsInDay);
+
+        await restoreBackupBytes(target, oldBytes);
+
+        expect(await target.dispatch(countSpaceContents(findSpace(target, 'Work').id))).toMatchObject({ tabCount: 2 });
     });
 
     it('applies the restored permissions without a restart', async () => {

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import * as v from 'valibot';
-import { UNSTAMPED_FIELDS } from '../../../constants/records';
 import { MAX_ZOOM_PERCENT, MIN_ZOOM_PERCENT } from '../../../constants/settings';
 import { decodeRows, getRecordColumns } from '../../../storage/recordRows';
 import { readRowBatches } from '../../../storage/tableBatches';
@@ -10,6 +9,7 @@ import { MAX_SPLIT_TAB_COUNT } from '../../../utils/records/splitGroups';
 import { PAYLOAD_SCHEMAS } from '../../../utils/sync/syncPayloads';
 import {
     recordIdSchema,
+    stampFields,
     timeSchema,
     urlSchema,
     type RecordTableBackup,
@@ -18,12 +18,7 @@ import {
 } from './tableBackup';
 
 /** JSON leaves out a field whose value is undefined. */
-const OMITTED_FIELDS: Record<keyof typeof UNSTAMPED_FIELDS | 'spaceId', unknown> = {
-    spaceId: undefined,
-    updatedAt: undefined,
-    changeId: undefined,
-    deleted: undefined,
-};
+const OMITTED_FIELDS: Record<'spaceId' | 'deleted', unknown> = { spaceId: undefined, deleted: undefined };
 
 /** A schema that lacks one of these fields is a type error. */
 type RecordItem<Item extends SyncedRecord> = Omit<Item, keyof typeof OMITTED_FIELDS> & { id: string };
@@ -48,7 +43,7 @@ function defineRecordBackup<Stored extends SyncedRecord>(
             [tableName]: items.map(item => ({
                 // V8 allocates a hidden class for each object whose literal starts with a spread and then adds a key.
                 spaceId: target.spaceId,
-                ...UNSTAMPED_FIELDS,
+                deleted: false,
                 ...item,
                 ...restoreFields?.(item, target),
                 id: target.getNewId(item.id),
@@ -60,6 +55,7 @@ function defineRecordBackup<Stored extends SyncedRecord>(
 // Each schema is sync's, with the fields that are local to a device.
 const tabSchema = v.object({
     id: recordIdSchema,
+    ...stampFields,
     ...v.omit(PAYLOAD_SCHEMAS.tabs, ['spaceId']).entries,
     url: urlSchema,
     savedUrl: v.nullable(urlSchema),
@@ -70,12 +66,14 @@ const tabSchema = v.object({
 
 const folderSchema = v.object({
     id: recordIdSchema,
+    ...stampFields,
     ...v.omit(PAYLOAD_SCHEMAS.folders, ['spaceId']).entries,
     isCollapsed: v.boolean(),
 });
 
 const splitGroupSchema = v.object({
     id: recordIdSchema,
+    ...stampFields,
     ...v.omit(PAYLOAD_SCHEMAS.splitGroups, ['spaceId']).entries,
     activeIndex: createIntegerSchema(0, MAX_SPLIT_TAB_COUNT - 1),
 });
@@ -86,6 +84,8 @@ export const tabBackup: RecordTableBackup<RecordItem<Tab>> = {
     ...defineRecordBackup<Tab>('tabs', tabSchema, (tab, { getNewId }) => ({
         folderId: tab.folderId && getNewId(tab.folderId),
         splitGroupId: tab.splitGroupId && getNewId(tab.splitGroupId),
+        // Sync sends an auto-archived tab as a Today tab. With a later stamp, other devices would list it as just used.
+        updatedAt: tab.isAutoArchived ? Math.min(tab.updatedAt, tab.lastVisitedAt) : tab.updatedAt,
         // These three must agree with `state`, whatever the file says.
         savedUrl: tab.state === 'pinned' ? (tab.savedUrl ?? tab.url) : null,
         archivedAt: tab.state === 'archived' ? (tab.archivedAt ?? tab.lastVisitedAt) : null,

@@ -1,10 +1,12 @@
 import { sql, type Insertable, type Selectable } from 'kysely';
+import { validate as isUuid } from 'uuid';
 import * as v from 'valibot';
 import type { Database, DatabaseSchema } from '../../../storage/database';
 import { insertNewRows, readRowBatches, type TableName, type TableQuery } from '../../../storage/tableBatches';
 import type { SecretStore } from '../../../types/persistence';
 import type { RecordLists } from '../../../types/records';
 import { createIntegerSchema } from '../../../utils/integerSchema';
+import { changeIdSchema } from '../../../utils/sync/syncProtocol';
 import { isStorableUrl } from '../../../utils/url/url';
 import type { SpaceContentCounts } from '../../spaces/spaceDataOwner';
 
@@ -55,10 +57,14 @@ export type FieldSchemas<Row, Omitted extends keyof Row = never> = {
     [Field in Exclude<keyof Row, Omitted | 'spaceId'>]: v.GenericSchema<unknown, Row[Field]>;
 };
 
-export const recordIdSchema = v.pipe(v.string(), v.uuid());
+/** `v.uuid` accepts any version and variant, but other devices skip a record with an invalid one. */
+export const recordIdSchema = v.pipe(v.string(), v.check<string>(isUuid));
 export const timeSchema = createIntegerSchema(0, Date.UTC(9999, 0));
 export const urlSchema = v.pipe(v.string(), v.check(isStorableUrl));
 export const originSchema = v.pipe(v.string(), v.regex(/^https?:\/\/[^\s/?#@\\A-Z]{1,1000}$/));
+
+/** A restored record keeps its stamp, so that sync can tell whether the file or the account has the newer version. */
+export const stampFields = { updatedAt: v.optional(timeSchema, 0), changeId: v.optional(changeIdSchema, '') };
 
 export function buildSpaceQuery(tableName: TableName, columnNames: string[], spaceId: string): TableQuery {
     return { tableName, columns: columnNames.map(name => sql.id(name)), condition: sql`spaceId = ${spaceId}` };
