@@ -13,6 +13,7 @@ import {
     findSpace,
     insertTab,
     listSpaceNames,
+    readTab,
     shareAccount,
     startDevice,
     startSyncedDevices,
@@ -191,6 +192,17 @@ describe('a first sync with the account that has the originals', () => {
         expect(listSavedPages(source, 'https://new.example/')).toMatchObject([
             { folderId: listSavedPages(source, FILED_URL)[0].folderId },
         ]);
+    });
+
+    it('leaves an auto-archived tab in the Archive', async () => {
+        const tabId = await insertTab(source, { lastVisitedAt: Date.now() - millisecondsInWeek });
+        await syncInOrder(source);
+        await updateTab(source, tabId, { state: 'archived', archivedAt: 5, isAutoArchived: true }, 'passive');
+        await restoreOnNewPhone();
+
+        await turnOnSync(newPhone);
+
+        expect(await readTab(newPhone, tabId)).toMatchObject({ state: 'archived', archivedAt: 5 });
     });
 
     it('keeps the page on screen', async () => {

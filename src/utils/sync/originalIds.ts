@@ -1,6 +1,6 @@
 // A restore gives every record a new id. These rules return the ids of the originals that a sync account holds, so
 // that the pull merges the two versions of each record.
-import type { ChangeSet, RecordLists, RecordMaps, SearchEngine, Space } from '../../types/records';
+import type { ChangeSet, RecordLists, RecordMaps, SearchEngine, Space, Tab } from '../../types/records';
 import { getRestoredId } from '../backup/restoredIds';
 import {
     toFolderTombstone,
@@ -13,15 +13,23 @@ import { reassignContentIds, type SpaceSnapshot } from './syncSpaces';
 /** A record whose original has been deleted, or moved to another Space, keeps its id and so is pushed as a new one. */
 export function adoptSpaceIds(snapshot: SpaceSnapshot, original: Space, pages: readonly RecordLists[]): ChangeSet {
     const { space } = snapshot;
-    const originalIdById = new Map(
+    const originalById = new Map(
         pages
             .flatMap(page => [...page.tabs, ...page.folders, ...page.splitGroups])
             .filter(({ spaceId }) => spaceId === original.id)
-            .map(({ id }) => [getRestoredId(space.id, id), id]),
+            .map(record => [getRestoredId(space.id, record.id), record]),
     );
-    const hasOriginal = ({ id }: { id: string }): boolean => originalIdById.has(id);
-    const getOriginalId = (id: string): string => originalIdById.get(id) ?? id;
-    const { tabs, folders, splitGroups } = reassignContentIds(snapshot, getOriginalId);
+    const hasOriginal = ({ id }: { id: string }): boolean => originalById.has(id);
+    const getOriginalId = (id: string): string => originalById.get(id)?.id ?? id;
+    // A restore backdates an auto-archived tab, which must not lose to the same version in the account.
+    const undoBackdating = (tab: Tab): Tab => {
+        const originalTab = originalById.get(tab.id);
+        return originalTab?.changeId === tab.changeId ? { ...tab, updatedAt: originalTab.updatedAt } : tab;
+    };
+    const { tabs, folders, splitGroups } = reassignContentIds(
+        { ...snapshot, tabs: snapshot.tabs.map(undoBackdating) },
+        getOriginalId,
+    );
     const replacedTabs = snapshot.tabs.filter(hasOriginal);
     return {
         spaces: [{ ...space, syncId: original.syncId, themeId: original.themeId }],
