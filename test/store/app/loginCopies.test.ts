@@ -6,6 +6,7 @@ import { unlockPasswords } from '../../../src/store/logins/passwordLock';
 import { addSpace } from '../../fixtures/browsing';
 import { finishRecovery, recoverData, restartWithDamage } from '../../fixtures/damagedFiles';
 import { ADA, BOB, listKeystoreValues, readCredentials, readLoginRows } from '../../fixtures/logins';
+import { readLoginSecrets, startEncryptedApp, TOTP_URI } from '../../fixtures/secrets';
 import { zeroLeafPage } from '../../fixtures/zeroLeafPage';
 import { captureWarnings } from '../../support/expectedWarnings';
 import { moveToBackground, restartTestApp, startTestApp, type TestApp } from '../../support/testApp';
@@ -43,6 +44,18 @@ it.each([
 
     expect(await readCredentials(recoveredApp, FIRST_SPACE_ID)).toEqual([ADA]);
     expect(await readCredentials(recoveredApp, workId)).toEqual([BOB]);
+});
+
+it("returns a login's note and code from the encrypted store", async () => {
+    app = await startEncryptedApp();
+    await app.dispatch(addLogin(FIRST_SPACE_ID, { ...ADA, note: 'PIN 1234', totpUri: TOTP_URI }));
+    await moveToBackground(app);
+
+    const recoveredApp = await finishRecovery(await loseFirstPage());
+
+    expect(await readLoginSecrets(recoveredApp, FIRST_SPACE_ID)).toMatchObject([
+        { password: ADA.password, note: 'PIN 1234', totpUri: TOTP_URI },
+    ]);
 });
 
 it('reports the returned logins as kept', async () => {
