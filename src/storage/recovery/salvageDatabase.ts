@@ -4,6 +4,7 @@ import { isInvalidRowError } from '../../utils/sqliteErrors';
 import { applyMigrations, type Database } from '../database';
 import { formatInsertClause } from '../insertClause';
 import { MIGRATIONS } from '../migrations';
+import { resetSyncProgress } from '../syncQueue';
 import { updateSyncState } from '../syncState';
 import { restoreLoginCopies } from './loginCopies';
 import { attemptQuery, readIntactRows, type Row, type TableDefinition } from './readIntactRows';
@@ -84,6 +85,10 @@ export async function salvageDatabase(source: Database, database: Database, secr
         await sql`
             delete from spaceDeletions where not isConfirmed and spaceId not in (select id from spaceSnapshots)
         `.execute(transaction);
+        if (!completeTableNames.includes('syncState')) {
+            // Nothing says which account holds the records that are marked as synced.
+            await resetSyncProgress(transaction);
+        }
         // A full pull brings back the lost records that the server has.
         await updateSyncState(transaction, { changeToken: null, skippedRecordIds: '[]' });
         await writeRecoveryReport(transaction, { source, completeTableNames });

@@ -3,13 +3,21 @@ import { FIRST_SPACE_ID } from '../../../src/constants/recordIds';
 import { readSpaceChoices, writeSiteChoices } from '../../../src/storage/permissions';
 import { deleteSpace } from '../../../src/store/app/spaceDeletion';
 import { deleteHistory } from '../../../src/store/history/historyThunks';
+import { FakeSyncClient } from '../../fakes/fakeSyncClient';
 import { finishRecovery, recoverData, restartWithDamage } from '../../fixtures/damagedFiles';
 import { addSavedPages } from '../../fixtures/history';
 import { readLoginRows } from '../../fixtures/logins';
 import { EXPECTED_DATA } from '../../fixtures/release1/expectedData';
 import { createRelease1Disk } from '../../fixtures/release1/release1';
 import { installRelease1Clock } from '../../fixtures/release1/release1Clock';
-import { listSpaceNames, startSyncedDevices, syncInOrder } from '../../fixtures/syncDevices';
+import {
+    listSpaceNames,
+    shareAccount,
+    startDevice,
+    startSyncedDevices,
+    syncInOrder,
+    turnOnSync,
+} from '../../fixtures/syncDevices';
 import { FILLED_SPACE_DATA, fillTwoSpaces, readSpaceData } from '../../fixtures/usedSpace';
 import { zeroLeafPage } from '../../fixtures/zeroLeafPage';
 import { captureWarnings } from '../../support/expectedWarnings';
@@ -135,6 +143,20 @@ describe('a recovery', () => {
         await syncInOrder(recoveredApp);
 
         expect(countSavedPages(recoveredApp)).toBe(100);
+    });
+
+    it('uploads every record to the next account if the sync state was lost', async () => {
+        const { phone } = await startSyncedDevices();
+        await addNumberedPages(phone, 3);
+        await syncInOrder(phone);
+        const damagedApp = await restartWithDamage(phone, databasePath => zeroLeafPage(databasePath, 'syncState'));
+        const recoveredApp = await finishRecovery(await restartTestApp(damagedApp));
+        const otherDevice = await startDevice(new FakeSyncClient());
+        shareAccount(recoveredApp, otherDevice);
+
+        await turnOnSync(recoveredApp);
+
+        expect(countSavedPages(await turnOnSync(otherDevice))).toBe(3);
     });
 
     it('leaves no text of a Space that is deleted afterwards', async () => {
