@@ -57,6 +57,20 @@ describe('a form whose submission failed', () => {
 
         expect(screen.getByText(/^The form wasn't sent/)).toBeOnTheScreen();
     });
+
+    it('is opened by going back, which keeps its typed text, when it cannot be sent again', async () => {
+        const { app, enginePage } = await renderFailedForm();
+        jest.spyOn(app.engine, 'resubmitForm').mockResolvedValue(false);
+        await runAndSettle(() =>
+            app.engine.emitEvent({ type: 'pageStateChanged', pageId: enginePage.id, canGoBack: true }),
+        );
+        await pressRetry();
+        await pressControl('Send Again');
+
+        await pressControl('Open Form');
+
+        expect(enginePage).toMatchObject({ commands: [['goBack']], requestedUrls: [PAGE_URL] });
+    });
 });
 
 it('says that the form of an expired result was already sent', async () => {

@@ -57,6 +57,16 @@ function replaceUnusableView(pageId: string): AppThunk<boolean> {
     };
 }
 
+/** Leaves the error page of a form. Going back keeps the typed text, whereas a new load empties the form. */
+function returnToForm(pageId: string): AppThunk {
+    return (dispatch, getState) => {
+        const page = selectPage(getState(), pageId);
+        if (page?.failure) {
+            dispatch(page.canGoBack ? traverseHistory(page, 'goBack') : loadUrlInPage(pageId, page.url));
+        }
+    };
+}
+
 /** Sends the form of a page's failed load again, or tells the user that it cannot. The caller asks first. */
 export function resubmitForm(pageId: string): AppThunk<Promise<void>> {
     return async (dispatch, getState, { services }) => {
@@ -64,7 +74,7 @@ export function resubmitForm(pageId: string): AppThunk<Promise<void>> {
         if (!page?.failure?.isFormSubmission || (await services.webEngine.resubmitForm(pageId).catch(() => false))) {
             return;
         }
-        const openAction = { label: 'Open Form', onPress: () => dispatch(loadUrlInPage(pageId, page.url)) };
+        const openAction = { label: 'Open Form', onPress: () => dispatch(returnToForm(pageId)) };
         const action = isHttpUrl(page.url) ? openAction : undefined;
         dispatch(noticeShown({ message: "The form wasn't sent. Fill it in again.", action }));
     };

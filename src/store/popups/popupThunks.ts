@@ -68,9 +68,9 @@ export function closePopup(popup: Page): AppThunk<Promise<void>> {
     };
 }
 
-/** True for a pop-up that never showed a document. */
+/** True for a pop-up that never showed a document. Its opener can write one without changing its URL. */
 export function isBlankPopup(page: Page): boolean {
-    return page.openerPageId !== null && page.url === BLANK_URL && page.title === '';
+    return page.openerPageId !== null && page.url === BLANK_URL && page.title === '' && !page.hasEditedFields;
 }
 
 export function closeBlankPopup(pageId: string): AppThunk<Promise<void>> {

@@ -3,7 +3,7 @@ import { FIRST_SPACE_ID } from '../../../src/constants/recordIds';
 import { spaceShown } from '../../../src/store/selection/selectionSlice';
 import { externalUrlAnswered } from '../../../src/store/ui/browserSlice';
 import { openLoadedTab } from '../../fixtures/browsing';
-import { startTestApp, type TestApp } from '../../support/testApp';
+import { startTestApp, waitUntilIdle, type TestApp } from '../../support/testApp';
 
 const PAGE_URL = 'https://news.example/';
 
@@ -43,4 +43,15 @@ it("withdraws a private page's question when a Space is shown", async () => {
     app.dispatch(spaceShown(FIRST_SPACE_ID));
 
     expect(app.getState().browser.pendingExternalUrl).toBeNull();
+});
+
+it('keeps a pop-up that its opener wrote and the user typed in', async () => {
+    pageId = app.engine.requestPopup(pageId, '');
+    await waitUntilIdle();
+    app.engine.postScriptMessage(pageId, 'https://news.example', { type: 'fieldEdited' });
+
+    emitExternalNavigation('tel:1', { hasUserGesture: true });
+    await waitUntilIdle();
+
+    expect(app.engine.pages.has(pageId)).toBe(true);
 });
