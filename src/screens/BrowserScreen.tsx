@@ -70,7 +70,7 @@ export function BrowserScreen(): ReactNode {
     const editor = useAddressEditor();
     const motion = useBrowserMotion();
     const isPeekOpen = useAppSelector(selectIsPeekOpen);
-    const isLinkMenuOpen = useAppSelector(state => state.layout.linkMenu !== null);
+    const isLinkMenuOpen = useAppSelector(state => state.layout.linkMenu !== null || state.totpLink !== null);
     const hasPagePrompt = useAppSelector(
         state => selectVisiblePrompt(state) !== undefined || state.browser.pendingExternalUrl !== null,
     );
