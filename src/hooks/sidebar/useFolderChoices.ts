@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { selectRecentFolderIds } from '../../store/tabs/folderSelectors';
 import { selectSpaceContents } from '../../store/tabs/spaceContentsSelectors';
+import { toggleSetMember } from '../../utils/collections';
 import { listFolderChoices, type FolderChoice } from '../../utils/sidebar/folders';
 import { listAncestorIds, type FolderTree } from '../../utils/sidebar/folderTree';
 import { useAppSelector, useAppStore } from '../storeHooks';
@@ -58,10 +59,7 @@ export function useFolderChoices({
         choices,
         recentChoices: recentIds.flatMap(id => matches.find(({ folder }) => folder.id === id) ?? []),
         expandedIds,
-        toggleFolder(folderId) {
-            const otherIds = [...expandedIds].filter(id => id !== folderId);
-            setExpandedIds(new Set(expandedIds.has(folderId) ? otherIds : [...otherIds, folderId]));
-        },
+        toggleFolder: folderId => setExpandedIds(toggleSetMember(expandedIds, folderId)),
         expandAncestors(folderId) {
             // `tree` lacks a folder that has just been created.
             const ancestorIds = listAncestorIds(selectSpaceContents(getState(), spaceId), folderId);

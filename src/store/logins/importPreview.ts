@@ -11,6 +11,7 @@ import { getAccountKey } from '../../utils/logins/loginMatching';
 import { validateLoginRecords } from '../../utils/logins/loginRecords';
 import { RefusalError } from '../../utils/refusalError';
 import type { AppThunk } from '../core/types';
+import { pickFile } from '../ui/pickFile';
 import { runFilePicker } from './passwordLock';
 
 const ACCOUNTS_PER_QUERY = 500;
@@ -19,8 +20,8 @@ const OTHER_EXPORT_FORMATS: FileFormat[] = ['zip', 'bitwardenJson', 'protonPassJ
 
 /** Resolves null if the user cancels the file picker. */
 export function pickLoginCsv(): AppThunk<Promise<CsvTable | null>> {
-    return async (dispatch, _getState, { services }) => {
-        const file = await dispatch(runFilePicker(() => services.files.pickFile()));
+    return async dispatch => {
+        const file = await dispatch(runFilePicker(() => dispatch(pickFile())));
         if (!file) {
             return null;
         }

@@ -4,7 +4,6 @@ import { RefusalError } from '../../utils/refusalError';
 import type { EffectContext } from '../core/effectContext';
 import { definePerStoreValue } from '../core/perStoreValue';
 import type { AppThunk, RootState } from '../core/types';
-import { runWithSheetsHeld } from '../ui/runWithSheetsHeld';
 import { selectIsUnlocked, selectLockStatus, selectLoginSpaceName } from './loginSelectors';
 import { lockChanged } from './loginsSlice';
 
@@ -57,7 +56,7 @@ export function runFilePicker<Result>(showPicker: () => Promise<Result>): AppThu
         const expiresAt = Date.now() + FILE_PICKER_TIMEOUT_MS;
         exemption.expiresAt = expiresAt;
         try {
-            return await dispatch(runWithSheetsHeld(showPicker));
+            return await showPicker();
         } finally {
             exemption.expiresAt = 0;
             if (Date.now() > expiresAt) {

@@ -82,3 +82,7 @@ export function selectCurrentDataStoreId(state: RootState): string | undefined {
 export function selectStorePages(state: RootState, dataStoreId: string | undefined): Page[] {
     return selectPages(state).filter(page => page.dataStoreId === dataStoreId);
 }
+
+export function selectScopePages(state: RootState, scope: BrowsingScope): Page[] {
+    return selectStorePages(state, selectDataStoreId(state, scope));
+}

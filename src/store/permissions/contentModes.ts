@@ -9,7 +9,7 @@ import type { AppThunk, RootState } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
 import { applyPageSetting } from '../pages/applyPageSetting';
 import { loadUrlInPage, reloadPage } from '../pages/pageNavigation';
-import { selectDataStoreId, selectIsPageVisible, selectPage, selectStorePages } from '../pages/pageSelectors';
+import { selectIsPageVisible, selectPage, selectScopePages } from '../pages/pageSelectors';
 import { selectRequestedUrl } from '../pages/redirectChains';
 import { selectScopeChoices, selectStoreChoices } from './permissionSelectors';
 import { updateContentMode } from './permissionThunks';
@@ -61,7 +61,7 @@ function reloadInNewMode(pageId: string): AppThunk {
 function reloadSitePages(scope: BrowsingScope, origin: string): AppThunk {
     return (dispatch, getState) => {
         const state = getState();
-        const pages = selectStorePages(state, selectDataStoreId(state, scope));
+        const pages = selectScopePages(state, scope);
         const sitePages = pages
             .filter(page => selectIsPageVisible(state, page.id))
             .filter(page => extractSite(page.failure?.url ?? page.url) === extractSite(origin));

@@ -7,7 +7,7 @@ import { extractSite } from '../../utils/url/urlHost';
 import type { AppThunk } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
 import { reloadPage } from '../pages/pageNavigation';
-import { selectDataStoreId, selectIsPageVisible, selectStorePages } from '../pages/pageSelectors';
+import { selectDataStoreId, selectIsPageVisible, selectScopePages, selectStorePages } from '../pages/pageSelectors';
 import { runWithPagesDestroyed } from '../pages/runWithPagesDestroyed';
 import { selectScopeChoices } from './permissionSelectors';
 import { oneTimeAnswersCleared } from './permissionsReducer';
@@ -17,7 +17,7 @@ import { resetAllChoices, resetSiteChoices, restoreSiteChoices, updateSiteChoice
 function reloadIdlePages(scope: BrowsingScope, origin: string): AppThunk {
     return (dispatch, getState) => {
         const state = getState();
-        const pages = selectStorePages(state, selectDataStoreId(state, scope));
+        const pages = selectScopePages(state, scope);
         pages
             .filter(page => selectIsPageVisible(state, page.id) && !isPageBusy(page, pages))
             .filter(page => getDocumentOrigin(page.url) === origin)
@@ -27,7 +27,7 @@ function reloadIdlePages(scope: BrowsingScope, origin: string): AppThunk {
 
 function clearOneTimeAnswers(scope: BrowsingScope, origin?: string, kind?: PermissionKind): AppThunk {
     return (dispatch, getState) => {
-        const pageIds = selectStorePages(getState(), selectDataStoreId(getState(), scope)).map(({ id }) => id);
+        const pageIds = selectScopePages(getState(), scope).map(({ id }) => id);
         dispatch(oneTimeAnswersCleared({ pageIds, origin, kind }));
     };
 }

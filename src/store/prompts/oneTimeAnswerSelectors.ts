@@ -4,7 +4,7 @@ import type { BrowsingScope } from '../../types/pages';
 import type { OneTimeAnswer, PermissionKind } from '../../types/permissions';
 import { extractSite } from '../../utils/url/urlHost';
 import type { RootState } from '../core/types';
-import { selectDataStoreId, selectStorePages } from '../pages/pageSelectors';
+import { selectScopePages } from '../pages/pageSelectors';
 import { selectPageDecision } from '../permissions/permissionSelectors';
 import { findPromptHistory, isGrantOfOrigin } from './promptsSlice';
 
@@ -37,7 +37,7 @@ export function selectOneTimeAnswers(
     scope: BrowsingScope,
     origin: string,
 ): Partial<Record<PermissionKind, OneTimeAnswer>> {
-    const pages = selectStorePages(state, selectDataStoreId(state, scope));
+    const pages = selectScopePages(state, scope);
     const entries = pages.flatMap(({ id }) =>
         DEVICE_PERMISSION_KINDS.map(kind => [kind, selectPageAnswer(state, id, origin, kind)]),
     );

@@ -6,11 +6,11 @@ import { getDocumentOrigin } from '../../utils/permissions';
 import { extractSite } from '../../utils/url/urlHost';
 import type { EffectContext } from '../core/effectContext';
 import type { AppThunk, RootState } from '../core/types';
-import { selectDataStoreId, selectPage, selectPages, selectStorePages } from '../pages/pageSelectors';
+import { selectPage, selectPages, selectScopePages } from '../pages/pageSelectors';
 import { pageUpdated } from '../pages/pagesSlice';
 import { selectPageDecision } from '../permissions/permissionSelectors';
 import { selectHasOneTimeGrant } from './promptSelectors';
-import { captureStopped, grantsEnded } from './promptsSlice';
+import { captureStopped, grantsEnded, isGrantOfOrigin } from './promptsSlice';
 
 function selectIsGrantValid(state: RootState, pageId: string, { kind, origin, topOrigin }: DocumentGrant): boolean {
     const decision = selectPageDecision(state, pageId, { kinds: [kind], origin, topOrigin });
@@ -25,10 +25,8 @@ export function selectPagesWithGrant(
     kind?: PermissionKind,
 ): Page[] {
     const isMatch = (grant: DocumentGrant): boolean =>
-        (!origin || grant.origin === origin || grant.topOrigin === origin) && (!kind || grant.kind === kind);
-    return selectStorePages(state, selectDataStoreId(state, scope)).filter(({ id }) =>
-        state.prompts.grantsByPageId[id]?.some(isMatch),
-    );
+        (!origin || isGrantOfOrigin(grant, origin)) && (!kind || grant.kind === kind);
+    return selectScopePages(state, scope).filter(({ id }) => state.prompts.grantsByPageId[id]?.some(isMatch));
 }
 
 function selectPageWithRevokedGrant(state: RootState): Page | undefined {
