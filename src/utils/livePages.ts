@@ -1,7 +1,7 @@
 import type { Page } from '../types/pages';
 
 export const MAX_HIDDEN_LIVE_PAGE_COUNT = 6;
-export const MAX_LIVE_PAGE_COUNT = 12;
+const MAX_LIVE_PAGE_COUNT = 12;
 
 /** True if unloading `page` would end a capture, audio or the link to its pop-up. */
 function isPageInUse(page: Page, allPages: readonly Page[]): boolean {

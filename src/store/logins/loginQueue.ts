@@ -17,7 +17,7 @@ export function enqueueLoginTask<Result>(task: AppThunk<Promise<Result>>): AppTh
 }
 
 /** Deletes the secrets that no login refers to. Must run as, or inside, a login task. */
-export function cleanUpSecrets(): AppThunk<Promise<void>> {
+function cleanUpSecrets(): AppThunk<Promise<void>> {
     return (_dispatch, _getState, { database, services }) =>
         deleteUnreferencedSecrets(database, services.secretStore).catch(error =>
             logError('Secret cleanup failed; the next write or launch retries it', error),

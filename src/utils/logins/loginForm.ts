@@ -25,7 +25,7 @@ function validateLength(text: string, maxLength: number): string | null {
 }
 
 /** Returns the user-facing error, or null. A username may be empty. */
-export function validateUsername(username: string): string | null {
+function validateUsername(username: string): string | null {
     return validateLength(username, MAX_USERNAME_LENGTH);
 }
 
