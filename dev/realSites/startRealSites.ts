@@ -32,13 +32,13 @@ export async function startRealSites(): Promise<RealSites> {
     const djangoStart = startDjango(path.join(dataDirectory, 'django.sqlite3'));
     const giteaStart = providerStart.then(({ url }) => startGitea(path.join(dataDirectory, 'gitea'), giteaUrl, url));
     const siteStarts = [providerStart, djangoStart, giteaStart];
-    const stop = (): Promise<void> => stopSites(siteStarts, dataDirectory);
+    const stopAllSites = (): Promise<void> => stopSites(siteStarts, dataDirectory);
 
     try {
         const [provider, django] = await Promise.all(siteStarts);
-        return { giteaUrl, djangoUrl: django.url, identityProviderUrl: provider.url, stop };
+        return { giteaUrl, djangoUrl: django.url, identityProviderUrl: provider.url, stop: stopAllSites };
     } catch (error) {
-        await stop();
+        await stopAllSites();
         throw error;
     }
 }

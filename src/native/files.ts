@@ -13,13 +13,13 @@ function ignoreCancellation(error: unknown): null {
 }
 
 function createPickedFile(uri: string, name: string, byteCount: number): PickedFile {
-    async function close(): Promise<void> {
+    async function releaseAccess(): Promise<void> {
         await releaseSecureAccess([uri]);
     }
     return {
         name,
         byteCount,
-        readText: () => FileSystem.readFile(uri).finally(close),
+        readText: () => FileSystem.readFile(uri).finally(releaseAccess),
         async readBytes(offset, maxByteCount) {
             // On Android, readFileChunk cannot return fewer bytes than `length`.
             const length = Math.min(maxByteCount, byteCount - offset);
@@ -27,7 +27,7 @@ function createPickedFile(uri: string, name: string, byteCount: number): PickedF
                 ? toByteArray(await FileSystem.readFileChunk(uri, offset, length, 'base64'))
                 : new Uint8Array();
         },
-        close,
+        close: releaseAccess,
     };
 }
 

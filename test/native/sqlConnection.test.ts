@@ -13,8 +13,8 @@ function loadAdapter(platformName: string) {
     jest.resetModules();
     require('react-native').Platform.OS = platformName;
     const calls: string[] = [];
-    const execute = (sql: string) => ({ rows: [], rowsAffected: calls.push(sql) });
-    const database = { execute, executeSync: execute, close: () => calls.push('close') };
+    const executeQuery = (sql: string) => ({ rows: [], rowsAffected: calls.push(sql) });
+    const database = { execute: executeQuery, executeSync: executeQuery, close: () => calls.push('close') };
     require('@op-engineering/op-sqlite').open.mockReturnValue(database);
     const { FileSystem } = require('react-native-file-access');
     FileSystem.exists.mockImplementation(async (filePath: string) => /atoll\.sqlite(-wal)?$/.test(filePath));
