@@ -4,7 +4,7 @@ import { useAppDispatch } from '../../hooks/storeHooks';
 import { loginsChanged } from '../../store/logins/loginsSlice';
 import { StatusBody } from '../StatusBody';
 
-/** The content of a screen whose `useLoginQuery` failed. */
+/** The content of a screen whose read of logins failed. */
 export function LoginReadFailure(): ReactNode {
     const dispatch = useAppDispatch();
     return (
