@@ -66,8 +66,10 @@ export function BackupScreen({ navigation, route }: ScreenProps<'Backup'>): Reac
     }
     if (summary) {
         return (
-            <ScreenFrame title="Back Up">
-                <StatusBody {...describeBackup(summary)} action={{ label: 'Done', onPress: navigation.goBack }} />
+            <ScreenFrame
+                title="Back Up"
+                footer={<FooterButtons actions={[{ label: 'Done', onPress: navigation.goBack }]} />}>
+                <StatusBody {...describeBackup(summary)} />
             </ScreenFrame>
         );
     }

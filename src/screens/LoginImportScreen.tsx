@@ -52,7 +52,6 @@ export function LoginImportScreen({ navigation, route }: ScreenProps<'LoginImpor
                         icon={FileDown}
                         title={`Bring passwords into ${spaceName}`}
                         message="Export them as a CSV file from Chrome, Safari, Firefox, 1Password, Bitwarden or another password manager. You choose which logins to import."
-                        action={{ label: 'Choose CSV File', onPress: chooseFile }}
                     />
                 );
             case 'refused':
@@ -85,6 +84,8 @@ export function LoginImportScreen({ navigation, route }: ScreenProps<'LoginImpor
     };
     const listActions = (): ActionButtonProps[] => {
         switch (step.name) {
+            case 'start':
+                return [{ label: 'Choose CSV File', onPress: chooseFile }];
             case 'columns': {
                 const isDisabled = !hasRequiredColumns(step.columns.roles);
                 return [{ label: 'Continue', isDisabled, onPress: () => loginImport.acceptColumns(step.columns) }];

@@ -1,10 +1,10 @@
+import Download from 'lucide-react-native/icons/download';
 import History from 'lucide-react-native/icons/history';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import type { ReactNode } from 'react';
-import { FileActions } from '../components/downloads/FileActions';
 import { IconAction } from '../components/IconAction';
 import { ItemRow } from '../components/ItemRow';
 import { ActionGrid, type GridAction } from '../components/pageTools/ActionGrid';
@@ -29,44 +29,53 @@ export function PageMenuSheet({ navigation }: ScreenProps<'PageMenu'>): ReactNod
     const scopeName = useAppSelector(state => selectScopeName(state, { spaceId, isPrivate }));
 
     const openSettings = (): void => navigation.replace('Settings');
+    const openNewTab = (): void => navigation.replace('NewTabSearch');
     const openPrivateTab = (): void => {
         dispatch(privateBrowsingShown());
-        navigation.replace('NewTabSearch');
+        openNewTab();
     };
     const privateTabShortcut: GridAction = { title: 'New Private Tab', icon: VenetianMask, onPress: openPrivateTab };
+    const downloadsShortcut: GridAction = {
+        title: 'Downloads',
+        icon: Download,
+        onPress: () => navigation.replace('Downloads', { spaceId, isPrivate }),
+    };
     const shortcuts: GridAction[] = isPrivate
-        ? [privateTabShortcut]
+        ? [privateTabShortcut, downloadsShortcut]
         : [
-              { title: 'New Tab', icon: Plus, onPress: () => navigation.replace('NewTabSearch') },
               privateTabShortcut,
               { title: 'History', icon: History, onPress: () => navigation.replace('History', { spaceId }) },
+              downloadsShortcut,
               { title: 'Passwords', icon: KeyRound, onPress: () => navigation.replace('Passwords', { spaceId }) },
           ];
     // With the page's tools and the tab's actions, the menu fits a small phone only if the shortcuts take one line.
-    const isCompact = page !== undefined && !isPrivate;
+    const headerActions = page && (
+        <>
+            {!isPrivate && <IconAction icon={Plus} label="New Tab" tone="secondaryText" onPress={openNewTab} />}
+            <IconAction icon={Settings} label="Settings" tone="secondaryText" onPress={openSettings} />
+        </>
+    );
 
     return (
         <SheetFrame
             title={page?.failure ? formatHost(page.failure.url) : page ? formatPageTitle(page) : 'Menu'}
             subtitle={scopeName}
-            trailing={
-                isCompact && <IconAction icon={Settings} label="Settings" tone="secondaryText" onPress={openSettings} />
-            }
+            trailing={headerActions}
             onClose={navigation.goBack}>
             <ScrollBody>
                 {page && <PageToolGrid key={page.id} page={page} />}
                 <TabActions />
-                {isCompact ? (
+                {page ? (
                     <ActionGrid actions={shortcuts} />
                 ) : (
                     <RowGroup>
+                        {!isPrivate && <ItemRow icon={Plus} title="New Tab" onPress={openNewTab} />}
                         {shortcuts.map(shortcut => (
                             <ItemRow key={shortcut.title} {...shortcut} />
                         ))}
                         <ItemRow icon={Settings} title="Settings" onPress={openSettings} />
                     </RowGroup>
                 )}
-                <FileActions />
             </ScrollBody>
         </SheetFrame>
     );

@@ -1,9 +1,11 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import type { ActionButtonProps } from '../components/ActionButton';
 import { describeRestore } from '../components/backup/outcomeMessages';
 import { PassphraseStep } from '../components/backup/PassphraseStep';
 import { PreviewStep } from '../components/backup/PreviewStep';
+import { FooterButtons } from '../components/FooterButtons';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { StatusBody } from '../components/StatusBody';
 import type { StatusMessageProps } from '../components/StatusMessage';
@@ -15,9 +17,9 @@ import { useTransfer } from '../hooks/useTransfer';
 import { selectDisplayedSpaces } from '../store/spaces/spaceSelectors';
 import type { ScreenProps } from '../types/routes';
 
-function renderStatus(status: StatusMessageProps): ReactNode {
+function renderStatus(status: StatusMessageProps, footerAction?: ActionButtonProps): ReactNode {
     return (
-        <ScreenFrame title="Restore">
+        <ScreenFrame title="Restore" footer={footerAction && <FooterButtons actions={[footerAction]} />}>
             <StatusBody {...status} />
         </ScreenFrame>
     );
@@ -40,13 +42,15 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
     }
     switch (step.name) {
         case 'start':
-            return renderStatus({
-                icon: ArchiveRestore,
-                title: 'Bring back your Spaces',
-                message:
-                    'Choose a file that you saved with Settings › Back Up, on this device or another. You pick which Spaces to add.',
-                action: { label: 'Choose Backup File', onPress: chooseFile },
-            });
+            return renderStatus(
+                {
+                    icon: ArchiveRestore,
+                    title: 'Bring back your Spaces',
+                    message:
+                        'Choose a file that you saved with Settings › Back Up, on this device or another. You pick which Spaces to add.',
+                },
+                { label: 'Choose Backup File', onPress: chooseFile },
+            );
         case 'refused':
             return renderStatus({
                 icon: TriangleAlert,
@@ -60,10 +64,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
             return <PreviewStep backup={step.backup} onRestore={sources => restoreSpaces(step.backup, sources)} />;
         case 'summary': {
             const names = spaces.filter(({ id }) => step.summary.spaceIds.includes(id)).map(({ name }) => name);
-            return renderStatus({
-                ...describeRestore(step.summary, names),
-                action: { label: 'Done', onPress: navigation.goBack },
-            });
+            return renderStatus(describeRestore(step.summary, names), { label: 'Done', onPress: navigation.goBack });
         }
     }
 }

@@ -1,11 +1,12 @@
 import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Globe from 'lucide-react-native/icons/globe';
 import Info from 'lucide-react-native/icons/info';
 import Paintbrush from 'lucide-react-native/icons/paintbrush';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { BackupRows } from '../components/backup/BackupRows';
+import { BackupRow } from '../components/backup/BackupRow';
 import { ImportLinkRow } from '../components/browserImport/ImportLinkRow';
 import { ChoiceRow, type Choice } from '../components/ChoiceRow';
 import { ItemRow } from '../components/ItemRow';
@@ -75,16 +76,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
                         value={autoArchiveLimit}
                         onValueChange={limit => dispatch(settingsChanged({ autoArchiveLimit: limit }))}
                     />
-                    <ItemRow
-                        title="Sync"
-                        icon={RefreshCw}
-                        kind="link"
-                        onPress={() => navigation.navigate('SyncSettings')}
-                    />
-                </RowGroup>
-                <BackupRows />
-                <RowGroup>
-                    <ImportLinkRow />
                     {externalApps.canBecomeDefaultBrowser && (
                         <ItemRow
                             title="Set as Default Browser"
@@ -92,6 +83,24 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
                             onPress={() => dispatch(requestDefaultBrowserRole())}
                         />
                     )}
+                </RowGroup>
+                <RowGroup title="Your data">
+                    <ItemRow
+                        title="Sync"
+                        icon={RefreshCw}
+                        kind="link"
+                        onPress={() => navigation.navigate('SyncSettings')}
+                    />
+                    <BackupRow />
+                    <ItemRow
+                        title="Restore"
+                        icon={ArchiveRestore}
+                        kind="link"
+                        onPress={() => navigation.navigate('Restore')}
+                    />
+                    <ImportLinkRow />
+                </RowGroup>
+                <RowGroup>
                     <ItemRow title="About Atoll" icon={Info} kind="link" onPress={() => navigation.navigate('About')} />
                 </RowGroup>
             </ScrollBody>

@@ -1,8 +1,8 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
 import FileDown from 'lucide-react-native/icons/file-down';
+import History from 'lucide-react-native/icons/history';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Link from 'lucide-react-native/icons/link';
 import Palette from 'lucide-react-native/icons/palette';
@@ -22,15 +22,15 @@ import { useRouteSpace } from '../hooks/useRouteSpace';
 import { updateSpace } from '../store/spaces/spaceThunks';
 import type { ScreenProps } from '../types/routes';
 
-const DATA_LINKS = [
-    { routeName: 'Passwords', title: 'Passwords', icon: KeyRound },
-    { routeName: 'SitePermissions', title: 'Site Settings', icon: SlidersHorizontal },
-    { routeName: 'LinkRules', title: 'Link Rules', icon: Link },
-    { routeName: 'History', title: 'History', icon: Clock },
-    { routeName: 'Archive', title: 'Archive', icon: Archive },
-    { routeName: 'Bookmarks', title: 'Import or Export Bookmarks', icon: Bookmark },
-    { routeName: 'Import', title: 'Import from Another Browser', icon: FileDown },
-] as const;
+const LINK_ROWS = {
+    Passwords: { title: 'Passwords', icon: KeyRound },
+    History: { title: 'History', icon: History },
+    Archive: { title: 'Archive', icon: Archive },
+    SitePermissions: { title: 'Site Settings', icon: SlidersHorizontal },
+    LinkRules: { title: 'Link Rules', icon: Link },
+    Import: { title: 'Import from Another Browser', icon: FileDown },
+    Bookmarks: { title: 'Import or Export Bookmarks', icon: Bookmark },
+};
 
 /** Everything that belongs to one Space. */
 export function SpaceSettingsScreen({ navigation, route }: ScreenProps<'SpaceSettings'>): ReactNode {
@@ -41,6 +41,9 @@ export function SpaceSettingsScreen({ navigation, route }: ScreenProps<'SpaceSet
         return null;
     }
 
+    const renderLink = (routeName: keyof typeof LINK_ROWS): ReactNode => (
+        <ItemRow {...LINK_ROWS[routeName]} kind="link" onPress={() => navigation.navigate(routeName, { spaceId })} />
+    );
     return (
         <ScreenFrame title="Space Settings">
             <ScrollBody>
@@ -61,14 +64,9 @@ export function SpaceSettingsScreen({ navigation, route }: ScreenProps<'SpaceSet
                     />
                 </RowGroup>
                 <RowGroup title="Kept in this Space">
-                    {DATA_LINKS.map(({ routeName, ...rowProps }) => (
-                        <ItemRow
-                            key={routeName}
-                            {...rowProps}
-                            kind="link"
-                            onPress={() => navigation.navigate(routeName, { spaceId })}
-                        />
-                    ))}
+                    {renderLink('Passwords')}
+                    {renderLink('History')}
+                    {renderLink('Archive')}
                     <ItemRow
                         title="Downloads"
                         icon={Download}
@@ -76,9 +74,16 @@ export function SpaceSettingsScreen({ navigation, route }: ScreenProps<'SpaceSet
                         onPress={() => navigation.navigate('Downloads', { spaceId, isPrivate: false })}
                     />
                 </RowGroup>
-                <SpaceBrowsingRows fields={space} onChangeFields={fields => dispatch(updateSpace(spaceId, fields))} />
-                <SystemAutofillRow spaceId={spaceId} />
                 <RetentionRow spaceId={spaceId} />
+                <SpaceBrowsingRows fields={space} onChangeFields={fields => dispatch(updateSpace(spaceId, fields))}>
+                    {renderLink('SitePermissions')}
+                    {renderLink('LinkRules')}
+                </SpaceBrowsingRows>
+                <SystemAutofillRow spaceId={spaceId} />
+                <RowGroup title="Import and export">
+                    {renderLink('Import')}
+                    {renderLink('Bookmarks')}
+                </RowGroup>
                 <DeleteSpaceRow spaceId={spaceId} spaceName={space.name} />
             </ScrollBody>
         </ScreenFrame>

@@ -25,10 +25,11 @@ interface ActionGridProps {
 /** Above this font scale, a one-word caption no longer fits a quarter of a small phone. */
 const MAX_FOUR_COLUMN_FONT_SCALE = 1.15;
 
-/** Captioned icons on one surface, four to a row, or two with large text. */
+/** Captioned icons on one surface, up to four to a row, or two with large text. */
 export function ActionGrid({ actions }: ActionGridProps): ReactNode {
     const { text: color } = usePalette();
-    const width = useWindowDimensions().fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? '50%' : '25%';
+    const maxColumnCount = useWindowDimensions().fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? 2 : 4;
+    const width = `${100 / Math.min(actions.length, maxColumnCount)}%` as const;
     return (
         <RowGroup>
             <View style={styles.grid}>

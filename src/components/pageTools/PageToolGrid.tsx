@@ -4,6 +4,8 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Languages from 'lucide-react-native/icons/languages';
 import Link from 'lucide-react-native/icons/link';
+import Printer from 'lucide-react-native/icons/printer';
+import Save from 'lucide-react-native/icons/save';
 import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -15,8 +17,11 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSheetDispatch } from '../../hooks/useSheetDispatch';
 import { useSystemSheet } from '../../hooks/useSystemSheet';
 import { copyUrl, shareCurrentPage } from '../../store/browsing/shareUrl';
+import { selectIsInlineFile } from '../../store/downloads/downloadSelectors';
+import { saveShownFile } from '../../store/downloads/pageFileThunks';
 import { openAppLink } from '../../store/links/externalAppThunks';
 import { exportPdf } from '../../store/pageTools/exportPdf';
+import { printPage } from '../../store/pageTools/printPage';
 import { closeReader, openReader, selectIsReaderOpen } from '../../store/pageTools/readerThunks';
 import { openToolPanel } from '../../store/pageTools/toolPanelThunks';
 import type { Page } from '../../types/pages';
@@ -28,7 +33,7 @@ interface PageToolGridProps {
     page: Page;
 }
 
-type SystemSheet = 'share' | 'export';
+type SystemSheet = 'share' | 'export' | 'print' | 'save';
 
 /** The page menu's tools. Those that need a document are disabled on an error page. */
 export function PageToolGrid({ page }: PageToolGridProps): ReactNode {
@@ -36,6 +41,7 @@ export function PageToolGrid({ page }: PageToolGridProps): ReactNode {
     const closeAndDispatch = useSheetDispatch();
     const isArticle = useIsArticle(page);
     const isReaderOpen = useAppSelector(state => selectIsReaderOpen(state, page.id));
+    const isInlineFile = useAppSelector(state => selectIsInlineFile(state, page.id));
     const readerColors = useReaderColors();
     const { pendingSheet, presentSystemSheet } = useSystemSheet<SystemSheet>();
     const { id: pageId, spaceId, isPrivate, failure } = page;
@@ -75,7 +81,22 @@ export function PageToolGrid({ page }: PageToolGridProps): ReactNode {
         },
         { title: 'Open in App', icon: ExternalLink, onPress: () => closeAndDispatch(openAppLink(url)) },
         contentModeAction,
+        {
+            title: 'Print',
+            icon: Printer,
+            isDisabled,
+            isPending: pendingSheet === 'print',
+            onPress: () => presentSystemSheet('print', printPage(page)),
+        },
     ];
+    if (isInlineFile && !isDisabled) {
+        actions.push({
+            title: 'Save File',
+            icon: Save,
+            isPending: pendingSheet === 'save',
+            onPress: () => presentSystemSheet('save', saveShownFile(pageId, url)),
+        });
+    }
     const readerAction: GridAction = {
         title: isReaderOpen ? 'Hide Reader' : 'Reader',
         icon: BookOpenText,

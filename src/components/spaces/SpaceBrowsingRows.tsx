@@ -17,10 +17,12 @@ type BrowsingFields = Pick<Space, 'searchEngineId' | 'blockingLevel'>;
 interface SpaceBrowsingRowsProps {
     fields: BrowsingFields;
     onChangeFields: (fields: Partial<BrowsingFields>) => unknown;
+    /** Further rows of the group. */
+    children?: ReactNode;
 }
 
 /** A Space's search engine override and content blocking level. */
-export function SpaceBrowsingRows({ fields, onChangeFields }: SpaceBrowsingRowsProps): ReactNode {
+export function SpaceBrowsingRows({ fields, onChangeFields, children }: SpaceBrowsingRowsProps): ReactNode {
     return (
         <RowGroup title="Browsing">
             <SpaceEngineRow
@@ -36,6 +38,7 @@ export function SpaceBrowsingRows({ fields, onChangeFields }: SpaceBrowsingRowsP
                 value={fields.blockingLevel}
                 onValueChange={blockingLevel => onChangeFields({ blockingLevel })}
             />
+            {children}
         </RowGroup>
     );
 }

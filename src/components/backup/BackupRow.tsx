@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -9,7 +8,6 @@ import { readBackupStatus, type BackupStatus } from '../../store/backup/backupSt
 import type { DateFormats } from '../../utils/dateFormats';
 import { formatCount } from '../../utils/formatCount';
 import { ItemRow } from '../ItemRow';
-import { RowGroup } from '../RowGroup';
 
 const statusQuery = readBackupStatus();
 
@@ -21,22 +19,19 @@ function describeStatus({ lastBackupAt, changedPasswordCount }: BackupStatus, { 
     return `Last backup: ${formatDate(lastBackupAt)}\n${passwords ?? 'No passwords'} changed since`;
 }
 
-/** The Back Up and Restore rows of Settings. */
-export function BackupRows(): ReactNode {
+/** The Back Up row of Settings, with the date of the last backup. */
+export function BackupRow(): ReactNode {
     const navigation = useAppNavigation();
     const dateFormats = useDateFormats();
     // Backups are made, and passwords edited, on screens above this one.
     const { value: status } = useAsyncValue(statusQuery, Number(useIsFocused()));
     return (
-        <RowGroup title="Backup">
-            <ItemRow
-                title="Back Up"
-                description={status && describeStatus(status, dateFormats)}
-                icon={DatabaseBackup}
-                kind="link"
-                onPress={() => navigation.navigate('Backup', {})}
-            />
-            <ItemRow title="Restore" icon={ArchiveRestore} kind="link" onPress={() => navigation.navigate('Restore')} />
-        </RowGroup>
+        <ItemRow
+            title="Back Up"
+            description={status && describeStatus(status, dateFormats)}
+            icon={DatabaseBackup}
+            kind="link"
+            onPress={() => navigation.navigate('Backup', {})}
+        />
     );
 }
