@@ -74,7 +74,7 @@ export const getPalette = lruMemoize(createPalette, { maxSize: CACHED_PALETTE_CO
 function getSidebarBackground(isDarkMode: boolean, spaceColor: string, isTranslucent: boolean): string {
     const { background } = isDarkMode ? DARK_NEUTRALS : LIGHT_NEUTRALS;
     if (isTranslucent) {
-        return mixColors(spaceColor, background, 0.78);
+        return mixColors(spaceColor, background, isDarkMode && !isDarkColor(spaceColor) ? 0.88 : 0.78);
     }
     return isDarkMode ? mixColors(spaceColor, background, isDarkColor(spaceColor) ? 0.45 : 0.7) : spaceColor;
 }

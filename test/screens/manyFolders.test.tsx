@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { FIRST_SPACE_ID } from '../../src/constants/recordIds';
 import { selectOpenTabIds } from '../../src/store/browsing/openTabSelectors';
@@ -48,12 +48,33 @@ describe('a sidebar with 100 folders', () => {
     });
 });
 
-it('opens the sidebar below the pinned tiles that push the current tab out of view', async () => {
-    const pinned = Array.from({ length: 28 }, (_, index) => `Pin${index}`);
+describe('a list of 540 dp', () => {
+    async function layOutList(pinnedCount: number) {
+        const pinned = Array.from({ length: pinnedCount }, (_, index) => `Pin${index}`);
+        await renderSidebar({ pinned, today: ['News'] }, app => browseInTab(app, 'News'));
+        const scrollToIndex = jest.spyOn(FlatList.prototype, 'scrollToIndex');
+        const layout = { x: 0, y: 0, width: 340, height: 540 };
+        await runAndSettle(() => fireEvent(screen.getByTestId('sidebarList'), 'layout', { nativeEvent: { layout } }));
+        return scrollToIndex;
+    }
 
-    await renderSidebar({ pinned, today: ['News'] }, app => browseInTab(app, 'News'));
+    it('scrolls past the pinned tiles that push the current tab out of view', async () => {
+        const scrollToIndex = await layOutList(28);
 
-    expect(screen.getByTestId('sidebarList').props.initialScrollIndex).toBeGreaterThan(0);
+        expect(scrollToIndex).toHaveBeenCalledWith(expect.objectContaining({ index: 8 }));
+    });
+
+    it('stays at the top while the current tab is in view', async () => {
+        const scrollToIndex = await layOutList(20);
+
+        expect(scrollToIndex).not.toHaveBeenCalled();
+    });
+
+    it('renders the first tiles at once, although it scrolls', async () => {
+        await layOutList(28);
+
+        expect(queryButton('Pin0')).toBeOnTheScreen();
+    });
 });
 
 describe('the folder picker with 100 folders', () => {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { THEME_TEMPLATES } from '../../src/constants/themeTemplates';
 import { getContrast } from '../../src/theme/color';
 import { getPalette, getSidebarPalette, type Palette } from '../../src/theme/palette';
 
@@ -23,4 +24,17 @@ it.each([
         }),
         { seed: 1, numRuns: 1000 },
     );
+});
+
+describe.each([false, true])('the translucent sidebar with isDark=%s', isDark => {
+    it('is opaque', () => {
+        expect(getSidebarPalette(isDark, '#0E6F78', 'translucent').chrome).toMatch(/^#[0-9a-f]{6}$/i);
+    });
+
+    it.each(THEME_TEMPLATES)('differs from the solid one in $templateName', ({ sidebarColor }) => {
+        const translucentColor = getSidebarPalette(isDark, sidebarColor, 'translucent').chrome;
+        const solidColor = getSidebarPalette(isDark, sidebarColor, 'solid').chrome;
+
+        expect(getContrast(translucentColor, solidColor)).toBeGreaterThan(1.2);
+    });
 });

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PaletteContext, usePalette } from '../../context/PaletteContext';
 import { useAppSelector } from '../../hooks/storeHooks';
@@ -25,7 +25,9 @@ function SidebarView({ controls, showsNotices = false }: SidebarProps): ReactNod
     const { spaceId, isPrivate } = useAppSelector(selectCurrentScope);
     const isMultiSelecting = useAppSelector(selectIsMultiSelecting);
     // The first render draws only the background, so that a drawer starts to move and a page to load without waiting.
-    const showsContent = useDeferredValue(true, false);
+    // Not `useDeferredValue`: each load progress event would restart its render, and leave the sidebar blank.
+    const [showsContent, setShowsContent] = useState(false);
+    useEffect(() => setShowsContent(true), []);
     if (!showsContent) {
         return <SidebarSurface />;
     }

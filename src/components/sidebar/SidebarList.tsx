@@ -20,7 +20,6 @@ import { TabRow } from './TabRow';
 
 /** The list mounts rows for this many screen heights, centered on the visible one. */
 const WINDOW_SIZE = 5;
-const INITIAL_ROW_COUNT = 16;
 const DRAG_ACTIVATION_DISTANCE = 4;
 
 function renderRow(tree: TabTree, row: SidebarRowModel): ReactElement {
@@ -93,7 +92,6 @@ export function SidebarList(): ReactNode {
                     length: index < tileRowCount ? TILE_ROW_HEIGHT : ROW_HEIGHT,
                     offset: index * ROW_HEIGHT + Math.min(index, tileRowCount) * (TILE_ROW_HEIGHT - ROW_HEIGHT),
                 })}
-                initialNumToRender={INITIAL_ROW_COUNT}
                 windowSize={WINDOW_SIZE}
                 panGesture={panGesture}
                 animationDuration={MOTION_DURATION_MS}

@@ -1,10 +1,8 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { selectScopeCaptureStatus } from '../../store/prompts/captureSelectors';
 import { privateBrowsingShown } from '../../store/selection/privateTabsSlice';
 import { spaceShown } from '../../store/selection/selectionSlice';
@@ -13,7 +11,6 @@ import { RADIUS, SPACING } from '../../theme/tokens';
 import type { BrowsingScope } from '../../types/pages';
 import { CaptureBadge } from '../capture/CaptureBadge';
 import { describeCapture } from '../capture/captureLabels';
-import { IconAction } from '../IconAction';
 import { SpaceIcon } from '../spaces/SpaceIcon';
 import { TapTarget } from '../TapTarget';
 
@@ -57,9 +54,8 @@ function ScopeButtonView({ ringColor, scrollToOffset, ...scope }: ScopeButtonPro
 
 const ScopeButton = memo(ScopeButtonView);
 
-/** The Spaces at the foot of the sidebar, with Private Browsing and New Space. They wrap, and scroll when they must. */
+/** The Spaces at the foot of the sidebar, with Private Browsing. They wrap, and scroll when they must. */
 export function SpaceStrip(): ReactNode {
-    const navigation = useAppNavigation();
     const palette = usePalette();
     const spaces = useAppSelector(selectSpaces);
     const { spaceId, isPrivate } = useAppSelector(selectCurrentScope);
@@ -86,7 +82,6 @@ export function SpaceStrip(): ReactNode {
                 ringColor={isPrivate ? palette.text : undefined}
                 scrollToOffset={scrollToOffset}
             />
-            <IconAction icon={Plus} label="New Space" onPress={() => navigation.navigate('SpaceEditor', {})} />
         </ScrollView>
     );
 }

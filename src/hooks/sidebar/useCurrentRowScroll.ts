@@ -1,5 +1,11 @@
 import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
-import { useWindowDimensions, type FlatList, type FlatListProps, type ViewToken } from 'react-native';
+import {
+    useWindowDimensions,
+    type FlatList,
+    type FlatListProps,
+    type LayoutChangeEvent,
+    type ViewToken,
+} from 'react-native';
 import { ROW_HEIGHT, TILE_ROW_HEIGHT } from '../../constants/sidebar';
 import type { RootState } from '../../store/core/types';
 import { selectTabPage } from '../../store/pages/pageSelectors';
@@ -11,21 +17,30 @@ import { useAppSelector, useAppStore } from '../storeHooks';
 /** An upper bound on the height of the sidebar's bars and the system's, since the list has no layout before it mounts. */
 const SIDEBAR_BARS_HEIGHT = 340;
 
+const INITIAL_ROW_COUNT = 16;
+
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 90 };
 
 type ScrollProps = Pick<
     FlatListProps<SidebarRowModel>,
-    'initialScrollIndex' | 'viewabilityConfig' | 'onViewableItemsChanged'
+    'initialNumToRender' | 'initialScrollIndex' | 'onLayout' | 'viewabilityConfig' | 'onViewableItemsChanged'
 >;
 
-/** Centers the current row. Undefined if that row is in view with the list at its top. */
+/** Centers a current row that is past the first batch. The rows above the result are blank in the first frames. */
 function selectInitialScrollIndex(state: RootState, windowHeight: number): number | undefined {
     const index = selectCurrentRowIndex(state);
+    if (index < INITIAL_ROW_COUNT) {
+        return undefined;
+    }
     const listHeight = Math.max(windowHeight - SIDEBAR_BARS_HEIGHT, TILE_ROW_HEIGHT);
-    const rowEndOffset = selectSidebarRows(state)
-        .slice(0, index + 1)
+    const rowCount = Math.min(Math.floor(listHeight / ROW_HEIGHT), INITIAL_ROW_COUNT);
+    return Math.min(index - Math.floor(rowCount / 2), selectSidebarRows(state).length - rowCount);
+}
+
+function selectCurrentRowEndOffset(state: RootState): number {
+    return selectSidebarRows(state)
+        .slice(0, selectCurrentRowIndex(state) + 1)
         .reduce((offset, row) => offset + (row.kind === 'pinnedTiles' ? TILE_ROW_HEIGHT : ROW_HEIGHT), 0);
-    return rowEndOffset <= listHeight ? undefined : index - Math.floor(listHeight / ROW_HEIGHT / 2);
 }
 
 interface RowScroll {
@@ -48,9 +63,23 @@ export function useCurrentRowScroll(listRef: RefObject<FlatList<SidebarRowModel>
             listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
         }
     };
+    const isPositioned = useRef(initialScrollIndex !== undefined);
+    const onLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
+        const state = store.getState();
+        if (!isPositioned.current && selectCurrentRowEndOffset(state) > nativeEvent.layout.height) {
+            listRef.current?.scrollToIndex({ index: selectCurrentRowIndex(state), viewPosition: 0.5, animated: false });
+        }
+        isPositioned.current = true;
+    };
 
     return {
-        scrollProps: { initialScrollIndex, viewabilityConfig: VIEWABILITY_CONFIG, onViewableItemsChanged },
+        scrollProps: {
+            initialNumToRender: INITIAL_ROW_COUNT,
+            initialScrollIndex,
+            onLayout,
+            viewabilityConfig: VIEWABILITY_CONFIG,
+            onViewableItemsChanged,
+        },
         revealRow,
     };
 }
