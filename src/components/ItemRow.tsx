@@ -31,6 +31,8 @@ export interface ItemRowProps extends Pick<TapTargetProps, 'screenReaderActions'
     /** `link` shows a chevron, `disclosure` reports `isExpanded`, and the last three report `isChecked`. */
     kind?: 'action' | 'link' | 'disclosure' | 'radio' | 'checkbox' | 'switch';
     isChecked?: boolean;
+    /** Draws a checkbox's mark instead of its icon, so that marks align whether or not a row has `trailing`. */
+    isCheckMarkLeading?: boolean;
     isExpanded?: boolean;
     isDestructive?: boolean;
     isDisabled?: boolean;
@@ -46,10 +48,12 @@ export function ItemRow(props: ItemRowProps): ReactNode {
     const numberOfLines = props.isSingleLine ? 1 : undefined;
     const isCheckable = kind === 'radio' || kind === 'checkbox' || kind === 'switch';
     const DisclosureIcon = props.isExpanded ? ChevronUp : ChevronDown;
+    const checkMark = kind === 'checkbox' && <CheckMark isChecked={isChecked} />;
+    const leadingCheckMark = props.isCheckMarkLeading && checkMark && <View style={styles.iconSlot}>{checkMark}</View>;
 
     const content = (
         <>
-            {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
+            {leadingCheckMark || (leading ?? (icon && <IconBadge icon={icon} tone={tone} />))}
             <View style={styles.texts}>
                 <AppText
                     variant="label"
@@ -67,7 +71,7 @@ export function ItemRow(props: ItemRowProps): ReactNode {
             {kind === 'link' && <ChevronRight size={18} color={palette.secondaryText} />}
             {kind === 'disclosure' && <DisclosureIcon size={18} color={palette.secondaryText} />}
             {kind === 'radio' && isChecked && <Check size={20} color={palette.accent} />}
-            {kind === 'checkbox' && <CheckMark isChecked={isChecked} />}
+            {!leadingCheckMark && checkMark}
         </>
     );
     const contentStyle = [styles.content, trailing ? styles.contentBeforeControl : null];
@@ -111,6 +115,7 @@ const styles = StyleSheet.create({
         paddingVertical: 10,
     },
     contentBeforeControl: { paddingRight: 0 },
+    iconSlot: { width: 32, alignItems: 'center' },
     texts: { flex: 1, gap: 2 },
     trailing: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
 });

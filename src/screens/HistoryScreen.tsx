@@ -1,4 +1,4 @@
-import Clock from 'lucide-react-native/icons/clock';
+import History from 'lucide-react-native/icons/history';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useState, type ReactNode } from 'react';
 import { ActionButton } from '../components/ActionButton';
@@ -14,7 +14,7 @@ import type { HistoryEntry } from '../types/history';
 import type { ScreenProps } from '../types/routes';
 
 const NO_HISTORY_MESSAGE = {
-    icon: Clock,
+    icon: History,
     title: 'No history yet',
     message: 'Pages you visit in this Space appear here, and in no other Space.',
 };

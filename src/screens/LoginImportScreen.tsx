@@ -100,7 +100,7 @@ export function LoginImportScreen({ navigation, route }: ScreenProps<'LoginImpor
             }
             case 'summary':
                 return [
-                    { label: 'Back to the List', onPress: () => loginImport.showPreview(step.source) },
+                    { label: 'Back to Preview', onPress: () => loginImport.showPreview(step.source) },
                     { label: 'Done', onPress: navigation.goBack },
                 ];
             default:

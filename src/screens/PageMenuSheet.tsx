@@ -65,7 +65,7 @@ export function PageMenuSheet({ navigation }: ScreenProps<'PageMenu'>): ReactNod
             <ScrollBody>
                 {page && <PageToolGrid key={page.id} page={page} />}
                 <TabActions />
-                {page ? (
+                {page && !isPrivate ? (
                     <ActionGrid actions={shortcuts} />
                 ) : (
                     <RowGroup>
@@ -73,7 +73,7 @@ export function PageMenuSheet({ navigation }: ScreenProps<'PageMenu'>): ReactNod
                         {shortcuts.map(shortcut => (
                             <ItemRow key={shortcut.title} {...shortcut} />
                         ))}
-                        <ItemRow icon={Settings} title="Settings" onPress={openSettings} />
+                        {!page && <ItemRow icon={Settings} title="Settings" onPress={openSettings} />}
                     </RowGroup>
                 )}
             </ScrollBody>

@@ -44,18 +44,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
     return (
         <ScreenFrame title="Settings">
             <ScrollBody>
-                <RowGroup title="Spaces" footnote="Passwords, site settings, history and bookmarks belong to a Space.">
-                    {spaces.map(({ id, name }) => (
-                        <ItemRow
-                            key={id}
-                            title={name}
-                            label={`Settings for ${name}`}
-                            kind="link"
-                            leading={<SpaceIcon spaceId={id} />}
-                            onPress={() => navigation.navigate('SpaceSettings', { spaceId: id })}
-                        />
-                    ))}
-                </RowGroup>
                 <RowGroup title="All Spaces">
                     <ItemRow
                         title="Appearance"
@@ -99,6 +87,18 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
                         onPress={() => navigation.navigate('Restore')}
                     />
                     <ImportLinkRow />
+                </RowGroup>
+                <RowGroup title="Spaces" footnote="Passwords, site settings, history and bookmarks belong to a Space.">
+                    {spaces.map(({ id, name }) => (
+                        <ItemRow
+                            key={id}
+                            title={name}
+                            label={`Settings for ${name}`}
+                            kind="link"
+                            leading={<SpaceIcon spaceId={id} />}
+                            onPress={() => navigation.navigate('SpaceSettings', { spaceId: id })}
+                        />
+                    ))}
                 </RowGroup>
                 <RowGroup>
                     <ItemRow title="About Atoll" icon={Info} kind="link" onPress={() => navigation.navigate('About')} />

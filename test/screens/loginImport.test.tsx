@@ -122,7 +122,7 @@ describe('the result of an import', () => {
     it('leads back to the list of the rows left out', async () => {
         await chooseFile([], FILE_WITH_OMISSIONS);
 
-        await pressControls(IMPORT_ONE, 'Back to the List');
+        await pressControls(IMPORT_ONE, 'Back to Preview');
 
         expect(screen.getByText('Row 4: Empty folder')).toBeOnTheScreen();
     });

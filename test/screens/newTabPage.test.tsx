@@ -33,7 +33,7 @@ describe('the new-tab page', () => {
     it('leads to the Space Editor while there is one Space', async () => {
         await renderApp(await startTestApp());
 
-        await pressControl('Add a Space for another account');
+        await pressControl('Add a Space for Another Account');
 
         expect(screen.getByLabelText('Space name')).toBeOnTheScreen();
     });
@@ -41,7 +41,7 @@ describe('the new-tab page', () => {
     it('leads to the import while there is one Space', async () => {
         await renderApp(await startTestApp());
 
-        await pressControl('Import from another browser');
+        await pressControl('Import from Another Browser');
 
         expect(screen.getByRole('button', { name: 'Choose File' })).toBeOnTheScreen();
     });

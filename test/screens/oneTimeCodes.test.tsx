@@ -115,6 +115,15 @@ describe('a tapped otpauth: link', () => {
         expect(JSON.stringify(app.getState())).not.toContain(TOTP_KEY);
     });
 
+    it('hides the browser behind its menu from the screen reader', async () => {
+        const { app, frame } = await renderLoginPage([ADA]);
+
+        await tapTotpLink(app, frame.pageId);
+
+        const hiddenViews = screen.root.findAllByProps({ 'aria-hidden': true });
+        expect(hiddenViews.flatMap(view => view.findAllByProps({ testID: 'pageLayer' })).length).toBeGreaterThan(0);
+    });
+
     it('moves the secret that it replaces into the note', async () => {
         const { app, spaceId, frame } = await renderLoginPage([{ ...BOB, totpUri: OTHER_TOTP_URI }]);
 

@@ -6,7 +6,7 @@ import { chooseFromMenu, PAGE_URL, renderWithPage } from '../support/pageMenu';
 import { pressControl, renderApp, runAndSettle } from '../support/renderApp';
 import { restartTestApp, startTestApp, type TestApp } from '../support/testApp';
 
-const SWITCH_NAME = "Use this phone's password manager";
+const SWITCH_NAME = "Use this device's password manager";
 
 async function openSpaceSettings() {
     await chooseFromMenu('Settings');

@@ -5,7 +5,6 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { selectCurrentScope, selectScopeName } from '../../store/spaces/spaceSelectors';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { RestoreOffer } from '../backup/RestoreOffer';
 import { MostUsedPages } from '../search/MostUsedPages';
 import { SpaceIcon } from '../spaces/SpaceIcon';
 import { SetupRows } from './SetupRows';
@@ -37,7 +36,6 @@ export function NewTabPage(): ReactNode {
                 <View style={styles.column}>
                     <MostUsedPages />
                     {hasOneSpace && <SetupRows spaceId={scope.spaceId} />}
-                    <RestoreOffer />
                 </View>
             )}
         </ScrollView>

@@ -1,10 +1,9 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { ItemRow } from '../ItemRow';
 import { RowGroup } from '../RowGroup';
 import { ScrollBody } from '../ScrollBody';
-import { StatusMessage } from '../StatusMessage';
+import { StatusHeader } from '../StatusHeader';
 
 const INSTRUCTIONS = [
     {
@@ -25,13 +24,11 @@ export function ExportInstructions(): ReactNode {
     const [expandedTitle, setExpandedTitle] = useState<string | null>(null);
     return (
         <ScrollBody>
-            <View>
-                <StatusMessage
-                    icon={FileDown}
-                    title="Bring your bookmarks, passwords and history"
-                    message="Choose a file that another browser or a password manager exported. You see a preview first."
-                />
-            </View>
+            <StatusHeader
+                icon={FileDown}
+                title="Bring your bookmarks, passwords and history"
+                message="Choose a file that another browser or a password manager exported. You see a preview first."
+            />
             <RowGroup title="How to export">
                 {INSTRUCTIONS.map(({ title, text }) => (
                     <ItemRow

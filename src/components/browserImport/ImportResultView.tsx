@@ -16,7 +16,8 @@ import { describeFinishedImport } from '../logins/ImportSummaryView';
 import { UnsavedRowGroup } from '../logins/UnsavedRowGroup';
 import { RowGroup } from '../RowGroup';
 import { ScrollBody } from '../ScrollBody';
-import { StatusMessage, type StatusMessageProps } from '../StatusMessage';
+import { StatusHeader } from '../StatusHeader';
+import type { StatusMessageProps } from '../StatusMessage';
 import { describeOmissions, getPartTitle, PART_LABELS } from './partLabels';
 import { SkippedFileGroup } from './SkippedFileGroup';
 
@@ -95,7 +96,7 @@ export function ImportResultView(props: ImportResultViewProps): ReactNode {
     const unsavedRows = loginPart ? listUnsavedRows(loginPart) : null;
     return (
         <ScrollBody>
-            <StatusMessage {...describeOutcome(props, unsavedRows)} />
+            <StatusHeader {...describeOutcome(props, unsavedRows)} />
             <UnsavedRowGroup rows={unsavedRows ?? []} />
             <RowGroup title="Summary">
                 {partResults.map((partResult, index) => (

@@ -37,12 +37,14 @@ export function PartRow({ part, title, isDisabled, onToggle, onOpen }: PartRowPr
             description={[describeNewItems(part), describeOmissions(part)].filter(Boolean).join('\n')}
             kind={isSelectable ? 'checkbox' : 'action'}
             isChecked={part.isSelected}
+            isCheckMarkLeading
             onPress={isSelectable ? onToggle : undefined}
             trailing={
                 hasDetails && (
                     <IconAction
                         icon={ChevronRight}
                         label={`Review ${title}`}
+                        size={18}
                         tone="secondaryText"
                         isDisabled={isDisabled}
                         onPress={onOpen}

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import Clock from 'lucide-react-native/icons/clock';
+import History from 'lucide-react-native/icons/history';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { countNewItems, type LoginPlan, type PartPlan } from '../../store/browserImport/importPlan';
 import { formatCount } from '../../utils/formatCount';
@@ -10,7 +10,7 @@ type CountPhrase = [count: number, phrase: string];
 export const PART_LABELS: Record<PartPlan['kind'], { title: string; noun: string; icon: LucideIcon }> = {
     bookmarks: { title: 'Bookmarks', noun: 'bookmark', icon: Bookmark },
     logins: { title: 'Passwords', noun: 'login', icon: KeyRound },
-    history: { title: 'History', noun: 'page', icon: Clock },
+    history: { title: 'History', noun: 'page', icon: History },
 };
 
 /** Several parts of one kind are told apart by their file names. */

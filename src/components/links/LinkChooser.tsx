@@ -69,8 +69,13 @@ export function LinkChooser({ link, laterLinkCount, followsAnotherLink }: LinkCh
                 {hasFixedRuleRows && <View style={styles.fixedRows}>{ruleRows}</View>}
                 <FooterButtons
                     actions={[
-                        { label: laterLinkCount > 0 ? 'Skip' : 'Cancel', isDisabled, onPress: skipLink },
-                        { label: `Open in ${scopeName}`, isDisabled, onPress: openLink },
+                        {
+                            label: laterLinkCount > 0 ? 'Skip' : 'Cancel',
+                            isDisabled,
+                            style: styles.skipButton,
+                            onPress: skipLink,
+                        },
+                        { label: `Open in ${scopeName}`, isDisabled, style: styles.openButton, onPress: openLink },
                     ]}
                 />
             </SheetFrame>
@@ -80,4 +85,7 @@ export function LinkChooser({ link, laterLinkCount, followsAnotherLink }: LinkCh
 
 const styles = StyleSheet.create({
     fixedRows: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+    // The buttons share one line for any Space name, because a second line would take a row from the list.
+    skipButton: { minWidth: '30%' },
+    openButton: { flex: 1 },
 });

@@ -7,7 +7,8 @@ import { listRowsWithUnsavedSecrets } from '../../utils/logins/importEntries';
 import { ItemRow } from '../ItemRow';
 import { RowGroup } from '../RowGroup';
 import { ScrollBody } from '../ScrollBody';
-import { StatusMessage, type StatusMessageProps } from '../StatusMessage';
+import { StatusHeader } from '../StatusHeader';
+import type { StatusMessageProps } from '../StatusMessage';
 import { UnsavedRowGroup } from './UnsavedRowGroup';
 
 interface ImportSummaryViewProps {
@@ -19,11 +20,11 @@ interface ImportSummaryViewProps {
 
 function describeEarlyStop(isCancelled: boolean): StatusMessageProps {
     return isCancelled
-        ? { icon: TriangleAlert, title: 'Import cancelled', message: 'Go back to the list to import the rest.' }
+        ? { icon: TriangleAlert, title: 'Import cancelled', message: 'Go back to the preview to import the rest.' }
         : {
               icon: TriangleAlert,
               title: 'The import stopped early',
-              message: 'Check that your device has free storage, then go back to the list and import the rest.',
+              message: 'Check that your device has free storage, then go back to the preview and import the rest.',
           };
 }
 
@@ -65,11 +66,11 @@ export function ImportSummaryView({
     ];
     return (
         <ScrollBody>
-            <StatusMessage
+            <StatusHeader
                 {...(failedCount > 0 ? describeEarlyStop(isCancelled) : describeFinishedImport(unsavedRows.length))}
             />
             <UnsavedRowGroup rows={unsavedRows} />
-            <RowGroup>
+            <RowGroup title="Summary">
                 {outcomes.map(
                     ([count, noun, outcome]) =>
                         count > 0 && <ItemRow key={outcome} title={`${formatCount(count, noun)} ${outcome}`} />,

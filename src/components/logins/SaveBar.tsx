@@ -146,6 +146,6 @@ const styles = StyleSheet.create({
         paddingLeft: SPACING.lg,
         paddingRight: SPACING.xs,
     },
-    texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+    texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
     actions: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -25,11 +25,10 @@ interface ActionGridProps {
 /** Above this font scale, a one-word caption no longer fits a quarter of a small phone. */
 const MAX_FOUR_COLUMN_FONT_SCALE = 1.15;
 
-/** Captioned icons on one surface, up to four to a row, or two with large text. */
+/** Captioned icons on one surface, four to a row, or two with large text. */
 export function ActionGrid({ actions }: ActionGridProps): ReactNode {
     const { text: color } = usePalette();
-    const maxColumnCount = useWindowDimensions().fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? 2 : 4;
-    const width = `${100 / Math.min(actions.length, maxColumnCount)}%` as const;
+    const width = useWindowDimensions().fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? '50%' : '25%';
     return (
         <RowGroup>
             <View style={styles.grid}>
@@ -58,7 +57,7 @@ export function ActionGrid({ actions }: ActionGridProps): ReactNode {
 
 const styles = StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: SPACING.xs },
-    cell: { alignItems: 'center', gap: 6, paddingHorizontal: 2, paddingVertical: 10 },
+    cell: { alignItems: 'center', gap: 6, paddingHorizontal: 2, paddingVertical: SPACING.sm },
     spinner: { height: 22 },
     caption: { fontSize: 12 },
 });

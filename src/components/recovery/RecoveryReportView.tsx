@@ -10,7 +10,7 @@ import { ItemRow } from '../ItemRow';
 import { RowGroup } from '../RowGroup';
 import { ScrollBody } from '../ScrollBody';
 import { SpaceIcon } from '../spaces/SpaceIcon';
-import { StatusMessage } from '../StatusMessage';
+import { StatusHeader } from '../StatusHeader';
 
 interface RecoveryReportViewProps {
     report: RecoveryReport;
@@ -30,7 +30,7 @@ export function RecoveryReportView({ report, onContinue }: RecoveryReportViewPro
     return (
         <>
             <ScrollBody>
-                <StatusMessage
+                <StatusHeader
                     icon={DatabaseBackup}
                     title="Atoll recovered your Spaces"
                     message="Some of its data was damaged or missing. You're still signed in to your sites."

@@ -20,7 +20,7 @@ export function SystemAutofillRow({ spaceId }: SystemAutofillRowProps): ReactNod
     return (
         <RowGroup footnote="It sees the forms you fill in here, and offers the same accounts in every Space that uses it. Private tabs never use it.">
             <SwitchRow
-                title="Use this phone's password manager"
+                title="Use this device's password manager"
                 icon={Smartphone}
                 value={isEnabled}
                 onValueChange={value => dispatch(setSystemAutofill(spaceId, value))}
