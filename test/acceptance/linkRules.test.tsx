@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { deleteSpace } from '../../src/store/app/spaceDeletion';
 import { selectCurrentPage } from '../../src/store/pages/pageSelectors';
 import { spaceShown } from '../../src/store/selection/selectionSlice';
+import { openLoadedTab } from '../fixtures/browsing';
 import { enterText, pressControl, renderApp, runAndSettle, submitAddress } from '../support/renderApp';
 import {
     countTaps,
@@ -61,6 +62,21 @@ describe('the chooser', () => {
         await pressControl('Open in Work');
 
         expect(await readRules(app)).toEqual([{ spaceId: workId, host: 'tracker.example', pathPrefix: '' }]);
+    });
+
+    it.each([
+        ['Work', '/acme'],
+        ['Personal', ''],
+    ])('defaults a rule for %s to pathPrefix=%j when Personal uses the host', async (spaceName, pathPrefix) => {
+        const { app } = await renderWithTwoSpaces();
+        await runAndSettle(() => openLoadedTab(app, 'https://tracker.example/globex', 'Globex'));
+        await shareTexts(app, TICKET_URL);
+
+        await pressControl(ALWAYS_LABEL, 'switch');
+        await pressControl(spaceName, 'radio');
+        await pressControl(`Open in ${spaceName}`);
+
+        expect(await readRules(app)).toMatchObject([{ host: 'tracker.example', pathPrefix }]);
     });
 
     it('stores a rule for the chosen path prefix', async () => {

@@ -3,8 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PRIVATE_COLOR } from '../../constants/themeTemplates';
 import { AccentProvider } from '../../context/AccentProvider';
 import { useAppSelector, useAppStore } from '../../hooks/storeHooks';
+import { useLinkRuleDraft } from '../../hooks/useLinkRuleDraft';
+import { useSiteSummaries } from '../../hooks/useSiteSummaries';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import { openWaitingLink, removeWaitingLink } from '../../store/links/sharedLinkThunks';
+import { isSiteUsedInOtherSpace } from '../../store/links/siteSummaries';
 import {
     selectCurrentSpaceId,
     selectScopeName,
@@ -12,7 +15,7 @@ import {
     selectSpaceTheme,
 } from '../../store/spaces/spaceSelectors';
 import { SPACING } from '../../theme/tokens';
-import type { LinkPattern, WaitingLink } from '../../types/links';
+import type { WaitingLink } from '../../types/links';
 import type { BrowsingScope } from '../../types/pages';
 import { formatCount } from '../../utils/formatCount';
 import { FooterButtons } from '../FooterButtons';
@@ -41,20 +44,19 @@ export function LinkChooser({ link, laterLinkCount, followsAnotherLink }: LinkCh
         spaceId: selectCurrentSpaceId(getState()),
         isPrivate: false,
     });
-    const [chosenPattern, setChosenPattern] = useState<LinkPattern | null>(null);
     const spaceId = useAppSelector(state => selectSpace(state, choice.spaceId)?.id ?? selectCurrentSpaceId(state));
     const scope = { ...choice, spaceId };
     const scopeName = useAppSelector(state => selectScopeName(state, scope));
     const spaceColor = useAppSelector(state => selectSpaceTheme(state, spaceId).sidebarColor);
-    const pattern = scope.isPrivate ? null : chosenPattern;
+    const summaries = useSiteSummaries(link.url);
+    const ruleDraft = useLinkRuleDraft(link, isSiteUsedInOtherSpace(summaries, spaceId));
+    const pattern = ruleDraft.isEnabled ? ruleDraft.pattern : null;
     const hasFixedRuleRows = height / fontScale >= MIN_HEIGHT_FOR_FIXED_RULE_ROWS;
 
     const skipLink = (): unknown => isDisabled || dispatch(removeWaitingLink(link.url));
     const openLink = (): Promise<void> => dispatch(openWaitingLink(link, scope, pattern));
 
-    const ruleRows = (
-        <LinkRuleRows link={link} pattern={pattern} isDisabled={scope.isPrivate} onChangePattern={setChosenPattern} />
-    );
+    const ruleRows = <LinkRuleRows draft={ruleDraft} isDisabled={scope.isPrivate} />;
     return (
         <AccentProvider color={scope.isPrivate ? PRIVATE_COLOR : spaceColor}>
             <SheetFrame
@@ -63,7 +65,7 @@ export function LinkChooser({ link, laterLinkCount, followsAnotherLink }: LinkCh
                 onClose={skipLink}>
                 <ScrollBody>
                     <LinkSummary url={link.url} />
-                    <LinkScopeRows link={link} scope={scope} onChooseScope={setChoice} />
+                    <LinkScopeRows link={link} scope={scope} summaries={summaries} onChooseScope={setChoice} />
                     {!hasFixedRuleRows && ruleRows}
                 </ScrollBody>
                 {hasFixedRuleRows && <View style={styles.fixedRows}>{ruleRows}</View>}

@@ -1,16 +1,14 @@
-import { useMemo, type ReactNode } from 'react';
-import type { LinkPattern, WaitingLink } from '../../types/links';
-import { describeLinkPattern, formatLinkPattern, listLinkPatterns } from '../../utils/url/linkPatterns';
+import type { ReactNode } from 'react';
+import type { LinkRuleDraft } from '../../hooks/useLinkRuleDraft';
+import type { LinkPattern } from '../../types/links';
+import { describeLinkPattern, formatLinkPattern } from '../../utils/url/linkPatterns';
 import { ChoiceRow, type Choice } from '../ChoiceRow';
 import { RowGroup } from '../RowGroup';
 import { SwitchRow } from '../SwitchRow';
 
 interface LinkRuleRowsProps {
-    link: WaitingLink;
-    /** Null while the switch is off. */
-    pattern: LinkPattern | null;
+    draft: LinkRuleDraft;
     isDisabled: boolean;
-    onChangePattern: (pattern: LinkPattern | null) => void;
 }
 
 function toChoice(pattern: LinkPattern): Choice<LinkPattern> {
@@ -18,18 +16,23 @@ function toChoice(pattern: LinkPattern): Choice<LinkPattern> {
 }
 
 /** The switch that makes a rule for a link, and the choice of what the rule covers. */
-export function LinkRuleRows({ link, pattern, isDisabled, onChangePattern }: LinkRuleRowsProps): ReactNode {
-    const choices = useMemo(() => listLinkPatterns(link.url, link.ruleResult?.rule).map(toChoice), [link]);
+export function LinkRuleRows({ draft, isDisabled }: LinkRuleRowsProps): ReactNode {
+    const isOn = draft.isEnabled && !isDisabled;
     return (
         <RowGroup>
             <SwitchRow
                 title="Always open links like this here"
-                value={pattern !== null}
+                value={isOn}
                 isDisabled={isDisabled}
-                onValueChange={isOn => onChangePattern(isOn ? choices[0].value : null)}
+                onValueChange={draft.setIsEnabled}
             />
-            {pattern && (
-                <ChoiceRow title="Links to" choices={choices} value={pattern} onValueChange={onChangePattern} />
+            {isOn && (
+                <ChoiceRow
+                    title="Links to"
+                    choices={draft.offeredPatterns.map(toChoice)}
+                    value={draft.pattern}
+                    onValueChange={draft.setPattern}
+                />
             )}
         </RowGroup>
     );

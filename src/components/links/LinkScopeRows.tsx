@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { useSiteSummaries } from '../../hooks/useSiteSummaries';
-import type { SiteSummary } from '../../store/links/siteSummaries';
+import type { SiteSummaries, SiteSummary } from '../../store/links/siteSummaries';
 import { selectDisplayedSpaces } from '../../store/spaces/spaceSelectors';
 import type { WaitingLink } from '../../types/links';
 import type { BrowsingScope } from '../../types/pages';
@@ -12,6 +11,7 @@ import { SpaceIcon } from '../spaces/SpaceIcon';
 interface LinkScopeRowsProps {
     link: WaitingLink;
     scope: BrowsingScope;
+    summaries: SiteSummaries;
     onChooseScope: (scope: BrowsingScope) => void;
 }
 
@@ -21,7 +21,7 @@ function formatSummary(summary: SiteSummary | undefined): string {
 }
 
 /** One radio button per Space, with what that Space has for the link's site, and one for Private Browsing. */
-export function LinkScopeRows({ link, scope, onChooseScope }: LinkScopeRowsProps): ReactNode {
+export function LinkScopeRows({ link, scope, summaries, onChooseScope }: LinkScopeRowsProps): ReactNode {
     const spaces = useAppSelector(selectDisplayedSpaces);
     // The preselected Space comes first, so that it is in view however many there are.
     const [firstSpaceId] = useState(scope.spaceId);
@@ -29,7 +29,6 @@ export function LinkScopeRows({ link, scope, onChooseScope }: LinkScopeRowsProps
         ...spaces.filter(({ id }) => id === firstSpaceId),
         ...spaces.filter(({ id }) => id !== firstSpaceId),
     ];
-    const summaries = useSiteSummaries(link.url);
     // A link that a rule opened is already in that Space's history and website data.
     const canOpenPrivately = !link.ruleResult;
     return (

@@ -17,6 +17,12 @@ export interface SiteSummary {
 
 export type SiteSummaries = Record<string, SiteSummary | undefined>;
 
+export function isSiteUsedInOtherSpace(summaries: SiteSummaries, spaceId: string): boolean {
+    return Object.entries(summaries).some(
+        ([id, summary]) => id !== spaceId && (summary?.accountLabel || summary?.hasOpenTab || summary?.hasSavedPage),
+    );
+}
+
 async function readAccountLabel(database: Database, spaceId: string, origin: string): Promise<string> {
     const logins = rankLogins(await readSiteLogins(database, spaceId, [origin]), origin, null);
     const namedLogins = logins.filter(login => !login.isDraft && login.username !== '');
