@@ -1,5 +1,8 @@
 import { postEvent } from './appBridge';
 
+/** A query is cheap to retype, and a site that searches without a new document would otherwise stay edited. */
+const SEARCH_SELECTOR = 'search, [role=search], [role=searchbox], [type=search]';
+
 function isAudible(media: HTMLMediaElement): boolean {
     return !media.paused && !media.ended && !media.muted && media.volume > 0;
 }
@@ -21,7 +24,7 @@ function observeAudio(): void {
 function observeFieldEdits(): void {
     const reportEdit = (): void => postEvent({ type: 'fieldEdited' });
     const handleInput = (event: Event): void => {
-        if (event.isTrusted) {
+        if (event.isTrusted && !(event.target as Element).closest(SEARCH_SELECTOR)) {
             removeEventListener('input', handleInput, true);
             reportEdit();
             // The back/forward cache restores the typed text, but the app sees a new document.

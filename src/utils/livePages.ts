@@ -12,6 +12,11 @@ function isPageInUse(page: Page, allPages: readonly Page[]): boolean {
     );
 }
 
+/** False under an error page, such as the one for a form that was not sent. */
+export function showsEditedFields(page: Page): boolean {
+    return page.hasEditedFields && page.failure === null;
+}
+
 /** True if unloading `page` would lose input, media or a pop-up. */
 export function isPageBusy(page: Page, allPages: readonly Page[]): boolean {
     return page.hasEditedFields || isPageInUse(page, allPages);

@@ -17,7 +17,7 @@ function startObserving() {
 describe('a document that returns from the back/forward cache', () => {
     it('reports its typed text again', () => {
         const { events, postMessage } = startObserving();
-        events.emit('input', { isTrusted: true });
+        events.emit('input', { isTrusted: true, target: { closest: () => null } });
         postMessage.mockClear();
 
         events.emit('pageshow', { persisted: true });

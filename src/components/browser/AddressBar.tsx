@@ -7,9 +7,10 @@ import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 're
 import { usePalette } from '../../context/PaletteContext';
 import { useAddressBarGesture } from '../../hooks/browser/useAddressBarGesture';
 import type { AddressEditor } from '../../hooks/browser/useAddressEditor';
+import { usePageReload } from '../../hooks/browser/usePageReload';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { reloadPage, stopLoading } from '../../store/pages/pageNavigation';
+import { stopLoading } from '../../store/pages/pageNavigation';
 import { selectCurrentPage } from '../../store/pages/pageSelectors';
 import { selectCurrentScope, selectScopeName } from '../../store/spaces/spaceSelectors';
 import { RADIUS } from '../../theme/tokens';
@@ -28,6 +29,7 @@ interface AddressBarProps {
 
 function ReloadButton(): ReactNode {
     const dispatch = useAppDispatch();
+    const requestReload = usePageReload();
     const pageId = useAppSelector(state => selectCurrentPage(state)?.id);
     const isLoading = useAppSelector(state => selectCurrentPage(state)?.isLoading);
     if (!pageId) {
@@ -36,7 +38,7 @@ function ReloadButton(): ReactNode {
     return isLoading ? (
         <IconAction icon={X} label="Stop loading" size={18} onPress={() => dispatch(stopLoading(pageId))} />
     ) : (
-        <IconAction icon={RotateCw} label="Reload" size={18} onPress={() => dispatch(reloadPage(pageId))} />
+        <IconAction icon={RotateCw} label="Reload" size={18} onPress={() => requestReload(pageId)} />
     );
 }
 

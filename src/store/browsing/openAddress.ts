@@ -1,8 +1,10 @@
 import { MAX_URL_LENGTH } from '../../constants/pageLimits';
+import type { Page } from '../../types/pages';
+import { showsEditedFields } from '../../utils/livePages';
 import { buildSearchUrl } from '../../utils/searchEngines';
 import { classifyAddressInput, LONG_ADDRESS_MESSAGE } from '../../utils/url/addressInput';
 import { decideNavigation } from '../../utils/url/navigationPolicy';
-import type { AppThunk } from '../core/types';
+import type { AppThunk, RootState } from '../core/types';
 import { noticeShown } from '../notice/noticeSlice';
 import { loadUrlInPage } from '../pages/pageNavigation';
 import { selectCurrentPage } from '../pages/pageSelectors';
@@ -12,8 +14,12 @@ import { externalUrlRequested } from '../ui/browserSlice';
 import { selectPageTab } from './shownPageSelectors';
 import { openUrlInNewTab } from './tabThunks';
 
-/** `currentTab` opens a new tab when the new-tab page or a saved page is on screen. */
+/** `currentTab` opens a new tab when the new-tab page, a saved page or a page with edited fields is on screen. */
 export type OpenTarget = 'currentTab' | 'newTab';
+
+function selectIsPageReplaceable(state: RootState, page: Page): boolean {
+    return !showsEditedFields(page) && selectPageTab(state, page.id)?.state !== 'pinned';
+}
 
 /** Opens a URL of any scheme that the user chose, in the Space on screen. */
 export function openUrl(url: string, target: OpenTarget): AppThunk<Promise<void>> {
@@ -26,7 +32,7 @@ export function openUrl(url: string, target: OpenTarget): AppThunk<Promise<void>
             dispatch(noticeShown({ message: LONG_ADDRESS_MESSAGE }));
         } else if (decision.kind === 'askToOpenApp') {
             dispatch(externalUrlRequested(decision.url));
-        } else if (page && target === 'currentTab' && selectPageTab(getState(), page.id)?.state !== 'pinned') {
+        } else if (page && target === 'currentTab' && selectIsPageReplaceable(getState(), page)) {
             dispatch(loadUrlInPage(page.id, decision.url));
         } else {
             await dispatch(openUrlInNewTab(decision.url, selectCurrentScope(getState())));
