@@ -47,6 +47,12 @@ it("shows the peeked page's host in place of the address bar", async () => {
     expect(screen.queryByText('news.example')).toBeNull();
 });
 
+it("names the peeked page's Space", async () => {
+    await peekAtLink();
+
+    expect(screen.getByText('Work')).toBeOnTheScreen();
+});
+
 it('returns to the untouched page on Close', async () => {
     const { app, source } = await peekAtLink();
 

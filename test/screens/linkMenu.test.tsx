@@ -8,19 +8,25 @@ import { startTestApp } from '../support/testApp';
 
 const ITEM_LABELS = /^(Peek|Open in .*|Save to Folder|Copy Link|Share Link)$/;
 
-async function openLinkMenu({ url = LINK_URL, isPrivate = false } = {}) {
+async function openLinkMenu({ url = LINK_URL, text = 'A story', isPrivate = false } = {}) {
     const app = await startTestApp();
     const personalSpace = selectCurrentSpace(app.getState());
     const workSpaceId = await addSpace(app, 'Work');
     const { pageId } = await openLoadedTab(app, 'https://news.example/', 'News', { isPrivate });
     await renderApp(app);
-    await longPressLink(app, pageId, url);
+    await longPressLink(app, pageId, url, text);
     return { app, personalSpace, workSpaceId, pageId };
 }
 
 function getItemLabels() {
     return screen.queryAllByRole('button', { name: ITEM_LABELS }).map(item => item.props.accessibilityLabel);
 }
+
+it('shows the address once for a link whose text is its address', async () => {
+    await openLinkMenu({ text: LINK_URL });
+
+    expect(screen.getAllByText(LINK_URL)).toHaveLength(1);
+});
 
 describe('the items', () => {
     it.each([

@@ -32,7 +32,7 @@ function LinkActions({ link, onClose }: LinkSheetProps): ReactNode {
     const fileItems = useFileMenuItems(link.pageId, link.url, link.imageUrl);
     return (
         <ActionMenu
-            title={link.text || formatHost(link.url)}
+            title={link.text && link.text !== link.url ? link.text : formatHost(link.url)}
             subtitle={stripCredentials(link.url)}
             items={[...linkItems, ...fileItems]}
             onClose={onClose}

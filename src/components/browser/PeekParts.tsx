@@ -6,15 +6,13 @@ import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { keepPeekAsTab } from '../../store/browsing/peekThunks';
-import { selectPage, selectPageUrl } from '../../store/pages/pageSelectors';
+import { selectPageUrl } from '../../store/pages/pageSelectors';
 import { SPACING } from '../../theme/tokens';
 import { ButtonRow } from '../ButtonRow';
 import { CaptureButton } from '../capture/CaptureButton';
-import { SpaceIcon } from '../spaces/SpaceIcon';
+import { SpaceChip } from '../spaces/SpaceChip';
 import { AddressSummary } from './AddressSummary';
 import { LoadProgress } from './LoadProgress';
-
-const SPACE_ICON_SIZE = 26;
 
 interface PeekHeaderProps {
     pageId: string;
@@ -36,15 +34,16 @@ export function PeekBackdrop(): ReactNode {
     );
 }
 
-/** The top of the Peek sheet: the icon of the page's Space, its host and its load progress. */
+/** The top of the Peek sheet: the page's Space, its host and its load progress. */
 export function PeekHeader({ pageId }: PeekHeaderProps): ReactNode {
     const { chrome } = usePalette();
-    const page = useAppSelector(state => selectPage(state, pageId));
     const url = useAppSelector(state => selectPageUrl(state, pageId) ?? '');
     const addressRef = useScreenReaderFocus<View>(pageId);
     return (
         <View style={[styles.header, { backgroundColor: chrome }]}>
-            {page && <SpaceIcon spaceId={page.spaceId} isPrivate={page.isPrivate} size={SPACE_ICON_SIZE} />}
+            <View style={styles.chip}>
+                <SpaceChip />
+            </View>
             <View ref={addressRef} accessible style={styles.address}>
                 <AddressSummary url={url} pageId={pageId} />
             </View>
@@ -74,7 +73,8 @@ export function PeekActions(): ReactNode {
 
 const styles = StyleSheet.create({
     header: { flexDirection: 'row', alignItems: 'center', height: 50, paddingHorizontal: SPACING.lg },
-    address: { flex: 1, alignSelf: 'stretch', marginLeft: SPACING.sm, marginRight: SPACING.sm + SPACE_ICON_SIZE },
+    chip: { maxWidth: '38%' },
+    address: { flex: 1, alignSelf: 'stretch', marginLeft: SPACING.sm },
     progress: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 3 },
     actions: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 });

@@ -107,7 +107,8 @@ function sendGeneratedPassword(request: FillRequest, patternLimits: PatternLimit
         await writePasswords(database, services.secretStore, [draft]);
         if (await dispatch(sendReply(request, { type: 'fillGeneratedPassword', password }))) {
             dispatch(setPageDraft(request, draft.login.id));
-            dispatch(noticeShown({ message: `Strong password saved in ${selectLoginSpaceName(getState(), spaceId)}` }));
+            const spaceName = selectLoginSpaceName(getState(), spaceId);
+            dispatch(noticeShown({ message: `Password filled. ${spaceName} keeps a copy.` }));
         } else {
             await deleteLoginRows(database, spaceId, [draft.login.id]);
         }
