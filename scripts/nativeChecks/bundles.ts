@@ -21,12 +21,12 @@ export function listDevelopmentModules(sourcePaths: string[]): string[] {
 
 /** Writes the bundle of the checkout at `projectDirectory`, and its source map at `<bundlePath>.map`. */
 export function buildReleaseBundle(platform: string, bundlePath: string, projectDirectory = '.'): void {
-    // These are the options of the Gradle and Xcode release builds.
+    // These are the options of React Native's own release builds, which leave minification to Hermes.
     const options = [
         `--platform=${platform}`,
         '--dev=false',
         '--reset-cache',
-        '--minify=true',
+        '--minify=false',
         '--entry-file=index.js',
         `--bundle-output=${bundlePath}`,
         `--sourcemap-output=${bundlePath}.map`,
