@@ -29,5 +29,7 @@ export function toggleSetMember<Member>(set: ReadonlySet<Member>, member: Member
 
 /** Of several items with one id, the last is kept. */
 export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
-    return new Map(items.map(item => [item.id, item]));
+    const itemsById = new Map<string, Item>();
+    items.forEach(item => itemsById.set(item.id, item));
+    return itemsById;
 }

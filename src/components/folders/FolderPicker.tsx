@@ -11,6 +11,7 @@ import { useScrollToRow } from '../../hooks/useScrollToRow';
 import { selectScopeName } from '../../store/spaces/spaceSelectors';
 import { SPACING } from '../../theme/tokens';
 import { formatFolderPath, getIndentWidth, type FolderChoice } from '../../utils/sidebar/folders';
+import { getParentFolder } from '../../utils/sidebar/folderTree';
 import { renderAppScrollView } from '../AppScrollView';
 import { AppText } from '../AppText';
 import { GroupCell } from '../GroupCell';
@@ -72,7 +73,7 @@ export function FolderPicker(props: FolderPickerProps): ReactNode {
 
     const renderRecentChoice = ({ folder }: FolderChoice): ReactNode => {
         const path = formatFolderPath(tree, folder);
-        const parent = tree.parentByFolderId.get(folder.id);
+        const parent = getParentFolder(tree, folder.id);
         return (
             <FolderChoiceRow
                 key={folder.id}

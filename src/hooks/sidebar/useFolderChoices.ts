@@ -36,7 +36,7 @@ export function useFolderChoices({
 }: FolderChoiceOptions): FolderChoices {
     const { getState } = useAppStore();
     const tree = useAppSelector(state => selectSpaceContents(state, spaceId));
-    const isSmallTree = tree.parentByFolderId.size <= MAX_SMALL_TREE_FOLDER_COUNT;
+    const isSmallTree = tree.foldersById.size <= MAX_SMALL_TREE_FOLDER_COUNT;
     // Read once, so that choosing a folder does not reorder the rows.
     const [recentIds] = useState(() =>
         isSmallTree
@@ -44,7 +44,7 @@ export function useFolderChoices({
             : selectRecentFolderIds(getState(), spaceId, selectedFolderId).slice(0, MAX_RECENT_FOLDER_COUNT),
     );
     const [expandedIds, setExpandedIds] = useState(
-        () => new Set(isSmallTree ? tree.parentByFolderId.keys() : listAncestorIds(tree, selectedFolderId ?? '')),
+        () => new Set(isSmallTree ? tree.foldersById.keys() : listAncestorIds(tree, selectedFolderId ?? '')),
     );
     const matches = useMemo(() => listFolderChoices(tree, query, excludedIds), [tree, query, excludedIds]);
     const choices = useMemo(

@@ -1,6 +1,6 @@
 import type { Folder, Tab } from '../../types/records';
 import type { TabPlacement } from '../../types/sidebar';
-import { groupByKey } from '../collections';
+import { groupByKey, indexById } from '../collections';
 import { mergeByOrder } from '../records/order';
 import type { TabLists } from './tabLists';
 
@@ -11,10 +11,11 @@ export interface FolderTree<Item extends TabPlacement = Tab> {
     pinnedTabs: Item[];
     rootFolders: Folder[];
     todayTabs: Item[];
-    /** A folder's subfolders and saved pages share one `order` sequence. There is no entry for null. */
-    childrenByFolderId: ReadonlyMap<string | null, TreeItem<Item>[]>;
-    /** The parent that each folder is shown under; null at the root. */
-    parentByFolderId: ReadonlyMap<string, Folder | null>;
+    /** A folder's subfolders and saved pages share one `order` sequence. An empty folder has no entry. */
+    childrenByFolderId: ReadonlyMap<string, TreeItem<Item>[]>;
+    foldersById: ReadonlyMap<string, Folder>;
+    /** These are shown at the root, whatever their `parentId`. */
+    cyclicFolders: ReadonlySet<Folder>;
 }
 
 export function isFolder(item: TreeItem<TabPlacement>): item is Folder {
@@ -40,37 +41,51 @@ export function assembleFolderTree<Item extends TabPlacement>(
     folders: readonly Folder[],
     { tabsByListKey }: TabLists<Item>,
 ): FolderTree<Item> {
-    const foldersById = new Map<string | null, Folder>();
-    const childrenByFolderId = new Map<string | null, TreeItem<Item>[]>();
-    const parentIds = new Set<string | null>();
-    for (const folder of folders) {
-        foldersById.set(folder.id, folder);
-        childrenByFolderId.set(folder.id, tabsByListKey.get(folder.id) ?? []);
-        parentIds.add(folder.parentId);
-    }
-
+    const foldersById = indexById(folders);
+    const foldersByParentId = groupByKey(folders, ({ parentId }) => parentId);
     // Only a folder that has subfolders can be in a cycle.
-    const findParent = (folder: Folder): Folder | null =>
-        parentIds.has(folder.id) && isInCycle(folder, foldersById) ? null : (foldersById.get(folder.parentId) ?? null);
-    const foldersByParent = groupByKey(folders, findParent);
-    const parentByFolderId = new Map<string, Folder | null>();
-    for (const [parent, subfolders] of foldersByParent) {
-        subfolders.forEach(({ id }) => parentByFolderId.set(id, parent));
-        if (parent) {
-            childrenByFolderId.set(parent.id, mergeByOrder(childrenByFolderId.get(parent.id) ?? [], subfolders));
-        }
-    }
+    const parentFolders = [...foldersByParentId.keys()].flatMap(parentId => foldersById.get(parentId ?? '') ?? []);
+    const cyclicFolders = new Set(parentFolders.filter(folder => isInCycle(folder, foldersById)));
 
-    const orphanedTabs = [...tabsByListKey.keys()]
-        .filter(listKey => listKey !== 'today' && listKey !== 'pinned' && !foldersById.has(listKey))
-        .flatMap(listKey => tabsByListKey.get(listKey) ?? []);
+    const childrenByFolderId = new Map<string, TreeItem<Item>[]>();
+    const orphanedTabLists: Item[][] = [];
+    tabsByListKey.forEach((tabs, listKey) => {
+        if (foldersById.has(listKey)) {
+            childrenByFolderId.set(listKey, tabs);
+        } else if (listKey !== 'today' && listKey !== 'pinned') {
+            orphanedTabLists.push(tabs);
+        }
+    });
+
+    const rootFolderLists = [[...cyclicFolders]];
+    foldersByParentId.forEach((siblings, parentId) => {
+        if (parentId !== null && foldersById.has(parentId)) {
+            const subfolders = siblings.filter(folder => !cyclicFolders.has(folder));
+            childrenByFolderId.set(parentId, mergeByOrder(childrenByFolderId.get(parentId) ?? [], subfolders));
+        } else {
+            rootFolderLists.push(siblings);
+        }
+    });
+
     return {
-        pinnedTabs: mergeByOrder(tabsByListKey.get('pinned') ?? [], orphanedTabs),
-        rootFolders: mergeByOrder([], foldersByParent.get(null) ?? []),
+        pinnedTabs: mergeByOrder(tabsByListKey.get('pinned') ?? [], orphanedTabLists.flat()),
+        rootFolders: mergeByOrder([], rootFolderLists.flat()),
         todayTabs: tabsByListKey.get('today') ?? [],
         childrenByFolderId,
-        parentByFolderId,
+        foldersById,
+        cyclicFolders,
     };
+}
+
+/** Returns undefined for null, and for a folder that the Space lacks. */
+export function getFolder(tree: FolderTree<TabPlacement>, folderId: string | null): Folder | undefined {
+    return folderId === null ? undefined : tree.foldersById.get(folderId);
+}
+
+/** Returns the folder that `folderId` is shown under, or undefined at the root. */
+export function getParentFolder(tree: FolderTree<TabPlacement>, folderId: string): Folder | undefined {
+    const folder = getFolder(tree, folderId);
+    return folder && !tree.cyclicFolders.has(folder) ? getFolder(tree, folder.parentId) : undefined;
 }
 
 export function getChildren<Item extends TabPlacement>(tree: FolderTree<Item>, folderId: string): TreeItem<Item>[] {
@@ -104,12 +119,12 @@ export function filterTabs<Item extends TabPlacement>(items: readonly TreeItem<I
 
 /** Returns the folders from the root down to `folder`, inclusive. */
 export function getFolderPath(tree: FolderTree, folder: Folder): Folder[] {
-    const parent = tree.parentByFolderId.get(folder.id);
+    const parent = getParentFolder(tree, folder.id);
     return parent ? [...getFolderPath(tree, parent), folder] : [folder];
 }
 
 /** Returns the ids of the folders that enclose `folderId`, innermost first. */
 export function listAncestorIds(tree: FolderTree<TabPlacement>, folderId: string): string[] {
-    const parent = tree.parentByFolderId.get(folderId);
+    const parent = getParentFolder(tree, folderId);
     return parent ? [parent.id, ...listAncestorIds(tree, parent.id)] : [];
 }

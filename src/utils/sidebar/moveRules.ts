@@ -6,7 +6,16 @@ import { insertAtIndex } from '../records/order';
 import { toUngroupedTab } from '../records/tabs';
 import { RefusalError } from '../refusalError';
 import { isHttpUrl } from '../url/url';
-import { filterTabs, isFolder, isInCycle, listWithDescendants, type FolderTree, type TreeItem } from './folderTree';
+import {
+    filterTabs,
+    getChildren,
+    getFolder,
+    isFolder,
+    isInCycle,
+    listWithDescendants,
+    type FolderTree,
+    type TreeItem,
+} from './folderTree';
 import { findCompleteGroups, type SpaceContents } from './spaceContents';
 
 function requireSavableUrl(url: string): string {
@@ -34,9 +43,14 @@ function assignContainer(item: TreeItem, container: Container, now: number): Tre
 
 function getSiblings(tree: FolderTree, item: TreeItem): readonly TreeItem[] {
     if (isFolder(item)) {
-        return tree.childrenByFolderId.get(item.parentId) ?? tree.rootFolders;
+        const parent = getFolder(tree, item.parentId);
+        return parent ? getChildren(tree, parent.id) : tree.rootFolders;
     }
-    return item.state === 'today' ? tree.todayTabs : (tree.childrenByFolderId.get(item.folderId) ?? tree.pinnedTabs);
+    if (item.state === 'today') {
+        return tree.todayTabs;
+    }
+    const folder = getFolder(tree, item.folderId);
+    return folder ? getChildren(tree, folder.id) : tree.pinnedTabs;
 }
 
 /** Gives each of `items` an `order` in the list of `tree` that its fields name, keeping their relative order. */
@@ -57,7 +71,7 @@ export function assignPositions(
     position: ContainerPosition,
     now: number,
 ): TreeItem[] {
-    if (position.kind === 'folder' && position.folderId !== null && !tree.parentByFolderId.has(position.folderId)) {
+    if (position.kind === 'folder' && position.folderId !== null && !tree.foldersById.has(position.folderId)) {
         throw new RefusalError('That folder has been deleted.');
     }
     const assignedItems = items.map(item => assignContainer(item, position, now));

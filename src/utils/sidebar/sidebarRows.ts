@@ -10,7 +10,7 @@ import type {
     TabRowModel,
 } from '../../types/sidebar';
 import { splitIntoChunks } from '../collections';
-import { getChildren, listAncestorIds } from './folderTree';
+import { getChildren, getFolder, getParentFolder, listAncestorIds } from './folderTree';
 import { getRowTabs, hasOwnRow, type TabTree } from './spaceContents';
 
 function createHeading(container: Container): SidebarRowModel {
@@ -78,10 +78,10 @@ export function isItemRow(row: SidebarRowModel | undefined): row is ItemRowModel
 
 /** Returns where `tree` shows a row, which differs from its stored parent if that had to be repaired. */
 export function getRowLocation(tree: TabTree, row: ItemRowModel): RowLocation {
-    if (row.kind !== 'folder' && (row.state === 'today' || !tree.childrenByFolderId.has(row.folderId))) {
+    if (row.kind !== 'folder' && (row.state === 'today' || !getFolder(tree, row.folderId))) {
         return { container: { kind: row.state === 'today' ? 'today' : 'pinned' }, depth: 0 };
     }
-    const getParentId = (id: string): string | null => tree.parentByFolderId.get(id)?.id ?? null;
+    const getParentId = (id: string): string | null => getParentFolder(tree, id)?.id ?? null;
     const countFolders = (id: string | null): number => (id === null ? 0 : countFolders(getParentId(id)) + 1);
     const folderId = row.kind === 'folder' ? getParentId(row.id) : row.folderId;
     return { container: { kind: 'folder', folderId }, depth: countFolders(folderId) };
