@@ -8,7 +8,7 @@ import { GroupedList } from '../GroupedList';
 import { GroupHeading } from '../GroupHeading';
 import { ItemRow } from '../ItemRow';
 import { ScrollBody } from '../ScrollBody';
-import { StatusHeader } from '../StatusHeader';
+import { StatusMessage } from '../StatusMessage';
 import type { StatusMessageProps } from '../StatusMessage';
 
 const TEXT_BY_REASON: Record<BookmarkSkipReason, string> = {
@@ -62,7 +62,7 @@ function renderSkippedEntry({ title, url, reason }: SkippedBookmark): ReactNode 
 /** The counts of an import, before or after it runs, and each skipped entry with its reason. */
 export function BookmarkImportReport(props: BookmarkImportReportProps): ReactNode {
     const { skippedEntries } = props.summary;
-    const status = <StatusHeader {...describeImport(props)} />;
+    const status = <StatusMessage {...describeImport(props)} />;
     if (skippedEntries.length === 0) {
         return <ScrollBody>{status}</ScrollBody>;
     }

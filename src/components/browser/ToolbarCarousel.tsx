@@ -45,7 +45,9 @@ export function ToolbarCarousel({ tabIds, width, progress }: ToolbarCarouselProp
     return (
         <View>
             <SplitViewDots count={tabIds.length} activeIndex={activeIndex} progress={progress} onChange={showPage} />
+            {/* Its items keep the width that they had on mount. */}
             <Carousel
+                key={width}
                 ref={carouselRef}
                 data={tabIds}
                 defaultIndex={activeIndex}

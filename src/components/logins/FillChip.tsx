@@ -42,7 +42,8 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         gap: SPACING.sm,
-        maxWidth: 240,
+        // Leaves the start of the next chip in view on a small phone.
+        maxWidth: 216,
         paddingHorizontal: SPACING.md,
         borderRadius: RADIUS.medium,
     },
