@@ -34,7 +34,7 @@ export function DeletedSpacePrompt({ deletion, onPostpone }: DeletedSpacePromptP
         <AlertDialog
             key={spaceId}
             title={`The Space “${name}” was deleted on another device`}
-            message={`It has ${describeUniqueItems(deletion)} that the other device didn't have. Keep it as a new Space, or erase it with its pages, passwords, history and website data.`}
+            message={`It has ${describeUniqueItems(deletion)} that the other device didn't have. Keep it as a new Space, or erase it with its pages, passwords, downloads, history and website data.`}
             actions={[
                 ...(loginCount > 0 ? [exportAction] : []),
                 {
