@@ -2,6 +2,8 @@ import { groupByKey } from '../utils/collections';
 
 const TEXT_INPUT_TYPES = new Set(['text', 'email', 'tel', 'number', 'password']);
 
+export const PASSWORD_INPUT_SELECTOR = 'input[type=password]';
+
 const SEARCH_USERNAME_SELECTOR = '[type=search][autocomplete~=username]';
 
 const BUTTON_SELECTOR = 'button, input[type=submit], input[type=image], input[type=button], [role=button]';
@@ -33,7 +35,7 @@ export function isButton(element: Element): boolean {
 }
 
 /** Lists the matches of `selector` under `root` in document order, descending into open shadow roots. */
-export function listElements<Match extends Element>(root: Document | ShadowRoot, selector: string): Match[] {
+export function listElements<Match extends Element>(root: ParentNode, selector: string): Match[] {
     const matches: Match[] = [];
     for (const element of root.querySelectorAll<Match>('*')) {
         if (element.matches(selector)) {
@@ -58,6 +60,11 @@ export type LabelIndex = Map<Element | null, HTMLLabelElement[]>;
 /** Groups the labels by their control in one pass, whereas each read of `input.labels` scans the document. */
 export function indexLabels(document: Document): LabelIndex {
     return groupByKey(listElements<HTMLLabelElement>(document, 'label'), label => label.control);
+}
+
+/** `element` must be connected. */
+export function getRoot(element: Element): Document | ShadowRoot {
+    return element.getRootNode() as Document | ShadowRoot;
 }
 
 function getShadowHost(element: Element): Element | undefined {
@@ -102,9 +109,9 @@ export function readPrecedingText(input: HTMLInputElement): string {
         ) {
             break;
         }
-        const text = sibling instanceof Comment ? '' : sibling?.textContent?.trim();
-        if (text) {
-            return text.length <= MAX_PRECEDING_TEXT_LENGTH ? normalizeWords(text) : '';
+        const words = sibling instanceof Comment ? '' : normalizeWords(sibling?.textContent);
+        if (words) {
+            return words.length <= MAX_PRECEDING_TEXT_LENGTH ? words : '';
         }
         node = sibling ?? node.parentNode;
     }
@@ -127,11 +134,13 @@ export function readSurroundingText(input: HTMLInputElement): string {
     return normalizeWords(text);
 }
 
-/** Returns each text that describes `input`, as words: its name, id, placeholder and labels. */
-export function readInputHints(input: HTMLInputElement, labelIndex: LabelIndex): string[] {
+/** Returns the placeholder and labels of `input`, as words. */
+export function readInputLabels(input: HTMLInputElement, labelIndex: LabelIndex): string[] {
+    const labelIds = input.getAttribute('aria-labelledby')?.split(' ') ?? [];
+    const labels = labelIndex.get(input) ?? labelIds.flatMap(id => getRoot(input).getElementById(id) ?? []);
     return [
-        ...readAttributeWords(input, ['name', 'id', 'formcontrolname', 'placeholder', 'aria-label']),
-        ...(labelIndex.get(input) ?? []).map(label => normalizeWords(label.textContent).slice(0, MAX_LABEL_LENGTH)),
+        ...readAttributeWords(input, ['placeholder', 'aria-label']),
+        ...labels.map(label => normalizeWords(label.textContent).slice(0, MAX_LABEL_LENGTH)),
     ];
 }
 

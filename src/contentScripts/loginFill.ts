@@ -1,6 +1,7 @@
 import type { LoginFieldFocusedMessage, LoginFillReply, PasswordConstraints } from '../types/loginMessages';
 import { postRequest } from './appBridge';
 import { markEdited } from './loginCapture';
+import { getRoot } from './loginDom';
 import { findLoginForm, listInputs, type LoginForm } from './loginFields';
 import { readUsername, recordValue } from './loginValues';
 import { isFillable } from './loginVisibility';
@@ -10,7 +11,7 @@ const setNativeValue = Object.getOwnPropertyDescriptor(HTMLInputElement.prototyp
 
 /** Sets a value with the events that typing it sends. The focus stays where it is, and with it the keyboard. */
 function typeValue(input: HTMLInputElement, value: string, source: 'user' | 'savedLogin' = 'user'): void {
-    const hasFocus = (input.getRootNode() as Document | ShadowRoot).activeElement === input;
+    const hasFocus = getRoot(input).activeElement === input;
     const sendEvents = (EventClass: new (type: string, options: EventInit) => Event, ...types: string[]): void => {
         for (const type of types) {
             // A phone's keyboard reports its keys as unidentified too.

@@ -1,4 +1,4 @@
-import { type LabelIndex, readAttributeWords, readInputHints, readPrecedingText } from './loginDom';
+import { type LabelIndex, normalizeWords, readAttributeWords, readInputLabels, readPrecedingText } from './loginDom';
 import { isVisible } from './loginVisibility';
 import {
     CODE_PATTERN,
@@ -15,13 +15,20 @@ import {
 /** A `pin` is a masked code, which is a password only beside the account that it signs in. */
 export type InputKind = 'password' | 'pin' | 'username' | 'email' | 'phone' | 'unknown' | 'unrelated';
 
-/** What an input says about itself, before the rest of its form is considered. */
-export interface DescribedInput {
+/** The texts that describe an input, as words. */
+interface InputTexts {
     element: HTMLInputElement;
-    kind: InputKind;
+    labels: string[];
+    /** Its name and id, then `labels`. */
     hints: string[];
-    /** The `autocomplete` attribute, as words. */
+    /** Less reliable than `hints`, since it can be a heading. */
+    precedingText: string;
     autocomplete: string;
+}
+
+/** What an input says about itself, before the rest of its form is considered. */
+export interface DescribedInput extends InputTexts {
+    kind: InputKind;
     isVisible: boolean;
 }
 
@@ -36,6 +43,9 @@ const PATTERN_BY_TEXT_KIND: [InputKind, RegExp][] = [
 
 /** The whole name or id of a password field that the page renders revealed. */
 const PASSWORD_NAME_PATTERN = /^((user|login|current|new|confirm) )*(pass ?word|passwd|pwd)$/;
+
+/** Captures the last part of a name such as `user[city]`, `user.city` or `Login$City`. */
+const SCOPED_NAME_PATTERN = /[[.$:]([^[\].$:]+)\]?$/;
 
 /** Inputs that have been masked. A "show password" button changes their type to text. */
 const maskedInputs = new WeakSet<Node>();
@@ -60,8 +70,8 @@ function isPasswordHint(hint: string): boolean {
     return PASSWORD_PATTERN.test(hint) && !OTHER_SECRET_PATTERN.test(hint);
 }
 
-function classifyMaskedInput(element: HTMLInputElement, hints: string[], autocomplete: string): InputKind {
-    const texts = [...hints, readPrecedingText(element)];
+function classifyMaskedInput({ element, hints, precedingText, autocomplete }: InputTexts): InputKind {
+    const texts = [...hints, precedingText];
     if (element.maxLength === 1 || matchesAny(hints, ONE_TIME_CODE_PATTERN)) {
         return 'unrelated';
     }
@@ -80,11 +90,21 @@ function findTextKind(texts: string[]): InputKind | undefined {
     return PATTERN_BY_TEXT_KIND.find(([, pattern]) => matchesAny(texts, pattern))?.[0];
 }
 
-function classifyTextInput(element: HTMLInputElement, hints: string[], autocomplete: string): InputKind {
+/** The scope of a name, which the id repeats, is shared by the form's inputs: `user[name]` need not be a username. */
+function findDeclaredKind({ element, hints, labels, autocomplete }: InputTexts): InputKind | undefined {
+    const kind = findTextKind([...hints, autocomplete, element.type]);
+    const unscopedName = normalizeWords(SCOPED_NAME_PATTERN.exec(element.name)?.[1]);
+    const unscopedHints = hints.map(hint => (hint.endsWith(` ${unscopedName}`) ? unscopedName : hint));
+    const unscopedKind = findTextKind([...unscopedHints, ...labels, autocomplete, element.type]);
+    return unscopedKind ?? (kind === 'username' ? undefined : kind);
+}
+
+function classifyTextInput(input: InputTexts): InputKind {
+    const { element, hints, precedingText, autocomplete } = input;
     if (autocomplete.includes('username')) {
         return 'username';
     }
-    const declaredKind = findTextKind([...hints, autocomplete, element.type]);
+    const declaredKind = findDeclaredKind(input);
     // Pages put autocomplete="new-password" on any field to turn autofill off, so it does not make one a password.
     const isDeclaredPassword =
         matchesAny(readAttributeWords(element, ['name', 'id']), PASSWORD_NAME_PATTERN) ||
@@ -92,16 +112,17 @@ function classifyTextInput(element: HTMLInputElement, hints: string[], autocompl
     if (!declaredKind && isDeclaredPassword && !matchesAny(hints, OTHER_SECRET_PATTERN)) {
         return 'password';
     }
-    return declaredKind ?? findTextKind([readPrecedingText(element)]) ?? 'unknown';
+    return declaredKind ?? findTextKind([precedingText, normalizeWords(element.title)]) ?? 'unknown';
 }
 
 export function describeInput(element: HTMLInputElement, labelIndex: LabelIndex): DescribedInput {
     if (element.type === 'password' || getComputedStyle(element).getPropertyValue('-webkit-text-security') === 'disc') {
         maskedInputs.add(element);
     }
-    const hints = readInputHints(element, labelIndex);
+    const labels = readInputLabels(element, labelIndex);
+    const hints = [...readAttributeWords(element, ['name', 'id', 'formcontrolname']), ...labels];
     const [autocomplete = ''] = readAttributeWords(element, ['autocomplete']);
-    const classifyInput = maskedInputs.has(element) ? classifyMaskedInput : classifyTextInput;
-    const kind = classifyInput(element, hints, autocomplete);
-    return { element, kind, hints, autocomplete, isVisible: isVisible(element) };
+    const input = { element, labels, hints, precedingText: readPrecedingText(element), autocomplete };
+    const kind = maskedInputs.has(element) ? classifyMaskedInput(input) : classifyTextInput(input);
+    return { ...input, kind, isVisible: isVisible(element) };
 }

@@ -1,11 +1,11 @@
 // Reports the forms that a page shows after a submission. The app decides from them whether it succeeded.
 import type { LoginError, LoginFormsShownMessage, LoginSignalMessage } from '../types/loginMessages';
 import { postEvent } from './appBridge';
-import { listElements, normalizeWords } from './loginDom';
+import { listElements, normalizeWords, PASSWORD_INPUT_SELECTOR } from './loginDom';
 import { findLoginForm } from './loginFields';
 import { matchesAny } from './loginInputKinds';
 import { summarizeForm } from './loginValues';
-import { isVisible } from './loginVisibility';
+import { isVisible, listVisibleElements } from './loginVisibility';
 import { PASSWORD_PATTERN, REJECTION_PATTERN } from './loginVocabulary';
 
 const ERROR_SELECTOR = '[class*=error i], [class*=invalid i], [class*=danger i], [id*=error i]';
@@ -34,8 +34,8 @@ let postReport: (() => void) | null = null;
 
 /** Returns the words of each visible match of `selector` that is a message, and not a form or a page around one. */
 function readMessages(selector: string): string[] {
-    return listElements(document, selector)
-        .filter(element => isVisible(element) && !element.querySelector('input'))
+    return listVisibleElements(document, selector)
+        .filter(element => !element.querySelector('input'))
         .map(element => normalizeWords(element.textContent))
         .filter(message => message.length <= MAX_MESSAGE_LENGTH);
 }
@@ -66,7 +66,7 @@ function findError(passwordInputs: HTMLInputElement[]): LoginError | null {
 
 /** `submittedInput` counts too, because a revealed password has `type=text`. It is null in a new document. */
 function readShownForms(submittedInput: HTMLInputElement | null): LoginFormsShownMessage {
-    const maskedInputs = listElements<HTMLInputElement>(document, 'input[type=password]');
+    const maskedInputs = listElements<HTMLInputElement>(document, PASSWORD_INPUT_SELECTOR);
     const inputs = (submittedInput ? [submittedInput, ...maskedInputs] : maskedInputs)
         .filter(isVisible)
         .slice(0, MAX_PASSWORD_FIELD_COUNT);

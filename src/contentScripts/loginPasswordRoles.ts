@@ -26,8 +26,29 @@ const MAX_SIGN_IN_INPUT_COUNT = 4;
 /** A page's title is not enough, since a sign-up page can have a sign-in form in its header. */
 const MIN_NEW_PASSWORD_SCORE = 2;
 
+function isNamed({ hints, labels, precedingText }: DescribedInput, pattern: RegExp): boolean {
+    return matchesAny(labels.length > 0 ? hints : [...hints, precedingText], pattern);
+}
+
 export function isConfirmation(input: DescribedInput): boolean {
-    return matchesAny(input.hints, CONFIRMATION_PATTERN);
+    return isNamed(input, CONFIRMATION_PATTERN);
+}
+
+/** True for a password that the next one repeats, and for that repetition. Other inputs can lie between them. */
+function isTypedTwice(password: DescribedInput, peers: DescribedInput[]): boolean {
+    const passwords = peers.filter(peer => peer.kind === 'password');
+    const index = passwords.indexOf(password);
+    const next = passwords.at(index + 1);
+    return (index > 0 && isConfirmation(password)) || (next !== undefined && isConfirmation(next));
+}
+
+function hasSignUpInputs(peers: DescribedInput[]): boolean {
+    return (
+        peers.length > MAX_SIGN_IN_INPUT_COUNT ||
+        ['username', 'email'].every(kind => peers.some(peer => peer.kind === kind)) ||
+        peers.filter(peer => peer.kind === 'email').length > 1 ||
+        peers.some(peer => matchesAny(peer.hints, PERSONAL_DETAIL_PATTERN))
+    );
 }
 
 function scorePurpose(hints: string[]): number {
@@ -41,19 +62,13 @@ function scorePurpose(hints: string[]): number {
  */
 function scoreSinglePassword(password: DescribedInput, section: FormSection): number {
     const { element, hints, autocomplete } = password;
-    const peers = listPeers(password, section);
     const text = readSurroundingText(element);
-    const hasSignUpInputs =
-        peers.length > MAX_SIGN_IN_INPUT_COUNT ||
-        ['username', 'email'].every(kind => peers.some(peer => peer.kind === kind)) ||
-        peers.filter(peer => peer.kind === 'email').length > 1 ||
-        peers.some(peer => matchesAny(peer.hints, PERSONAL_DETAIL_PATTERN));
     return (
         4 * scorePurpose(readButtonLabels(section).slice(0, 1)) +
         2 * scorePurpose([...readFormHints(section), ...hints]) +
         scorePurpose(readPageHints(document)) +
         4 * Number(autocomplete.includes('new password') || element.hasAttribute('passwordrules')) +
-        4 * Number(hasSignUpInputs) +
+        4 * Number(hasSignUpInputs(listPeers(password, section))) +
         2 * Number(matchesAny([...hints, text], PASSWORD_REQUIREMENT_PATTERN)) +
         Number(SIGN_UP_TEXT_PATTERN.test(text)) -
         4 * Number(autocomplete.includes('current password')) -
@@ -63,23 +78,30 @@ function scoreSinglePassword(password: DescribedInput, section: FormSection): nu
 
 export function isNewPassword(password: DescribedInput, section: FormSection): boolean {
     // 1. The field's own name or label.
-    const isNamedNew = matchesAny(password.hints, NEW_PASSWORD_PATTERN);
-    if (isNamedNew !== matchesAny(password.hints, CURRENT_PASSWORD_PATTERN)) {
+    const isNamedNew = isNamed(password, NEW_PASSWORD_PATTERN);
+    if (isNamedNew !== isNamed(password, CURRENT_PASSWORD_PATTERN)) {
         return isNamedNew;
     }
 
-    // 2. Adjacent passwords are (current, new, confirmation), (current, new) or (new, confirmation).
-    const purpose = findPurpose([...readSectionHints(section), ...password.hints]);
-    const isDeclaredCurrent = purpose === 'signIn' || password.autocomplete.includes('current password');
-    const [previous, next, afterNext] = [-1, 1, 2].map(offset => findPeer(password, section, offset));
-    if (previous?.kind === 'password') {
-        return isConfirmation(password) || !isDeclaredCurrent;
-    }
-    if (next?.kind === 'password') {
-        const precedesNewPassword = afterNext?.kind === 'password' || matchesAny(next.hints, NEW_PASSWORD_PATTERN);
-        return isConfirmation(next) || !(isDeclaredCurrent || precedesNewPassword);
+    // 2. Only a new password is typed twice.
+    const peers = listPeers(password, section);
+    if (isTypedTwice(password, peers)) {
+        return true;
     }
 
-    // 3. The rest of the form.
+    // 3. Adjacent passwords are (current, new, confirmation), (current, new) or (new, confirmation).
+    const purpose = findPurpose([...readSectionHints(section), ...password.hints]);
+    const isDeclaredCurrent =
+        (purpose === 'signIn' && !hasSignUpInputs(peers)) || password.autocomplete.includes('current password');
+    const [previous, next, afterNext] = [-1, 1, 2].map(offset => findPeer(password, section, offset));
+    if (previous?.kind === 'password') {
+        return !isDeclaredCurrent;
+    }
+    if (next?.kind === 'password') {
+        const precedesNewPassword = afterNext?.kind === 'password' || isNamed(next, NEW_PASSWORD_PATTERN);
+        return !(isDeclaredCurrent || precedesNewPassword);
+    }
+
+    // 4. The rest of the form.
     return scoreSinglePassword(password, section) >= MIN_NEW_PASSWORD_SCORE;
 }

@@ -1,4 +1,4 @@
-import { getParentElement } from './loginDom';
+import { getParentElement, getRoot, listElements } from './loginDom';
 
 /** In CSS pixels. A smaller field is a decoy. */
 const MIN_FIELD_SIZE = 4;
@@ -25,6 +25,10 @@ export function isVisible(element: Element): boolean {
     }
     const { width, height, right } = element.getBoundingClientRect();
     return width >= MIN_FIELD_SIZE && height >= MIN_FIELD_SIZE && right + getLeftOverflow(getScrollingElement()) > 0;
+}
+
+export function listVisibleElements(root: ParentNode, selector: string): Element[] {
+    return listElements(root, selector).filter(isVisible);
 }
 
 /** True if scrolling `container`, which is at `left` and `top`, can bring `box` into view. */
@@ -89,7 +93,7 @@ function isConcealed(input: HTMLInputElement): boolean {
 /** True if an opaque part of the input's own form is drawn over it. A banner outside the form can be scrolled past. */
 function isCovered(input: HTMLInputElement): boolean {
     const { x, y, width, height } = input.getBoundingClientRect();
-    const stack = (input.getRootNode() as Document | ShadowRoot).elementsFromPoint(x + width / 2, y + height / 2);
+    const stack = getRoot(input).elementsFromPoint(x + width / 2, y + height / 2);
     return stack
         .slice(0, Math.max(0, stack.indexOf(input)))
         .filter(

@@ -17,7 +17,7 @@ export const OTHER_SECRET_PATTERN =
     /\b(cvv|cvc|csc|ssn|otp|totp|cc)\b|one time|(security|verification|validation|sms|auth\w*) code|gift|voucher|social security|(card|account|routing) ?n(um|o\b)|answer|question|captcha|\bhint\b/;
 
 export const USERNAME_PATTERN =
-    /(user|usr|log ?in|log ?on|account|member|screen) ?(name|id\b)|\b(user|login|uid|uname|nick|user account)$|benutzer|gebruiker|utilisateur|pseudo|identifiant|usu[aá]rio|utente|användarnamn|bru[gk]ernavn|käyttäjä|felhasználó|uživatel|użytkownik|kullanıcı|логин|пользовател|用户名|账号|帳號|ユーザー|아이디/;
+    /(user|usr|log ?in|log ?on|account|member|screen) ?(name|id\b)|(login|\b(user|usr|uid|uname|nick|user account))$|benutzer|gebruiker|utilisateur|pseudo|identifiant|usu[aá]rio|utente|utiliza[dt]or|användarnamn|bru[gk]ernavn|käyttäjä|felhasználó|už[ií]vate|użytkownik|korisni|kullanıcı|pengguna|лог[иі]н|пользовател|користувач|потребител|χρήστη|کاربری|المستخدم|用[户戶]名|[账帐]号|帳號|ユーザー|아이디/;
 
 export const EMAIL_PATTERN = /mail(?!ing)|courriel|correo|e post|почт|邮箱|メール|이메일/;
 
@@ -28,9 +28,12 @@ export const PERSONAL_DETAIL_PATTERN =
 
 /** Other fields that are never a username: search, codes, decoys, addresses, dates and payment details. */
 export const UNRELATED_FIELD_PATTERN =
-    /search|filter|query|^q$|captcha|\botp\b|one time|verification|promo|coupon|referr|invit|answer|street|address (line|level)|\bcity|\b(title|subject|message)$|\b(fake|dummy)|optional|newsletter|subscri(be\b|ption)|\bzip|postal|post ?code|gift|voucher|country|\b(day|month|year)\b|company$|company name|\b(cvv|cvc|cc)\b/;
+    /search|keyword|recherch|\b(such|busca|cerca|zoek)|szukaj|поиск|搜索|検索|filter|query|^(q|your name)$|captcha|\botp\b|one time|verification|promo|coupon|referr|invit|answer|street|address (line|level)|\bcity|\b(title|subject|message)$|\b(fake|dummy)|optional|newsletter|subscri(be\b|ption)|\bzip|postal|post ?code|gift|voucher|country|\b(day|month|year)\b|company$|company name|\b(cvv|cvc|cc)\b/;
 
-/** Unlike the fields above, a "customer code" can be a username, but only next to a password. */
+/** Forms that take a name or an email address but belong to no account. */
+export const UNRELATED_FORM_PATTERN = /\b(search|newsletter|subscribe\b|[ck]onta[ck]t|comment|feedback)/;
+
+/** Unlike an unrelated field, a "customer code" can be a username, but only next to a password. */
 export const CODE_PATTERN = /code|token|\bpin\b|código|код|验证码/;
 
 export const ONE_TIME_CODE_PATTERN = /\b(t?otp|[mt]fa)\b|one time|(two|second) ?(fa|step)|authenticator/;
@@ -43,7 +46,7 @@ export const SIGN_IN_PATTERN =
     /\b(log|sign)(g?ing)? ?(in|on)(to)?\b|login|logon|signin|anmelden|einloggen|inloggen|logga in|connexion|connecter|inicia\w* sesi|entrar|ingresar|acce(der|di)|acessar|zaloguj|p[rř]ihl|giriş|войти|вход|登录|登入|ログイン|로그인/;
 
 export const SIGN_UP_PATTERN =
-    /sign ?up|regist|\bcrea(te|r)?\b|\bjoin\b|get started|erstellen|inscri|créer|cadastr|criar|iscriv|zarejestruj|kayıt|регистр|注册|註冊|登録|가입/;
+    /sign ?up|regis[tz](?!ered)|\bcrea(te|r)?\b|\bjoin\b|get started|new ?account|erstellen|inscri(?!t)|créer|cadastr|criar|iscriv|rejestr(uj|ac)|kayıt|регистр|注册|註冊|登録|가입/;
 
 /** Text that surrounds only one kind of form, such as "Forgot password?" or "Already have an account?". */
 export const SIGN_IN_TEXT_PATTERN =

@@ -35,6 +35,45 @@ const PAGES = {
         <input name="firstName"><input type="email" class="username"><input type="password" class="newPassword">`,
     'reads a password with stated requirements as new': `
         <form><input type="password" class="newPassword"> At least 8 characters <button>Continue</button></form>`,
+    'reads a label that a separator follows': `<table>
+        <tr><td>Username</td><td>*</td><td><input class="username"></td></tr><tr><td><input type="email"></td></tr>
+        <tr><td><input type="password" class="newPassword"></td></tr></table>`,
+    'reads a label from aria-labelledby': `
+        <input aria-labelledby="caption" class="username"><input><input type="password" class="currentPassword">
+        <p id="caption">Username</p>`,
+    'reads the title of an input that has no label': `
+        <input title="Username" class="username"><input><input type="password" class="currentPassword">`,
+    'does not read the scope of a name as a username': `
+        <input type="email" class="username"><input name="user[name]" id="user_name">
+        <input type="password" class="newPassword"><button>Sign up</button>`,
+    'finds a username whose name has an unrelated scope': `
+        <input name="SearchBar$UserName" id="SearchBar_UserName" class="username">
+        <input type="password" class="currentPassword">`,
+    'ignores a second username after the password': `
+        <input name="username" class="username"><input type="password" class="newPassword">
+        <input name="messenger_username"><button>Register</button>`,
+    'prefers a later email to an unnamed input that is not next to a new password': `
+        <input name="a"><input name="surname"><input type="password" class="newPassword">
+        <input type="email" class="username">`,
+    'reads the role of a password from the text before it': `
+        New password <input type="password" class="newPassword">
+        Old password <input type="password" class="currentPassword">`,
+    'pairs a password with a confirmation that is not adjacent': `
+        <input type="password" class="newPassword"><input name="city">
+        <input type="password" name="confirm" class="newPassword">`,
+    'reads two passwords beside personal details as new in a form that is named login': `<form class="login">
+        <input name="firstName"><input type="password" class="newPassword"><input type="password" class="newPassword"></form>`,
+    'does not read a heading for registered users as a sign-up': `
+        <form><h2>Registered customers</h2><input type="password" class="currentPassword"></form>`,
+    'finds the username of a recovery form that also asks for an email and a captcha': `
+        <form><input name="username" class="username"><input type="email"><input name="captcha"></form>`,
+    'finds the email of a form that sends a password': `
+        <form><input type="email" class="username"><button type="submit">Send my password</button></form>`,
+    'finds an unnamed username by the title of its page': '<title>Sign in</title><form><input class="username"></form>',
+    'ignores an unnamed input outside the sign-in form of its page': `<title>Sign in</title>
+        <form><input></form><form><input class="username"><input type="password" class="currentPassword"></form>`,
+    'ignores a search form on a sign-in page': '<title>Sign in</title><form action="/search"><input name="s"></form>',
+    'ignores the sender of a message': '<form><input name="user_name"><textarea></textarea></form>',
     'ignores a masked PIN beside a password': `
         <input type="password" class="currentPassword"><input type="password" name="pin">`,
     'ignores a newsletter form': '<form><input type="email"><button>Sign up</button></form>',
