@@ -96,12 +96,14 @@ function findDeclaredKind({ element, hints, labels, autocomplete }: InputTexts):
     const unscopedName = normalizeWords(SCOPED_NAME_PATTERN.exec(element.name)?.[1]);
     const unscopedHints = hints.map(hint => (hint.endsWith(` ${unscopedName}`) ? unscopedName : hint));
     const unscopedKind = findTextKind([...unscopedHints, ...labels, autocomplete, element.type]);
+    // A scope can still give any other kind, as in `search[text]` or `email[first]`.
     return unscopedKind ?? (kind === 'username' ? undefined : kind);
 }
 
 function classifyTextInput(input: InputTexts): InputKind {
-    const { element, hints, precedingText, autocomplete } = input;
-    if (autocomplete.includes('username')) {
+    const { element, labels, hints, precedingText, autocomplete } = input;
+    // The rest of such a label is help text, as in "Username (not your real name)".
+    if (autocomplete.includes('username') || labels.some(label => label.startsWith('username'))) {
         return 'username';
     }
     const declaredKind = findDeclaredKind(input);

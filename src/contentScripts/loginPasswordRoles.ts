@@ -35,20 +35,11 @@ export function isConfirmation(input: DescribedInput): boolean {
 }
 
 /** True for a password that the next one repeats, and for that repetition. Other inputs can lie between them. */
-function isTypedTwice(password: DescribedInput, peers: DescribedInput[]): boolean {
-    const passwords = peers.filter(peer => peer.kind === 'password');
+function isTypedTwice(password: DescribedInput, section: FormSection): boolean {
+    const passwords = listPeers(password, section).filter(peer => peer.kind === 'password');
     const index = passwords.indexOf(password);
     const next = passwords.at(index + 1);
     return (index > 0 && isConfirmation(password)) || (next !== undefined && isConfirmation(next));
-}
-
-function hasSignUpInputs(peers: DescribedInput[]): boolean {
-    return (
-        peers.length > MAX_SIGN_IN_INPUT_COUNT ||
-        ['username', 'email'].every(kind => peers.some(peer => peer.kind === kind)) ||
-        peers.filter(peer => peer.kind === 'email').length > 1 ||
-        peers.some(peer => matchesAny(peer.hints, PERSONAL_DETAIL_PATTERN))
-    );
 }
 
 function scorePurpose(hints: string[]): number {
@@ -57,18 +48,24 @@ function scorePurpose(hints: string[]): number {
 }
 
 /**
- * Sums the evidence that a form's only password is a new one. No signal decides alone: sign-in forms use
+ * Sums the evidence that a form's password is a new one. No signal decides alone: sign-in forms use
  * autocomplete="new-password" to turn autofill off, and sign-up forms link to the sign-in.
  */
-function scoreSinglePassword(password: DescribedInput, section: FormSection): number {
+function scoreNewPassword(password: DescribedInput, section: FormSection): number {
     const { element, hints, autocomplete } = password;
+    const peers = listPeers(password, section);
     const text = readSurroundingText(element);
+    const hasSignUpInputs =
+        peers.length > MAX_SIGN_IN_INPUT_COUNT ||
+        ['username', 'email'].every(kind => peers.some(peer => peer.kind === kind)) ||
+        peers.filter(peer => peer.kind === 'email').length > 1 ||
+        peers.some(peer => matchesAny(peer.hints, PERSONAL_DETAIL_PATTERN));
     return (
         4 * scorePurpose(readButtonLabels(section).slice(0, 1)) +
         2 * scorePurpose([...readFormHints(section), ...hints]) +
         scorePurpose(readPageHints(document)) +
         4 * Number(autocomplete.includes('new password') || element.hasAttribute('passwordrules')) +
-        4 * Number(hasSignUpInputs(listPeers(password, section))) +
+        4 * Number(hasSignUpInputs) +
         2 * Number(matchesAny([...hints, text], PASSWORD_REQUIREMENT_PATTERN)) +
         Number(SIGN_UP_TEXT_PATTERN.test(text)) -
         4 * Number(autocomplete.includes('current password')) -
@@ -84,15 +81,15 @@ export function isNewPassword(password: DescribedInput, section: FormSection): b
     }
 
     // 2. Only a new password is typed twice.
-    const peers = listPeers(password, section);
-    if (isTypedTwice(password, peers)) {
+    if (isTypedTwice(password, section)) {
         return true;
     }
 
     // 3. Adjacent passwords are (current, new, confirmation), (current, new) or (new, confirmation).
     const purpose = findPurpose([...readSectionHints(section), ...password.hints]);
+    const isScoredNew = scoreNewPassword(password, section) >= MIN_NEW_PASSWORD_SCORE;
     const isDeclaredCurrent =
-        (purpose === 'signIn' && !hasSignUpInputs(peers)) || password.autocomplete.includes('current password');
+        (purpose === 'signIn' && !isScoredNew) || password.autocomplete.includes('current password');
     const [previous, next, afterNext] = [-1, 1, 2].map(offset => findPeer(password, section, offset));
     if (previous?.kind === 'password') {
         return !isDeclaredCurrent;
@@ -103,5 +100,5 @@ export function isNewPassword(password: DescribedInput, section: FormSection): b
     }
 
     // 4. The rest of the form.
-    return scoreSinglePassword(password, section) >= MIN_NEW_PASSWORD_SCORE;
+    return isScoredNew;
 }

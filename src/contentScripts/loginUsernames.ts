@@ -18,9 +18,6 @@ const IDENTIFIER_KINDS: InputKind[] = ['username', 'email', 'phone'];
 /** Step one of a sign-in has a username and at most a captcha. */
 const MAX_STEP_INPUT_COUNT = 2;
 
-/** An account recovery can ask for an email address as well. */
-const MAX_RECOVERY_INPUT_COUNT = 3;
-
 function isCode({ hints, autocomplete }: DescribedInput): boolean {
     return [CODE_PATTERN, ONE_TIME_CODE_PATTERN].some(pattern => matchesAny([...hints, autocomplete], pattern));
 }
@@ -68,12 +65,14 @@ function isStandaloneUsername(input: DescribedInput, section: FormSection): bool
     const isSignIn = findPurpose(sectionHints) === 'signIn';
     const peers = listPeers(input, section).filter(peer => !isSignIn || peer.kind !== 'unrelated');
     const isAccountStep = peers.length <= MAX_STEP_INPUT_COUNT && !isCode(input);
+    // A recovery, or a sign-up that mails the password, asks for a username and an email address.
+    const hasEmailPeer = peers.some(peer => peer.kind === 'email');
     switch (input.kind) {
         case 'username':
             return (
                 input.autocomplete.includes('username') ||
                 findPurpose(hints) !== null ||
-                (!isUnrelated && peers.length <= MAX_RECOVERY_INPUT_COUNT && !isCode(input))
+                (!isUnrelated && (isAccountStep || hasEmailPeer))
             );
         case 'unknown':
             return isMainForm && isAccountStep && findPurpose(hints) === 'signIn';

@@ -28,7 +28,7 @@ export const PERSONAL_DETAIL_PATTERN =
 
 /** Other fields that are never a username: search, codes, decoys, addresses, dates and payment details. */
 export const UNRELATED_FIELD_PATTERN =
-    /search|keyword|recherch|\b(such|busca|cerca|zoek)|szukaj|поиск|搜索|検索|filter|query|^(q|your name)$|captcha|\botp\b|one time|verification|promo|coupon|referr|invit|answer|street|address (line|level)|\bcity|\b(title|subject|message)$|\b(fake|dummy)|optional|newsletter|subscri(be\b|ption)|\bzip|postal|post ?code|gift|voucher|country|\b(day|month|year)\b|company$|company name|\b(cvv|cvc|cc)\b/;
+    /search|keyword|recherch|\b(suche|busca|cerca|zoek)|szukaj|поиск|搜索|検索|filter|query|^(q|your name)$|captcha|\botp\b|one time|verification|promo|coupon|referr|invit|answer|street|address (line|level)|\bcity|\b(title|subject|message)$|\b(fake|dummy)|optional|newsletter|subscri(be\b|ption)|\bzip|postal|post ?code|gift|voucher|country|\b(day|month|year)\b|company$|company name|\b(cvv|cvc|cc)\b/;
 
 /** Forms that take a name or an email address but belong to no account. */
 export const UNRELATED_FORM_PATTERN = /\b(search|newsletter|subscribe\b|[ck]onta[ck]t|comment|feedback)/;

@@ -38,6 +38,9 @@ const PAGES = {
     'reads a label that a separator follows': `<table>
         <tr><td>Username</td><td>*</td><td><input class="username"></td></tr><tr><td><input type="email"></td></tr>
         <tr><td><input type="password" class="newPassword"></td></tr></table>`,
+    'finds a username whose label mentions another field': `
+        <input aria-label="Username (not your real name)" class="username"><input type="email">
+        <input type="password" class="newPassword">`,
     'reads a label from aria-labelledby': `
         <input aria-labelledby="caption" class="username"><input><input type="password" class="currentPassword">
         <p id="caption">Username</p>`,
