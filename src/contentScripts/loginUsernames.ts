@@ -64,15 +64,15 @@ function isStandaloneUsername(input: DescribedInput, section: FormSection): bool
     const hints = isMainForm ? [...sectionHints, ...readPageHints(document)] : sectionHints;
     const isSignIn = findPurpose(sectionHints) === 'signIn';
     const peers = listPeers(input, section).filter(peer => !isSignIn || peer.kind !== 'unrelated');
-    const isAccountStep = peers.length <= MAX_STEP_INPUT_COUNT && !isCode(input);
-    // A recovery, or a sign-up that mails the password, asks for a username and an email address.
-    const hasEmailPeer = peers.some(peer => peer.kind === 'email');
+    // A recovery, or a sign-up that mails the password, asks for an email address besides the username.
+    const countedPeers = input.kind === 'username' ? peers.filter(peer => peer.kind !== 'email') : peers;
+    const isAccountStep = countedPeers.length <= MAX_STEP_INPUT_COUNT && !isCode(input);
     switch (input.kind) {
         case 'username':
             return (
                 input.autocomplete.includes('username') ||
                 findPurpose(hints) !== null ||
-                (!isUnrelated && (isAccountStep || hasEmailPeer))
+                (!isUnrelated && isAccountStep)
             );
         case 'unknown':
             return isMainForm && isAccountStep && findPurpose(hints) === 'signIn';
