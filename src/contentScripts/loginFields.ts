@@ -14,7 +14,7 @@ export interface LoginField {
 /** The inputs that are submitted together with one input. */
 export interface LoginForm {
     fields: LoginField[];
-    /** An email field that is not the username. */
+    /** An email field other than the last username field, whose value is the one that is saved. */
     emailInput?: HTMLInputElement;
     /** Empty unless that input takes a one-time code. */
     codeInputs: HTMLInputElement[];
@@ -56,9 +56,11 @@ export function findLoginForm(input: HTMLInputElement): LoginForm {
     }
     const fields = classifySection(section);
     const otherInputs = section.inputs.filter(({ element }) => !fields.some(field => field.element === element));
+    const usernameInput = fields.filter(({ role }) => role === 'username').at(-1)?.element;
+    const emailInputs = section.inputs.filter(({ kind, isVisible }) => kind === 'email' && isVisible);
     return {
         fields,
-        emailInput: otherInputs.find(({ kind, isVisible }) => kind === 'email' && isVisible)?.element,
+        emailInput: emailInputs.find(({ element }) => element !== usernameInput)?.element,
         codeInputs: findCodeInputs(input, otherInputs),
     };
 }

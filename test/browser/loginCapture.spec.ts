@@ -124,3 +124,13 @@ for (const [controlKind, html] of Object.entries(OTHER_CONTROLS)) {
         expect(await loginScript.listMessages('loginSubmitted')).toEqual([]);
     });
 }
+
+test('reports the email of a sign-up whose username follows the password', async ({ page, loginScript }) => {
+    await loginScript.loadHtml(`${FIELDS}<input id="username"><button id="go">Sign up</button>`);
+
+    await typeCredentials(page);
+    await page.locator('#username').fill('countess');
+    await page.locator('#go').click();
+
+    await expectSubmissions(loginScript, [{ username: 'countess', email: 'ada' }]);
+});
