@@ -1,5 +1,5 @@
 import { postEvent } from './appBridge';
-import { findOwnerForm, isButton, readButtonLabel } from './loginDom';
+import { findOwnerForm, isButton, listElements, readButtonLabel } from './loginDom';
 import { findLoginForm } from './loginFields';
 import { finishPolling, isRejectionShown, observeResponse, postSignal } from './loginOutcome';
 import { isSubmitLabel } from './loginSections';
@@ -9,7 +9,9 @@ import { SIDE_ACTION_PATTERN } from './loginVocabulary';
 
 const PAGE_LINK_SELECTOR = 'a[href]:not([href=""], [href^="#"], [href^="javascript"])';
 
-/** The field that was last typed into or filled. */
+const PREFILLED_PASSWORD_SELECTOR = 'input[type=password][value]:not([value=""])';
+
+/** The field that was last typed into or filled, or else the prefilled password of a submitted form. */
 let editedInput: HTMLInputElement | null = null;
 
 /** True from the report of a submission until the attempt ends, so that a submission is reported once. */
@@ -48,6 +50,9 @@ export function markEdited(input: HTMLInputElement): void {
 /** `formdata` is the only event of `form.submit()`, but a page that validates with `new FormData(form)` fires it too. */
 export function captureFormEvent(form: EventTarget, event: Event): void {
     const isCertain = event.type === 'submit';
+    if (isCertain && !editedInput) {
+        editedInput = listElements<HTMLInputElement>(form as Element, PREFILLED_PASSWORD_SELECTOR)[0] ?? null;
+    }
     if (editedInput && findOwnerForm(editedInput) === form && (isCertain || !isAttemptOpen)) {
         reportSubmission(isCertain);
     }

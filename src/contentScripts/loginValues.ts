@@ -41,6 +41,11 @@ function findEnteredPassword(form: LoginForm, role: LoginFieldRole): EnteredValu
     return enteredValues.get(inputs.find(isVisible) ?? inputs[0]);
 }
 
+function readPrefilledPassword(form: LoginForm): string | undefined {
+    const inputs = [...listInputs(form, 'newPassword'), ...listInputs(form, 'currentPassword')];
+    return inputs.find(input => input.value && input.value === input.defaultValue && !enteredValues.has(input))?.value;
+}
+
 /** Returns the username next to the password, or else the account that the page declares in a hidden field. */
 export function readUsername(form: LoginForm, focusedInput: HTMLInputElement): string {
     const inputs = listInputs(form, 'username').filter(input => input.value);
@@ -74,13 +79,15 @@ export function summarizeForm(form: LoginForm): LoginFormSummary {
 export function readSubmission(form: LoginForm, editedInput: HTMLInputElement): LoginSubmittedMessage {
     const currentPassword = findEnteredPassword(form, 'currentPassword');
     const newPassword = findEnteredPassword(form, 'newPassword');
+    const hasNewPassword = listInputs(form, 'newPassword').some(input => input.value);
     return {
         type: 'loginSubmitted',
         form: summarizeForm(form),
         username: readUsername(form, editedInput),
-        email: (newPassword && form.emailInput?.value) ?? '',
+        email: hasNewPassword ? (form.emailInput?.value ?? '') : '',
         currentPassword: currentPassword?.text ?? '',
         newPassword: newPassword?.text ?? '',
         isPasswordFilled: (newPassword ?? currentPassword)?.source === 'savedLogin',
+        prefilledPassword: readPrefilledPassword(form),
     };
 }

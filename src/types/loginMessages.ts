@@ -46,6 +46,8 @@ export interface LoginSubmittedMessage {
     newPassword: string;
     /** True if the submitted password contains a saved one that the app filled. */
     isPasswordFilled: boolean;
+    /** The password in the page's markup, if the user left it unchanged. */
+    prefilledPassword?: string;
 }
 
 /** `wrongPassword`: a message says so. `invalidForm`: any other error is shown beside a password field. */

@@ -1,5 +1,6 @@
 import { SIGN_IN_TIMEOUT_MS } from '../../constants/loginLimits';
 import { type AccountHint } from '../../utils/logins/loginMatching';
+import type { LoginSubmission } from '../../utils/logins/loginSubmission';
 import { extractSite } from '../../utils/url/urlHost';
 import { definePerStoreValue } from '../core/perStoreValue';
 import type { AppThunk } from '../core/types';
@@ -14,6 +15,7 @@ type Scoped<Value> = Value & { site: string; expiresAt: number };
 
 const getHintsByPageId = definePerStoreValue(() => new Map<string, Scoped<AccountHint>>());
 const getSignInsByPageId = definePerStoreValue(() => new Map<string, Scoped<RecentSignIn>>());
+const getRejectionsByPageId = definePerStoreValue(() => new Map<string, Scoped<LoginSubmission>>());
 
 function addScope<Value>(value: Value, origin: string): Scoped<Value> {
     return { ...value, site: extractSite(origin), expiresAt: Date.now() + SIGN_IN_TIMEOUT_MS };
@@ -56,5 +58,21 @@ export function setRecentSignIn(pageId: string, origin: string, signIn: RecentSi
 export function clearRecentSignIn(pageId: string): AppThunk {
     return dispatch => {
         dispatch(getSignInsByPageId()).delete(pageId);
+    };
+}
+
+export function getRejectedSubmission(pageId: string, origin: string): AppThunk<LoginSubmission | null> {
+    return dispatch => readInScope(dispatch(getRejectionsByPageId()).get(pageId), origin);
+}
+
+export function setRejectedSubmission(pageId: string, submission: LoginSubmission): AppThunk {
+    return dispatch => {
+        dispatch(getRejectionsByPageId()).set(pageId, addScope(submission, submission.origin));
+    };
+}
+
+export function clearRejectedSubmission(pageId: string): AppThunk {
+    return dispatch => {
+        dispatch(getRejectionsByPageId()).delete(pageId);
     };
 }

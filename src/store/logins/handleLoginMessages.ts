@@ -17,8 +17,10 @@ import { pagesRemoved } from '../pages/pagesSlice';
 import {
     clearAccountHint,
     clearRecentSignIn,
+    clearRejectedSubmission,
     getAccountHint,
     getRecentSignIn,
+    getRejectedSubmission,
     type RecentSignIn,
     setAccountHint,
 } from './accountHints';
@@ -88,8 +90,25 @@ function isSecondSecret({ form }: LoginSubmittedMessage, submission: LoginSubmis
     return isSameAccount && isOtherField && !submission.isNewPassword;
 }
 
+/** A site can return a rejected form with its password. Any other prefilled password is the page's, not the user's. */
+function adoptReturnedPassword(
+    message: LoginSubmittedMessage,
+    rejected: LoginSubmission | null,
+): LoginSubmittedMessage {
+    if (!rejected || rejected.password !== message.prefilledPassword) {
+        return message;
+    }
+    const { password, oldPassword, isNewPassword } = rejected;
+    return {
+        ...message,
+        currentPassword: message.currentPassword || (isNewPassword ? oldPassword : password),
+        newPassword: message.newPassword || (isNewPassword ? password : ''),
+        isPasswordFilled: message.isPasswordFilled || rejected.isPasswordFilled,
+    };
+}
+
 function receiveSubmission(message: LoginSubmittedMessage, sender: ScriptMessageSender): AppThunk {
-    const { form, email, currentPassword, newPassword, isPasswordFilled } = message;
+    const { form, email } = message;
     const { id: pageId, spaceId } = sender.page;
     const formUsername = message.username || email;
     return (dispatch, getState) => {
@@ -100,6 +119,8 @@ function receiveSubmission(message: LoginSubmittedMessage, sender: ScriptMessage
         if (formUsername) {
             dispatch(setAccountHint(pageId, origin, { username: formUsername }));
         }
+        const rejected = dispatch(getRejectedSubmission(pageId, origin));
+        const { currentPassword, newPassword, isPasswordFilled } = adoptReturnedPassword(message, rejected);
         const submission: LoginSubmission = {
             origin,
             username: dispatch(getAccountHint(pageId, origin))?.username ?? '',
@@ -166,6 +187,7 @@ export function handleLoginMessages(context: EffectContext): void {
             dispatch(releasePageDraft(pageId));
             dispatch(clearAccountHint(pageId));
             dispatch(clearRecentSignIn(pageId));
+            dispatch(clearRejectedSubmission(pageId));
         }
     });
     addCleanup(() => {

@@ -9,7 +9,7 @@ import type { ScriptMessageSender } from '../core/pageEventRouter';
 import { definePerStoreValue } from '../core/perStoreValue';
 import type { AppThunk } from '../core/types';
 import { selectPage } from '../pages/pageSelectors';
-import { clearRecentSignIn, setRecentSignIn } from './accountHints';
+import { clearRecentSignIn, clearRejectedSubmission, setRecentSignIn, setRejectedSubmission } from './accountHints';
 import { discardCandidates } from './saveCandidates';
 import { offerToSave } from './saveThunks';
 
@@ -91,6 +91,7 @@ export function acceptAttempt(pageId: string): AppThunk {
         const signIn = { username: submission.username, passwordFieldName: form?.passwordFieldName ?? '' };
         attempt.isAccepted = true;
         replaceTimer(attempt, WITHDRAWAL_TIMEOUT_MS, () => dispatch(endAttempt(pageId)));
+        dispatch(clearRejectedSubmission(pageId));
         dispatch(setRecentSignIn(pageId, submission.origin, signIn));
         dispatch(offerToSave(pageId, spaceId, submission)).catch(error =>
             logError(`Failed to review the submission of pageId=${pageId}`, error),
@@ -111,6 +112,7 @@ function withdrawOffer(attempt: Attempt): AppThunk {
 export function rejectAttempt(attempt: Attempt): AppThunk {
     return dispatch => {
         dispatch(withdrawOffer(attempt));
+        dispatch(setRejectedSubmission(attempt.pageId, attempt.submission));
         dispatch(endAttempt(attempt.pageId));
     };
 }

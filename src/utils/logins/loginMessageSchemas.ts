@@ -43,6 +43,7 @@ export const submissionSchema: v.GenericSchema<unknown, LoginSubmittedMessage> =
     currentPassword: passwordSchema,
     newPassword: passwordSchema,
     isPasswordFilled: v.boolean(),
+    prefilledPassword: v.optional(passwordSchema),
 });
 
 export const shownFormsSchema: v.GenericSchema<unknown, LoginFormsShownMessage> = v.object({
