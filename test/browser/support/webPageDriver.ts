@@ -11,7 +11,8 @@ export const POLL_OPTIONS = { intervals: [100], timeout: 30_000 };
 export function createLocateScript(name: string) {
     return `{
         const candidates = [...document.querySelectorAll('a, button, label, [type=submit], [placeholder], [role=menu]')];
-        const getName = element => element.ariaLabel || element.innerText?.trim() || element.placeholder || element.value;
+        const getName = element =>
+            element.ariaLabel || element.innerText?.trim() || element.placeholder || element.value || element.title;
         const match = candidates.find(element => element.checkVisibility() && getName(element) === ${JSON.stringify(name)});
         if (!match) throw new Error(${JSON.stringify(`The page has no link, button or field with name=${name}`)});
         const target = match.control ?? match;
