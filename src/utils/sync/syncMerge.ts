@@ -98,8 +98,12 @@ export function mergeVersions<Name extends RecordTableName>(
     if (!local) {
         return remote;
     }
-    if (!base || base.changeId === remote.changeId || [base, local, remote].some(({ deleted }) => deleted)) {
+    if (!base || [base, local, remote].some(({ deleted }) => deleted)) {
         return isRemoteNewer(remote, local) ? remote : local;
+    }
+    // An edit that was restamped after a clock correction can be older than its base, and then needs a new stamp.
+    if (base.changeId === remote.changeId && !isRemoteNewer(remote, local)) {
+        return local;
     }
     const units = MERGE_UNITS[tableName];
     const versions = { base, local, remote };

@@ -75,3 +75,9 @@ it('takes the remote version when both sides made the same edit', () => {
 
     expect(mergeVersions('tabs', remote, applyEdit(BASE_TAB, PIN, 2), BASE_TAB)).toBe(remote);
 });
+
+it('keeps an edit whose corrected stamp is older than its base', () => {
+    const merged = mergeVersions('tabs', BASE_TAB, applyEdit(BASE_TAB, RENAME, -45_000), BASE_TAB);
+
+    expect(merged).toMatchObject({ ...RENAME, updatedAt: BASE_TAB.updatedAt + 1 });
+});
