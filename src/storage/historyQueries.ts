@@ -2,9 +2,6 @@ import { sql, type RawBuilder } from 'kysely';
 import type { HistoryEntry } from '../types/history';
 import type { Database } from './database';
 
-/** SQLite reads a negative `limit` as none. */
-const NO_LIMIT = -1;
-
 const MOST_USED_SCAN_ROW_COUNT = 1000;
 
 interface HistoryQuery {
@@ -69,16 +66,23 @@ function readMostUsedPages(database: Database, spaceId: string, limit: number): 
 export function readFrequentHistory(
     database: Database,
     spaceId: string,
-    { words, limit, scanRowCount = NO_LIMIT }: FrequentHistoryQuery,
+    { words, limit, scanRowCount }: FrequentHistoryQuery,
 ): Promise<HistoryEntry[]> {
     if (words.length === 0) {
         return readMostUsedPages(database, spaceId, limit);
+    }
+    const wordClauses = buildWordClauses(words);
+    if (scanRowCount === undefined) {
+        return readEntriesWhere(
+            database,
+            sql`spaceId = ${spaceId} ${wordClauses} order by frecency desc limit ${limit}`,
+        );
     }
     // SQLite streams these rows from the index in order, and stops at the last match that it needs.
     const rankedRows = sql`
         select id, searchText from historyEntries where spaceId = ${spaceId}
         order by frecency desc limit ${scanRowCount}`;
-    const matchingIds = sql`select id from (${rankedRows}) where true ${buildWordClauses(words)} limit ${limit}`;
+    const matchingIds = sql`select id from (${rankedRows}) where true ${wordClauses} limit ${limit}`;
     return readEntriesWhere(database, sql`id in (${matchingIds}) order by frecency desc`);
 }
 
