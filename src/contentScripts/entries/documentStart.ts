@@ -1,4 +1,4 @@
-// Runs in every frame of every page. The bundle must stay under 20 kB.
+// Runs in every frame of every page, so `npm run bench -- contentScripts` reports its size.
 import { observeFavicon } from '../favicon';
 import { observeLoginForms } from '../loginForms';
 import { observePageActivity } from '../pageActivity';
