@@ -11,6 +11,10 @@ module.exports = {
     assumptions: { enumerableModuleMeta: true },
     // htmlparser2 needs the first plugin. The worklets plugin must be last.
     plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+    // Kysely's index re-exports 200 modules at launch, and none of them reassigns an export.
+    overrides: [
+        { test: fileName => /kysely.dist.esm.index\.js$/.test(fileName), assumptions: { constantReexports: true } },
+    ],
     env: {
         test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
     },

@@ -1,6 +1,7 @@
 import { createDatabase } from '../storage/database';
 import { createMonitoredConnection } from '../storage/recovery/openDatabase';
 import { createAppStore } from '../store/app/createAppStore';
+import { maintenanceEffects } from '../store/app/maintenanceEffects';
 import { prepareLaunch } from '../store/app/prepareLaunch';
 import { storeEffects } from '../store/app/storeEffects';
 import { startEffects } from '../store/core/effectContext';
@@ -21,7 +22,7 @@ export interface AppRuntime extends ThunkDependencies {
 export function createAppRuntime(services: Services): AppRuntime {
     const dependencies = { services, database: createDatabase(createMonitoredConnection(services)) };
     const store = createAppStore(dependencies);
-    let stopEffects: Unsubscribe | undefined;
+    const cleanups: Unsubscribe[] = [];
 
     return {
         ...dependencies,
@@ -29,11 +30,14 @@ export function createAppRuntime(services: Services): AppRuntime {
         async startApp() {
             store.dispatch(launchStatusChanged('loading'));
             const status = await store.dispatch(prepareLaunch());
-            if (status === 'ready') {
-                stopEffects = startEffects(store, dependencies, [...storeEffects, ...syncEffects]);
+            if (status !== 'ready') {
+                store.dispatch(launchStatusChanged(status));
+                return;
             }
-            store.dispatch(launchStatusChanged(status));
+            cleanups.push(startEffects(store, dependencies, storeEffects));
+            store.dispatch(launchStatusChanged('ready'));
+            cleanups.push(startEffects(store, dependencies, [...maintenanceEffects, ...syncEffects]));
         },
-        stopApp: () => stopEffects?.(),
+        stopApp: () => cleanups.forEach(stopEffects => stopEffects()),
     };
 }

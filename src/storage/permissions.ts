@@ -1,16 +1,29 @@
 import { sql } from 'kysely';
 import type { ChoicesByOrigin, SiteChoices } from '../types/permissions';
+import { groupByKey } from '../utils/collections';
 import { listStoredChoices } from '../utils/permissions';
 import type { Database } from './database';
 
-export async function readSpaceChoices(database: Database, spaceId: string): Promise<ChoicesByOrigin> {
+/** A Space with no choice has no entry. */
+export async function readChoicesBySpaceId(
+    database: Database,
+    spaceIds: string[],
+): Promise<Map<string, ChoicesByOrigin>> {
     const rows = await database
         .selectFrom('sitePermissions')
-        .select(['origin', sql<string>`json_group_object(kind, value)`.as('choices')])
-        .where('spaceId', '=', spaceId)
-        .groupBy('origin')
+        .select(['spaceId', 'origin', sql<string>`json_group_object(kind, value)`.as('choices')])
+        .where('spaceId', 'in', spaceIds)
+        .groupBy(['spaceId', 'origin'])
         .execute();
-    return new Map<string, SiteChoices>(rows.map(({ origin, choices }) => [origin, JSON.parse(choices)]));
+    const choicesBySpaceId = new Map<string, ChoicesByOrigin>();
+    for (const [spaceId, spaceRows] of groupByKey(rows, row => row.spaceId)) {
+        choicesBySpaceId.set(spaceId, new Map(spaceRows.map(({ origin, choices }) => [origin, JSON.parse(choices)])));
+    }
+    return choicesBySpaceId;
+}
+
+export async function readSpaceChoices(database: Database, spaceId: string): Promise<ChoicesByOrigin> {
+    return (await readChoicesBySpaceId(database, [spaceId])).get(spaceId) ?? new Map();
 }
 
 /** Replaces every choice of `origin`. */

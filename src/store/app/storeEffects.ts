@@ -1,4 +1,3 @@
-import { autoArchiveTabs } from '../archive/autoArchiveTabs';
 import { confineSavedPages } from '../browsing/confineSavedPages';
 import { dismissPrivateNotice } from '../browsing/dismissPrivateNotice';
 import { handleWebSearches } from '../browsing/handleWebSearches';
@@ -12,18 +11,13 @@ import { wipePrivateStore } from '../browsing/wipePrivateStore';
 import type { Effect } from '../core/effectContext';
 import { handleDownloads } from '../downloads/handleDownloads';
 import { persistTransfers } from '../downloads/persistTransfers';
-import { pruneInBackground } from '../history/pruneInBackground';
 import { recordFavicons } from '../history/recordFavicons';
 import { recordHistory } from '../history/recordHistory';
-import { enforceRetention } from '../history/retention';
 import { handleExternalNavigations } from '../links/handleExternalNavigations';
 import { handleLinkPresses } from '../links/handleLinkPresses';
 import { receiveSharedLinks } from '../links/receiveSharedLinks';
-import { publishSpaceShortcuts } from '../links/spaceShortcuts';
 import { handleLoginMessages } from '../logins/handleLoginMessages';
-import { recoverInterruptedLoginWrites } from '../logins/loginQueue';
 import { lockPasswordsInBackground } from '../logins/passwordLock';
-import { copyLoginsInBackground, migrateKeystoreItems } from '../logins/secretMaintenance';
 import { handleTotpLinks } from '../logins/totpLinks';
 import { activateVisiblePages } from '../pages/activateVisiblePages';
 import { keepPageStates } from '../pages/keepPageStates';
@@ -46,15 +40,15 @@ import { showFocusedPages } from '../popups/showFocusedPages';
 import { grantPermissions } from '../prompts/grantPermissions';
 import { queuePrompts } from '../prompts/queuePrompts';
 import { revokePermissions } from '../prompts/revokePermissions';
-import { clampFutureTimes } from '../records/clampFutureTimes';
-import { eraseInBackground } from '../records/erasure';
 import { persistSettings } from '../settings/persistSettings';
 import { recordActiveIndex } from '../splitGroups/recordActiveIndex';
 import { recordTabVisits } from '../tabs/recordTabVisits';
 import { trackFold } from '../ui/trackFold';
-import { copySpaces } from './recoverSpaces';
 
-/** Handlers run in this order. `trackPageState` is first, so that the others find an event's result in the state. */
+/**
+ * These start before any page exists, and their handlers run in this order. `trackPageState` is first, so that the
+ * others find an event's result in the state.
+ */
 export const storeEffects: Effect[] = [
     trackPageState,
     trackRedirectChains,
@@ -76,20 +70,12 @@ export const storeEffects: Effect[] = [
     dismissPrivateNotice,
     protectScreen,
     persistSettings,
-    copySpaces,
-    clampFutureTimes,
-    autoArchiveTabs,
     recordHistory,
     recordFavicons,
-    enforceRetention,
-    pruneInBackground,
     trackFold,
     recordActiveIndex,
     handleLinkPresses,
     handleWebSearches,
-    recoverInterruptedLoginWrites,
-    migrateKeystoreItems,
-    copyLoginsInBackground,
     handleTotpLinks,
     handleLoginMessages,
     lockPasswordsInBackground,
@@ -99,7 +85,6 @@ export const storeEffects: Effect[] = [
     endDocumentTools,
     pollLanguageDownloads,
     receiveSharedLinks,
-    publishSpaceShortcuts,
     applyBlockingPolicy,
     applyContentModes,
     applyCertificateExceptions,
@@ -110,5 +95,4 @@ export const storeEffects: Effect[] = [
     handleDownloads,
     persistTransfers,
     closeExternalLinkPopups,
-    eraseInBackground,
 ];

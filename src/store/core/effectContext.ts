@@ -36,7 +36,7 @@ export interface EffectContext extends ThunkDependencies {
     addCleanup(cleanup: Unsubscribe): void;
 }
 
-/** One long-running side effect. Effects start once, after the stored data has loaded and before any page exists. */
+/** One long-running side effect. Effects start once, after the stored data has loaded. */
 export type Effect = (context: EffectContext) => void;
 
 /** Starts `effects` in order, and returns a function that stops them. */

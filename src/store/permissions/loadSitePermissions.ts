@@ -1,4 +1,4 @@
-import { readSpaceChoices } from '../../storage/permissions';
+import { readChoicesBySpaceId } from '../../storage/permissions';
 import { readUnconfirmedDeletions } from '../../storage/spaceDeletions';
 import type { AppThunk } from '../core/types';
 import { selectSpaces } from '../spaces/spaceSelectors';
@@ -10,8 +10,13 @@ export function loadSitePermissions(): AppThunk<Promise<void>> {
         const liveSpaces = selectSpaces(getState()).map(({ id, dataStoreId }) => ({ spaceId: id, dataStoreId }));
         // The user can still choose to keep a Space that another device deleted.
         const restorableSpaces = await readUnconfirmedDeletions(database);
-        for (const { spaceId, dataStoreId } of [...liveSpaces, ...restorableSpaces]) {
-            dispatch(choicesChanged({ dataStoreId, choicesByOrigin: await readSpaceChoices(database, spaceId) }));
+        const spaces = [...liveSpaces, ...restorableSpaces];
+        const choicesBySpaceId = await readChoicesBySpaceId(
+            database,
+            spaces.map(({ spaceId }) => spaceId),
+        );
+        for (const { spaceId, dataStoreId } of spaces) {
+            dispatch(choicesChanged({ dataStoreId, choicesByOrigin: choicesBySpaceId.get(spaceId) ?? new Map() }));
         }
     };
 }
