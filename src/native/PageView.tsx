@@ -18,7 +18,7 @@ function suppressErrorView(event: Pick<SyntheticEvent, 'preventDefault'>): void 
  * `onMessage` or an `injected*` prop: each bypasses the engine or shares data between Spaces. Never use the library's
  * ref either, whose `reload` shows a loading overlay.
  */
-export function PageView({ pageId }: PageViewProps): ReactElement {
+export function PageView({ pageId, hasEditedFields }: PageViewProps): ReactElement {
     return (
         <WebView<{ pageId: string }>
             // The data store is fixed at mount, so another page needs another view.
@@ -32,7 +32,7 @@ export function PageView({ pageId }: PageViewProps): ReactElement {
             allowsLinkPreview
             autoManageStatusBarEnabled={false}
             decelerationRate="normal"
-            pullToRefreshEnabled
+            pullToRefreshEnabled={!hasEditedFields}
         />
     );
 }

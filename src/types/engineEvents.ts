@@ -92,6 +92,8 @@ interface EnginePayloadByType {
     imageLongPressed: { imageUrl: string };
     /** The engine cancelled a tapped link that leaves the page's link scope. */
     linkIntercepted: { url: string };
+    /** On Android, the user pulled the page down from its top. iOS reloads by itself; see `PageViewProps`. */
+    refreshPulled: unknown;
     /** On Android, the user chose Web Search for the selected text. */
     webSearchRequested: { text: string };
     /**

@@ -49,6 +49,8 @@ export interface DownloadedFile {
 
 export interface PageViewProps {
     pageId: string;
+    /** Turns off iOS's pull to refresh, which reloads without asking. */
+    hasEditedFields?: boolean;
 }
 
 /**

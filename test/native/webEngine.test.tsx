@@ -49,6 +49,12 @@ describe('PageView', () => {
         expect(getNativeView().props[propName]).toBeUndefined();
     });
 
+    it.each([true, false])('sets pullToRefreshEnabled opposite to hasEditedFields=%s', hasEditedFields => {
+        render(<PageView pageId="page-1" hasEditedFields={hasEditedFields} />);
+
+        expect(getNativeView().props.pullToRefreshEnabled).toBe(!hasEditedFields);
+    });
+
     it('mounts a new native view when pageId changes', () => {
         render(<PageView pageId="page-1" />);
         const firstView = getNativeView();

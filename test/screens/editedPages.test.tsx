@@ -64,3 +64,14 @@ it('opens an address that is typed over an edited page in a new tab', async () =
     expect(enginePage.requestedUrls).toEqual([PAGE_URL]);
     expect(selectCurrentPage(app.getState())?.url).toBe(OTHER_URL);
 });
+
+it.each([
+    { description: 'reloads an unedited page', renderPage: renderWithPage, expectedCommands: [['reloadPage']] },
+    { description: 'keeps an edited page', renderPage: renderEditedPage, expectedCommands: [] },
+])('a pull to refresh $description', async ({ renderPage, expectedCommands }) => {
+    const { app, pageId, enginePage } = await renderPage();
+
+    await runAndSettle(() => app.engine.emitEvent({ type: 'refreshPulled', pageId }));
+
+    expect(enginePage.commands).toEqual(expectedCommands);
+});

@@ -14,12 +14,13 @@ function PageContentView({ pageId, ...viewProps }: PageContentProps): ReactNode 
     const isCreated = useAppSelector(state => selectPage(state, pageId)?.isCreated);
     const viewGeneration = useAppSelector(state => selectPage(state, pageId)?.viewGeneration);
     const failureReason = useAppSelector(state => selectPage(state, pageId)?.failure?.reason);
+    const hasEditedFields = useAppSelector(state => selectPage(state, pageId)?.hasEditedFields);
     const hasFailed = failureReason !== undefined;
     const hasView = isCreated && failureReason !== 'exceptionRevoked';
     return (
         <View {...viewProps} collapsable={false} style={styles.content}>
             <View collapsable={false} aria-hidden={hasFailed} style={StyleSheet.absoluteFill}>
-                {hasView && <PageView key={viewGeneration} pageId={pageId} />}
+                {hasView && <PageView key={viewGeneration} pageId={pageId} hasEditedFields={hasEditedFields} />}
             </View>
             {hasFailed && <PageFailureView pageId={pageId} />}
         </View>

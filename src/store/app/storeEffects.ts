@@ -20,6 +20,7 @@ import { handleLoginMessages } from '../logins/handleLoginMessages';
 import { lockPasswordsInBackground } from '../logins/passwordLock';
 import { handleTotpLinks } from '../logins/totpLinks';
 import { activateVisiblePages } from '../pages/activateVisiblePages';
+import { handleRefreshPulls } from '../pages/handleRefreshPulls';
 import { keepPageStates } from '../pages/keepPageStates';
 import { reconcilePages } from '../pages/reconcilePages';
 import { trackRedirectChains } from '../pages/redirectChains';
@@ -76,6 +77,7 @@ export const storeEffects: Effect[] = [
     recordActiveIndex,
     handleLinkPresses,
     handleWebSearches,
+    handleRefreshPulls,
     handleTotpLinks,
     handleLoginMessages,
     lockPasswordsInBackground,
