@@ -30,7 +30,11 @@ export function readExpiredTabs(database: Database, spaceId: string, cutoffTime:
     return readRecordsWhere(database, 'tabs', buildExpiredTabCondition(spaceId, cutoffTime));
 }
 
-export async function countExpiredRows(database: Database, spaceId: string, cutoffTime: number): Promise<ExpiredCounts> {
+export async function countExpiredRows(
+    database: Database,
+    spaceId: string,
+    cutoffTime: number,
+): Promise<ExpiredCounts> {
     const { rows } = await sql<ExpiredCounts>`select
         (select count(*) from historyEntries where spaceId = ${spaceId} and lastVisitAt < ${cutoffTime})
             as historyEntryCount,
@@ -40,7 +44,11 @@ export async function countExpiredRows(database: Database, spaceId: string, cuto
 }
 
 /** Deletes the titles and times of the expired visits to pages that have been visited since. */
-export async function deleteExpiredSnapshots(transaction: Database, spaceId: string, cutoffTime: number): Promise<void> {
+export async function deleteExpiredSnapshots(
+    transaction: Database,
+    spaceId: string,
+    cutoffTime: number,
+): Promise<void> {
     const { rows } = await sql`
         delete from historySnapshots where lastVisitAt < ${cutoffTime}
         and exists (select 1 from historyEntries where id = entryId and spaceId = ${spaceId})

@@ -1,5 +1,3 @@
-import type { LoginFieldRole } from './loginMessages';
-
 export interface LoginAccount {
     origin: string;
     username: string;

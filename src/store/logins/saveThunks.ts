@@ -9,9 +9,9 @@ import { noticeShown } from '../notice/noticeSlice';
 import { requireSpace } from '../spaces/spaceThunks';
 import { clearAccountHint } from './accountHints';
 import { recordLoginUse } from './fillThunks';
-import { releasePageDraft } from './pageDrafts';
 import { enqueueLoginTask, enqueueLoginWrite } from './loginQueue';
 import { saveOffered, saveOfferEnded } from './loginsSlice';
+import { releasePageDraft } from './pageDrafts';
 import {
     addCandidate,
     discardCandidates,

@@ -167,7 +167,13 @@ describe('the account of a form with no username', () => {
             CHANGE,
             BOTH_CHOICES,
         ],
-        ["is a choice in a sign-in with another account's password", [ADA, BOB], 'bob', { currentPassword: ADA.password }, BOTH_CHOICES],
+        [
+            "is a choice in a sign-in with another account's password",
+            [ADA, BOB],
+            'bob',
+            { currentPassword: ADA.password },
+            BOTH_CHOICES,
+        ],
         ['is a choice in a reset, despite a hint', [ADA, BOB], 'ada', { newPassword: 'new' }, BOTH_CHOICES],
         ['is a choice in a sign-in with an unknown password', [ADA, BOB], '', { currentPassword: 'new' }, BOTH_CHOICES],
     ])('%s', async (_case, savedLogins, hintedUsername, submission, expectedOffer) => {
