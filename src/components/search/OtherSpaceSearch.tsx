@@ -1,5 +1,5 @@
 import Layers from 'lucide-react-native/icons/layers';
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
@@ -74,20 +74,30 @@ function OtherSpaceResults({ text, onOpenResult }: OtherSpaceSearchProps): React
     ));
 }
 
-/** A row that, once pressed, gives way to what the other Spaces have for `text`. Other text needs another press. */
-export function OtherSpaceSearch(props: OtherSpaceSearchProps): ReactNode {
-    const [searchedText, setSearchedText] = useState<string>();
-    if (searchedText === props.text) {
-        return <OtherSpaceResults {...props} />;
-    }
-    const startSearch = (): void => {
-        Keyboard.dismiss();
-        setSearchedText(props.text);
-    };
+function RequestRowView({ onRequest }: { onRequest: () => void }): ReactNode {
     return (
         <RowGroup>
-            <ItemRow icon={Layers} title="Search other Spaces" onPress={startSearch} />
+            <ItemRow icon={Layers} title="Search other Spaces" onPress={onRequest} />
         </RowGroup>
+    );
+}
+
+const RequestRow = memo(RequestRowView);
+
+/** A row that, once pressed, gives way to what the other Spaces have for `text`. Other text needs another press. */
+export function OtherSpaceSearch(props: OtherSpaceSearchProps): ReactNode {
+    const [search, setSearch] = useState({ text: props.text, isRequested: false });
+    if (search.text !== props.text) {
+        setSearch({ text: props.text, isRequested: false });
+    }
+    const requestSearch = useCallback(() => {
+        Keyboard.dismiss();
+        setSearch(({ text }) => ({ text, isRequested: true }));
+    }, []);
+    return search.isRequested ? (
+        <OtherSpaceResults {...props} text={search.text} />
+    ) : (
+        <RequestRow onRequest={requestSearch} />
     );
 }
 
