@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { FIRST_SPACE_ID } from '../../src/constants/recordIds';
 import { deleteSpace } from '../../src/store/app/spaceDeletion';
 import { saveSearchEngine } from '../../src/store/searchEngines/searchEngineThunks';
@@ -6,7 +6,7 @@ import { saveLink } from '../../src/store/sidebar/savedPageThunks';
 import { updateSpace } from '../../src/store/spaces/spaceThunks';
 import { addSpace, openLoadedTab } from '../fixtures/browsing';
 import { findSpace, startSyncedDevices, syncInOrder, updateTab } from '../fixtures/syncDevices';
-import { enterText, pressControl, renderApp, runAndSettle } from '../support/renderApp';
+import { enterText, pressControl, pressDialogOpener, renderApp, runAndSettle } from '../support/renderApp';
 
 describe('the offer of a newer page', () => {
     const NEWER_URL = 'https://newer.example/';
@@ -106,8 +106,7 @@ it.each([
     for (const label of ['Open sidebar', 'Settings', 'Sync']) {
         await pressControl(label);
     }
-    // Its handler ends only when the dialog is answered, so `pressControl` would wait for ever.
-    fireEvent.press(screen.getByRole('button', { name: 'Delete Sync Data' }));
+    await pressDialogOpener('Delete Sync Data');
 
     await pressControl(buttonLabel);
 

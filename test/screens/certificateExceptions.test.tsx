@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { chooseFromMenu, queryButton, renderWithPage } from '../support/pageMenu';
-import { pressControl, runAndSettle } from '../support/renderApp';
+import { pressControl, pressDialogOpener, runAndSettle } from '../support/renderApp';
 
 const ROUTER_URL = 'https://192.168.1.1:8443/status';
 const FINGERPRINT = '0f'.repeat(32);
@@ -19,16 +19,9 @@ function refuseCertificate(certificateFingerprint: string | null, url = ROUTER_U
     );
 }
 
-/** `pressControl` would wait for the handler, which waits for the dialog's answer. */
-function pressContinue() {
-    return runAndSettle(() => {
-        fireEvent.press(screen.getByRole('button', { name: 'Continue Anyway' }));
-    });
-}
-
 async function trustAndLoad(fingerprint: string) {
     await refuseCertificate(fingerprint);
-    await pressContinue();
+    await pressDialogOpener('Continue Anyway');
     await pressControl('Trust');
     await runAndSettle(() => page.app.engine.finishLoad(page.pageId, ROUTER_URL, 'Router'));
 }
@@ -46,7 +39,7 @@ it.each([
 it('names the Space and the fingerprint in the confirmation', async () => {
     await refuseCertificate(FINGERPRINT);
 
-    await pressContinue();
+    await pressDialogOpener('Continue Anyway');
 
     expect(screen.getByText(/in Personal only.*(0F\s){31}0F$/s)).toBeOnTheScreen();
 });
@@ -54,7 +47,7 @@ it('names the Space and the fingerprint in the confirmation', async () => {
 it('trusts nothing after Cancel', async () => {
     await refuseCertificate(FINGERPRINT);
 
-    await pressContinue();
+    await pressDialogOpener('Continue Anyway');
     await pressControl('Cancel');
 
     expect(page.enginePage.certificateExceptions).toEqual([]);

@@ -1,7 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { selectCurrentPage } from '../../src/store/pages/pageSelectors';
 import { PAGE_URL, queryButton, renderWithPage } from '../support/pageMenu';
-import { pressControl, runAndSettle, submitAddress } from '../support/renderApp';
+import { pressControl, pressDialogOpener, runAndSettle, submitAddress } from '../support/renderApp';
 
 const OTHER_URL = 'https://other.example/';
 
@@ -11,18 +10,11 @@ async function renderEditedPage() {
     return fixture;
 }
 
-/** `pressControl` would wait for the handler, which waits for the dialog's answer. */
-function pressReload() {
-    return runAndSettle(() => {
-        fireEvent.press(screen.getByRole('button', { name: 'Reload' }));
-    });
-}
-
 describe('Reload', () => {
     it('reloads an unedited page at once', async () => {
         const { enginePage } = await renderWithPage();
 
-        await pressReload();
+        await pressDialogOpener('Reload');
 
         expect(enginePage.commands).toEqual([['reloadPage']]);
     });
@@ -30,7 +22,7 @@ describe('Reload', () => {
     it('keeps an edited page when the confirmation is cancelled', async () => {
         const { enginePage } = await renderEditedPage();
 
-        await pressReload();
+        await pressDialogOpener('Reload');
         await pressControl('Cancel');
 
         expect(enginePage.commands).toEqual([]);
@@ -39,7 +31,7 @@ describe('Reload', () => {
     it('reloads an edited page after the confirmation', async () => {
         const { enginePage } = await renderEditedPage();
 
-        await pressReload();
+        await pressDialogOpener('Reload');
         await pressControl('Reload Page');
 
         expect(enginePage.commands).toEqual([['reloadPage']]);
@@ -50,7 +42,7 @@ describe('Reload', () => {
         const failure = { url: PAGE_URL, reason: 'offline', isFormSubmission: true } as const;
         await runAndSettle(() => app.engine.emitEvent({ type: 'loadFailed', pageId, ...failure }));
 
-        await pressReload();
+        await pressDialogOpener('Reload');
 
         expect(queryButton('Send Again')).toBeOnTheScreen();
     });

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { openUrl } from '../../src/store/browsing/openAddress';
 import { selectCurrentPage } from '../../src/store/pages/pageSelectors';
 import { PAGE_URL, queryButton, renderWithPage } from '../support/pageMenu';
-import { pressControl, runAndSettle, submitAddress } from '../support/renderApp';
+import { pressControl, pressDialogOpener, runAndSettle, submitAddress } from '../support/renderApp';
 
 const TARGET_URL = 'https://shop.example/order';
 
@@ -14,17 +14,10 @@ describe('a form whose submission failed', () => {
         return { app, enginePage };
     }
 
-    /** `pressControl` would wait for the handler, which waits for the dialog's answer. */
-    function pressRetry() {
-        return runAndSettle(() => {
-            fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
-        });
-    }
-
     it('is sent again after Retry is confirmed', async () => {
         const { enginePage } = await renderFailedForm();
 
-        await pressRetry();
+        await pressDialogOpener('Retry');
         await pressControl('Send Again');
 
         expect(enginePage).toMatchObject({ commands: [['resubmitForm']], requestedUrls: [PAGE_URL] });
@@ -33,7 +26,7 @@ describe('a form whose submission failed', () => {
     it('requests nothing after Retry is cancelled', async () => {
         const { enginePage } = await renderFailedForm();
 
-        await pressRetry();
+        await pressDialogOpener('Retry');
         await pressControl('Cancel');
 
         expect(enginePage).toMatchObject({ commands: [], requestedUrls: [PAGE_URL] });
@@ -52,7 +45,7 @@ describe('a form whose submission failed', () => {
         const { app } = await renderFailedForm();
         jest.spyOn(app.engine, 'resubmitForm').mockResolvedValue(false);
 
-        await pressRetry();
+        await pressDialogOpener('Retry');
         await pressControl('Send Again');
 
         expect(screen.getByText(/^The form wasn't sent/)).toBeOnTheScreen();
@@ -64,7 +57,7 @@ describe('a form whose submission failed', () => {
         await runAndSettle(() =>
             app.engine.emitEvent({ type: 'pageStateChanged', pageId: enginePage.id, canGoBack: true }),
         );
-        await pressRetry();
+        await pressDialogOpener('Retry');
         await pressControl('Send Again');
 
         await pressControl('Open Form');

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { openSite, SITE_ORIGIN, startCapture } from '../fixtures/prompts';
-import { pressControl, renderApp, runAndSettle } from '../support/renderApp';
+import { pressControl, pressDialogOpener, renderApp } from '../support/renderApp';
 import { startTestApp } from '../support/testApp';
 
 const QUESTION = 'Reload meet.example.com?';
@@ -18,10 +18,7 @@ async function renderEditedCapturingPage() {
 async function pressInSiteSettings(name: string) {
     await pressControl('Menu');
     await pressControl('Site Settings');
-    // `pressControl` would await the handler, which awaits the dialog.
-    await runAndSettle(() => {
-        fireEvent.press(screen.getByRole('button', { name }));
-    });
+    await pressDialogOpener(name);
 }
 
 afterEach(() => {

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { openLoadedTab } from '../fixtures/browsing';
 import { getUrl, readOutline } from '../fixtures/sidebar';
-import { enterText, pressControl } from '../support/renderApp';
+import { enterText, pressControl, pressDialogOpener } from '../support/renderApp';
 import { chooseRowAction, OUTLINE, renderSidebar } from '../support/sidebarScreen';
 
 describe('the Save to Folder sheet', () => {
@@ -20,8 +20,7 @@ describe('the Save to Folder sheet', () => {
     it('preselects the folder that was created in place for the previous page', async () => {
         const app = await renderSidebar({ today: ['News', 'Shop'] });
         await chooseRowAction('News', 'Save to Folder');
-        // `pressControl` would wait for the handler, which waits for the dialog's answer.
-        fireEvent.press(screen.getByRole('button', { name: 'New Folder' }));
+        await pressDialogOpener('New Folder');
         await enterText('Folder name', 'Later');
         await pressControl('Create');
         await pressControl('Save');

@@ -36,6 +36,13 @@ export async function pressControl(name: string | RegExp, role = 'button') {
     await runAndSettle(() => fireEvent.press(control));
 }
 
+/** For a button whose handler awaits a dialog's answer. `pressControl` would await that handler. */
+export function pressDialogOpener(name: string) {
+    return runAndSettle(() => {
+        fireEvent.press(screen.getByRole('button', { name }));
+    });
+}
+
 export async function enterText(label: string | RegExp, text: string) {
     const field = await screen.findByLabelText(label);
     await runAndSettle(() => fireEvent.changeText(field, text));
